@@ -1,0 +1,45 @@
+import { account } from './account';
+import { archive } from './archive';
+import { ask } from './ask';
+import { calibration } from './calibration';
+import { capture } from './capture';
+import { common } from './common';
+import { guide } from './guide';
+import { home } from './home';
+import { library } from './library';
+import { manage } from './manage';
+import { report } from './report';
+import { restore } from './restore';
+import { rooms } from './rooms';
+import { runs } from './runs';
+import { scene } from './scene';
+import { settings } from './settings';
+import { setup } from './setup';
+import { simulation } from './simulation';
+import { streaming } from './streaming';
+import { sync } from './sync';
+import { workstation } from './workstation';
+
+export const en = {
+  account,
+  archive,
+  ask,
+  calibration,
+  capture,
+  common,
+  guide,
+  home,
+  library,
+  manage,
+  report,
+  restore,
+  rooms,
+  runs,
+  scene,
+  settings,
+  setup,
+  simulation,
+  streaming,
+  sync,
+  workstation,
+};

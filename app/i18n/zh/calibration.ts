@@ -1,0 +1,3 @@
+import type { calibration as english } from '../en/calibration';
+
+export const calibration: typeof english = {};

@@ -1,0 +1,3 @@
+import type { scene as english } from '../en/scene';
+
+export const scene: typeof english = {};

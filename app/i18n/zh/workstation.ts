@@ -1,0 +1,3 @@
+import type { workstation as english } from '../en/workstation';
+
+export const workstation: typeof english = {};

@@ -1,0 +1,40 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+/** Packages that are published as ES modules or with Flow syntax. */
+const transformedPackages = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  'expo.*',
+  '@expo.*',
+  '@react-navigation',
+  'standard-navigation',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'three',
+  'd3-.*',
+  'internmap',
+];
+const transformIgnorePatterns = [`/node_modules/(?!(${transformedPackages.join('|')})/)`];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{utils,dev,modules,workstation,test/integration}/**/*.test.ts'],
+      moduleNameMapper,
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      testMatch: ['<rootDir>/app/**/*.test.{ts,tsx}'],
+      setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
+      moduleNameMapper,
+      transformIgnorePatterns,
+    },
+  ],
+};

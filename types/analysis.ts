@@ -1,0 +1,76 @@
+export interface TimeWindow {
+  startMs: number;
+  endMs: number;
+}
+
+export type AnalysisWarning =
+  'stokesAssumptionWeak' | 'wallEffectLarge' | 'speedDrift' | 'windowNotSteady' | 'ballOffAxis';
+
+/** Standard uncertainties (one standard deviation) of the values that the user measures. */
+export interface InstrumentUncertainties {
+  ballDiameterMm: number;
+  cylinderInnerDiameterMm: number;
+  liquidHeightMm: number;
+  ballDensityKgM3: number;
+  liquidDensityKgM3: number;
+  tempC: number;
+}
+
+export type UncertaintySource =
+  | 'ballDiameter'
+  | 'cylinderDiameter'
+  | 'ballDensity'
+  | 'liquidDensity'
+  | 'gravity'
+  | 'velocityFit'
+  | 'velocityScale'
+  | 'axisOffset';
+
+export interface UncertaintyContribution {
+  source: UncertaintySource;
+  /** Standard uncertainty that the source adds to the viscosity, as a fraction of it. */
+  relativeUncertainty: number;
+}
+
+/** Half-widths of 95 % intervals, in the unit of each quantity. */
+export interface Uncertainty {
+  vTerminal: number;
+  viscosityPaS: number;
+  dragCorrectedViscosityPaS: number | null;
+  reynolds: number;
+  contributions: UncertaintyContribution[];
+}
+
+export interface Analysis {
+  windowStartMs: number;
+  windowEndMs: number;
+  /** Points that entered the fit. */
+  pointCount: number;
+  /** Root mean square of the fit's residuals. */
+  residualRmsM: number;
+  /** Positive downwards, in m/s. */
+  vTerminal: number;
+  /** Stokes' law with the Ladenburg correction. */
+  viscosityPaS: number;
+  reynolds: number;
+  /** Ladenburg's k. */
+  wallCorrection: number;
+  /** K(d/D, Re); null outside the tabulated range. */
+  dragFactor: number | null;
+  dragCorrectedViscosityPaS: number | null;
+  /** Null on a stored analysis that lacks one; opening the run computes it. */
+  uncertainty: Uncertainty | null;
+  warnings: AnalysisWarning[];
+}
+
+export interface ReferenceResult {
+  id: string;
+  kind: 'builtIn' | 'imported';
+  /** Name of the imported file; empty for the built-in reference. */
+  source: string;
+  vTerminal: number;
+  viscosityPaS: number;
+  reynolds: number;
+  /** Time from entry into the liquid, and height in metres. */
+  trajectory: { tMs: number; z: number }[];
+}
