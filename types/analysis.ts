@@ -74,3 +74,29 @@ export interface ReferenceResult {
   /** Time from entry into the liquid, and height in metres. */
   trajectory: { tMs: number; z: number }[];
 }
+
+/** v(t) = vTerminal·(1 − exp(−t/τ)). Heights are those of the ball's centre above the floor. */
+export interface FallMotion {
+  vTerminal: number;
+  relaxationTimeMs: number;
+  durationMs: number;
+  startHeightM: number;
+  endHeightM: number;
+}
+
+export interface FallSimulation extends FallMotion {
+  viscosityPaS: number;
+  reynolds: number;
+  wallCorrection: number;
+  warnings: AnalysisWarning[];
+  /** The terminal velocity with inertia and the exact wall effect, in m/s. */
+  realisticVelocity: number;
+  isStokesFarOff: boolean;
+}
+
+export interface FallState {
+  tMs: number;
+  heightM: number;
+  /** Positive downwards, in m/s. */
+  velocity: number;
+}
