@@ -57,3 +57,24 @@ export interface TriangleMesh {
   /** Consecutive triples of vertex indexes. */
   indices: number[];
 }
+
+export interface Ray {
+  origin: Vector3;
+  /** Unit vector. */
+  direction: Vector3;
+}
+
+/** The liquid column as the scale marks locate it. Heights are the same in the anchor and local frames. */
+export interface Tube {
+  /** Origin of the local frame in the anchor frame; its z is 0. */
+  axisOrigin: Vector3;
+  floorZ: number;
+  surfaceZ: number;
+  innerRadiusM: number;
+  outerRadiusM: number;
+  refractiveIndex: number;
+  /** Horizontal distance from the marks' camera to the axis, by the marks. */
+  distanceM: number;
+  /** AR's distance to the tapped base centre divided by `distanceM`; 1 when they agree. */
+  distanceRatio: number;
+}
