@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/app/theme/ThemeProvider';
+import { radius } from '@/app/theme/tokens';
+
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface Contribution {
+  label: string;
+  /** Sets the bar's length relative to the largest; the sign is ignored. */
+  magnitude: number;
+  valueText: string;
+}
+
+export function ContributionBars({ items }: { items: Contribution[] }): ReactElement {
+  const { colors } = useTheme();
+  const maxMagnitude = Math.max(Number.MIN_VALUE, ...items.map((item) => Math.abs(item.magnitude)));
+  return (
+    <Stack gap="sm">
+      {items.map(({ label, magnitude, valueText }) => (
+        <Stack key={label} direction="row" gap="sm" accessible>
+          <Text variant="caption" style={styles.label}>
+            {label}
+          </Text>
+          <View style={styles.track}>
+            <View
+              style={[
+                styles.bar,
+                { width: `${(100 * Math.abs(magnitude)) / maxMagnitude}%`, backgroundColor: colors.primary },
+              ]}
+            />
+          </View>
+          <Text variant="captionStrong" align="right" style={styles.value}>
+            {valueText}
+          </Text>
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { width: '38%' },
+  track: { flex: 1 },
+  bar: { height: 10, minWidth: 4, borderRadius: radius.pill },
+  value: { minWidth: 60, flexShrink: 0 },
+});

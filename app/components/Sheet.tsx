@@ -1,0 +1,102 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/app/theme/ThemeProvider';
+import { spacing } from '@/app/theme/tokens';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface SheetProps extends PropsWithChildren {
+  isVisible: boolean;
+  title: string;
+  onClose(): void;
+  footer?: ReactNode;
+}
+
+const MAX_WIDTH = 520;
+const CORNER_RADIUS = 24;
+
+/**
+ * A modal panel: at the bottom of a phone, centred in a wide window.
+ * It is not animated, because iOS drops a modal that is presented while another is still closing.
+ */
+export function Sheet({ isVisible, title, onClose, footer, children }: SheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isCentred = useWindowDimensions().width > MAX_WIDTH;
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.backdrop,
+          isCentred && styles.centred,
+          { backgroundColor: colors.scrim, paddingTop: insets.top + spacing.xl },
+        ]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          style={[
+            styles.panel,
+            isCentred && styles.centredPanel,
+            { backgroundColor: colors.background, paddingBottom: Math.max(insets.bottom, spacing.lg) },
+          ]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.body}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center' },
+  panel: {
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    flexShrink: 1,
+    borderTopLeftRadius: CORNER_RADIUS,
+    borderTopRightRadius: CORNER_RADIUS,
+  },
+  centredPanel: { borderRadius: CORNER_RADIUS, marginBottom: spacing.xl },
+  header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
+  title: { flex: 1 },
+  body: { flexGrow: 0 },
+  content: { paddingHorizontal: spacing.lg, gap: spacing.md },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, gap: spacing.sm },
+});
