@@ -1,0 +1,79 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from anyio import CapacityLimiter, Semaphore, to_thread
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.staticfiles import StaticFiles
+from sqlalchemy.orm import sessionmaker
+
+from viscope import health
+from viscope.auth.mailer import Mailer
+from viscope.context import AppContext
+from viscope.database import POOL_SIZE, create_database_engine
+from viscope.error_handlers import register_error_handlers
+from viscope.errors import ErrorBody
+from viscope.jobs.scheduler import create_scheduler
+from viscope.media.store import MediaStore
+from viscope.rate_limits.service import RateLimiter
+from viscope.settings import Settings
+
+MAIL_THREAD_COUNT = 10
+
+ROUTERS = [
+    health.router,
+]
+
+
+def create_api() -> FastAPI:
+    """The routes alone, which is all that the OpenAPI document needs."""
+    app = FastAPI(
+        title="Viscope",
+        version="1.0.0",
+        lifespan=run_background_work,
+        generate_unique_id_function=lambda route: route.name,
+        separate_input_output_schemas=False,
+        responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
+        docs_url=None,
+        redoc_url=None,
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    register_error_handlers(app)
+    return app
+
+
+def create_app(settings: Settings, mailer: Mailer, media_store: MediaStore) -> FastAPI:
+    app = create_api()
+    app.state.engine = create_database_engine(settings.database_url)
+    session_factory = sessionmaker(app.state.engine, expire_on_commit=False)
+    app.state.context = AppContext(
+        settings=settings,
+        session_factory=session_factory,
+        session_semaphore=Semaphore(POOL_SIZE),
+        mailer=mailer,
+        mail_thread_limiter=CapacityLimiter(MAIL_THREAD_COUNT),
+        media_store=media_store,
+        rate_limiter=RateLimiter(session_factory, settings.secret_key),
+    )
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Content-Disposition", "Content-Range", "Retry-After"],
+    )
+    if settings.workstation_directory is not None:
+        app.mount("/workstation", StaticFiles(directory=settings.workstation_directory, html=True))
+    return app
+
+
+@asynccontextmanager
+async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
+    scheduler = create_scheduler(app.state.context)
+    scheduler.start()
+    try:
+        yield
+    finally:
+        await to_thread.run_sync(scheduler.shutdown)
+        app.state.engine.dispose()

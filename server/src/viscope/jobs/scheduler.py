@@ -1,0 +1,37 @@
+from collections.abc import Callable
+
+from apscheduler.schedulers.background import BackgroundScheduler
+from sqlalchemy.orm import Session
+
+from viscope.auth.tokens import purge_expired_sessions
+from viscope.context import AppContext
+from viscope.jobs.service import JobHandler, run_due_jobs
+from viscope.rate_limits.service import purge_expired_windows
+
+PURGE_INTERVAL_SECONDS = 600
+
+JOB_HANDLERS: dict[str, JobHandler] = {}
+
+# Every process runs these, so each must be idempotent.
+PURGE_TASKS: list[Callable[[Session], None]] = [
+    purge_expired_sessions,
+    purge_expired_windows,
+]
+
+
+def run_purge_tasks(context: AppContext) -> None:
+    for task in PURGE_TASKS:
+        with context.session_factory.begin() as session:
+            task(session)
+
+
+def create_scheduler(context: AppContext) -> BackgroundScheduler:
+    scheduler = BackgroundScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
+    scheduler.add_job(
+        run_due_jobs,
+        "interval",
+        [context, JOB_HANDLERS],
+        seconds=context.settings.job_interval_seconds,
+    )
+    scheduler.add_job(run_purge_tasks, "interval", [context], seconds=PURGE_INTERVAL_SECONDS)
+    return scheduler

@@ -1,0 +1,19 @@
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+from alembic.script import ScriptDirectory
+
+ALEMBIC_CONFIG_PATH = Path(__file__).parents[2] / "alembic.ini"
+
+
+def create_alembic_config(database_url: str) -> Config:
+    return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
+
+
+def migrate_database(database_url: str, revision: str = "head") -> None:
+    command.upgrade(create_alembic_config(database_url), revision)
+
+
+def get_head_revision() -> str | None:
+    return ScriptDirectory.from_config(Config(ALEMBIC_CONFIG_PATH)).get_current_head()

@@ -1,0 +1,15 @@
+"""Imports every table, so that Alembic sees the whole schema."""
+
+import viscope.auth.models
+import viscope.calibrations.models
+import viscope.changes.models
+import viscope.jobs.models
+import viscope.media.models
+import viscope.presets.models
+import viscope.rate_limits.models
+import viscope.runs.models
+import viscope.simulations.models
+import viscope.users.models  # noqa: F401
+from viscope.database import Base
+
+metadata = Base.metadata

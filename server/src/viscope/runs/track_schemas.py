@@ -1,0 +1,42 @@
+"""Mirrors the bulk data of types/run.ts."""
+
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from viscope.geometry import CameraSample, Pixel, Vector3
+from viscope.schema import Fraction, NumericSchema
+
+MAX_POINT_COUNT = 100_000
+BATCH_SIZE = 2_000
+MAX_BATCH_COUNT = MAX_POINT_COUNT // BATCH_SIZE
+
+
+class TrackPoint(Vector3):
+    t_ms: float
+    confidence: Fraction
+
+
+class KeyEvent(NumericSchema):
+    t_ms: float
+    kind: Literal["enterLiquid", "trackingLost", "trackingRegained", "bottom", "stop"]
+
+
+KeyEvents = Annotated[list[KeyEvent], Field(max_length=2_000, fail_fast=True)]
+
+
+class Observation(CameraSample):
+    pixel: Pixel
+    confidence: Fraction
+
+
+class RunTrackBatch(NumericSchema):
+    points: list[TrackPoint] = Field(max_length=BATCH_SIZE, fail_fast=True)
+    observations: list[Observation] = Field(max_length=BATCH_SIZE, fail_fast=True)
+    camera_path: list[CameraSample] = Field(max_length=BATCH_SIZE, fail_fast=True)
+
+
+class RunTrackPage(RunTrackBatch):
+    track_id: UUID
+    batch_count: int

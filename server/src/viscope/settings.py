@@ -1,0 +1,62 @@
+from pathlib import Path
+from typing import Annotated, Literal, Self
+
+from pydantic import BeforeValidator, Field, SecretStr, model_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+
+def split_commas(value: object) -> object:
+    if isinstance(value, str):
+        return [item.strip().lower() for item in value.split(",") if item.strip()]
+    return value
+
+
+CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_commas)]
+Port = Annotated[int, Field(ge=1, le=65535)]
+
+
+class Settings(BaseSettings):
+    """Read from environment variables of the same names; docs/deployment.md describes each."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
+    secret_key: SecretStr = Field(min_length=32)
+
+    host: str = "127.0.0.1"
+    port: Port = 8000
+    worker_count: int = Field(default=1, ge=1)
+    redis_url: str | None = Field(default=None, pattern=r"^(rediss?|unix)://", repr=False)
+    trusted_proxies: CommaSeparated = []
+    cors_origins: CommaSeparated = []
+    workstation_directory: Path | None = None
+
+    allowed_email_domains: CommaSeparated = []
+    smtp_host: str | None = None
+    smtp_port: Port = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    mail_from: str | None = None
+
+    media_directory: Path | None = None
+    s3_bucket: str | None = None
+    s3_endpoint_url: str | None = None
+    s3_region: str = "us-east-1"
+    s3_access_key_id: str | None = None
+    s3_secret_access_key: SecretStr = SecretStr("")
+    storage_quota_bytes: int = Field(default=5_000_000_000, gt=0)
+
+    job_interval_seconds: float = Field(default=2, gt=0)
+
+    @model_validator(mode="after")
+    def check_combinations(self) -> Self:
+        if self.worker_count > 1 and self.redis_url is None:
+            raise ValueError(f"WORKER_COUNT={self.worker_count} requires REDIS_URL")
+        if (self.media_directory is None) == (self.s3_bucket is None):
+            raise ValueError("Set exactly one of MEDIA_DIRECTORY and S3_BUCKET")
+        if self.s3_bucket and not (self.s3_access_key_id and self.s3_secret_access_key):
+            raise ValueError("S3_BUCKET requires S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY")
+        if self.smtp_host and not self.mail_from:
+            raise ValueError("SMTP_HOST requires MAIL_FROM")
+        return self

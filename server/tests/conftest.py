@@ -1,0 +1,83 @@
+from collections.abc import Iterator
+from pathlib import Path
+
+import pytest
+from fastapi import FastAPI
+from fastapi.testclient import TestClient
+from pydantic import SecretStr
+
+from tests.support.accounts import AccountFactory
+from tests.support.mailer import FakeMailer
+from viscope.app import create_app
+from viscope.context import AppContext
+from viscope.database import create_database_engine
+from viscope.media.directory_store import DirectoryMediaStore
+from viscope.models import metadata
+from viscope.settings import Settings
+from viscope_dev.accounts import Account, insert_account
+from viscope_dev.databases import open_migrated_database
+
+
+@pytest.fixture(scope="session")
+def migrated_database_url() -> Iterator[str]:
+    with open_migrated_database() as database_url:
+        yield database_url
+
+
+@pytest.fixture
+def database_url(migrated_database_url: str) -> str:
+    """The session's database, emptied. DELETE is much faster than TRUNCATE on a few rows."""
+    engine = create_database_engine(migrated_database_url)
+    with engine.begin() as connection:
+        tables = reversed(metadata.sorted_tables)
+        connection.exec_driver_sql(";".join(f"DELETE FROM {table.name}" for table in tables))
+    engine.dispose()
+    return migrated_database_url
+
+
+@pytest.fixture
+def media_directory(tmp_path: Path) -> Path:
+    return tmp_path / "media"
+
+
+@pytest.fixture
+def settings(database_url: str, media_directory: Path) -> Settings:
+    return Settings(
+        database_url=database_url,
+        secret_key=SecretStr("a-secret-key-that-only-the-tests-use"),
+        media_directory=media_directory,
+        redis_url=None,
+        # Tests run jobs themselves.
+        job_interval_seconds=3600,
+    )
+
+
+@pytest.fixture
+def mailer() -> FakeMailer:
+    return FakeMailer()
+
+
+@pytest.fixture
+def app(settings: Settings, mailer: FakeMailer, media_directory: Path) -> FastAPI:
+    return create_app(settings, mailer, DirectoryMediaStore(media_directory))
+
+
+@pytest.fixture
+def client(app: FastAPI) -> Iterator[TestClient]:
+    with TestClient(app) as test_client:
+        yield test_client
+
+
+@pytest.fixture
+def context(app: FastAPI, client: TestClient) -> AppContext:
+    app_context: AppContext = app.state.context
+    return app_context
+
+
+@pytest.fixture
+def create_account(context: AppContext) -> AccountFactory:
+    def create(name: str = "Student 1") -> Account:
+        with context.session_factory.begin() as session:
+            return insert_account(session, context.settings, name)
+
+    return create
