@@ -100,3 +100,19 @@ export interface FallState {
   /** Positive downwards, in m/s. */
   velocity: number;
 }
+
+/** The straight line through z(t) over the terminal window. */
+export interface TerminalFit extends Pick<
+  Analysis,
+  'windowStartMs' | 'windowEndMs' | 'pointCount' | 'residualRmsM' | 'vTerminal'
+> {
+  /** Of `vTerminal`, in m/s. */
+  standardError: number;
+  /** Whether the window meets the 3 % rule; only a window that the user chose can fail it. */
+  isSteady: boolean;
+  /** Whether the speed changes significantly across the window. */
+  hasDrift: boolean;
+}
+
+/** Standard uncertainties of the terminal velocity, as fractions of it. */
+export type VelocityUncertainties = Record<'velocityFit' | 'velocityScale' | 'axisOffset', number>;

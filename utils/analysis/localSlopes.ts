@@ -1,0 +1,81 @@
+import {
+  estimateDeviation,
+  estimateWhiteNoise,
+  type IndexRange,
+  type Samples,
+  sliceSamples,
+} from './samples';
+
+/** A quarter of the 3 % tolerance, so that noise alone does not end a steady span. */
+const MAX_RELATIVE_SLOPE_NOISE = 0.0075;
+const MIN_HALF_WIDTH = 2;
+/** Of the moving samples; evens out errors that last several frames, such as a graduation mark. */
+const MIN_HALF_WIDTH_FRACTION = 0.04;
+
+interface LocalLine {
+  /** In m/s. */
+  slope: number;
+  /** The standard error of `slope` for a position noise of 1 m. */
+  slopeNoiseGain: number;
+  /** Of the sample that the line is centred on. */
+  residualM: number;
+}
+
+type FitLocalLine = (index: number, halfWidth: number) => LocalLine;
+
+/** Cumulative sums make each regression take constant time, whatever its width. */
+function createLocalFitter({ timesS, depthsM }: Samples): FitLocalLine {
+  const count = timesS.length;
+  const originS = timesS[count >> 1];
+  const [sumsT, sumsD, sumsTt, sumsTd] = [0, 0, 0, 0].map(() => new Float64Array(count + 1));
+  for (let index = 0; index < count; index++) {
+    const timeS = timesS[index] - originS;
+    sumsT[index + 1] = sumsT[index] + timeS;
+    sumsD[index + 1] = sumsD[index] + depthsM[index];
+    sumsTt[index + 1] = sumsTt[index] + timeS * timeS;
+    sumsTd[index + 1] = sumsTd[index] + timeS * depthsM[index];
+  }
+  return (index, halfWidth) => {
+    const size = Math.min(2 * halfWidth + 1, count);
+    const start = Math.max(0, Math.min(index - halfWidth, count - size));
+    const end = start + size;
+    const meanT = (sumsT[end] - sumsT[start]) / size;
+    const meanD = (sumsD[end] - sumsD[start]) / size;
+    const varianceSum = sumsTt[end] - sumsTt[start] - size * meanT * meanT;
+    const slope = (sumsTd[end] - sumsTd[start] - size * meanT * meanD) / varianceSum;
+    return {
+      slope,
+      slopeNoiseGain: 1 / Math.sqrt(varianceSum),
+      residualM: depthsM[index] - meanD - slope * (timesS[index] - originS - meanT),
+    };
+  };
+}
+
+/** For each sample, the narrowest regression whose `slopeNoiseGain` is at most `maxGain`. */
+function fitLocalLines(fit: FitLocalLine, count: number, minHalfWidth: number, maxGain: number): LocalLine[] {
+  let halfWidth = minHalfWidth;
+  return Array.from({ length: count }, (_, index) => {
+    halfWidth = Math.max(minHalfWidth, halfWidth - 1);
+    let line = fit(index, halfWidth);
+    while (line.slopeNoiseGain > maxGain && 2 * halfWidth < count) line = fit(index, ++halfWidth);
+    return line;
+  });
+}
+
+/** The downward speed at each sample in m/s, from regressions sized by the noise within `movingRange`. */
+export function calculateLocalSlopes(samples: Samples, movingRange: IndexRange): number[] {
+  const { timesS, depthsM } = samples;
+  const { start, end } = movingRange;
+  const meanVelocity = (depthsM[end] - depthsM[start]) / (timesS[end] - timesS[start]);
+  const minHalfWidth = Math.max(MIN_HALF_WIDTH, Math.round(MIN_HALF_WIDTH_FRACTION * (end - start)));
+  const fit = createLocalFitter(samples);
+  const fitForNoise = (noiseM: number): LocalLine[] =>
+    fitLocalLines(fit, timesS.length, minHalfWidth, (MAX_RELATIVE_SLOPE_NOISE * meanVelocity) / noiseM);
+
+  // Neighbouring samples understate correlated and quantised noise; the first pass's residuals show it.
+  const whiteNoiseM = estimateWhiteNoise(sliceSamples(samples, movingRange));
+  const residualsM = fitForNoise(whiteNoiseM)
+    .slice(start, end + 1)
+    .map((line) => Math.abs(line.residualM));
+  return fitForNoise(Math.max(whiteNoiseM, estimateDeviation(residualsM))).map((line) => line.slope);
+}
