@@ -41,5 +41,7 @@ module.exports = defineConfig([
     files: [...TEST_FILES, 'test/**/*.ts', 'test/**/*.tsx'],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },
+  // The scene's elements are React Three Fiber's, not the DOM's.
+  { files: ['app/components/scene/**'], rules: { 'react/no-unknown-property': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
 ]);
