@@ -3,8 +3,7 @@ import { tickStep } from 'd3-array';
 import type { CameraView, TriangleMesh, Vector3 } from '@/types/geometry';
 import type { RunParameters } from '@/types/parameters';
 
-export const WALL_THICKNESS_M = 0.002;
-export const DEFAULT_FOOT_HEIGHT_M = 0.012;
+const DEFAULT_FOOT_HEIGHT_M = 0.012;
 const HEADROOM_RATIO = 0.14;
 
 /** Dimensions of the cylinder and the ball; heights are in the local frame. */
@@ -58,7 +57,7 @@ export function createApparatus(params: RunParameters, floorZ = DEFAULT_FOOT_HEI
   };
 }
 
-export function getAxisLengthM(apparatus: Apparatus): number {
+function getAxisLengthM(apparatus: Apparatus): number {
   return apparatus.footRadiusM + 0.18 * apparatus.rimZ;
 }
 

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
-import { useTheme } from '@/app/theme/useTheme';
+import { useTheme } from '@/app/theme/ThemeProvider';
 
 import { getAxisColors } from '../sceneColors';
 import { type Apparatus, getAxisTips } from '../sceneModel';

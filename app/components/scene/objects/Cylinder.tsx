@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { BackSide, DoubleSide, Vector2 } from 'three';
 
-import { useTheme } from '@/app/theme/useTheme';
+import { useTheme } from '@/app/theme/ThemeProvider';
+import { WALL_THICKNESS_M } from '@/utils/geometry/tube';
 
-import { type Apparatus, getGraduationSpacingM, WALL_THICKNESS_M } from '../sceneModel';
+import { type Apparatus, getGraduationSpacingM } from '../sceneModel';
 import {
   createGlassMaterial,
   createLiquidMaterial,

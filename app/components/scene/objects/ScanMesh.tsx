@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useEffect, useMemo } from 'react';
 import { BufferGeometry, Float32BufferAttribute } from 'three';
 
-import { useTheme } from '@/app/theme/useTheme';
+import { useTheme } from '@/app/theme/ThemeProvider';
 import type { TriangleMesh, Vector3 } from '@/types/geometry';
 
 import { RENDER_ORDER } from './renderOrder';

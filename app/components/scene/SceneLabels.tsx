@@ -1,0 +1,105 @@
+import { range } from 'd3-array';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/app/components/Text';
+import { useFormat } from '@/app/i18n/useFormat';
+import { useTheme } from '@/app/theme/ThemeProvider';
+import type { Vector3 } from '@/types/geometry';
+import { projectPoint } from '@/utils/geometry/projection';
+import { rotateVector } from '@/utils/geometry/quaternion';
+import { WALL_THICKNESS_M } from '@/utils/geometry/tube';
+import { addVectors, scaleVector } from '@/utils/geometry/vector';
+
+import type { SceneCamera } from './sceneCamera';
+import { getAxisColors, getPhoneColor } from './sceneColors';
+import { getAxisTips, getGraduationSpacingM, type SceneModel } from './sceneModel';
+
+const LABEL_SIZE = { width: 120, height: 18 };
+const PHONE_LABEL_OFFSET_M = 0.055;
+/** Offset of a label's box from its anchor, for each alignment of its text. */
+const BOX_OFFSETS = { left: 8, center: -LABEL_SIZE.width / 2, right: -LABEL_SIZE.width - 8 };
+
+interface Label {
+  text: string;
+  anchor: Vector3;
+  color: string;
+  align: keyof typeof BOX_OFFSETS;
+}
+
+function useLabels(model: SceneModel, camera: SceneCamera): Label[] {
+  const { colors } = useTheme();
+  const format = useFormat();
+  const { apparatus, overlay, phones = [] } = model;
+  const toRightWall = rotateVector(camera.pose.orientation, {
+    x: apparatus.innerRadiusM + WALL_THICKNESS_M,
+    y: 0,
+    z: 0,
+  });
+  const labels: Label[] = [];
+
+  const spacingM = getGraduationSpacingM(apparatus);
+  const [firstMark, secondMark] = [0, spacingM].map((z) => projectPoint(camera, { x: 0, y: 0, z }));
+  if (firstMark && secondMark && firstMark.y - secondMark.y > 0.8 * LABEL_SIZE.height) {
+    const { factor, unit } = format.scales.length;
+    const heightsM = range(spacingM, apparatus.surfaceZ - apparatus.floorZ + spacingM / 100, spacingM);
+    for (const heightM of heightsM) {
+      const value = Number((heightM * factor).toPrecision(6));
+      labels.push({
+        text: heightM === heightsM.at(-1) ? `${value} ${unit}` : `${value}`,
+        anchor: { ...scaleVector(toRightWall, -1), z: apparatus.floorZ + heightM },
+        color: colors.textMuted,
+        align: 'right',
+      });
+    }
+  }
+  if (model.showsAxes) {
+    for (const axis of ['x', 'y', 'z'] as const) {
+      const anchor = getAxisTips(apparatus)[axis];
+      labels.push({ text: axis, anchor, color: getAxisColors(colors)[axis], align: 'left' });
+    }
+  }
+  if (overlay) {
+    const anchor = { ...toRightWall, z: overlay.position.z };
+    labels.push({ text: overlay.label, anchor, color: colors.reference, align: 'left' });
+  }
+  phones.forEach(({ label, view }, index) => {
+    const anchor = addVectors(view.pose.position, { x: 0, y: 0, z: -PHONE_LABEL_OFFSET_M });
+    labels.push({ text: label, anchor, color: getPhoneColor(colors, index), align: 'center' });
+  });
+  return labels;
+}
+
+/** Text that follows points of the scene. It is laid out by React Native, since expo-gl cannot draw text. */
+export function SceneLabels({ model, camera }: { model: SceneModel; camera: SceneCamera }): ReactElement {
+  const labels = useLabels(model, camera);
+  return (
+    <View style={styles.layer} aria-hidden>
+      {labels.map(({ text, anchor, color, align }, index) => {
+        const point = projectPoint(camera, anchor);
+        if (!point) return null;
+        const transform = [
+          { translateX: point.x + BOX_OFFSETS[align] },
+          { translateY: point.y - LABEL_SIZE.height / 2 },
+        ];
+        return (
+          <Text
+            key={index}
+            variant="caption"
+            align={align}
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={[styles.label, { color, transform }]}
+          >
+            {text}
+          </Text>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
+  label: { position: 'absolute', width: LABEL_SIZE.width, userSelect: 'none' },
+});
