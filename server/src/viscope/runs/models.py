@@ -27,7 +27,7 @@ class Run(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
-    room_id: Mapped[UUID | None] = mapped_column()
+    room_id: Mapped[UUID | None] = mapped_column(ForeignKey("rooms.id", ondelete="SET NULL"))
     calibration_id: Mapped[UUID | None] = mapped_column(ForeignKey("calibrations.id"), index=True)
     display_code: Mapped[str]
     source: Mapped[RunSource]

@@ -1,0 +1,33 @@
+"""Refreshes the live subscribers of the rooms that a change elsewhere affects."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy.orm import Session
+
+from viscope.organizations.models import Organization
+from viscope.realtime.events import publish_channel_change
+from viscope.realtime.models import Presence
+from viscope.rooms.models import Room
+from viscope.tasks.models import Task
+
+
+def publish_task_change(session: Session, task_id: UUID) -> None:
+    _publish_room_changes(session, Task.id == task_id)
+
+
+def publish_organization_change(session: Session, organization_id: UUID) -> None:
+    _publish_room_changes(
+        session, or_(Organization.id == organization_id, Organization.parent_id == organization_id)
+    )
+
+
+def _publish_room_changes(session: Session, condition: ColumnElement[bool]) -> None:
+    query = (
+        select(Room.id)
+        .join(Room.task)
+        .join(Task.school_class)
+        .where(condition, Room.id.in_(select(Presence.channel_id)))
+    )
+    for room_id in session.scalars(query):
+        publish_channel_change(session, room_id)

@@ -1,0 +1,76 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Path, Query
+from sqlalchemy.orm import Session
+
+from viscope.auth.dependencies import CurrentUser
+from viscope.dependencies import DatabaseSession
+from viscope.rooms.creation import create_rooms
+from viscope.rooms.schemas import BenchRoomsCreation, RoomSummary
+from viscope.rooms.summaries import list_task_rooms, summarize_rooms
+from viscope.tasks import service
+from viscope.tasks.models import Task
+from viscope.tasks.schemas import Submission, TaskCreation, TaskFields, TaskSummary
+from viscope.tasks.submissions import list_submissions
+
+TaskId = Annotated[UUID, Path(alias="taskId")]
+
+router = APIRouter(prefix="/tasks", tags=["tasks"])
+
+
+class TaskDetail(TaskSummary):
+    """`rooms` are those that the caller may read; `submissions` is empty unless `canManage`."""
+
+    rooms: list[RoomSummary]
+    submissions: list[Submission]
+
+
+def _build_detail(session: Session, user_id: UUID, task: Task) -> TaskDetail:
+    [summary] = service.summarize_tasks(session, user_id, [task])
+    return TaskDetail(
+        **dict(summary),
+        rooms=list_task_rooms(session, user_id, task.id),
+        submissions=list_submissions(session, task) if summary.can_manage else [],
+    )
+
+
+@router.get("")
+def list_tasks(
+    session: DatabaseSession,
+    user: CurrentUser,
+    class_id: Annotated[UUID | None, Query(alias="classId")] = None,
+) -> list[TaskSummary]:
+    return service.list_tasks(session, user.id, class_id)
+
+
+@router.post("", status_code=201)
+def create_task(creation: TaskCreation, session: DatabaseSession, user: CurrentUser) -> TaskDetail:
+    task = service.create_task(session, user.id, creation.class_id, creation)
+    return _build_detail(session, user.id, task)
+
+
+@router.get("/{taskId}")
+def get_task(task_id: TaskId, session: DatabaseSession, user: CurrentUser) -> TaskDetail:
+    return _build_detail(session, user.id, service.get_readable_task(session, user.id, task_id))
+
+
+@router.put("/{taskId}")
+def update_task(
+    task_id: TaskId, fields: TaskFields, session: DatabaseSession, user: CurrentUser
+) -> TaskDetail:
+    return _build_detail(session, user.id, service.update_task(session, user.id, task_id, fields))
+
+
+@router.delete("/{taskId}", status_code=204)
+def delete_task(task_id: TaskId, session: DatabaseSession, user: CurrentUser) -> None:
+    service.delete_task(session, user.id, task_id)
+
+
+@router.post("/{taskId}/rooms", status_code=201)
+def create_bench_rooms(
+    task_id: TaskId, creation: BenchRoomsCreation, session: DatabaseSession, user: CurrentUser
+) -> list[RoomSummary]:
+    """Opens one room for each name, all hosted by the caller."""
+    room_ids = create_rooms(session, user.id, task_id, creation.names)
+    return summarize_rooms(session, user.id, room_ids)
