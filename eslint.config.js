@@ -36,7 +36,7 @@ module.exports = defineConfig([
     ['dev', 'test', 'workstation', 'app'],
     [{ regex: '^(react|expo|node:)', message: 'utils/ is pure TypeScript without React or I/O.' }],
   ),
-  { files: ['dev/**/*.ts', 'dev/**/*.tsx'], rules: { 'no-console': 'off' } },
+  { files: ['dev/**/*.ts', 'dev/**/*.tsx', 'test/**/support/*.ts'], rules: { 'no-console': 'off' } },
   {
     files: [...TEST_FILES, 'test/**/*.ts', 'test/**/*.tsx'],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },

@@ -1,0 +1,52 @@
+/** The conditions that the preview's stand-ins simulate, shared with the panel through localStorage. */
+import type { TrackingState } from '@/types/camera';
+import type { PermissionStatus } from '@/types/services';
+import type { SpatialCapabilities, Unsubscribe } from '@/types/spatialSession';
+
+export interface Scenario {
+  arAvailability: SpatialCapabilities['availability'];
+  hasDepthSensor: boolean;
+  cameraPermission: PermissionStatus;
+  trackingState: TrackingState;
+  isLightingChanged: boolean;
+  isInterrupted: boolean;
+  isStorageFull: boolean;
+  viewpoint: 'first' | 'second';
+  detector: 'real' | 'exactPoints' | 'sixPoints' | 'noBall';
+  /** Replaces the address of the development server. */
+  serverUrl: string | null;
+}
+
+export const SCENARIO_STORAGE_KEY = 'viscope.scenario';
+
+const DEFAULT_SCENARIO: Scenario = {
+  arAvailability: 'supported',
+  hasDepthSensor: true,
+  cameraPermission: 'granted',
+  trackingState: 'normal',
+  isLightingChanged: false,
+  isInterrupted: false,
+  isStorageFull: false,
+  viewpoint: 'first',
+  detector: 'real',
+  serverUrl: null,
+};
+
+export function getScenario(): Scenario {
+  return { ...DEFAULT_SCENARIO, ...JSON.parse(localStorage.getItem(SCENARIO_STORAGE_KEY) ?? '{}') };
+}
+
+export function updateScenario(changes: Partial<Scenario>): void {
+  localStorage.setItem(SCENARIO_STORAGE_KEY, JSON.stringify({ ...getScenario(), ...changes }));
+}
+
+/** Reports the changes that the panel makes from the page around the app's frame. */
+export function subscribeToScenario(listener: (scenario: Scenario) => void): Unsubscribe {
+  function handleStorage(event: StorageEvent): void {
+    if (event.key === SCENARIO_STORAGE_KEY) {
+      listener(getScenario());
+    }
+  }
+  window.addEventListener('storage', handleStorage);
+  return () => window.removeEventListener('storage', handleStorage);
+}

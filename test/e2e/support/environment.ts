@@ -1,0 +1,19 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8090);
+export const previewUrl = process.env.PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`;
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+export function findChromium(): string {
+  const candidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
+  const executable = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (executable === undefined) {
+    console.error('Chromium was not found. Install it on PATH, or set CHROMIUM_PATH to its executable.');
+    process.exit(1);
+  }
+  return executable;
+}

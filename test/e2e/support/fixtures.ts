@@ -1,0 +1,43 @@
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+
+import { startTestServer } from '@/test/support/testServer';
+
+import { previewUrl } from './environment';
+import { setScenario } from './scenario';
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+interface TestFixtures {
+  /** Opens another phone with its own storage; it has not loaded the app yet. */
+  openPhone(): Promise<Page>;
+}
+
+export const test = base.extend<TestFixtures, { server: TestServer }>({
+  server: [
+    async ({}, provide) => {
+      const server = await startTestServer({ corsOrigins: [previewUrl] });
+      await provide(server);
+      await server.close();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  openPhone: async ({ browser, server }, provide) => {
+    const contexts: BrowserContext[] = [];
+    const pageErrors: string[] = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+      await setScenario(page, { serverUrl: server.url });
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors).toEqual([]);
+  },
+
+  page: async ({ openPhone }, provide) => provide(await openPhone()),
+});
+
+export { expect };
