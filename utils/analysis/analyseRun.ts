@@ -1,0 +1,44 @@
+import type { Analysis } from '@/types/analysis';
+import type { Run, RunTrack, RunView, TrackPoint } from '@/types/run';
+import { locateObservations } from '@/utils/geometry/locate';
+
+import { analyseFit, analysePoints, type AnalysisOptions } from './analysePoints';
+import { fitManualTiming } from './manualFit';
+
+export type AnalysableRun = Pick<
+  Run,
+  'params' | 'liquid' | 'scaleMarks' | 'events' | 'manualTiming' | 'window' | 'instrumentUncertainties'
+>;
+
+export interface RunAnalysis {
+  points: TrackPoint[];
+  /** Null means "Insufficient steady data". */
+  analysis: Analysis | null;
+}
+
+/**
+ * The points and the analysis of a run, as a pure function of what it stores. Observations are
+ * located again, so corrected conditions take effect; a run without them keeps its stored points.
+ */
+export function analyseRun(
+  run: AnalysableRun,
+  track: Pick<RunTrack, 'observations' | 'points'>,
+  views: RunView[] = [],
+): RunAnalysis {
+  const { params, liquid, scaleMarks, manualTiming, events, window, instrumentUncertainties } = run;
+  const conditions = { params, liquid };
+  const viewing = scaleMarks && { scaleMarks, hasSecondView: views.length > 0 };
+  const options: AnalysisOptions = { conditions, instrumentUncertainties, events, window, viewing };
+
+  if (scaleMarks && manualTiming) {
+    const marks = [manualTiming.start, manualTiming.end].sort((first, second) => first.tMs - second.tMs);
+    const points = locateObservations(marks, scaleMarks, conditions);
+    const fit = points.every((point) => point.confidence > 0) ? fitManualTiming(points[0], points[1]) : null;
+    return { points, analysis: fit && analyseFit(points, fit, options) };
+  }
+  const points =
+    scaleMarks && track.observations.length > 0
+      ? locateObservations(track.observations, scaleMarks, conditions)
+      : track.points;
+  return { points, analysis: analysePoints(points, options) };
+}
