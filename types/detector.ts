@@ -37,3 +37,13 @@ export interface Detector {
 }
 
 export type CreateDetector = (setup: DetectorSetup) => Detector;
+
+/** The weakest term of the calibration quality. `checkScale`: AR and the scale marks disagree on the distance. */
+export type CalibrationAdvice = 'improveTracking' | 'checkScale' | 'moveCloser' | 'showWholeColumn';
+
+export interface CalibrationAssessment {
+  /** From 0 to 1. */
+  quality: number;
+  /** Null when every term is good. */
+  advice: CalibrationAdvice | null;
+}

@@ -64,9 +64,9 @@ export interface Ray {
   direction: Vector3;
 }
 
-/** The liquid column as the scale marks locate it. Heights are the same in the anchor and local frames. */
+/** The liquid column as the scale marks locate it. Heights are in the local frame. */
 export interface Tube {
-  /** Origin of the local frame in the anchor frame; its z is 0. */
+  /** Origin of the local frame in the anchor frame: on the axis, at the bench. */
   axisOrigin: Vector3;
   floorZ: number;
   surfaceZ: number;

@@ -2,11 +2,15 @@ import type { ScaleMarks } from '@/types/calibration';
 import type { Pose, Tube, Vector3 } from '@/types/geometry';
 import type { Conditions } from '@/types/parameters';
 
+import { clamp } from './scalar';
 import { unprojectPixel } from './projection';
 import { addVectors, getHorizontalDirection, scaleVector, subtractVectors } from './vector';
 
 /** Typical of laboratory cylinders. An error of 1 mm changes the velocity by about 0.1 %. */
 export const WALL_THICKNESS_M = 0.002;
+
+/** Beyond this disagreement, the tap or the marks are wrong and the ratio no longer measures AR's error. */
+const MAX_DISTANCE_RATIO = 1.25;
 
 function getElevationTangent(direction: Vector3): number {
   return direction.z / Math.hypot(direction.x, direction.y);
@@ -30,16 +34,19 @@ export function solveTube(scaleMarks: ScaleMarks, { params, liquid }: Conditions
   const heading = getHorizontalDirection(
     addVectors(getHorizontalDirection(top), getHorizontalDirection(bottom)),
   );
-  const floorZ = camera.z + markDistanceM * getElevationTangent(bottom);
+  const distanceRatio = Math.hypot(camera.x, camera.y) / distanceM;
+  // The tap's ray is accurate and its length is not, so the bench lies on that ray at the marks' distance.
+  const cameraHeightM = camera.z / clamp(distanceRatio, 1 / MAX_DISTANCE_RATIO, MAX_DISTANCE_RATIO);
+  const floorZ = cameraHeightM + markDistanceM * getElevationTangent(bottom);
   return {
-    axisOrigin: { ...addVectors(camera, scaleVector(heading, distanceM)), z: 0 },
+    axisOrigin: { ...addVectors(camera, scaleVector(heading, distanceM)), z: camera.z - cameraHeightM },
     floorZ,
     surfaceZ: floorZ + heightM,
     innerRadiusM,
     outerRadiusM,
     refractiveIndex: liquid.refractiveIndex,
     distanceM,
-    distanceRatio: Math.hypot(camera.x, camera.y) / distanceM,
+    distanceRatio,
   };
 }
 
