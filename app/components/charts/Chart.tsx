@@ -2,6 +2,7 @@ import { least } from 'd3-array';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Line } from 'react-native-svg';
 
 import { useFormat } from '@/app/i18n/useFormat';
@@ -14,6 +15,7 @@ import { ChartAxes } from './ChartAxes';
 import { createChartLayout } from './chartLayout';
 import { ChartLegend } from './ChartLegend';
 import { ChartMarks } from './ChartMarks';
+import { ChartPlayhead } from './ChartPlayhead';
 import { ChartSelection, type Selection } from './ChartSelection';
 
 export interface ChartProps {
@@ -34,6 +36,7 @@ export interface ChartProps {
   cursorX?: number | null;
   onCursorChange?(x: number): void;
   selection?: Selection;
+  playheadX?: SharedValue<number>;
 }
 
 export function Chart({
@@ -49,6 +52,7 @@ export function Chart({
   cursorX,
   onCursorChange,
   selection,
+  playheadX,
 }: ChartProps): ReactElement {
   const { colors } = useTheme();
   const format = useFormat();
@@ -116,6 +120,7 @@ export function Chart({
             )}
           </View>
         </GestureDetector>
+        {playheadX && width > 0 && <ChartPlayhead x={playheadX} layout={layout} />}
         {selection && width > 0 && <ChartSelection selection={selection} layout={layout} xUnit={xUnit} />}
       </View>
       {xLabel ? (
