@@ -33,7 +33,8 @@ export function analyseRun(
   if (scaleMarks && manualTiming) {
     const marks = [manualTiming.start, manualTiming.end].sort((first, second) => first.tMs - second.tMs);
     const points = locateObservations(marks, scaleMarks, conditions);
-    const fit = points.every((point) => point.confidence > 0) ? fitManualTiming(points[0], points[1]) : null;
+    const [start, end] = points.filter((point) => point.confidence > 0);
+    const fit = end ? fitManualTiming(start, end) : null;
     return { points, analysis: fit && analyseFit(points, fit, options) };
   }
   const points =
