@@ -22,6 +22,8 @@ export const common = {
     error: 'Something went wrong',
     needsConnection: 'Needs connection',
     needsPermission: 'Needs permission',
+    storageUnreadable:
+      'Viscope could not read its data on this phone. Nothing was deleted. Free some storage or update the app, then try again.',
     crashMessage: 'This screen hit a problem. Your saved runs are safe.',
     notFoundTitle: 'This page does not exist',
     notFoundMessage: 'The link may be out of date or mistyped.',

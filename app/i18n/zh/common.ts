@@ -24,6 +24,7 @@ export const common: typeof english = {
     error: '出了点问题',
     needsConnection: '需要网络连接',
     needsPermission: '需要权限',
+    storageUnreadable: 'Viscope 无法读取本机数据，未删除任何内容。请释放存储空间或更新应用后重试。',
     crashMessage: '此页面遇到问题，已保存的实验不受影响。',
     notFoundTitle: '页面不存在',
     notFoundMessage: '链接可能已过期或输入有误。',
