@@ -1,1 +1,80 @@
-export const simulation = {};
+export const simulation = {
+  title: 'Simulation',
+  trendOnly: 'Trend only',
+  disclaimer:
+    'A simulation explains trends and does not replace a measurement. Your changes are saved to the archive when you leave.',
+  dropAgain: 'Drop again',
+  viewInAr: 'View in AR',
+  saveAsPreset: 'Save as preset',
+  useForRealRun: 'Use for real run',
+  disabledReason: 'Correct the marked value to continue.',
+  fallTime: 'Fall time',
+  realisticSpeed: 'Realistic speed',
+  reynolds: 'Re',
+  tubeDescription: 'Animation of the ball falling through the liquid',
+  status: {
+    holds: 'Stokes’ law holds here',
+    farOff: 'Stokes’ law is far off here',
+    invalid: 'No fall with these values',
+    unknownLiquid: 'Choose a liquid of known viscosity',
+  },
+  farOff: {
+    title: 'The model is {{ratio}} times too fast',
+    detail:
+      'The realistic speed includes the liquid’s inertia and the full effect of the wall, which Stokes’ law leaves out. A thicker liquid or a smaller ball brings the two together.',
+  },
+  liquidFields: {
+    densityKgM3: 'Liquid density',
+    viscosityPaS: 'Viscosity at {{temperature}}',
+    tempCoeff: 'Arrhenius B',
+  },
+  playback: {
+    label: 'Playback',
+    realTime: 'Real time',
+    slow: 'Slow motion {{rate}}×',
+    fast: 'Fast forward {{rate}}×',
+    fit: 'Whole fall in 5 s',
+  },
+  chart: {
+    summary: 'Velocity against time. The ball starts from rest and speeds up towards {{speed}}.',
+    pinnedSummary: 'The pinned curve approaches {{speed}}.',
+    emptySummary: 'Velocity against time. There is no fall with these values.',
+  },
+  pin: {
+    add: 'Pin curve',
+    remove: 'Unpin',
+    hint: 'Pin this curve, then change a value to see both.',
+    legend: 'Pinned (dashed): {{speed}} · {{title}} · {{ball}}',
+  },
+  presets: {
+    title: 'My presets',
+    name: 'Name',
+    nameError: 'Enter a name of at most {{max}} characters',
+    renameTitle: 'Rename preset',
+    actions: 'Rename or delete {{name}}',
+    saved: 'Preset saved',
+    saveFailed: 'The preset was not saved',
+    deleteTitle: 'Delete “{{name}}”?',
+    deleteMessage: 'Runs and simulations that used it keep their values.',
+  },
+  archive: {
+    save: 'Save to archive',
+    saved: 'Simulation saved to the archive',
+    failed: 'The simulation was not saved. Check this phone’s free storage and try again.',
+  },
+  missing: {
+    title: 'Nothing to open',
+    message: 'This simulation or preset has been deleted.',
+    action: 'New simulation',
+  },
+  ar: {
+    placeTitle: 'Tap the bench',
+    placeMessage: 'A true-to-scale cylinder appears there. Walk around it, or tap again to move it.',
+    placeAhead: 'Place in front of me',
+    noSurface: 'No surface there yet. Move the phone slowly over the bench, then try again.',
+    showOrbit: 'View in 3D',
+    unavailable: 'Shown in 3D, because AR or the camera is not available.',
+    cameraDescription: 'Camera view',
+    placedDescription: 'Camera view with the virtual cylinder',
+  },
+};

@@ -1,3 +1,81 @@
 import type { simulation as english } from '../en/simulation';
 
-export const simulation: typeof english = {};
+export const simulation: typeof english = {
+  title: '模拟',
+  trendOnly: '仅示趋势',
+  disclaimer: '模拟只用于说明趋势，不能代替实测。离开本页时，修改会保存到档案。',
+  dropAgain: '再落一次',
+  viewInAr: '在 AR 中查看',
+  saveAsPreset: '存为预设',
+  useForRealRun: '用于实测',
+  disabledReason: '请先修正标出的数值。',
+  fallTime: '下落时间',
+  realisticSpeed: '实际速度',
+  reynolds: 'Re',
+  tubeDescription: '小球在液体中下落的动画',
+  status: {
+    holds: '斯托克斯定律在此适用',
+    farOff: '斯托克斯定律在此严重偏离实际',
+    invalid: '当前数值下小球无法下落',
+    unknownLiquid: '请选择黏度已知的液体',
+  },
+  farOff: {
+    title: '模型速度是实际的 {{ratio}} 倍',
+    detail:
+      '实际速度计入了液体惯性和完整的管壁效应，而斯托克斯定律没有。改用更黏的液体或更小的球，两者就会接近。',
+  },
+  liquidFields: {
+    densityKgM3: '液体密度',
+    viscosityPaS: '{{temperature}} 时的黏度',
+    tempCoeff: '阿伦尼乌斯系数 B',
+  },
+  playback: {
+    label: '播放速度',
+    realTime: '实时',
+    slow: '慢放 {{rate}}×',
+    fast: '快进 {{rate}}×',
+    fit: '5 秒播完全程',
+  },
+  chart: {
+    summary: '速度随时间的变化。小球从静止开始加速，趋近 {{speed}}。',
+    pinnedSummary: '固定的曲线趋近 {{speed}}。',
+    emptySummary: '速度随时间的变化。当前数值下小球无法下落。',
+  },
+  pin: {
+    add: '固定曲线',
+    remove: '取消固定',
+    hint: '固定这条曲线，再修改数值即可对比。',
+    legend: '已固定（虚线）：{{speed}} · {{title}} · {{ball}}',
+  },
+  presets: {
+    title: '我的预设',
+    name: '名称',
+    nameError: '请输入名称，最多 {{max}} 个字符',
+    renameTitle: '重命名预设',
+    actions: '重命名或删除 {{name}}',
+    saved: '预设已保存',
+    saveFailed: '预设未能保存',
+    deleteTitle: '删除“{{name}}”？',
+    deleteMessage: '使用过它的实验和模拟会保留各自的数值。',
+  },
+  archive: {
+    save: '保存到档案',
+    saved: '模拟已保存到档案',
+    failed: '模拟未能保存。请检查手机的可用空间后重试。',
+  },
+  missing: {
+    title: '无法打开',
+    message: '这个模拟或预设已被删除。',
+    action: '新建模拟',
+  },
+  ar: {
+    placeTitle: '点按实验台',
+    placeMessage: '等比例的量筒会出现在那里。可以绕着它观察，再次点按即可移动。',
+    placeAhead: '放在我面前',
+    noSurface: '那里还没有识别到平面。请在台面上方缓慢移动手机后重试。',
+    showOrbit: '三维查看',
+    unavailable: 'AR 或相机不可用，已改为三维显示。',
+    cameraDescription: '相机画面',
+    placedDescription: '带有虚拟量筒的相机画面',
+  },
+};
