@@ -12,6 +12,9 @@ const MIN_HALF_WIDTH = 2;
 /** Of the moving samples; evens out errors that last several frames, such as a graduation mark. */
 const MIN_HALF_WIDTH_FRACTION = 0.04;
 
+/** Bounds the allowance for correlated noise, which a smoothly curved track resembles. */
+const MAX_CORRELATION_GAIN = 4;
+
 interface LocalLine {
   /** In m/s. */
   slope: number;
@@ -77,5 +80,8 @@ export function calculateLocalSlopes(samples: Samples, movingRange: IndexRange):
   const residualsM = fitForNoise(whiteNoiseM)
     .slice(start, end + 1)
     .map((line) => Math.abs(line.residualM));
-  return fitForNoise(Math.max(whiteNoiseM, estimateDeviation(residualsM))).map((line) => line.slope);
+  const noiseM = Math.max(whiteNoiseM, estimateDeviation(residualsM));
+  // √((1 + ρ)/(1 − ρ)), with the correlation ρ of neighbouring samples estimated as 1 − (white/total)².
+  const correlationGain = Math.min(Math.sqrt(2 * (noiseM / whiteNoiseM) ** 2 - 1), MAX_CORRELATION_GAIN);
+  return fitForNoise(noiseM * correlationGain).map((line) => line.slope);
 }

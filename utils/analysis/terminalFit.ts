@@ -2,11 +2,11 @@ import type { TerminalFit, TimeWindow } from '@/types/analysis';
 import type { KeyEvent } from '@/types/run';
 
 import { calculateLocalSlopes } from './localSlopes';
+import { removeOutliers } from './outliers';
 import {
   findMovingRange,
   type HeightPoint,
   type IndexRange,
-  removeOutliers,
   type Samples,
   selectSamples,
   sliceSamples,
@@ -85,7 +85,8 @@ export function fitTerminalVelocity(
     pointCount: residuals.length,
     residualRmsM,
     vTerminal: slope,
-    standardError: Math.max(slopeError, estimateBlockSlopeError(windowSamples)),
+    // A speed that drifts is taken as uniformly distributed over its range.
+    standardError: Math.max(slopeError, estimateBlockSlopeError(windowSamples), speedChange / Math.sqrt(12)),
     isSteady: !isSpeedingUp && isSteady(velocities.slice(range.start, range.end + 1)),
     hasDrift: speedChange > MAX_RELATIVE_DRIFT * slope,
   };

@@ -1,7 +1,8 @@
 import type { KeyEvent } from '@/types/run';
 
 import { calculateLocalSlopes } from './localSlopes';
-import { findMovingRange, type HeightPoint, removeOutliers, selectSamples } from './samples';
+import { removeOutliers } from './outliers';
+import { findMovingRange, type HeightPoint, selectSamples } from './samples';
 
 export interface VelocitySample {
   tMs: number;

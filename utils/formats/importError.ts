@@ -3,7 +3,8 @@ export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
 const MESSAGES = {
   fileTooLarge: () => `The file is larger than ${MAX_IMPORT_BYTES} bytes.`,
   notText: () => 'The file is not UTF-8 text. Save it as CSV (UTF-8).',
-  noData: () => 'The file has no rows with numbers in at least two columns.',
+  noData: () =>
+    'The file has no rows with numbers in at least two columns. Units belong in the header, not in the cells.',
   unclosedQuote: ({ line }) => `Line ${line} has a quotation mark that is not closed.`,
   extraCells: ({ line }) =>
     `Line ${line} has more cells than the header. Check for a delimiter inside a number.`,

@@ -92,7 +92,18 @@ function findDataStart(lines: string[], layout: Layout): number {
     }
   }
   if (start < 0) throw new ImportError('noData');
-  return start;
+  return includeDamagedRows(lines, start, layout);
+}
+
+/** Moves `start` up to the header, so that a damaged first row is reported and not taken for a title. */
+function includeDamagedRows(lines: string[], start: number, layout: Layout): number {
+  const isFullRow = (line: string): boolean =>
+    isContent(line) && trimEmptyTail(splitLine(line, layout.delimiter)).length === layout.columnCount;
+  const headerIndex = lines
+    .slice(0, start)
+    .findLastIndex((line) => !isFullRow(line) || isTextLine(line, layout));
+  const hasHeader = headerIndex >= 0 && isFullRow(lines[headerIndex]);
+  return hasHeader ? headerIndex + 1 : start;
 }
 
 function readBatch(lines: string[], firstLine: number, delimiter: Delimiter): TableRow[] {

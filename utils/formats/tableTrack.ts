@@ -42,7 +42,10 @@ function getCell(row: TableRow, column: number): string {
 function chooseDecimalMark(rows: TableRow[], column: number, otherColumn: number): DecimalMark {
   const ownMark = findDecimalMark(rows.map((row) => getCell(row, column)));
   if (ownMark !== null) return ownMark;
-  const mark = findDecimalMark(rows.map((row) => getCell(row, otherColumn))) ?? '.';
+  const otherMark = findDecimalMark(rows.map((row) => getCell(row, otherColumn)));
+  // Beside 992, a 1,008 can only be a thousand when the file's decimal mark is the point.
+  if (otherMark !== null && rows.some((row) => /^\d{3}$/.test(getCell(row, column)))) return otherMark;
+  const mark = otherMark ?? '.';
   const doubtfulRow = rows.find(
     (row) => isAmbiguousCell(getCell(row, column)) && !getCell(row, column).includes(mark),
   );
