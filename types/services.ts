@@ -55,6 +55,13 @@ export interface DocumentExchange {
   pickFile(): Promise<PickedFile | null>;
   shareText(file: { name: string; mimeType: string; text: string }): Promise<void>;
   sharePdf(file: { name: string; html: string }): Promise<void>;
+  /** Downloads `url` and shares the result; rejects unless the response is a success. */
+  shareDownload(file: {
+    name: string;
+    mimeType: string;
+    url: string;
+    headers: Record<string, string>;
+  }): Promise<void>;
   print(html: string): Promise<void>;
 }
 

@@ -67,6 +67,7 @@ export interface FakeDocumentExchange extends DocumentExchange {
   pickedFile: PickedFile | null;
   sharedTexts: { name: string; mimeType: string; text: string }[];
   sharedPdfs: { name: string; html: string }[];
+  sharedDownloads: Parameters<DocumentExchange['shareDownload']>[0][];
   printedPages: string[];
 }
 
@@ -79,10 +80,12 @@ export function createFakeDocumentExchange(): FakeDocumentExchange {
     pickedFile: null,
     sharedTexts: [],
     sharedPdfs: [],
+    sharedDownloads: [],
     printedPages: [],
     pickFile: async () => exchange.pickedFile,
     shareText: async (file) => void exchange.sharedTexts.push(file),
     sharePdf: async (file) => void exchange.sharedPdfs.push(file),
+    shareDownload: async (file) => void exchange.sharedDownloads.push(file),
     print: async (html) => void exchange.printedPages.push(html),
   };
   return exchange;
