@@ -1,3 +1,75 @@
 import type { sync as english } from '../en/sync';
 
-export const sync: typeof english = {};
+export const sync: typeof english = {
+  states: {
+    local: '仅本机',
+    uploading: '上传中',
+    synced: '已同步',
+    failed: '上传失败',
+    videoPending: '视频待上传',
+  },
+  status: {
+    localOnly: '已保存在本机。登录后即可备份。',
+    waiting: '已保存在本机，即将上传。',
+    waitingOffline: '已保存在本机，联网后自动上传。',
+    retrying: '已保存在本机，Viscope 会继续尝试。',
+    failed: '实验记录仍安全保存在本机。{{advice}}',
+    result: '正在上传结果',
+    video: '正在上传视频',
+    videoWaiting: '结果已上传，视频仍只保存在本机。',
+    uploadVideo: '立即上传视频',
+    retry: '立即重试',
+    signIn: '登录',
+  },
+  pendingCount_one: '{{count}} 项待上传',
+  pendingCount_other: '{{count}} 项待上传',
+  sessionExpired: {
+    title: '请重新登录',
+    message: '登录已过期。实验记录仍保存在本机，重新登录后会自动上传。',
+  },
+  notices: {
+    dismiss: '知道了',
+    editOverruled: {
+      toast: '实验 {{displayCode}} 在你的修改送达前已通过审核。',
+      title: '你的修改未生效',
+      message: '修改送达前，该实验已通过审核，因此显示的是通过时的数值。',
+    },
+    deletionOverruled: {
+      toast: '实验 {{displayCode}} 无法删除，已回到档案中。',
+      title: '该实验未被删除',
+      message: '删除请求送达前它已通过审核，或你已无权删除。',
+    },
+    reviewOutdated: {
+      toast: '实验 {{displayCode}} 已在其他设备上更改，请重新审核。',
+      title: '请重新审核该实验',
+      message: '你的决定送达前，它已在其他设备上更改。',
+    },
+    becameSolo: {
+      toast: '房间未接收实验 {{displayCode}}，已保存为个人实验。',
+      title: '已保存为个人实验',
+      message: '你已不能在该房间记录实验。之后仍可将它提交到房间。',
+    },
+  },
+  errorToast: '{{title}}。{{message}}',
+  errors: {
+    offline: { title: '需要网络连接', message: '无法连接服务器。请检查网络后重试。' },
+    timeout: { title: '需要网络连接', message: '服务器响应超时，请重试。' },
+    server: { title: '服务器故障', message: '服务器暂时无法使用，请稍后重试。' },
+    unauthorized: { title: '请重新登录', message: '登录已过期。' },
+    signedOut: { title: '需要账号', message: '登录后即可使用此功能。' },
+    forbidden: { title: '需要权限', message: '你的账号无权执行此操作，请联系房间主持人。' },
+    notFound: { title: '未找到', message: '该内容不存在，或未与你共享。' },
+    conflict: { title: '内容已更改', message: '其他人刚刚更改了此内容，请核对后重试。' },
+    gone: { title: '已删除', message: '该内容已被删除。' },
+    tooLarge: { title: '内容过大', message: '每次实验最多 100,000 个点，每段视频最大 1 GB。' },
+    invalid: { title: '未被接受', message: '服务器拒绝了这些数值，请检查后重试。' },
+    rateLimited: { title: '尝试次数过多', message: '请等待几分钟后再试。' },
+    storage: { title: '存储出错', message: '本机无法读取或保存数据。请释放一些空间后重试。' },
+    unexpected: { title: '出错了', message: '请重试。若问题持续，请重启 Viscope。' },
+    invalid_code: { title: '验证码错误', message: '验证码不正确或已过期。' },
+    email_domain_not_allowed: { title: '需要权限', message: '此服务器只接受学校的邮箱地址。' },
+    mail_failed: { title: '邮件未发出', message: '服务器无法发送邮件，请稍后重试。' },
+    quota_exceeded: { title: '账号存储空间已满', message: '请删除不再需要的实验后重试。' },
+    run_accepted: { title: '已通过审核', message: '已通过审核的实验不能再修改。' },
+  },
+};

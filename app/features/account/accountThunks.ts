@@ -1,0 +1,110 @@
+import { getDownloadDirectory } from '@/app/features/library/paths';
+import { createApiClient, unwrap } from '@/app/services/api/client';
+import { RequestError } from '@/app/services/api/errors';
+import type { AppThunk } from '@/app/store/types';
+import type { Account } from '@/types/account';
+
+import { accountUpdated, selectAccount } from './accountSlice';
+import { requireConnection } from './profileContext';
+import { profileRecord, switchProfile } from './profileThunks';
+import { parseServerUrl } from './serverUrl';
+import { saveTokens } from './tokenSession';
+
+export interface SignInTarget {
+  serverUrl: string;
+  email: string;
+}
+
+export function continueWithoutAccount(): AppThunk {
+  return switchProfile({ kind: 'localOnly' });
+}
+
+export function requestSignInCode({ serverUrl, email }: SignInTarget, language: 'en' | 'zh'): AppThunk {
+  return async () => {
+    await unwrap(createApiClient({ baseUrl: serverUrl }).POST('/auth/code', { body: { email, language } }));
+  };
+}
+
+export function verifySignInCode({ serverUrl, email }: SignInTarget, code: string): AppThunk<Account> {
+  return async (dispatch, _getState, { tokenStore, server }) => {
+    if ('problem' in parseServerUrl(serverUrl, server.allowsCleartext)) {
+      throw new RequestError('invalid', `serverUrl "${serverUrl}" must be an HTTPS address`);
+    }
+    const client = createApiClient({ baseUrl: serverUrl });
+    const { token, refreshToken, user } = await unwrap(
+      client.POST('/auth/verify', { body: { email, code } }),
+    );
+    const account = { serverUrl, userId: user.id, email: user.email, displayName: user.displayName };
+    await saveTokens(tokenStore, account, { token, refreshToken });
+    await dispatch(switchProfile({ kind: 'signedIn', account }));
+    return account;
+  };
+}
+
+export function updateDisplayName(displayName: string): AppThunk {
+  return async (dispatch, getState, dependencies) => {
+    const user = await unwrap(
+      requireConnection(dependencies).client.PATCH('/users/me', { body: { displayName } }),
+    );
+    const current = selectAccount(getState());
+    if (current?.userId !== user.id) return;
+    const account = { ...current, displayName: user.displayName };
+    await dispatch(profileRecord.save({ kind: 'signedIn', account }));
+    dispatch(accountUpdated(account));
+  };
+}
+
+/** A valid access token, for connections that the API client does not make. */
+export function getAccessToken(): AppThunk<string> {
+  return async (_dispatch, _getState, dependencies) =>
+    requireConnection(dependencies).tokens.getAccessToken();
+}
+
+/** Keeps the account's library on the phone, so its unsynced runs upload at the next sign-in. */
+export function signOut(): AppThunk {
+  return async (dispatch, _getState, dependencies) => {
+    const { tokens, serverUrl } = requireConnection(dependencies);
+    await dispatch(switchProfile(null));
+    const refreshToken = await tokens.close();
+    if (!refreshToken) return;
+    // Signing out works offline too; the phone has then discarded the only copy of the tokens.
+    await createApiClient({ baseUrl: serverUrl })
+      .POST('/auth/sign-out', { body: { refreshToken } })
+      .catch(() => undefined);
+  };
+}
+
+export function exportAccount(): AppThunk {
+  return async (_dispatch, _getState, dependencies) => {
+    const { tokens, serverUrl } = requireConnection(dependencies);
+    // A renewal reports a missing connection or an expired session before the download starts.
+    const headers = { Authorization: `Bearer ${await tokens.renewAccessToken()}` };
+    const url = `${serverUrl}/users/me/export`;
+    await dependencies.documentExchange.shareDownload({
+      name: 'viscope-export.zip',
+      mimeType: 'application/zip',
+      url,
+      headers,
+    });
+  };
+}
+
+/** Deletes the account on the server, and then everything that the phone holds of it. */
+export function deleteAccount(): AppThunk {
+  return async (dispatch, _getState, dependencies) => {
+    const { transferClient, tokens, syncEngine, library } = requireConnection(dependencies);
+    const { storage, runs, calibrations } = library;
+    await unwrap(transferClient.DELETE('/users/me'));
+    await dispatch(switchProfile(null));
+    await tokens.close();
+    await syncEngine.stop();
+    await runs.updateMany(
+      (await runs.listAll()).map(({ id }) => id),
+      (record) => record && 'evict',
+    );
+    for (const { directory } of await calibrations.listItems()) await storage.fileStore.remove(directory);
+    await storage.fileStore.remove(getDownloadDirectory(storage.profileKey));
+    await storage.removeAll();
+    dependencies.libraries.delete(storage.profileKey);
+  };
+}

@@ -1,0 +1,198 @@
+import { RequestError } from '@/app/services/api/errors';
+import type { LibraryRun, RunFilter, RunSort } from '@/types/library';
+import type { RunAttachments, RunTrack } from '@/types/run';
+
+import type { ProfileStorage } from './ProfileStorage';
+import { RunIndex } from './RunIndex';
+import { type RunRecord, toLibraryRun } from './runRecord';
+import { type RunSummary, summarizeRun } from './runSummary';
+
+/** The result of a change: a record to store, null to leave the run as it is, or one of the removals. */
+export type RunWrite =
+  | RunRecord
+  | null
+  /** Removes the record and its files, and leaves a tombstone that no later server copy can pass. */
+  | 'purge'
+  /** Removes the record and its files; the run may be fetched again. */
+  | 'evict'
+  /** Removes only the record, whose files another profile now owns. */
+  | 'detach';
+
+export type RunUpdate = (record: RunRecord | null, index: number) => RunWrite | Promise<RunWrite>;
+
+export interface RunChangeEvent {
+  runId: string;
+  previous: RunRecord | null;
+  current: RunRecord | null;
+}
+
+type JournalEntry = { id: string; startedAt: string };
+
+const JOURNAL_KEY = 'index/journal';
+const getRecordKey = (runId: string): string => `runs/${runId}`;
+const getTombstoneKey = (runId: string): string => `tombstones/${runId}`;
+
+export function getAttachmentsPath({ directory }: RunRecord): string {
+  return `${directory}/attachments.json`;
+}
+
+/** The runs of one profile. Writes are serialised, and one that is interrupted is indexed at the next use. */
+export class RunRepository {
+  private readonly index: RunIndex;
+  private isIndexConsistent = false;
+  private uploadingRunId: string | null = null;
+
+  constructor(
+    private readonly storage: ProfileStorage,
+    private readonly onChange: (events: RunChangeEvent[]) => void,
+  ) {
+    this.index = new RunIndex(storage);
+  }
+
+  get(runId: string): Promise<RunRecord | null> {
+    return this.storage.read<RunRecord>(getRecordKey(runId));
+  }
+
+  /** In the order of `runIds`, without the runs that are absent or deleted. */
+  async getRuns(runIds: string[]): Promise<LibraryRun[]> {
+    const records = await this.storage.readMany<RunRecord>(runIds.map(getRecordKey));
+    return records.flatMap((record) =>
+      record && !record.isDeleted ? toLibraryRun(record, record.run.id === this.uploadingRunId) : [],
+    );
+  }
+
+  async isDeleted(runId: string): Promise<boolean> {
+    return (await this.get(runId))?.isDeleted ?? (await this.storage.read(getTombstoneKey(runId))) !== null;
+  }
+
+  query(filter: RunFilter, sort: RunSort = 'newest', limit = Infinity): Promise<RunSummary[]> {
+    return this.withIndex(() => this.index.query(filter, sort, limit));
+  }
+
+  listAll(): Promise<RunSummary[]> {
+    return this.withIndex(() => this.index.listAll());
+  }
+
+  listPending(): Promise<RunSummary[]> {
+    return this.withIndex(() => this.index.listPending());
+  }
+
+  countPending(): Promise<number> {
+    return this.withIndex(() => this.index.countPending());
+  }
+
+  /** The record with its track, read under the lock so that the two belong together. */
+  getWithTrack(runId: string): Promise<{ record: RunRecord | null; track: RunTrack | null }> {
+    return this.storage.runExclusive(async () => {
+      const record = await this.get(runId);
+      if (!record?.trackFileName) return { record, track: null };
+      return {
+        record,
+        track: await this.storage.readFile<RunTrack>(`${record.directory}/${record.trackFileName}`),
+      };
+    });
+  }
+
+  async getAttachments(record: RunRecord): Promise<RunAttachments> {
+    return (
+      (await this.storage.readFile<RunAttachments>(getAttachmentsPath(record))) ?? {
+        references: [],
+        views: [],
+      }
+    );
+  }
+
+  /** Not stored, so that a run whose upload was killed reads as `local`. */
+  setUploadingRun(runId: string | null): void {
+    const runIds = [this.uploadingRunId, runId].filter((id) => id !== null);
+    this.uploadingRunId = runId;
+    this.notifyChanged(runIds);
+  }
+
+  /** Announces a change that is not in the record. */
+  notifyChanged(runIds: string[]): void {
+    this.onChange(runIds.map((runId) => ({ runId, previous: null, current: null })));
+  }
+
+  /** Changes a run that the user can see; throws when it is absent or deleted. */
+  async edit(runId: string, change: (record: RunRecord) => RunWrite | Promise<RunWrite>): Promise<void> {
+    await this.updateMany([runId], (record) => {
+      if (!record || record.isDeleted) throw new RequestError('gone', `Run "${runId}" is not stored`);
+      return change(record);
+    });
+  }
+
+  /** Changes a run if it is stored. */
+  async update(runId: string, change: (record: RunRecord) => RunWrite | Promise<RunWrite>): Promise<void> {
+    await this.updateMany([runId], (record) => record && change(record));
+  }
+
+  /** `update` runs under the lock, and may write files before it returns the record that names them. */
+  updateMany(runIds: string[], update: RunUpdate): Promise<void> {
+    return this.withIndex(async () => {
+      const records = await this.storage.readMany<RunRecord>(runIds.map(getRecordKey));
+      const tombstones = await this.storage.readMany(runIds.map(getTombstoneKey));
+      const writes: [RunChangeEvent, RunWrite][] = [];
+      for (const [index, runId] of runIds.entries()) {
+        const previous = records[index];
+        const write = !previous && tombstones[index] ? null : await update(previous, index);
+        if (write === null || JSON.stringify(write) === JSON.stringify(previous)) continue;
+        writes.push([{ runId, previous, current: typeof write === 'string' ? null : write }, write]);
+      }
+      if (writes.length > 0) await this.commit(writes);
+    });
+  }
+
+  private async commit(writes: [RunChangeEvent, RunWrite][]): Promise<void> {
+    const events = writes.map(([event]) => event);
+    const journal = events.flatMap(({ runId, previous, current }): JournalEntry[] => {
+      const record = current ?? previous;
+      return record ? [{ id: runId, startedAt: record.run.startedAt }] : [];
+    });
+    // Files of a removed run go first: an interruption then leaves a record that is removed again.
+    for (const [{ previous }, write] of writes) {
+      if (previous && (write === 'purge' || write === 'evict'))
+        await this.storage.fileStore.remove(previous.directory);
+    }
+
+    // AsyncStorage has no transaction on iOS, so the journal names the runs whose index entries may be stale.
+    this.isIndexConsistent = false;
+    await this.storage.write(JOURNAL_KEY, journal);
+    await this.storage.writeMany(
+      writes.flatMap(([{ runId, current }, write]): [string, unknown][] => {
+        if (write === 'purge') return [[getTombstoneKey(runId), true]];
+        return current ? [[getRecordKey(runId), current]] : [];
+      }),
+    );
+    await this.storage.remove(
+      events.filter(({ current }) => !current).map(({ runId }) => getRecordKey(runId)),
+    );
+    await this.reindex(journal);
+
+    for (const { previous, current } of events) {
+      if (current && previous?.trackFileName && previous.trackFileName !== current.trackFileName) {
+        await this.storage.fileStore.remove(`${previous.directory}/${previous.trackFileName}`);
+      }
+    }
+    this.onChange(events);
+  }
+
+  private async reindex(journal: JournalEntry[]): Promise<void> {
+    if (journal.length > 0) {
+      const records = await this.storage.readMany<RunRecord>(journal.map(({ id }) => getRecordKey(id)));
+      await this.index.apply(
+        records.map((record, index) => ({ ...journal[index], summary: record && summarizeRun(record) })),
+      );
+      await this.storage.remove([JOURNAL_KEY]);
+    }
+    this.isIndexConsistent = true;
+  }
+
+  private withIndex<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return this.storage.runExclusive(async () => {
+      if (!this.isIndexConsistent)
+        await this.reindex((await this.storage.read<JournalEntry[]>(JOURNAL_KEY)) ?? []);
+      return operation();
+    });
+  }
+}

@@ -1,0 +1,160 @@
+import type { AttachmentChange, PendingUpload, RunRecord } from '@/app/features/library/storage/runRecord';
+import { unwrap } from '@/app/services/api/client';
+import { hasErrorKind, RequestError, toApiError } from '@/app/services/api/errors';
+import type { Run, RunTrack } from '@/types/run';
+
+import { fetchServerRun } from './pullRuns';
+import { pushCalibration } from './pushCalibration';
+import type { ProgressListener, Remote } from './remote';
+import { rebaseRecord, type ServerRun, takeServerCopy } from './serverCopy';
+
+/** Elements of each track array in one request, as the server requires. */
+const BATCH_SIZE = 2000;
+/** Bounds the rounds in which edits on this phone or elsewhere keep overtaking the upload. */
+const MAX_ROUND_COUNT = 10;
+
+function countBatches({ points, observations, cameraPath }: RunTrack): number {
+  return Math.ceil(Math.max(points.length, observations.length, cameraPath.length) / BATCH_SIZE);
+}
+
+function sliceBatch({ points, observations, cameraPath }: RunTrack, batchIndex: number): RunTrack {
+  const range = [batchIndex * BATCH_SIZE, (batchIndex + 1) * BATCH_SIZE];
+  return {
+    points: points.slice(...range),
+    observations: observations.slice(...range),
+    cameraPath: cameraPath.slice(...range),
+  };
+}
+
+async function sendVersion(
+  remote: Remote,
+  version: { uploadId: string; run: Run; track: RunTrack | null },
+  onProgress: ProgressListener,
+): Promise<ServerRun> {
+  const { uploadId, run, track } = version;
+  const path = { runId: run.id, uploadId };
+  const batchCount = track && countBatches(track);
+  let status = await unwrap(
+    remote.client.PUT('/runs/{runId}', { params: { path }, body: { uploadId, run, batchCount } }),
+  );
+  if (track && batchCount) {
+    for (const batchIndex of status.missingBatchIndexes) {
+      onProgress(1 - status.missingBatchIndexes.length / batchCount);
+      status = await unwrap(
+        remote.transferClient.PUT('/runs/{runId}/uploads/{uploadId}/batches/{batchIndex}', {
+          params: { path: { ...path, batchIndex } },
+          body: sliceBatch(track, batchIndex),
+        }),
+      );
+    }
+  }
+  if (!status.run)
+    throw new RequestError('server', `Upload "${uploadId}" is incomplete after its last batch`);
+  return status.run;
+}
+
+async function pushVersion(
+  remote: Remote,
+  run: Run,
+  upload: PendingUpload,
+  track: RunTrack | null,
+  onProgress: ProgressListener,
+): Promise<void> {
+  const { runs, crypto } = remote.library;
+  if (upload.includesTrack && !track) throw new RequestError('storage', `Run "${run.id}" has no track file`);
+  if (run.calibrationId && run.revision === 0) await pushCalibration(remote, run.calibrationId);
+  await runs.update(
+    run.id,
+    (record) =>
+      record.upload && {
+        ...record,
+        upload: { ...record.upload, sentIds: [...new Set([...record.upload.sentIds, upload.id])] },
+      },
+  );
+
+  try {
+    const version = { uploadId: upload.id, run, track: upload.includesTrack ? track : null };
+    const serverRun = await sendVersion(remote, version, onProgress);
+    await runs.update(run.id, (record) =>
+      record.upload?.id === upload.id
+        ? takeServerCopy(record, serverRun)
+        : rebaseRecord(record, serverRun, crypto.createUuid()),
+    );
+  } catch (error) {
+    const { kind, field } = toApiError(error);
+    if (kind === 'conflict') {
+      const serverRun = await fetchServerRun(remote, run.id);
+      await runs.update(run.id, (record) => rebaseRecord(record, serverRun, crypto.createUuid()));
+    } else if (field === 'run.calibrationId') {
+      // The calibration is the anchor of a room from which the user has been removed.
+      await runs.update(run.id, (record) => ({ ...record, run: { ...record.run, calibrationId: null } }));
+    } else {
+      throw error;
+    }
+  }
+}
+
+async function pushDeletion(remote: Remote, { run, upload }: RunRecord): Promise<void> {
+  const { runs } = remote.library;
+  try {
+    const params = { path: { runId: run.id }, query: { revision: run.revision } };
+    await unwrap(remote.client.DELETE('/runs/{runId}', { params }));
+  } catch (error) {
+    if (!hasErrorKind(error, 'conflict', 'forbidden', 'notFound')) throw error;
+    if (!hasErrorKind(error, 'notFound')) {
+      const serverRun = await fetchServerRun(remote, run.id);
+      const isOwnAcceptance =
+        serverRun.canDelete && run.state === 'accepted' && upload?.sentIds.includes(serverRun.uploadId);
+      return runs.update(run.id, (record) => {
+        const copy = rebaseRecord(record, serverRun, remote.library.crypto.createUuid());
+        return isOwnAcceptance ? copy : { ...copy, isDeleted: false, notice: 'deletionOverruled' };
+      });
+    }
+  }
+  await runs.update(run.id, () => 'purge');
+}
+
+async function pushAttachment(remote: Remote, record: RunRecord, change: AttachmentChange): Promise<void> {
+  const { library, transferClient } = remote;
+  const { references, views } = await library.runs.getAttachments(record);
+  const { attachmentId } = change;
+  const runId = record.run.id;
+  const reference = references.find(({ id }) => id === attachmentId);
+  const view = views.find(({ id }) => id === attachmentId);
+  const params = { path: { runId, referenceId: attachmentId, viewId: attachmentId } };
+
+  if (view) {
+    await unwrap(transferClient.PUT('/runs/{runId}/views/{viewId}', { params, body: view }));
+  } else if (reference) {
+    await unwrap(transferClient.PUT('/runs/{runId}/references/{referenceId}', { params, body: reference }));
+  } else {
+    await unwrap(transferClient.DELETE('/runs/{runId}/references/{referenceId}', { params }));
+  }
+  await library.runs.update(runId, (current) => ({
+    ...current,
+    attachmentChanges: current.attachmentChanges.filter(
+      (other) => other.attachmentId !== attachmentId || other.changeId !== change.changeId,
+    ),
+  }));
+}
+
+/** Sends everything but the video. Each step is idempotent, so a failure at any point can be retried. */
+export async function pushRunResult(
+  remote: Remote,
+  runId: string,
+  onProgress: ProgressListener,
+): Promise<void> {
+  for (let roundIndex = 0; roundIndex < MAX_ROUND_COUNT; roundIndex++) {
+    const { record, track } = await remote.library.runs.getWithTrack(runId);
+    if (record?.isDeleted) {
+      await pushDeletion(remote, record);
+    } else if (record?.upload) {
+      await pushVersion(remote, record.run, record.upload, track, onProgress);
+    } else if (record?.attachmentChanges.length) {
+      for (const change of record.attachmentChanges) await pushAttachment(remote, record, change);
+    } else {
+      return;
+    }
+  }
+  throw new RequestError('conflict', `Run "${runId}" still changes after ${MAX_ROUND_COUNT} upload rounds`);
+}

@@ -1,0 +1,56 @@
+import { requireLibrary } from '@/app/features/account/profileContext';
+import { baseApi } from '@/app/services/api/baseApi';
+import type { AppThunk, SynchronousThunk } from '@/app/store/types';
+import type { SyncNotice } from '@/types/library';
+import type { Run } from '@/types/run';
+
+import { type Connectivity, connectivityChanged, selectIsOnline } from './syncSlice';
+
+/** Resolves when nothing more can be sent or fetched now; does nothing without an account. */
+export function synchronize(): AppThunk {
+  return async (_dispatch, _getState, { profileContext }) => {
+    await profileContext?.connection?.syncEngine.synchronize();
+  };
+}
+
+export function updateConnectivity(connectivity: Connectivity): AppThunk {
+  return async (dispatch, getState) => {
+    const wasOnline = selectIsOnline(getState());
+    dispatch(connectivityChanged(connectivity));
+    if (connectivity.isOnline && !wasOnline) dispatch(baseApi.internalActions.onOnline());
+    await dispatch(synchronize());
+  };
+}
+
+/** Uploads a run now; `includesVideo` overrides the video upload policy. */
+export function retryRunUpload(runId: string, includesVideo: boolean): AppThunk {
+  return async (_dispatch, _getState, { profileContext }) => {
+    await profileContext?.connection?.syncEngine.retryRuns([runId], includesVideo);
+  };
+}
+
+export function retryAllUploads(includesVideo: boolean): AppThunk {
+  return async (_dispatch, _getState, dependencies) => {
+    const syncEngine = dependencies.profileContext?.connection?.syncEngine;
+    const runIds = (await requireLibrary(dependencies).runs.listPending()).map(({ id }) => id);
+    await syncEngine?.retryRuns(runIds, includesVideo);
+  };
+}
+
+export function dismissSyncNotice(runId: string): AppThunk {
+  return (_dispatch, _getState, dependencies) =>
+    requireLibrary(dependencies).runs.update(runId, (record) => ({ ...record, notice: null }));
+}
+
+/** Returns the function that ends the subscription, which covers the current profile only. */
+export function subscribeToSyncNotices(
+  listener: (notice: SyncNotice, run: Run) => void,
+): SynchronousThunk<(() => void) | undefined> {
+  return (_dispatch, _getState, { profileContext }) =>
+    profileContext?.library.subscribe((event) => {
+      if (event.kind !== 'runs') return;
+      for (const { previous, current } of event.changes) {
+        if (current?.notice && current.notice !== previous?.notice) listener(current.notice, current.run);
+      }
+    });
+}

@@ -1,0 +1,43 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/app/components/toast';
+
+import { toApiError } from './errors';
+
+export interface ErrorMessage {
+  title: string;
+  message: string;
+}
+
+/** Server error codes that say more than their HTTP status. */
+const DESCRIBED_CODES = [
+  'invalid_code',
+  'email_domain_not_allowed',
+  'mail_failed',
+  'quota_exceeded',
+  'run_accepted',
+] as const;
+
+/** Translates any thrown value into a cause and a next step. */
+export function useErrorMessage(): (error: unknown) => ErrorMessage {
+  const { t } = useTranslation('sync');
+  return useCallback(
+    (error) => {
+      const { kind, code } = toApiError(error);
+      const key = DESCRIBED_CODES.find((describedCode) => describedCode === code) ?? kind;
+      return { title: t(`errors.${key}.title`), message: t(`errors.${key}.message`) };
+    },
+    [t],
+  );
+}
+
+/** Returns a rejection handler that shows the error in a toast. */
+export function useErrorToast(): (error: unknown) => void {
+  const { t } = useTranslation('sync');
+  const getErrorMessage = useErrorMessage();
+  return useCallback(
+    (error) => showToast('error', t('errorToast', { ...getErrorMessage(error) })),
+    [t, getErrorMessage],
+  );
+}
