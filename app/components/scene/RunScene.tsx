@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Chip } from '@/app/components/Chip';
+import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
 
 import { type OrbitHandle, OrbitScene } from './OrbitScene';
@@ -21,6 +22,7 @@ interface RunSceneProps extends RunSceneData {
 /** The digital twin of a run at `cursorMs`, with a toggle for each layer that the run has. */
 export function RunScene({ recorderLabel, style, ref, ...data }: RunSceneProps): ReactElement {
   const { t } = useTranslation('scene');
+  const { colors } = useTheme();
   const [isVisible, setIsVisible] = useState({ axes: true, phones: true, scan: true });
   const model = useRunSceneModel(data, recorderLabel ?? t('phone'));
 
@@ -29,7 +31,7 @@ export function RunScene({ recorderLabel, style, ref, ...data }: RunSceneProps):
   if (model.scan) layers.push('scan');
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={[styles.container, { backgroundColor: colors.background }, style]}>
       <OrbitScene
         ref={ref}
         style={styles.scene}

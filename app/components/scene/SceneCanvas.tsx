@@ -6,19 +6,15 @@ import { PerspectiveCamera } from 'three';
 import { useTheme } from '@/app/theme/ThemeProvider';
 
 import { Axes } from './objects/Axes';
-import { Ball } from './objects/Ball';
 import { Bench } from './objects/Bench';
 import { Cylinder } from './objects/Cylinder';
+import { Fall } from './objects/Fall';
 import { Frustum } from './objects/Frustum';
 import { Polyline } from './objects/Polyline';
-import { RENDER_ORDER } from './objects/renderOrder';
 import { ScanMesh } from './objects/ScanMesh';
 import { applySceneCamera, type SceneCamera } from './sceneCamera';
-import { getPhoneColor, STEEL_COLOR } from './sceneColors';
+import { getPhoneColor } from './sceneColors';
 import type { SceneModel } from './sceneModel';
-
-/** The overlay ball is larger than the measured one, so that it stays visible where they coincide. */
-const OVERLAY_RADIUS_RATIO = 1.5;
 
 interface SceneCanvasProps {
   model: SceneModel;
@@ -33,32 +29,6 @@ function CameraRig({ target, camera }: { target: PerspectiveCamera; camera: Scen
     invalidate();
   }, [target, camera, invalidate]);
   return null;
-}
-
-function Fall({ model }: { model: SceneModel }): ReactElement {
-  const { colors } = useTheme();
-  const { ball, trajectory, strobePositions, overlay } = model;
-  const radiusM = model.apparatus.ballRadiusM;
-
-  return (
-    <>
-      {trajectory.positions.length > 1 && (
-        <Polyline {...trajectory} color={colors.primary} widthPx={2} renderOrder={RENDER_ORDER.immersed} />
-      )}
-      {strobePositions.map((position, index) => (
-        <Ball key={index} position={position} radiusM={radiusM} color={STEEL_COLOR} alpha={0.35} />
-      ))}
-      {ball && <Ball position={ball} radiusM={radiusM} color={STEEL_COLOR} />}
-      {overlay && (
-        <Ball
-          position={overlay.position}
-          radiusM={OVERLAY_RADIUS_RATIO * radiusM}
-          color={colors.reference}
-          alpha={0.65}
-        />
-      )}
-    </>
-  );
 }
 
 /** Draws `model` on a transparent canvas, and only when `model` or `camera` changes. */

@@ -16,7 +16,7 @@ import { getAxisColors, getPhoneColor } from './sceneColors';
 import { getAxisTips, getGraduationSpacingM, type SceneModel } from './sceneModel';
 
 const LABEL_SIZE = { width: 120, height: 18 };
-const PHONE_LABEL_OFFSET_M = 0.055;
+const PHONE_LABEL_OFFSET_M = 0.05;
 /** Offset of a label's box from its anchor, for each alignment of its text. */
 const BOX_OFFSETS = { left: 8, center: -LABEL_SIZE.width / 2, right: -LABEL_SIZE.width - 8 };
 
@@ -64,7 +64,7 @@ function useLabels(model: SceneModel, camera: SceneCamera): Label[] {
     labels.push({ text: overlay.label, anchor, color: colors.reference, align: 'left' });
   }
   phones.forEach(({ label, view }, index) => {
-    const anchor = addVectors(view.pose.position, { x: 0, y: 0, z: -PHONE_LABEL_OFFSET_M });
+    const anchor = addVectors(view.pose.position, { x: 0, y: 0, z: PHONE_LABEL_OFFSET_M });
     labels.push({ text: label, anchor, color: getPhoneColor(colors, index), align: 'center' });
   });
   return labels;

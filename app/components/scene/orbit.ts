@@ -14,11 +14,11 @@ import { type Apparatus, getAxisTips } from './sceneModel';
 
 const FOCAL_LENGTH_PER_HEIGHT = 1.8;
 /** Fraction of the view that the framed objects fill at zoom 1. */
-const FILL_RATIO = 0.84;
+const FILL_RATIO = 0.88;
 const PHONE_MARGIN_M = 0.04;
 const DEFAULT_AZIMUTH_RAD = 0.6;
 /** Turns the view away from the first phone, which then appears beside the cylinder and behind it. */
-const PHONE_AZIMUTH_OFFSET_RAD = 2.2;
+const PHONE_AZIMUTH_OFFSETS_RAD = { narrow: 2.65, wide: 2 };
 const DEFAULT_ELEVATION_RAD = 0.26;
 const ELEVATION_LIMITS_RAD = { min: 0.02, max: 1.45 };
 const ZOOM_LIMITS = { min: 0.3, max: 4 };
@@ -63,8 +63,9 @@ export function createOrbitCamera(
   size: Size,
 ): SceneCamera {
   const [firstPhone] = phonePositions;
+  const phoneOffsetRad = PHONE_AZIMUTH_OFFSETS_RAD[size.width > size.height ? 'wide' : 'narrow'];
   const azimuthRad = firstPhone
-    ? Math.atan2(firstPhone.y, firstPhone.x) + PHONE_AZIMUTH_OFFSET_RAD
+    ? Math.atan2(firstPhone.y, firstPhone.x) + phoneOffsetRad
     : DEFAULT_AZIMUTH_RAD;
   const focalLength = FOCAL_LENGTH_PER_HEIGHT * size.height;
   const target = { x: 0, y: 0, z: apparatus.rimZ / 2 };

@@ -1,7 +1,8 @@
 import type { Colors } from '@/app/theme/colors';
 
-/** A material, so it is the same in both themes. */
-export const STEEL_COLOR = '#8794A1';
+/** Colours of materials, which are the same in both themes. */
+export const STEEL_COLOR = '#5F6C7A';
+export const FOOT_COLOR = '#0D8494';
 
 /** Red, green and blue for x, y and z, as in most 3D tools. */
 export function getAxisColors(colors: Colors): Record<'x' | 'y' | 'z', string> {

@@ -4,6 +4,7 @@ import { BackSide, DoubleSide, Vector2 } from 'three';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { WALL_THICKNESS_M } from '@/utils/geometry/tube';
 
+import { FOOT_COLOR } from '../sceneColors';
 import { type Apparatus, getGraduationSpacingM } from '../sceneModel';
 import {
   createGlassMaterial,
@@ -109,12 +110,11 @@ function LiquidColumn({ apparatus }: { apparatus: Apparatus }): ReactElement {
 }
 
 export const Cylinder = memo(function Cylinder({ apparatus }: { apparatus: Apparatus }): ReactElement {
-  const { colors } = useTheme();
   return (
     <>
       <mesh rotation={Y_UP_TO_Z_UP}>
         <latheGeometry args={[createFootProfile(apparatus), RADIAL_SEGMENT_COUNT]} />
-        <shaderMaterial {...createSolidMaterial(colors.primary, 0.25)} />
+        <shaderMaterial {...createSolidMaterial(FOOT_COLOR, 0.3)} />
       </mesh>
       <LiquidColumn apparatus={apparatus} />
       <Glass apparatus={apparatus} />

@@ -57,7 +57,11 @@ const SOLID_SHADER = /* glsl */ `
   uniform float alpha;
 
   void main() {
-    vec3 normal = normalize(vNormal);
+    #ifdef FLIP_SIDED
+      vec3 normal = -normalize(vNormal);
+    #else
+      vec3 normal = normalize(vNormal);
+    #endif
     vec3 toCamera = normalize(cameraPosition - vPosition);
     vec3 reflection = reflect(-toCamera, normal);
     vec3 keyLight = normalize((vec4(0.55, 0.65, 0.55, 0.0) * viewMatrix).xyz);

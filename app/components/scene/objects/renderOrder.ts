@@ -5,8 +5,9 @@ export const RENDER_ORDER = {
   glassBack: 2,
   liquidBack: 3,
   liquidSurface: 4,
-  immersed: 5,
-  liquidFront: 6,
-  glassFront: 7,
-  annotation: 8,
+  halo: 5,
+  immersed: 6,
+  liquidFront: 7,
+  glassFront: 8,
+  annotation: 9,
 } as const;
