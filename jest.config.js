@@ -30,6 +30,7 @@ module.exports = {
     {
       displayName: 'app',
       preset: 'jest-expo',
+      transform: { '\\.mjs$': 'babel-jest' },
       resolver: 'react-native-worklets/jest/resolver.js',
       testMatch: ['<rootDir>/app/**/*.test.{ts,tsx}'],
       setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],

@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/app/components/Banner';
+import { Button } from '@/app/components/Button';
+import { Screen } from '@/app/components/Screen';
+import { selectUserId } from '@/app/features/account/accountSlice';
+import { useDropAnother } from '@/app/features/capture/useDropAnother';
+import { useRunPermissions } from '@/app/features/library/hooks';
+import { RunSyncStatus } from '@/app/features/sync/RunSyncStatus';
+import { useFormat } from '@/app/i18n/useFormat';
+import { useAppSelector } from '@/app/store/hooks';
+import { analyseRun } from '@/utils/analysis/analyseRun';
+import { completeAnalysis } from '@/utils/analysis/runUpdates';
+
+import { canTimeManually } from './manualTiming/canTimeManually';
+import { ParameterEditList } from './ParameterEditList';
+import { ResultCard } from './ResultCard';
+import { ReviewButtons } from './ReviewButtons';
+import { RunFacts } from './RunFacts';
+import { RunLinks } from './RunLinks';
+import { RunLoader, type LoadedRun } from './RunLoader';
+import { RunMenu } from './RunMenu';
+import { RunNotes } from './RunNotes';
+import { RunNotices } from './RunNotices';
+import { RunViewer } from './RunViewer';
+
+export function RunDetailScreen(): ReactElement {
+  const { t } = useTranslation('runs');
+  return <RunLoader title={t('title')}>{(loadedRun) => <RunDetail {...loadedRun} />}</RunLoader>;
+}
+
+function RunDetail({ run: storedRun, track, attachments }: LoadedRun): ReactElement {
+  const { t } = useTranslation('runs');
+  const format = useFormat();
+  const dropAnother = useDropAnother();
+  const { views } = attachments;
+  const run = useMemo(
+    () => ({ ...storedRun, ...completeAnalysis(storedRun, track, views) }),
+    [storedRun, track, views],
+  );
+  const recomputedAnalysis = useMemo(() => analyseRun(run, track, views).analysis, [run, track, views]);
+  const { canEdit, canReview } = useRunPermissions(run);
+  const isOwnDrop = useAppSelector(selectUserId) === run.ownerId && run.calibrationId !== null;
+  const loadedRun = { run, track, attachments };
+
+  const isAwaitingReview = run.state === 'analysed';
+  const needsManualTiming = run.analysis === null && canEdit && canTimeManually(run, track);
+
+  function renderDropAnother(variant: 'primary' | 'secondary'): ReactElement | null {
+    return isOwnDrop ? (
+      <Button
+        variant={variant}
+        icon="videocam"
+        label={t('actions.dropAnother')}
+        onPress={() => dropAnother(run)}
+      />
+    ) : null;
+  }
+
+  /** The step that comes before another drop, if there is one. */
+  function renderPendingStep(): ReactElement | null {
+    if (needsManualTiming) {
+      return (
+        <Button
+          icon="stopwatch-outline"
+          label={t('manual.title')}
+          onPress={() => router.push(`/runs/${run.id}/manual-timing`)}
+        />
+      );
+    }
+    return isAwaitingReview && canReview ? <ReviewButtons run={run} /> : null;
+  }
+  const pendingStep = renderPendingStep();
+
+  return (
+    <Screen
+      title={format.runTitle(run)}
+      subtitle={`${t('code', { code: run.displayCode })} · ${format.ball(run.params)}`}
+      headerActions={<RunMenu {...loadedRun} />}
+      footer={pendingStep ?? renderDropAnother('primary')}
+    >
+      <ResultCard run={run} />
+      <RunNotices {...loadedRun} recomputedAnalysis={recomputedAnalysis} />
+      <RunViewer {...loadedRun} />
+      {pendingStep && renderDropAnother('secondary')}
+      {isAwaitingReview && !canReview && <Banner tone="neutral" icon="time" message={t('review.waiting')} />}
+      <RunSyncStatus run={run} />
+      <RunLinks {...loadedRun} />
+      <RunNotes run={run} />
+      <RunFacts {...loadedRun} />
+      <ParameterEditList edits={run.parameterEdits} />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/app/components/ListGroup';
+import { ListRow } from '@/app/components/ListRow';
+import { SectionHeader } from '@/app/components/SectionHeader';
+import { useRunPermissions } from '@/app/features/library/hooks';
+import { useFormat } from '@/app/i18n/useFormat';
+import { getRunTimeline } from '@/utils/analysis/runTimeline';
+import { getLiquidDensity } from '@/utils/physics/liquids';
+
+import type { LoadedRun } from './RunLoader';
+
+/** The conditions, authors and key events of a run. */
+export function RunFacts({ run, track }: LoadedRun): ReactElement {
+  const { t } = useTranslation(['runs', 'common']);
+  const format = useFormat();
+  const { canEdit } = useRunPermissions(run);
+  const { params, serverDetails } = run;
+  const { originMs } = getRunTimeline(run, track);
+  const editAction = { label: t('common:actions.edit'), onPress: () => router.push(`/runs/${run.id}/edit`) };
+  const authorNames = serverDetails && [
+    serverDetails.ownerName,
+    ...serverDetails.coAuthors.map(({ displayName }) => displayName),
+  ];
+
+  return (
+    <>
+      <SectionHeader title={t('facts.setup')} action={canEdit ? editAction : undefined} />
+      <ListGroup>
+        <ListRow
+          title={t('common:quantities.liquidDensity')}
+          value={format.density(getLiquidDensity(run.liquid, params.tempC))}
+        />
+        <ListRow title={t('facts.ball')} value={format.ball(params)} />
+        <ListRow title={t('common:quantities.ballDensity')} value={format.density(params.ballDensityKgM3)} />
+        <ListRow
+          title={t('common:quantities.cylinderInnerDiameter')}
+          value={format.length(params.cylinderInnerDiameterMm / 1000)}
+        />
+        <ListRow
+          title={t('common:quantities.liquidHeight')}
+          value={format.length(params.liquidHeightMm / 1000)}
+        />
+        <ListRow title={t('facts.recorded')} value={format.dateTime(run.startedAt)} />
+        {serverDetails?.roomName && <ListRow title={t('facts.room')} value={serverDetails.roomName} />}
+        {run.roomId !== null && authorNames && (
+          <ListRow title={t('facts.authors')} value={authorNames.join(', ')} />
+        )}
+      </ListGroup>
+      {run.events.length > 0 && (
+        <>
+          <SectionHeader title={t('facts.events')} />
+          <ListGroup>
+            {run.events.map(({ kind, tMs }) => (
+              <ListRow
+                key={`${kind} ${tMs}`}
+                title={t(`common:events.${kind}`)}
+                value={`${format.number((tMs - originMs) / 1000, 2)} s`}
+              />
+            ))}
+          </ListGroup>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/app/components/ListGroup';
+import { ListRow } from '@/app/components/ListRow';
+
+import type { LoadedRun } from './RunLoader';
+
+/** What can be done next with a run. */
+export function RunLinks({ run }: LoadedRun): ReactElement {
+  const { t } = useTranslation('runs');
+  return (
+    <ListGroup>
+      {run.analysis && (
+        <ListRow
+          icon="calculator-outline"
+          title={t('actions.working')}
+          onPress={() => router.push(`/runs/${run.id}/working`)}
+        />
+      )}
+      {run.analysis && (
+        <ListRow
+          icon="git-compare-outline"
+          title={t('actions.compare')}
+          onPress={() => router.push(`/runs/${run.id}/reference`)}
+        />
+      )}
+      <ListRow
+        icon="sparkles-outline"
+        title={t('actions.askAi')}
+        onPress={() => router.dismissTo({ pathname: '/ask', params: { runId: run.id } })}
+      />
+    </ListGroup>
+  );
+}

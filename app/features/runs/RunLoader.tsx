@@ -1,0 +1,54 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ErrorState } from '@/app/components/ErrorState';
+import { Screen } from '@/app/components/Screen';
+import { Skeleton, SkeletonList } from '@/app/components/Skeleton';
+import { useRun, useRunAttachments, useRunTrack } from '@/app/features/library/hooks';
+import { useErrorMessage } from '@/app/services/api/useErrorMessage';
+import type { LibraryRun } from '@/types/library';
+import type { RunAttachments, RunTrack } from '@/types/run';
+
+export interface LoadedRun {
+  run: LibraryRun;
+  track: RunTrack;
+  attachments: RunAttachments;
+}
+
+interface RunLoaderProps {
+  /** Of the loading and error screens. */
+  title: string;
+  children(loadedRun: LoadedRun): ReactElement;
+}
+
+/** Loads the run that the route's `runId` names. */
+export function RunLoader({ title, children }: RunLoaderProps): ReactElement {
+  const { runId } = useLocalSearchParams<{ runId: string }>();
+  const getErrorMessage = useErrorMessage();
+  const run = useRun(runId);
+  const track = useRunTrack(runId);
+  const attachments = useRunAttachments(runId);
+  const queries = [run, track, attachments];
+  const error = queries.find((query) => query.error)?.error;
+  const isRemoved = run.error?.kind === 'gone' || run.error?.kind === 'notFound';
+
+  if (run.data && track.data && attachments.data && !isRemoved) {
+    return children({ run: run.data, track: track.data, attachments: attachments.data });
+  }
+  return (
+    <Screen title={title}>
+      {error ? (
+        <ErrorState
+          {...getErrorMessage(error)}
+          onRetry={isRemoved ? undefined : () => queries.forEach((query) => query.refetch())}
+        />
+      ) : (
+        <>
+          <Skeleton height={190} />
+          <Skeleton height={280} />
+          <SkeletonList rowCount={2} />
+        </>
+      )}
+    </Screen>
+  );
+}

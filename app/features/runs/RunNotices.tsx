@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/app/components/Banner';
+import { useRunPermissions } from '@/app/features/library/hooks';
+import { useFormat } from '@/app/i18n/useFormat';
+import type { Analysis, AnalysisWarning } from '@/types/analysis';
+import { hasAnalysisChanged, reanalyseRun } from '@/utils/analysis/runUpdates';
+
+import type { LoadedRun } from './RunLoader';
+import { saveRunUpdate } from './saveRunUpdate';
+import { useAction } from '@/app/store/useAction';
+
+const MODEL_WARNINGS: AnalysisWarning[] = ['stokesAssumptionWeak', 'wallEffectLarge'];
+
+interface RunNoticesProps extends LoadedRun {
+  /** What this device gets from the raw observations. */
+  recomputedAnalysis: Analysis | null;
+}
+
+/** The host's comment, the analysis's warnings, and a stored result that does not recompute. */
+export function RunNotices({ run, track, attachments, recomputedAnalysis }: RunNoticesProps): ReactElement {
+  const { t } = useTranslation(['runs', 'common']);
+  const format = useFormat();
+  const { canEdit } = useRunPermissions(run);
+  const { perform } = useAction();
+  const { analysis } = run;
+
+  function describeWarning(warning: AnalysisWarning): string {
+    const detail = t(`common:warnings.${warning}.detail`);
+    if (!MODEL_WARNINGS.includes(warning) || !analysis?.dragCorrectedViscosityPaS) {
+      return detail;
+    }
+    const bias = analysis.viscosityPaS / analysis.dragCorrectedViscosityPaS - 1;
+    return `${detail} ${t('result.bias', { difference: format.percent(bias, { signed: true }) })}`;
+  }
+
+  const recomputeAction = {
+    label: t('result.useRecomputed'),
+    onPress: () => void perform(saveRunUpdate(reanalyseRun(run, track, attachments.views))),
+  };
+
+  return (
+    <>
+      {run.state === 'rejected' && run.reviewComment ? (
+        <Banner
+          tone="danger"
+          icon="chatbubble-ellipses"
+          title={t('result.reviewComment')}
+          message={run.reviewComment}
+        />
+      ) : null}
+      {hasAnalysisChanged(analysis, recomputedAnalysis) && (
+        <Banner
+          tone="warning"
+          title={t('result.differsTitle')}
+          message={t('result.differsMessage', {
+            result: recomputedAnalysis
+              ? format.viscosity(recomputedAnalysis.viscosityPaS)
+              : t('common:results.insufficientData'),
+          })}
+          action={canEdit ? recomputeAction : undefined}
+        />
+      )}
+      {analysis?.warnings.map((warning) => (
+        <Banner
+          key={warning}
+          tone="warning"
+          title={t(`common:warnings.${warning}.title`)}
+          message={describeWarning(warning)}
+        />
+      ))}
+    </>
+  );
+}

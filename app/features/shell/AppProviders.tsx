@@ -1,0 +1,46 @@
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { Provider } from 'react-redux';
+
+import { UiProviders } from '@/app/components/UiProviders';
+import { selectSettings } from '@/app/features/settings/settingsSlice';
+import { i18n, resolveLanguage } from '@/app/i18n/i18n';
+import { ServicesProvider } from '@/app/services/ServicesProvider';
+import { useAppSelector } from '@/app/store/hooks';
+import { createStore } from '@/app/store/store';
+import type { Services } from '@/types/services';
+
+import { StoredStateGate } from './StoredStateGate';
+
+export function AppProviders({
+  services,
+  children,
+}: PropsWithChildren<{ services: Services }>): ReactElement {
+  const [store] = useState(() => createStore(services));
+  return (
+    <ServicesProvider services={services}>
+      <Provider store={store}>
+        <PreferredUi>
+          <StoredStateGate>{children}</StoredStateGate>
+        </PreferredUi>
+      </Provider>
+    </ServicesProvider>
+  );
+}
+
+/** Applies the theme, language and units of the settings. */
+function PreferredUi({ children }: PropsWithChildren): ReactElement {
+  const { theme, language, viscosityUnit, lengthUnit } = useAppSelector(selectSettings);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const units = useMemo(() => ({ viscosityUnit, lengthUnit }), [viscosityUnit, lengthUnit]);
+
+  useEffect(() => {
+    void i18n.changeLanguage(resolveLanguage(language));
+  }, [language]);
+
+  return (
+    <UiProviders scheme={theme === 'system' ? systemScheme : theme} units={units}>
+      {children}
+    </UiProviders>
+  );
+}

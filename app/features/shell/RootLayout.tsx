@@ -1,0 +1,32 @@
+import { Redirect, Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { selectHasProfile } from '@/app/features/account/accountSlice';
+import { BackgroundTasks } from '@/app/features/sync/BackgroundTasks';
+import { useAppSelector } from '@/app/store/hooks';
+import { useTheme } from '@/app/theme/ThemeProvider';
+
+/** A join link opens before sign-in, so that it can bring its server's address along. */
+const PUBLIC_ROUTES = ['sign-in', 'join', '+not-found'];
+
+export function RootLayout(): ReactElement {
+  const { colors } = useTheme();
+  const hasProfile = useAppSelector(selectHasProfile);
+  const isMotionReduced = useReducedMotion();
+  return (
+    <>
+      <BackgroundTasks />
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+          contentStyle: { backgroundColor: colors.background },
+        }}
+        screenLayout={({ route, children }) =>
+          hasProfile || PUBLIC_ROUTES.includes(route.name) ? children : <Redirect href="/sign-in" />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+
+import { showToast } from '@/app/components/toast';
+import { useErrorMessage } from '@/app/services/api/useErrorMessage';
+import { useAppDispatch } from './hooks';
+import type { AppThunk } from './types';
+
+interface Action {
+  /** Resolves to false, after showing the cause, when `thunk` fails. */
+  perform(thunk: AppThunk<unknown>): Promise<boolean>;
+  isPending: boolean;
+}
+
+/** Runs a thunk that the user asked for, and shows its failure. */
+export function useAction(): Action {
+  const dispatch = useAppDispatch();
+  const getErrorMessage = useErrorMessage();
+  const [isPending, setIsPending] = useState(false);
+
+  async function perform(thunk: AppThunk<unknown>): Promise<boolean> {
+    setIsPending(true);
+    try {
+      await dispatch(thunk);
+      return true;
+    } catch (error) {
+      const { title, message } = getErrorMessage(error);
+      showToast('error', `${title}\n${message}`);
+      return false;
+    } finally {
+      setIsPending(false);
+    }
+  }
+
+  return { perform, isPending };
+}
