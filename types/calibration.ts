@@ -1,11 +1,15 @@
 import type { CameraView, Pixel, Size, Vector3 } from './geometry';
 
-/** The two scale handles on a frozen frame, on the tube's near side; `pose` maps camera to anchor. */
-export interface ScaleMarks extends CameraView {
+/** The two ends of the liquid column in an image, on the tube's near side. */
+export interface ScaleHandles {
   /** Near edge of the liquid's surface. */
   topPixel: Pixel;
   /** Near edge of the bottom of the liquid column. */
   bottomPixel: Pixel;
+}
+
+/** The scale handles on a frozen frame; `pose` maps camera to anchor. */
+export interface ScaleMarks extends CameraView, ScaleHandles {
   imageSize: Size;
 }
 

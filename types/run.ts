@@ -1,5 +1,5 @@
 import type { Analysis, InstrumentUncertainties, ReferenceResult, TimeWindow } from './analysis';
-import type { ScaleMarks } from './calibration';
+import type { ScaleHandles, ScaleMarks } from './calibration';
 import type { CameraSample } from './camera';
 import type { Pixel, Size, Vector3 } from './geometry';
 import type { Conditions } from './parameters';
@@ -31,6 +31,8 @@ export interface KeyEvent {
 export interface Observation extends CameraSample {
   pixel: Pixel;
   confidence: number;
+  /** The scale handles as tracked in this frame. They replace the position in `pose`, which drifts. */
+  handles?: ScaleHandles | null;
 }
 
 /** The bulk data of a run, stored apart from its metadata. */

@@ -1,4 +1,4 @@
-import type { BasePlacement, ScaleMarks } from '@/types/calibration';
+import type { BasePlacement, ScaleHandles } from '@/types/calibration';
 import type { CameraFrame, LumaImage } from '@/types/camera';
 import type { DetectorSetup } from '@/types/detector';
 import type { Intrinsics, Pose, Size } from '@/types/geometry';
@@ -15,7 +15,7 @@ export interface Clip {
   params: Omit<RunParameters, 'liquidId'>;
   calibration: BasePlacement;
   /** On frame 0. */
-  scaleMarks: Pick<ScaleMarks, 'topPixel' | 'bottomPixel'>;
+  scaleMarks: ScaleHandles;
   /** Camera to world. */
   frames: (Pose & { tMs: number })[];
 }

@@ -42,9 +42,11 @@ export async function* decodeVideo(path: string, size: Size): AsyncGenerator<Lum
     '-',
   ];
   const ffmpeg = spawn('ffmpeg', ['-v', 'error', '-i', path, '-an', ...output], {
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
   const closed = once(ffmpeg, 'close');
+  let errorText = '';
+  ffmpeg.stderr.on('data', (data) => (errorText += data));
   const pixels = new Uint8Array(width * height);
   let byteCount = 0;
   try {
@@ -58,7 +60,8 @@ export async function* decodeVideo(path: string, size: Size): AsyncGenerator<Lum
       }
     }
     const [exitCode] = await closed;
-    if (exitCode !== 0) throw new Error(`ffmpeg exited with status ${exitCode} while decoding ${path}`);
+    if (exitCode !== 0)
+      throw new Error(`ffmpeg exited with status ${exitCode} while decoding ${path}: ${errorText}`);
   } finally {
     ffmpeg.kill('SIGKILL');
   }

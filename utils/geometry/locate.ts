@@ -5,7 +5,7 @@ import type { Observation, TrackPoint } from '@/types/run';
 
 import { getPointOnRay, intersectPlane, projectPoint, unprojectPixel } from './projection';
 import { refractIntoLiquid } from './refraction';
-import { getLocalPose, solveTube } from './tube';
+import { getLocalPose, getLocalView, registerView, solveTube } from './tube';
 import {
   addVectors,
   getDotProduct,
@@ -18,8 +18,9 @@ import {
 
 const BISECTION_STEP_COUNT = 18;
 
-function getLocalView(tube: Tube, view: CameraView): CameraView {
-  return { pose: getLocalPose(tube, view.pose), intrinsics: view.intrinsics };
+/** The best estimate of the camera that made `observation`; its pose maps camera to anchor. */
+export function getObservationView(tube: Tube, observation: Observation): CameraView {
+  return observation.handles ? registerView(tube, observation, observation.handles) : observation;
 }
 
 /** The local-frame ray inside the liquid that `pixel` sees. `view.pose` maps camera to anchor. */
@@ -50,10 +51,11 @@ export function locateObservation(
   planePoint = ZERO_VECTOR,
 ): TrackPoint {
   const { tMs, pixel, confidence } = observation;
-  const point = locatePixel(tube, observation, pixel, planePoint);
+  const view = getObservationView(tube, observation);
+  const point = locatePixel(tube, view, pixel, planePoint);
   if (point && Math.hypot(point.x, point.y) <= tube.innerRadiusM) return { tMs, ...point, confidence };
 
-  const ray = unprojectPixel(getLocalView(tube, observation), pixel);
+  const ray = unprojectPixel(getLocalView(tube, view), pixel);
   const distance = Math.hypot(ray.origin.x, ray.origin.y) / Math.hypot(ray.direction.x, ray.direction.y);
   return { tMs, ...getPointOnRay(ray, distance), confidence: 0 };
 }

@@ -1,5 +1,5 @@
-import type { ScaleMarks } from '@/types/calibration';
-import type { Pose, Tube, Vector3 } from '@/types/geometry';
+import type { ScaleHandles, ScaleMarks } from '@/types/calibration';
+import type { CameraView, Pose, Tube, Vector3 } from '@/types/geometry';
 import type { Conditions } from '@/types/parameters';
 
 import { clamp } from './scalar';
@@ -17,29 +17,45 @@ function getElevationTangent(direction: Vector3): number {
 }
 
 /**
- * Locates the liquid column. The two handles lie on one vertical line, `liquidHeightMm` apart, so the
- * elevations of their rays fix the distance. Null when the top handle is not above the bottom one.
+ * The camera relative to the centre of the floor, on the axes of the anchor frame. The two handles lie on
+ * one vertical line, `heightM` apart, so the elevations of their rays fix the distance. Null when the top
+ * handle is not above the bottom one.
  */
-export function solveTube(scaleMarks: ScaleMarks, { params, liquid }: Conditions): Tube | null {
-  const camera = scaleMarks.pose.position;
-  const top = unprojectPixel(scaleMarks, scaleMarks.topPixel).direction;
-  const bottom = unprojectPixel(scaleMarks, scaleMarks.bottomPixel).direction;
-  const heightM = params.liquidHeightMm / 1000;
-  const markDistanceM = heightM / (getElevationTangent(top) - getElevationTangent(bottom));
-  if (!(markDistanceM > 0 && Number.isFinite(markDistanceM))) return null;
-
-  const innerRadiusM = params.cylinderInnerDiameterMm / 2000;
-  const outerRadiusM = innerRadiusM + WALL_THICKNESS_M;
-  const distanceM = markDistanceM + outerRadiusM;
+function locateCamera(
+  view: CameraView,
+  handles: ScaleHandles,
+  heightM: number,
+  outerRadiusM: number,
+): Vector3 | null {
+  const top = unprojectPixel(view, handles.topPixel).direction;
+  const bottom = unprojectPixel(view, handles.bottomPixel).direction;
+  const wallDistanceM = heightM / (getElevationTangent(top) - getElevationTangent(bottom));
+  if (!(wallDistanceM > 0 && Number.isFinite(wallDistanceM))) return null;
   const heading = getHorizontalDirection(
     addVectors(getHorizontalDirection(top), getHorizontalDirection(bottom)),
   );
+  return {
+    ...scaleVector(heading, -wallDistanceM - outerRadiusM),
+    z: -wallDistanceM * getElevationTangent(bottom),
+  };
+}
+
+/** Locates the liquid column. Null when the top handle is not above the bottom one. */
+export function solveTube(scaleMarks: ScaleMarks, { params, liquid }: Conditions): Tube | null {
+  const heightM = params.liquidHeightMm / 1000;
+  const innerRadiusM = params.cylinderInnerDiameterMm / 2000;
+  const outerRadiusM = innerRadiusM + WALL_THICKNESS_M;
+  const offset = locateCamera(scaleMarks, scaleMarks, heightM, outerRadiusM);
+  if (!offset) return null;
+
+  const camera = scaleMarks.pose.position;
+  const distanceM = Math.hypot(offset.x, offset.y);
   const distanceRatio = Math.hypot(camera.x, camera.y) / distanceM;
   // The tap's ray is accurate and its length is not, so the bench lies on that ray at the marks' distance.
   const cameraHeightM = camera.z / clamp(distanceRatio, 1 / MAX_DISTANCE_RATIO, MAX_DISTANCE_RATIO);
-  const floorZ = cameraHeightM + markDistanceM * getElevationTangent(bottom);
+  const floorZ = cameraHeightM - offset.z;
   return {
-    axisOrigin: { ...addVectors(camera, scaleVector(heading, distanceM)), z: camera.z - cameraHeightM },
+    axisOrigin: subtractVectors(camera, { ...offset, z: cameraHeightM }),
     floorZ,
     surfaceZ: floorZ + heightM,
     innerRadiusM,
@@ -48,6 +64,14 @@ export function solveTube(scaleMarks: ScaleMarks, { params, liquid }: Conditions
     distanceM,
     distanceRatio,
   };
+}
+
+/** `view`, moved to where `handles` in its image say the camera is. `view.pose` maps camera to anchor. */
+export function registerView(tube: Tube, view: CameraView, handles: ScaleHandles): CameraView {
+  const offset = locateCamera(view, handles, tube.surfaceZ - tube.floorZ, tube.outerRadiusM);
+  if (!offset) return view;
+  const position = convertLocalToAnchor(tube, { ...offset, z: tube.floorZ + offset.z });
+  return { pose: { position, orientation: view.pose.orientation }, intrinsics: view.intrinsics };
 }
 
 export function convertAnchorToLocal(tube: Tube, point: Vector3): Vector3 {
@@ -61,4 +85,8 @@ export function convertLocalToAnchor(tube: Tube, point: Vector3): Vector3 {
 /** Camera to local, from camera to anchor. */
 export function getLocalPose(tube: Tube, pose: Pose): Pose {
   return { position: convertAnchorToLocal(tube, pose.position), orientation: pose.orientation };
+}
+
+export function getLocalView(tube: Tube, view: CameraView): CameraView {
+  return { pose: getLocalPose(tube, view.pose), intrinsics: view.intrinsics };
 }

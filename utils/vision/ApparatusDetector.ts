@@ -27,11 +27,16 @@ interface Outline {
   surfaceV: number | null;
 }
 
+/** Of the clear edges, the one nearest to the middle, where the calibration expects it. */
 function findEdgeIndex(strengths: number[]): number | null {
-  const strongest = Math.max(...strengths);
-  return strongest >= Math.max(MIN_EDGE_STRENGTH, MIN_EDGE_PROMINENCE * getMedian(strengths))
-    ? strengths.indexOf(strongest)
-    : null;
+  const minStrength = Math.max(
+    MIN_EDGE_STRENGTH,
+    MIN_EDGE_PROMINENCE * getMedian(strengths),
+    Math.max(...strengths) / 2,
+  );
+  const getOffset = (index: number): number => Math.abs(index - (strengths.length - 1) / 2);
+  const indexes = [...strengths.keys()].filter((index) => strengths[index] >= minStrength);
+  return indexes.sort((a, b) => getOffset(a) - getOffset(b))[0] ?? null;
 }
 
 /** Finds the tube's walls, its rim and the liquid's surface as edges near where the calibration expects them. */

@@ -1,3 +1,4 @@
+import type { ScaleHandles } from '@/types/calibration';
 import type { CameraFrame } from '@/types/camera';
 import type {
   CaptureStatus,
@@ -6,7 +7,7 @@ import type {
   DetectorResult,
   DetectorSetup,
 } from '@/types/detector';
-import type { CameraView, Rectangle, Size, Tube } from '@/types/geometry';
+import type { CameraView, Rectangle, Size, Tube, Vector3 } from '@/types/geometry';
 import type { Observation, TrackPoint } from '@/types/run';
 import { locateObservation } from '@/utils/geometry/locate';
 import { getCameraPoseInAnchor } from '@/utils/geometry/pose';
@@ -17,6 +18,7 @@ import { ApparatusDetector } from './ApparatusDetector';
 import { type BallDetection, BallTracker } from './BallTracker';
 import { type ColumnFrame, type ColumnProjection, projectColumnBox } from './column';
 import { FallMonitor } from './FallMonitor';
+import { HandleTracker } from './HandleTracker';
 import { TubeColumn } from './TubeColumn';
 
 /** About 90 mm below the surface for a 5 mm ball in a 40 mm tube. */
@@ -29,6 +31,7 @@ const CROP_ALIGNMENT_PX = 16;
 
 interface PosedFrame extends ColumnFrame {
   view: CameraView;
+  handles?: ScaleHandles | null;
 }
 
 type FallUpdate = Pick<DetectorResult, 'observations' | 'points' | 'events'>;
@@ -36,6 +39,7 @@ type FallUpdate = Pick<DetectorResult, 'observations' | 'points' | 'events'>;
 class VisionDetector implements Detector {
   private readonly column: TubeColumn;
   private readonly apparatus: ApparatusDetector;
+  private readonly handleTracker: HandleTracker;
   private tracker: BallTracker<PosedFrame> | null = null;
   private monitor: FallMonitor | null = null;
   /** Held back until the monitor confirms the entry. */
@@ -45,9 +49,11 @@ class VisionDetector implements Detector {
   constructor(
     private readonly tube: Tube,
     private readonly ballDiameterM: number,
+    marksPosition: Vector3,
   ) {
     this.column = new TubeColumn(tube, ballDiameterM);
     this.apparatus = new ApparatusDetector(this.column);
+    this.handleTracker = new HandleTracker(tube, marksPosition);
   }
 
   arm(): void {
@@ -57,7 +63,8 @@ class VisionDetector implements Detector {
   processFrame(cameraFrame: CameraFrame): DetectorResult {
     const frame = this.createPosedFrame(cameraFrame);
     const tracker = this.getStatus() === 'done' ? null : this.tracker;
-    const detections = tracker && frame ? tracker.processFrame(frame) : [];
+    const detections =
+      tracker && frame ? tracker.processFrame({ ...frame, handles: this.trackHandles(frame) }) : [];
     const update = tracker
       ? this.updateFall(tracker, detections, cameraFrame.tMs)
       : { observations: [], points: [], events: [] };
@@ -77,6 +84,15 @@ class VisionDetector implements Detector {
       },
       cropRegion: frame && this.getCropRegion(frame.projection, cameraFrame.imageSize),
     };
+  }
+
+  private trackHandles({ tMs, luma, view }: PosedFrame): ScaleHandles | null {
+    return this.handleTracker.track(
+      tMs,
+      luma,
+      view,
+      this.getStatus() === 'armed' && this.points.length === 0,
+    );
   }
 
   private getStatus(): CaptureStatus {
@@ -104,7 +120,7 @@ class VisionDetector implements Detector {
     this.monitor ??= new FallMonitor(this.tube, this.ballDiameterM, tMs);
     const newPoints: TrackPoint[] = [];
     for (const { frame, pixel, confidence } of detections) {
-      const observation = { tMs: frame.tMs, ...frame.view, pixel, confidence };
+      const observation = { tMs: frame.tMs, ...frame.view, pixel, confidence, handles: frame.handles };
       const point = locateObservation(this.tube, observation);
       this.observations.push(observation);
       newPoints.push(point);
@@ -133,5 +149,5 @@ class VisionDetector implements Detector {
 export const createDetector: CreateDetector = (setup: DetectorSetup) => {
   const tube = solveTube(setup.scaleMarks, setup);
   if (!tube) throw new RangeError('scaleMarks.topPixel must lie above scaleMarks.bottomPixel');
-  return new VisionDetector(tube, setup.params.ballDiameterMm / 1000);
+  return new VisionDetector(tube, setup.params.ballDiameterMm / 1000, setup.scaleMarks.pose.position);
 };
