@@ -16,6 +16,7 @@ import { getAxisColors, getPhoneColor } from './sceneColors';
 import { getAxisTips, getGraduationSpacingM, type SceneModel } from './sceneModel';
 
 const LABEL_SIZE = { width: 120, height: 18 };
+const AXIS_LABEL_RATIO = 1.15;
 const PHONE_LABEL_OFFSET_M = 0.05;
 /** Offset of a label's box from its anchor, for each alignment of its text. */
 const BOX_OFFSETS = { left: 8, center: -LABEL_SIZE.width / 2, right: -LABEL_SIZE.width - 8 };
@@ -55,8 +56,10 @@ function useLabels(model: SceneModel, camera: SceneCamera): Label[] {
   }
   if (model.showsAxes) {
     for (const axis of ['x', 'y', 'z'] as const) {
-      const anchor = getAxisTips(apparatus)[axis];
-      labels.push({ text: axis, anchor, color: getAxisColors(colors)[axis], align: 'left' });
+      const tip = getAxisTips(apparatus)[axis];
+      const anchor = axis === 'z' ? tip : scaleVector(tip, AXIS_LABEL_RATIO);
+      const align = axis === 'z' ? 'left' : 'center';
+      labels.push({ text: axis, anchor, color: getAxisColors(colors)[axis], align });
     }
   }
   if (overlay) {

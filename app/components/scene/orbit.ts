@@ -19,7 +19,7 @@ const PHONE_MARGIN_M = 0.04;
 const DEFAULT_AZIMUTH_RAD = 0.6;
 /** Turns the view away from the first phone, which then appears beside the cylinder and behind it. */
 const PHONE_AZIMUTH_OFFSETS_RAD = { narrow: 2.65, wide: 2 };
-const DEFAULT_ELEVATION_RAD = 0.26;
+const DEFAULT_ELEVATION_RAD = 0.36;
 const ELEVATION_LIMITS_RAD = { min: 0.02, max: 1.45 };
 const ZOOM_LIMITS = { min: 0.3, max: 4 };
 

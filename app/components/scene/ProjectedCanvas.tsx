@@ -1,0 +1,38 @@
+import { Canvas, useThree } from '@react-three/fiber';
+import { type PropsWithChildren, type ReactElement, useLayoutEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PerspectiveCamera } from 'three';
+
+import { applySceneCamera, type SceneCamera } from './sceneCamera';
+
+function CameraRig({ target, camera }: { target: PerspectiveCamera; camera: SceneCamera }): null {
+  const invalidate = useThree((state) => state.invalidate);
+  useLayoutEffect(() => {
+    applySceneCamera(target, camera);
+    invalidate();
+  }, [target, camera, invalidate]);
+  return null;
+}
+
+/** A transparent canvas seen through `camera`. It renders only when its children or `camera` change. */
+export function ProjectedCanvas({
+  camera,
+  children,
+}: PropsWithChildren<{ camera: SceneCamera }>): ReactElement {
+  // `manual` stops React Three Fiber from replacing the projection when the canvas is resized.
+  const [target] = useState(() => Object.assign(new PerspectiveCamera(), { manual: true }));
+
+  return (
+    <View style={styles.canvas} aria-hidden>
+      <Canvas frameloop="demand" camera={target} flat>
+        <CameraRig target={target} camera={camera} />
+        {children}
+      </Canvas>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The native canvas claims every touch, so gestures are handled by its ancestors.
+  canvas: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});
