@@ -15,6 +15,7 @@ from viscope.media.directory_store import DirectoryMediaStore
 from viscope.models import metadata
 from viscope.settings import Settings
 from viscope_dev.accounts import Account, insert_account
+from viscope_dev.api_client import ApiClient
 from viscope_dev.databases import open_migrated_database
 
 
@@ -81,3 +82,13 @@ def create_account(context: AppContext) -> AccountFactory:
             return insert_account(session, context.settings, name)
 
     return create
+
+
+@pytest.fixture
+def student(client: TestClient, create_account: AccountFactory) -> ApiClient:
+    return ApiClient(client, create_account("Student 1"))
+
+
+@pytest.fixture
+def stranger(client: TestClient, create_account: AccountFactory) -> ApiClient:
+    return ApiClient(client, create_account("Stranger"))

@@ -9,19 +9,37 @@ from sqlalchemy.orm import sessionmaker
 
 from viscope import health
 from viscope.auth.mailer import Mailer
+from viscope.auth.router import router as auth_router
+from viscope.body_limit import BodyLimitMiddleware
+from viscope.calibrations.router import router as calibrations_router
+from viscope.changes.router import router as changes_router
 from viscope.context import AppContext
 from viscope.database import POOL_SIZE, create_database_engine
 from viscope.error_handlers import register_error_handlers
 from viscope.errors import ErrorBody
 from viscope.jobs.scheduler import create_scheduler
+from viscope.logs import RequestLogMiddleware
+from viscope.media.router import router as media_router
 from viscope.media.store import MediaStore
+from viscope.presets.router import router as presets_router
 from viscope.rate_limits.service import RateLimiter
+from viscope.runs.router import router as runs_router
 from viscope.settings import Settings
+from viscope.simulations.router import router as simulations_router
+from viscope.users.router import router as users_router
 
 MAIL_THREAD_COUNT = 10
 
 ROUTERS = [
     health.router,
+    auth_router,
+    users_router,
+    presets_router,
+    simulations_router,
+    calibrations_router,
+    runs_router,
+    media_router,
+    changes_router,
 ]
 
 
@@ -56,6 +74,8 @@ def create_app(settings: Settings, mailer: Mailer, media_store: MediaStore) -> F
         media_store=media_store,
         rate_limiter=RateLimiter(session_factory, settings.secret_key),
     )
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

@@ -9,7 +9,15 @@ from fastapi.responses import JSONResponse
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
-from viscope.errors import ApiError, ConflictError, ErrorBody, InvalidInputError, UnavailableError
+from viscope.body_limit import BodyTooLargeError
+from viscope.errors import (
+    ApiError,
+    ConflictError,
+    ErrorBody,
+    InvalidInputError,
+    PayloadTooLargeError,
+    UnavailableError,
+)
 
 logger = structlog.get_logger()
 
@@ -34,6 +42,10 @@ def register_error_handlers(app: FastAPI) -> None:
         field = ".".join(map(str, path)) if has_path else source
         message = detail["msg"].removeprefix("Value error, ")
         return create_error_response(InvalidInputError(f"{field}: {message}", field))
+
+    @app.exception_handler(BodyTooLargeError)
+    async def handle_body_too_large(_: Request, error: BodyTooLargeError) -> JSONResponse:
+        return create_error_response(PayloadTooLargeError(error.detail, "body"))
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:

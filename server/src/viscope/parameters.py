@@ -33,5 +33,19 @@ class RunParameters(Schema):
 
 
 class Conditions(Schema):
-    params: RunParameters
     liquid: Liquid
+    params: RunParameters
+
+    @field_validator("params")
+    @classmethod
+    def check_ball_sinks(cls, params: RunParameters, info: ValidationInfo) -> RunParameters:
+        liquid = info.data.get("liquid")
+        if liquid is None or params.ball_density_kg_m3 > liquid.density_kg_m3:
+            return params
+        # A warmed liquid is lighter than stated; by how much is the app's formula to apply.
+        if liquid.thermal_expansion_per_k > 0 and params.temp_c > liquid.ref_temp_c:
+            return params
+        raise ValueError(
+            f"Ball will not sink: ballDensityKgM3={params.ball_density_kg_m3} must exceed "
+            f"liquid.densityKgM3={liquid.density_kg_m3}"
+        )

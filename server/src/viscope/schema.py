@@ -2,7 +2,7 @@
 
 import re
 from datetime import UTC, datetime
-from typing import Annotated
+from typing import Annotated, Any
 
 from pydantic import (
     AfterValidator,
@@ -37,6 +37,14 @@ class NumericSchema(BaseModel):
         allow_inf_nan=False,
     )
 
+    def dump_columns(self) -> dict[str, Any]:
+        """Values for the columns of the same names; nested values become camelCase JSON."""
+        wire_values = self.model_dump(mode="json")
+        return {
+            name: wire_values[to_camel(name)] if isinstance(value, BaseModel | list) else value
+            for name, value in self
+        }
+
 
 class Schema(NumericSchema):
     @field_validator("*")
@@ -51,12 +59,12 @@ class Schema(NumericSchema):
 def normalize_instant(instant: datetime) -> datetime:
     if not 1970 <= instant.year <= 9000:
         raise ValueError(f"year must be between 1970 and 9000, got {instant.year}")
-    return instant.astimezone(UTC)
+    return instant.astimezone(UTC).replace(microsecond=instant.microsecond // 1000 * 1000)
 
 
 def format_instant(instant: datetime) -> str:
     """Matches JavaScript's `toISOString`, so that an instant survives a round trip unchanged."""
-    return instant.isoformat(timespec="milliseconds").replace("+00:00", "Z")
+    return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
 Instant = Annotated[

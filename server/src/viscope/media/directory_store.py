@@ -9,7 +9,7 @@ from uuid import UUID, uuid4
 import structlog
 
 from viscope.errors import UnavailableError
-from viscope.media.store import StorageFullError
+from viscope.media.store import StorageFullError, format_chunk_path
 
 logger = structlog.get_logger()
 
@@ -70,4 +70,4 @@ class DirectoryMediaStore:
             raise UnavailableError("The media directory is not writable")
 
     def _get_chunk_path(self, key: UUID, chunk_index: int) -> Path:
-        return self._root_directory / str(key) / f"{chunk_index:06d}"
+        return self._root_directory / format_chunk_path(key, chunk_index)

@@ -25,3 +25,7 @@ class MediaStore(Protocol):
         """Also succeeds when there are none."""
 
     def check_available(self) -> None: ...
+
+
+def format_chunk_path(key: UUID, chunk_index: int) -> str:
+    return f"{key}/{chunk_index:06d}"

@@ -56,6 +56,7 @@ class RunContent(Conditions):
     parameter_edits: list[ParameterEdit] = Field(max_length=1_000, fail_fast=True)
     state: RunState
     analysis: Analysis | None
+    review_comment: str | None = Field(max_length=2_000)
     room_id: UUID | None
     revision: Count
 
@@ -89,7 +90,6 @@ class RunDetail(RunContent):
     id: UUID
     owner_id: UUID
     video: RunVideo | None
-    review_comment: str | None
     owner_name: str
     room_name: str | None
     task_id: UUID | None

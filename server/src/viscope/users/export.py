@@ -1,0 +1,103 @@
+"""Streams an account as a ZIP file, holding a database connection only between writes."""
+
+import io
+import zipfile
+from collections.abc import Iterable, Iterator
+from uuid import UUID
+
+from pydantic_core import to_json
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from viscope.calibrations.models import Calibration
+from viscope.calibrations.schemas import CalibrationDetail
+from viscope.context import AppContext
+from viscope.media.download import read_byte_range
+from viscope.media.models import Media
+from viscope.media.schemas import FILE_EXTENSIONS
+from viscope.presets.models import Preset
+from viscope.presets.schemas import PresetDetail
+from viscope.rooms.account import export_memberships
+from viscope.runs.attachments import get_attachments
+from viscope.runs.models import Run
+from viscope.runs.serialization import serialize_run
+from viscope.runs.tracks import list_batch_contents
+from viscope.simulations.models import Simulation
+from viscope.simulations.schemas import SimulationDetail
+from viscope.users.models import User
+from viscope.users.service import serialize_user
+
+EXPORT_FORMAT_VERSION = 1
+
+ArchiveEntry = tuple[str, Iterable[bytes]]
+
+
+class StreamBuffer(io.RawIOBase):
+    """Unseekable, which makes `zipfile` write each entry in one pass."""
+
+    def __init__(self) -> None:
+        self._parts: list[bytes] = []
+
+    def write(self, content: bytes) -> int:  # type: ignore[override]
+        self._parts.append(content)
+        return len(content)
+
+    def drain(self) -> bytes:
+        content = b"".join(self._parts)
+        self._parts.clear()
+        return content
+
+
+def stream_account_export(context: AppContext, user: User) -> Iterator[bytes]:
+    buffer = StreamBuffer()
+    with zipfile.ZipFile(buffer, "w") as archive:
+        for name, parts in generate_entries(context, user):
+            with archive.open(name, "w") as entry:
+                for part in parts:
+                    entry.write(part)
+                    yield buffer.drain()
+    yield buffer.drain()
+
+
+def generate_entries(context: AppContext, user: User) -> Iterator[ArchiveEntry]:
+    with context.session_factory() as session:
+        account = collect_account(session, user)
+        run_ids = session.scalars(select(Run.id).where(Run.owner_id == user.id)).all()
+        files = session.scalars(
+            select(Media).where(Media.owner_id == user.id, Media.is_complete)
+        ).all()
+    yield "account.json", [to_json(account, indent=2)]
+    for run_id in run_ids:
+        with context.session_factory() as session:
+            entries = collect_run_entries(session, user.id, run_id)
+        yield from entries
+    for media in files:
+        name = f"media/{media.key}.{FILE_EXTENSIONS[media.content_type]}"
+        yield name, read_byte_range(context.media_store, media.key, range(media.size_bytes))
+
+
+def collect_account(session: Session, user: User) -> dict[str, object]:
+    presets = session.scalars(select(Preset).filter_by(owner_id=user.id))
+    simulations = session.scalars(select(Simulation).filter_by(owner_id=user.id))
+    calibrations = session.scalars(select(Calibration).filter_by(owner_id=user.id))
+    return {
+        "formatVersion": EXPORT_FORMAT_VERSION,
+        "user": serialize_user(session, user),
+        "memberships": export_memberships(session, user.id),
+        "presets": [PresetDetail.model_validate(row) for row in presets],
+        "simulations": [SimulationDetail.model_validate(row) for row in simulations],
+        "calibrations": [CalibrationDetail.model_validate(row) for row in calibrations],
+    }
+
+
+def collect_run_entries(session: Session, user_id: UUID, run_id: UUID) -> list[ArchiveEntry]:
+    run = session.get(Run, run_id)
+    if run is None:
+        return []
+    contents = {
+        "run.json": to_json(serialize_run(session, user_id, run), indent=2),
+        "attachments.json": to_json(get_attachments(session, run.id)),
+    }
+    for batch_index, content in enumerate(list_batch_contents(session, run)):
+        contents[f"track-{batch_index:02d}.json"] = content.encode()
+    return [(f"runs/{run.id}/{name}", [content]) for name, content in contents.items()]

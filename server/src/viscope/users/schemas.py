@@ -1,0 +1,19 @@
+from uuid import UUID
+
+from viscope.schema import Name, Schema
+
+
+class UserDetail(Schema):
+    id: UUID
+    email: str
+    display_name: str
+    org_ids: list[UUID]
+
+
+class UserUpdate(Schema):
+    display_name: Name
+
+
+class StorageUse(Schema):
+    used_bytes: int
+    quota_bytes: int
