@@ -116,3 +116,5 @@ export interface TerminalFit extends Pick<
 
 /** Standard uncertainties of the terminal velocity, as fractions of it. */
 export type VelocityUncertainties = Record<'velocityFit' | 'velocityScale' | 'axisOffset', number>;
+
+export type ReferenceValues = Omit<ReferenceResult, 'id' | 'kind' | 'source'>;

@@ -111,10 +111,14 @@ export function sumSystematicTerms(terms: UncertaintyContribution[]): number {
   );
 }
 
-/** The relative half-width of the 95 % interval. */
-export function expandBudget(terms: UncertaintyContribution[]): number {
+/** The relative half-width of the 95 % interval; `furtherUncertainty` is a relative type B term. */
+export function expandBudget(terms: UncertaintyContribution[], furtherUncertainty = 0): number {
   const fitUncertainty = terms.find((term) => term.source === 'velocityFit')?.relativeUncertainty ?? 0;
-  return expandUncertainty(fitUncertainty, FIT_DEGREES_OF_FREEDOM, sumSystematicTerms(terms));
+  return expandUncertainty(
+    fitUncertainty,
+    FIT_DEGREES_OF_FREEDOM,
+    Math.hypot(sumSystematicTerms(terms), furtherUncertainty),
+  );
 }
 
 /** Re = ρf·v·d/η shares its inputs with η, so their sensitivities are combined before the sum. */

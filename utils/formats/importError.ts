@@ -17,7 +17,6 @@ const MESSAGES = {
   invalidJson: () => 'The file is not valid JSON.',
   invalidField: ({ value }) => `The field "${value}" is missing or invalid.`,
   newerVersion: ({ value }) => `The file has format version ${value}, which is newer than this app reads.`,
-  noSteadyFall: () => 'The trajectory has no steady span, so it gives no terminal velocity.',
 } satisfies Record<string, (details: ImportErrorDetails) => string>;
 
 export type ImportErrorCode = keyof typeof MESSAGES;

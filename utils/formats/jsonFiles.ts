@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import type { Run, RunAttachments, RunTrack } from '@/types/run';
+import type { StatedReference } from '@/utils/analysis/references';
+
+import { type BundleEntry, bundleEntrySchema, referenceValuesSchema } from './bundleSchema';
+import { ImportError } from './importError';
+
+const BUNDLE_FORMAT = 'viscope-bundle';
+/** Of both formats. Raise it only with a migration, and keep the fixture of each earlier version. */
+const FORMAT_VERSION = 1;
+
+const envelopeSchema = z.object({
+  format: z.enum([BUNDLE_FORMAT, 'viscope-reference']).optional(),
+  version: z.int().min(1).default(1),
+});
+const bundleSchema = z.object({ runs: z.array(bundleEntrySchema).min(1) });
+const referenceFileSchema = referenceValuesSchema
+  .partial()
+  .refine(({ vTerminal, trajectory }) => vTerminal !== undefined || trajectory !== undefined, {
+    path: ['trajectory'],
+  });
+
+export interface RunRecord {
+  run: Run;
+  track: RunTrack;
+  attachments: RunAttachments;
+}
+
+export type JsonFile =
+  { kind: 'bundle'; entries: BundleEntry[] } | { kind: 'reference'; reference: StatedReference };
+
+/** The schema leaves out ids, owners and media keys, which mean nothing to another account. */
+export function writeBundle(records: RunRecord[]): string {
+  return JSON.stringify({
+    format: BUNDLE_FORMAT,
+    version: FORMAT_VERSION,
+    runs: records.map((record) => bundleEntrySchema.parse(record)),
+  });
+}
+
+export function isJsonText(text: string): boolean {
+  return /^\s*\{/.test(text);
+}
+
+function parseJson(text: string): unknown {
+  try {
+    // trimStart also removes a byte-order mark.
+    return JSON.parse(text.trimStart());
+  } catch {
+    throw new ImportError('invalidJson');
+  }
+}
+
+function validateJson<Output>(schema: z.ZodType<Output>, json: unknown): Output {
+  const result = schema.safeParse(json);
+  if (!result.success)
+    throw new ImportError('invalidField', { value: z.core.toDotPath(result.error.issues[0].path) });
+  return result.data;
+}
+
+export function readJsonFile(text: string): JsonFile {
+  const json = parseJson(text);
+  const { format, version } = validateJson(envelopeSchema, json);
+  if (version > FORMAT_VERSION) throw new ImportError('newerVersion', { value: String(version) });
+  if (format === BUNDLE_FORMAT) return { kind: 'bundle', entries: validateJson(bundleSchema, json).runs };
+  const { trajectory = [], ...values } = validateJson(referenceFileSchema, json);
+  return { kind: 'reference', reference: { ...values, trajectory } };
+}
