@@ -134,7 +134,13 @@ def build_track(point_count: int = 3) -> dict[str, list[Any]]:
         track["points"].append(
             {"tMs": t_ms, "x": jitter, "y": -jitter, "z": z, "confidence": confidence}
         )
-        track["observations"].append({**sample, "pixel": pixel, "confidence": confidence})
+        handles = {
+            "topPixel": {"x": 360 + jitter, "y": 200 + jitter},
+            "bottomPixel": {"x": 360 - jitter, "y": 1100 + jitter},
+        }
+        track["observations"].append(
+            {**sample, "pixel": pixel, "confidence": confidence, "handles": handles}
+        )
         track["cameraPath"].append(sample)
     return track
 

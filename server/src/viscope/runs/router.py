@@ -67,7 +67,7 @@ def delete_run(
     remove_run(session, user.id, run_id, revision)
 
 
-@router.get("/runs/{runId}/track")
+@router.get("/runs/{runId}/track", response_model_exclude_unset=True)
 def get_track_page(
     session: DatabaseSession,
     user: CurrentUser,

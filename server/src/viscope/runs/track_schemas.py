@@ -26,9 +26,15 @@ class KeyEvent(NumericSchema):
 KeyEvents = Annotated[list[KeyEvent], Field(max_length=2_000, fail_fast=True)]
 
 
+class ScaleHandles(NumericSchema):
+    top_pixel: Pixel
+    bottom_pixel: Pixel
+
+
 class Observation(CameraSample):
     pixel: Pixel
     confidence: Fraction
+    handles: ScaleHandles | None = None
 
 
 class RunTrackBatch(NumericSchema):

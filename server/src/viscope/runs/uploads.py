@@ -82,7 +82,7 @@ def store_batch(
             track_id=upload_id,
             batch_index=batch_index,
             point_count=len(batch.points),
-            content=batch.model_dump_json(),
+            content=batch.model_dump_json(exclude_unset=True),
         )
     )
     pending.updated_at = get_current_time()
