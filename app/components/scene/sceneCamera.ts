@@ -15,7 +15,7 @@ export interface SceneCamera extends CameraView {
   size: Size;
 }
 
-export type ArFrame = Pick<CameraFrame, 'cameraPose' | 'intrinsics' | 'imageSize'>;
+type ArFrame = Pick<CameraFrame, 'cameraPose' | 'intrinsics' | 'imageSize'>;
 
 /** The camera that draws the scene, standing at `basePose` in the world, in register with the preview. */
 export function createArCamera(frame: ArFrame, basePose: Pose, size: Size): SceneCamera {

@@ -1,7 +1,7 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
-import { useCameraFrames } from '@/app/components/camera/useCameraFrames';
-import { type ArFrame, createArCamera } from '@/app/components/scene/sceneCamera';
+import { useLatestFrame } from '@/app/components/camera/useCameraFrames';
+import { createArCamera } from '@/app/components/scene/sceneCamera';
 import { SceneCanvas } from '@/app/components/scene/SceneCanvas';
 import type { Pose, Size } from '@/types/geometry';
 
@@ -17,8 +17,7 @@ interface ArSceneProps {
 /** The virtual cylinder over the camera image. Only this component renders on each camera frame. */
 export function ArScene({ basePose, viewSize, dropCount }: ArSceneProps): ReactElement | null {
   const model = useSimulationScene(dropCount);
-  const [frame, setFrame] = useState<ArFrame | null>(null);
-  useCameraFrames(({ cameraPose, intrinsics, imageSize }) => setFrame({ cameraPose, intrinsics, imageSize }));
+  const frame = useLatestFrame(0);
   const camera = useMemo(
     () => frame && createArCamera(frame, basePose, viewSize),
     [frame, basePose, viewSize],

@@ -5,14 +5,14 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Button } from '@/app/components/Button';
 import { useCameraState } from '@/app/components/camera/CameraProvider';
-import { CameraViewport } from '@/app/components/camera/CameraViewport';
 import { TrackingAdvice } from '@/app/components/camera/TrackingAdvice';
 import { IconButton } from '@/app/components/IconButton';
 import { Text } from '@/app/components/Text';
 import { showToast } from '@/app/components/toast';
 import { useServices } from '@/app/services/ServicesProvider';
-import type { Pixel, Pose } from '@/types/geometry';
+import type { Pixel, Pose, Size } from '@/types/geometry';
 import { createAnchorPose } from '@/utils/geometry/pose';
+import { createAspectFillMapping, mapViewToImage } from '@/utils/geometry/viewMapping';
 
 import { ArScene } from './ArScene';
 import { ParameterPanel } from './ParameterPanel';
@@ -31,6 +31,7 @@ export function ArView({ onShowOrbit }: { onShowOrbit(): void }): ReactElement {
   const { t } = useTranslation('simulation');
   const { spatialSession } = useServices();
   const { imageSize } = useCameraState();
+  const [viewSize, setViewSize] = useState<Size | null>(null);
   const [basePose, setBasePose] = useState<Pose | null>(null);
   const [dropCount, setDropCount] = useState(0);
 
@@ -50,26 +51,26 @@ export function ArView({ onShowOrbit }: { onShowOrbit(): void }): ReactElement {
     void placeCylinder({ x: imageSize.width / 2, y: DEFAULT_PLACEMENT_HEIGHT_RATIO * imageSize.height });
   }
 
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onStart(({ x, y }) => {
+      if (!imageSize || !viewSize) return;
+      void placeCylinder(mapViewToImage(createAspectFillMapping(imageSize, viewSize), { x, y }));
+    });
   const scene = (
-    <CameraViewport>
-      {({ viewSize, toImage }) => (
-        <GestureDetector
-          gesture={Gesture.Tap()
-            .runOnJS(true)
-            .onStart(({ x, y }) => void placeCylinder(toImage({ x, y })))}
-        >
-          <View
-            accessible
-            role="img"
-            aria-label={t(basePose ? 'ar.placedDescription' : 'ar.cameraDescription')}
-            collapsable={false}
-            style={StyleSheet.absoluteFill}
-          >
-            {basePose && <ArScene basePose={basePose} viewSize={viewSize} dropCount={dropCount} />}
-          </View>
-        </GestureDetector>
-      )}
-    </CameraViewport>
+    <GestureDetector gesture={tap}>
+      <View
+        accessible
+        role="img"
+        aria-label={t(basePose ? 'ar.placedDescription' : 'ar.cameraDescription')}
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+        onLayout={({ nativeEvent }) => setViewSize(nativeEvent.layout)}
+      >
+        <spatialSession.CameraPreview style={StyleSheet.absoluteFill} />
+        {basePose && viewSize && <ArScene basePose={basePose} viewSize={viewSize} dropCount={dropCount} />}
+      </View>
+    </GestureDetector>
   );
   const actions = (
     <>
