@@ -1,6 +1,7 @@
 import type { CameraPermission, Services, TokenStore } from '@/types/services';
 
-import { createFakeServices } from '@/test/fakes/services';
+import { createPreviewDetector } from './replay/createPreviewDetector';
+import { createReplaySession } from './replay/createReplaySession';
 import { getScenario, updateScenario } from './scenario';
 import { previewDocumentExchange } from './services/documentExchange';
 import { previewFileStore } from './services/fileStore';
@@ -25,8 +26,8 @@ const cameraPermission: CameraPermission = {
 
 export function createPreviewServices(): Services {
   return {
-    spatialSession: createFakeServices().spatialSession,
-    createDetector: createFakeServices().createDetector,
+    spatialSession: createReplaySession({ fileStore: previewFileStore }),
+    createDetector: createPreviewDetector,
     fileStore: previewFileStore,
     tokenStore,
     crashReporter: { reportError: console.error, setUserId: (userId) => console.debug('User:', userId) },

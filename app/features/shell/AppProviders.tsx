@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement
 import { useColorScheme } from 'react-native';
 import { Provider } from 'react-redux';
 
+import { CameraProvider } from '@/app/components/camera/CameraProvider';
 import { UiProviders } from '@/app/components/UiProviders';
 import { selectSettings } from '@/app/features/settings/settingsSlice';
 import { i18n, resolveLanguage } from '@/app/i18n/i18n';
@@ -21,7 +22,9 @@ export function AppProviders({
     <ServicesProvider services={services}>
       <Provider store={store}>
         <PreferredUi>
-          <StoredStateGate>{children}</StoredStateGate>
+          <CameraProvider>
+            <StoredStateGate>{children}</StoredStateGate>
+          </CameraProvider>
         </PreferredUi>
       </Provider>
     </ServicesProvider>

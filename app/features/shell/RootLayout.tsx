@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { selectHasProfile } from '@/app/features/account/accountSlice';
+import { useRunRecovery } from '@/app/features/capture/useRunRecovery';
 import { BackgroundTasks } from '@/app/features/sync/BackgroundTasks';
 import { useAppSelector } from '@/app/store/hooks';
 import { useTheme } from '@/app/theme/ThemeProvider';
@@ -14,6 +15,7 @@ export function RootLayout(): ReactElement {
   const { colors } = useTheme();
   const hasProfile = useAppSelector(selectHasProfile);
   const isMotionReduced = useReducedMotion();
+  useRunRecovery();
   return (
     <>
       <BackgroundTasks />

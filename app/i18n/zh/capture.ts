@@ -1,3 +1,91 @@
 import type { capture as english } from '../en/capture';
 
-export const capture: typeof english = {};
+export const capture: typeof english = {
+  camera: {
+    title: '相机',
+    starting: '正在启动相机…',
+    openSimulation: '打开模拟',
+    undetermined: {
+      title: 'Viscope 用相机进行测量',
+      message: '它会在本机上识别量筒并为小球计时，不会录音。',
+      action: '允许使用相机',
+    },
+    blocked: {
+      title: '相机权限已关闭',
+      message: 'Viscope 需要相机来识别量筒并为小球计时。请在系统设置中开启。模拟无需相机也能使用。',
+      action: '打开设置',
+    },
+    needsInstall: {
+      title: '还需要安装一个组件',
+      message: '测量需要“面向 AR 的 Google Play 服务”，本机尚未安装。',
+      action: '安装',
+    },
+    unsupported: {
+      title: '本机不支持 AR',
+      message: '真实实验需要支持 ARKit 或 ARCore 的手机。你仍可使用模拟并查看档案。',
+    },
+    failed: {
+      title: '相机未能启动',
+      message: '相机可能正被其他应用占用。请关闭该应用后重试。',
+      action: '重试',
+    },
+  },
+  tracking: {
+    initializing: '请缓慢移动手机',
+    excessiveMotion: '请拿稳手机',
+    insufficientFeatures: '请多拍一些台面',
+    insufficientLight: '光线太暗，请补光',
+    relocalizing: '请重新对准量筒',
+    unavailable: '暂时无法跟踪',
+    interrupted: '相机已暂停',
+  },
+  status: { idle: '待机', armed: '已就绪', tracking: '跟踪中', lost: '已丢失', done: '已完成' },
+  announcements: {
+    idle: '待机。',
+    armed: '已就绪，请释放小球。',
+    tracking: '正在跟踪小球。',
+    lost: '小球已丢失。',
+    done: '已完成，实验结束。',
+  },
+  hints: {
+    idle: '点按“就绪”，然后沿轴线释放小球。',
+    armed: '请释放小球，计时会自动开始。',
+    tracking: '请保持稳定，直到小球落底。',
+    lost: '请让整个量筒保持在画面内。',
+    done: '正在计算结果…',
+  },
+  boxes: { ball: '小球', cylinder: '量筒', liquid: '液体' },
+  arm: '就绪',
+  arming: '启动中',
+  stop: '停止',
+  saving: '保存中',
+  calibrate: '标定',
+  recalibrate: '请重新标定底座',
+  quality: '质量 {{quality}}',
+  steady: '稳定',
+  settling: '趋稳中',
+  elapsed: '{{seconds}} 秒',
+  pointCount_one: '{{count}} 个点',
+  pointCount_other: '{{count}} 个点',
+  editConditions: '{{conditions}}。更改设置',
+  temperature: { title: '确认温度', hint: '请重新读数：温度差一度，黏度可变化 9 %。', confirm: '确认' },
+  noBall: {
+    title: '未跟踪到小球',
+    message: '如果你已释放小球，可以保留视频，在两个标记之间手动计时。',
+    keep: '保留视频',
+    discard: '丢弃',
+  },
+  problems: {
+    baseLost: '相机曾被暂停，手机已无法确定量筒的位置。',
+    notTracked: { title: '正在等待跟踪稳定', message: '请将手机对准量筒和台面。' },
+    storageFull: { title: '存储空间已满', message: '没有空间保存视频。请清理手机存储后再试。' },
+    armFailed: { title: '录制未能开始', message: '请确认手机有可用空间后再试。' },
+    saveFailed: { title: '实验尚未保存', message: '轨迹点已保留。请清理手机存储后重试。' },
+  },
+  notices: {
+    recovered: '已保存一次被中断的实验。',
+    interrupted: '实验被中断，此前的数据均已保存。',
+    storageFull: '存储空间不足，实验已保存，但不含视频。',
+    encoder: '视频录制失败，实验已保存，但不含视频。',
+  },
+};

@@ -1,0 +1,68 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { StatusBar } from 'expo-status-bar';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { ThemeProvider, useTheme } from '@/app/theme/ThemeProvider';
+import { spacing } from '@/app/theme/tokens';
+
+import { Text } from '../Text';
+import { CameraTopBar } from './CameraTopBar';
+import { useCamera, useCameraState } from './CameraProvider';
+import { type CameraAlternative, CameraUnavailable } from './CameraUnavailable';
+import { useCameraAccess } from './useCameraAccess';
+
+interface CameraGateProps extends PropsWithChildren {
+  /** Replaces the explainer on a phone without AR, or with the camera blocked. */
+  fallback?: ReactNode;
+  alternative?: CameraAlternative;
+}
+
+/** Renders `children`, in the dark theme, once the camera delivers frames; until then, what is missing. */
+export function CameraGate({ fallback, alternative, children }: CameraGateProps): ReactElement {
+  const { access, requestAccess } = useCameraAccess();
+  if (fallback && (access === 'unsupported' || access === 'blocked')) return <>{fallback}</>;
+  return (
+    <ThemeProvider scheme="dark">
+      <StatusBar style="light" />
+      {access === 'checking' && <CameraStarting />}
+      {access === 'granted' && <RunningCamera alternative={alternative}>{children}</RunningCamera>}
+      {access !== 'checking' && access !== 'granted' && (
+        <CameraUnavailable reason={access} alternative={alternative} onResolve={requestAccess} />
+      )}
+    </ThemeProvider>
+  );
+}
+
+function RunningCamera({ alternative, children }: Omit<CameraGateProps, 'fallback'>): ReactElement {
+  const { colors } = useTheme();
+  const camera = useCamera();
+  const { status, imageSize } = useCameraState();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useEffect(() => camera.retain(), [camera]);
+
+  if (status === 'failed')
+    return <CameraUnavailable reason="failed" alternative={alternative} onResolve={() => camera.restart()} />;
+  if (imageSize === null) return <CameraStarting />;
+  return <View style={[styles.fill, { backgroundColor: colors.background }]}>{children}</View>;
+}
+
+function CameraStarting(): ReactElement {
+  const { t } = useTranslation('capture');
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.fill, styles.centred, { backgroundColor: colors.background }]}>
+      <ActivityIndicator color={colors.primary} aria-hidden />
+      <Text role="status" color="textMuted">
+        {t('camera.starting')}
+      </Text>
+      <CameraTopBar />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  centred: { alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+});

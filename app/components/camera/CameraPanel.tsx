@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/app/theme/ThemeProvider';
+import { spacing } from '@/app/theme/tokens';
+
+const CORNER_RADIUS = 24;
+
+/** The controls under a `CameraViewport`. Its rounded corners overlap the image. */
+export function CameraPanel({ children }: PropsWithChildren): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.panel, { backgroundColor: colors.surface }]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    maxHeight: '55%',
+    marginTop: -CORNER_RADIUS,
+    borderTopLeftRadius: CORNER_RADIUS,
+    borderTopRightRadius: CORNER_RADIUS,
+  },
+  content: { padding: spacing.lg, gap: spacing.md },
+});

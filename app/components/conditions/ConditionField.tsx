@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import type { FieldPath } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Conditions } from '@/types/parameters';
+import type { ConditionsErrorCode } from '@/utils/physics/conditionsSchema';
+
+import { FormNumberField } from '../FormFields';
+import type { ConditionsForm } from './useConditionsForm';
+
+interface ConditionFieldProps {
+  form: ConditionsForm;
+  name: FieldPath<Conditions>;
+  label: string;
+  unit?: string;
+  hint?: string;
+}
+
+export function useConditionsErrorText(): (code: string) => string {
+  const { t } = useTranslation();
+  return (code) => t(`validation.${code as ConditionsErrorCode}`);
+}
+
+export function ConditionField({ form, ...fieldProps }: ConditionFieldProps): ReactElement {
+  const getErrorText = useConditionsErrorText();
+  return <FormNumberField control={form.control} translateError={getErrorText} {...fieldProps} />;
+}

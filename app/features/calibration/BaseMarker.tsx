@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Line, Polygon } from 'react-native-svg';
+
+import type { Viewport } from '@/app/components/camera/CameraViewport';
+import { getAnchorView, useLatestFrame } from '@/app/components/camera/useCameraFrames';
+import { useTheme } from '@/app/theme/ThemeProvider';
+import type { Pixel, Vector3 } from '@/types/geometry';
+import type { RunParameters } from '@/types/parameters';
+import { projectPoint } from '@/utils/geometry/projection';
+import { ZERO_VECTOR } from '@/utils/geometry/vector';
+
+const RING_SEGMENT_COUNT = 36;
+/** Clears the foot of a usual measuring cylinder. */
+const RING_TO_TUBE_RADIUS = 2.6;
+
+interface BaseMarkerProps {
+  viewport: Viewport;
+  params: RunParameters;
+  /** The end of the direction line in the anchor frame; omitted, there is no line. */
+  directionEnd?: Vector3;
+}
+
+/** The anchor on the live image: a ring on the bench, the vertical axis, and the direction line. */
+export function BaseMarker({ viewport, params, directionEnd }: BaseMarkerProps): ReactElement | null {
+  const { colors } = useTheme();
+  const view = getAnchorView(useLatestFrame());
+  if (!view) return null;
+
+  const projectToView = (point: Vector3): Pixel | null => {
+    const pixel = projectPoint(view, point);
+    return pixel && viewport.toView(pixel);
+  };
+  const centre = projectToView(ZERO_VECTOR);
+  if (!centre) return null;
+
+  const top = projectToView({ x: 0, y: 0, z: (1.05 * params.liquidHeightMm) / 1000 });
+  const end = directionEnd && projectToView(directionEnd);
+  const ringRadiusM = (RING_TO_TUBE_RADIUS * params.cylinderInnerDiameterMm) / 2000;
+  const ring = Array.from({ length: RING_SEGMENT_COUNT }, (_, index) => {
+    const angleRad = (2 * Math.PI * index) / RING_SEGMENT_COUNT;
+    return projectToView({ x: ringRadiusM * Math.cos(angleRad), y: ringRadiusM * Math.sin(angleRad), z: 0 });
+  }).filter((point) => point !== null);
+  const fromCentre = { x1: centre.x, y1: centre.y, stroke: colors.onCamera };
+
+  return (
+    <View aria-hidden style={styles.layer}>
+      <Svg {...viewport.viewSize}>
+        <Polygon
+          points={ring.map(({ x, y }) => `${x},${y}`).join(' ')}
+          fill={colors.primary}
+          fillOpacity={0.12}
+          stroke={colors.primary}
+          strokeWidth={2}
+          strokeDasharray="5 4"
+        />
+        {top && <Line {...fromCentre} x2={top.x} y2={top.y} strokeWidth={1.5} strokeDasharray="5 5" />}
+        {end && (
+          <G>
+            <Line {...fromCentre} x2={end.x} y2={end.y} strokeWidth={3} />
+            <Circle cx={end.x} cy={end.y} r={22} fill={colors.onCamera} fillOpacity={0.3} />
+            <Circle
+              cx={end.x}
+              cy={end.y}
+              r={11}
+              fill={colors.primary}
+              stroke={colors.onCamera}
+              strokeWidth={3}
+            />
+          </G>
+        )}
+        <Circle cx={centre.x} cy={centre.y} r={7} fill={colors.onCamera} />
+      </Svg>
+    </View>
+  );
+}
+
+export function Crosshair({ x, y }: Pixel): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={[styles.crosshair, { left: x - 24, top: y - 24 }]}>
+      <Svg width={48} height={48} viewBox="-24 -24 48 48">
+        <G stroke={colors.onCamera} strokeWidth={2} strokeLinecap="round">
+          <Circle r={14} fill={colors.cameraPanel} fillOpacity={0.25} />
+          {[0, 90, 180, 270].map((angleDeg) => (
+            <Line key={angleDeg} x1={8} x2={21} transform={`rotate(${angleDeg})`} />
+          ))}
+        </G>
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  crosshair: { position: 'absolute', pointerEvents: 'none' },
+});

@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/app/components/Button';
+import { ButtonRow } from '@/app/components/ButtonRow';
+import { CameraUnavailable } from '@/app/components/camera/CameraUnavailable';
+import { useArSupport } from '@/app/components/camera/useArSupport';
+import { ConditionsFields } from '@/app/components/conditions/ConditionsFields';
+import { useConditionsForm } from '@/app/components/conditions/useConditionsForm';
+import { IconButton } from '@/app/components/IconButton';
+import { Screen } from '@/app/components/Screen';
+import { SkeletonList } from '@/app/components/Skeleton';
+import { Text } from '@/app/components/Text';
+import { useDiscardGuard } from '@/app/components/useDiscardGuard';
+import { usePresets } from '@/app/features/library/hooks';
+import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
+import { usePersistedRecord } from '@/app/store/usePersistedRecord';
+import type { Conditions } from '@/types/parameters';
+import { conditionsSchema } from '@/utils/physics/conditionsSchema';
+
+import { isSameColumn, selectBench } from './benchSlice';
+import { FallForecast } from './FallForecast';
+import { confirmSetup, DEFAULT_CONDITIONS, lastConditionsRecord } from './lastConditions';
+import { getRunStepHref, useRoomIdParam } from './runRoutes';
+import { useLocatedBase } from './useLocatedBase';
+
+export function SetupScreen(): ReactElement {
+  const { t } = useTranslation('setup');
+  const { draft } = useAppSelector(selectBench);
+  const lastConditions = usePersistedRecord(lastConditionsRecord);
+
+  if (useArSupport() === false) return <CameraUnavailable reason="unsupported" />;
+  if (lastConditions.isLoading) {
+    return (
+      <Screen title={t('title')}>
+        <SkeletonList rowCount={5} />
+      </Screen>
+    );
+  }
+  return <SetupForm initialConditions={draft ?? lastConditions.value ?? DEFAULT_CONDITIONS} />;
+}
+
+function SetupForm({ initialConditions }: { initialConditions: Conditions }): ReactElement {
+  const { t } = useTranslation('setup');
+  const dispatch = useAppDispatch();
+  const roomId = useRoomIdParam();
+  const { setup } = useAppSelector(selectBench);
+  const base = useLocatedBase();
+  const presets = usePresets().data ?? [];
+  const form = useConditionsForm(initialConditions);
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+
+  const conditions = conditionsSchema.safeParse(form.getValues()).data;
+  const isCalibrated = base !== null && setup !== null && isSameColumn(setup.conditions, form.getValues());
+
+  function continueTo(pathname: '/calibrate' | '/capture'): void {
+    if (!conditions) return;
+    void dispatch(confirmSetup({ conditions, roomId }));
+    allowLeaving();
+    router.replace(getRunStepHref(pathname, roomId));
+  }
+
+  // In a room, the capture screen decides between calibrating and aligning to the shared anchor.
+  const primaryStep = isCalibrated || roomId !== null ? '/capture' : '/calibrate';
+  const footer = (
+    <>
+      {!conditions && (
+        <Text variant="caption" color="danger" align="center">
+          {t('fixErrors')}
+        </Text>
+      )}
+      <ButtonRow>
+        {isCalibrated && roomId === null && (
+          <Button
+            variant="secondary"
+            label={t('recalibrate')}
+            disabled={!conditions}
+            onPress={() => continueTo('/calibrate')}
+          />
+        )}
+        <Button
+          icon={primaryStep === '/capture' ? 'videocam' : 'scan'}
+          label={t(primaryStep === '/capture' ? 'continue' : 'calibrate')}
+          disabled={!conditions}
+          onPress={() => continueTo(primaryStep)}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={footer}
+      headerActions={
+        <IconButton icon="help-circle-outline" label={t('openGuide')} onPress={() => router.push('/guide')} />
+      }
+    >
+      <ConditionsFields form={form} presets={presets} />
+      {conditions && <FallForecast conditions={conditions} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import { type Href, useLocalSearchParams } from 'expo-router';
+
+/** The steps of a run replace one another, so that leaving any of them returns to where it began. */
+export function getRunStepHref(pathname: '/setup' | '/calibrate' | '/capture', roomId: string | null): Href {
+  return { pathname, params: roomId === null ? {} : { roomId } };
+}
+
+export function useRoomIdParam(): string | null {
+  return useLocalSearchParams<{ roomId?: string }>().roomId ?? null;
+}

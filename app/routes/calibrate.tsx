@@ -1,0 +1,1 @@
+export { CalibrationScreen as default } from '@/app/features/calibration/CalibrationScreen';

@@ -1,0 +1,1 @@
+export { SetupScreen as default } from '@/app/features/setup/SetupScreen';

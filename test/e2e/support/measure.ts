@@ -1,0 +1,84 @@
+import { expect, type Page } from '@playwright/test';
+
+/** The centre of the cylinder's base in each replayed view, as fractions of the image. */
+const BASE_POSITIONS = { first: { x: 0.4972, y: 0.8235 }, second: { x: 0.5167, y: 0.805 } };
+const IMAGE_ASPECT_RATIO = 720 / 1280;
+/** A replay delivers every frame, so it takes longer than the clip on a loaded machine. */
+const DROP_TIMEOUT_MS = 120_000;
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getCaptureStatus(page: Page) {
+  return page.getByTestId('capture-status');
+}
+
+/** From Home to the set-up form, past the guide if this is the first run. */
+export async function openSetup(page: Page) {
+  await getButton(page, 'New real run').click();
+  await passGuide(page);
+}
+
+export async function passGuide(page: Page) {
+  const guideButton = getButton(page, 'Set up the run');
+  const formTitle = page.getByRole('heading', { name: 'Set up the run' });
+  await expect(guideButton.or(formTitle)).toBeVisible();
+  if (await guideButton.isVisible()) await guideButton.click();
+  await expect(formTitle).toBeVisible();
+}
+
+/** Types `values` by field label and submits. The form's defaults are the conditions of the replayed clip. */
+export async function fillSetup(page: Page, values: Record<string, string> = {}) {
+  for (const [label, value] of Object.entries(values)) {
+    await page.getByRole('textbox', { name: label, exact: true }).fill(value);
+  }
+  await getButton(page, /^(Scan and calibrate|Open capture)$/).click();
+}
+
+/** Leaves the step whose title is `title`. */
+export async function completeStep(page: Page, title: string, buttonName = 'Next') {
+  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+  await getButton(page, buttonName).click();
+}
+
+export async function tapBase(page: Page, viewpoint: keyof typeof BASE_POSITIONS = 'first') {
+  await expect(page.getByRole('heading', { name: 'Tap the base centre' })).toBeVisible();
+  const box = (await page.getByTestId('camera-preview').boundingBox())!;
+  const { x, y } = BASE_POSITIONS[viewpoint];
+  await page.mouse.click(
+    box.x + box.width / 2 + (x - 0.5) * box.height * IMAGE_ASPECT_RATIO,
+    box.y + y * box.height,
+  );
+}
+
+/** All five steps with the proposed scale handles; ends on the capture screen. */
+export async function calibrateBase(page: Page) {
+  await completeStep(page, 'Scan the bench');
+  await tapBase(page);
+  await completeStep(page, 'Tap the base centre');
+  await completeStep(page, 'Drag the direction line');
+  await completeStep(page, 'Set the scale');
+  await completeStep(page, 'Capture the reference image', 'Capture image');
+  await expect(getCaptureStatus(page)).toHaveText('Idle');
+}
+
+/** Resolves to the run's id once its detail screen is open. */
+export async function waitForRunDetail(page: Page) {
+  await page.waitForURL(/\/runs\/[^/]+$/, { timeout: DROP_TIMEOUT_MS });
+  return new URL(page.url()).pathname.split('/')[2];
+}
+
+/** Arms, lets the ball reach the bottom, and resolves to the run's id. */
+export async function recordDrop(page: Page) {
+  await getButton(page, 'Arm').click();
+  return waitForRunDetail(page);
+}
+
+/** From Home to the detail screen of a new solo run, whose id it resolves to. */
+export async function recordRun(page: Page, values: Record<string, string> = {}) {
+  await openSetup(page);
+  await fillSetup(page, values);
+  await calibrateBase(page);
+  return recordDrop(page);
+}
