@@ -66,3 +66,15 @@ export async function* decodeVideo(path: string, size: Size): AsyncGenerator<Lum
     ffmpeg.kill('SIGKILL');
   }
 }
+
+/** The presentation time of each frame, from 0. */
+export function probeFrameTimesMs(path: string): number[] {
+  const output = execFileSync(
+    'ffprobe',
+    ['-v', 'error', '-select_streams', 'v:0', '-show_entries', 'packet=pts_time', '-of', 'json', path],
+    { maxBuffer: Infinity },
+  );
+  const { packets } = JSON.parse(output.toString()) as { packets: { pts_time: string }[] };
+  const timesMs = packets.map((packet) => 1000 * Number(packet.pts_time)).sort((a, b) => a - b);
+  return timesMs.map((tMs) => tMs - timesMs[0]);
+}

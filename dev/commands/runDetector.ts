@@ -1,15 +1,13 @@
 import type { CameraFrame } from '@/types/camera';
-import type { DetectorResult, DetectorSetup } from '@/types/detector';
-import { createDetector } from '@/utils/vision/createDetector';
+import type { Detector, DetectorResult } from '@/types/detector';
 
 export type Recording = Pick<DetectorResult, 'observations' | 'points' | 'events'>;
 
-/** Arms a detector before the first of `frames`, and collects all that it reports. */
+/** Arms `detector` before the first of `frames`, and collects all that it reports. */
 export async function runDetector(
-  setup: DetectorSetup,
+  detector: Detector,
   frames: AsyncIterable<CameraFrame> | Iterable<CameraFrame>,
 ): Promise<Recording> {
-  const detector = createDetector(setup);
   const recording: Recording = { observations: [], points: [], events: [] };
   detector.arm();
   for await (const frame of frames) {

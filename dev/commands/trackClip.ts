@@ -1,12 +1,13 @@
 import { getClipSetup } from '@/dev/clips/clip';
 import { fitTerminalVelocity } from '@/utils/analysis/terminalFit';
+import { createDetector } from '@/utils/vision/createDetector';
 
 import { readClip, readClipFrames } from './readClip';
 import { runDetector } from './runDetector';
 
 async function printTrack(clipPath: string): Promise<void> {
   const clip = readClip(clipPath);
-  const { points, events } = await runDetector(getClipSetup(clip), readClipFrames(clip));
+  const { points, events } = await runDetector(createDetector(getClipSetup(clip)), readClipFrames(clip));
   const vTerminal = fitTerminalVelocity(points, { events })?.vTerminal ?? null;
   console.log(JSON.stringify({ points, events, vTerminal }));
 }

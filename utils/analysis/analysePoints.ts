@@ -17,7 +17,7 @@ import { calculateUncertainty } from './uncertaintyBudget';
 import { estimateVelocityUncertainties, type ViewingGeometry } from './velocityUncertainties';
 
 /** Beyond this fraction of the tube's radius, the near wall slows the ball by more than 1 %. */
-const MAX_AXIS_DISTANCE_FRACTION = 0.5;
+export const MAX_AXIS_DISTANCE_FRACTION = 0.5;
 
 export interface AnalysisOptions extends TerminalFitOptions {
   conditions: Conditions;

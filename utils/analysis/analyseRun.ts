@@ -1,6 +1,7 @@
 import type { Analysis } from '@/types/analysis';
 import type { Run, RunTrack, RunView, TrackPoint } from '@/types/run';
 import { locateObservations } from '@/utils/geometry/locate';
+import { triangulateAxisOffset } from '@/utils/geometry/triangulation';
 
 import { analyseFit, analysePoints, type AnalysisOptions } from './analysePoints';
 import { fitManualTiming } from './manualFit';
@@ -27,19 +28,22 @@ export function analyseRun(
 ): RunAnalysis {
   const { params, liquid, scaleMarks, manualTiming, events, window, instrumentUncertainties } = run;
   const conditions = { params, liquid };
-  const viewing = scaleMarks && { scaleMarks, hasSecondView: views.length > 0 };
+  const axisOffset =
+    scaleMarks &&
+    triangulateAxisOffset([{ scaleMarks, observations: track.observations }, ...views], conditions);
+  const viewing = scaleMarks && { scaleMarks, hasSecondView: axisOffset !== null };
   const options: AnalysisOptions = { conditions, instrumentUncertainties, events, window, viewing };
 
   if (scaleMarks && manualTiming) {
     const marks = [manualTiming.start, manualTiming.end].sort((first, second) => first.tMs - second.tMs);
-    const points = locateObservations(marks, scaleMarks, conditions);
+    const points = locateObservations(marks, scaleMarks, conditions, axisOffset ?? undefined);
     const [start, end] = points.filter((point) => point.confidence > 0);
     const fit = end ? fitManualTiming(start, end) : null;
     return { points, analysis: fit && analyseFit(points, fit, options) };
   }
   const points =
     scaleMarks && track.observations.length > 0
-      ? locateObservations(track.observations, scaleMarks, conditions)
+      ? locateObservations(track.observations, scaleMarks, conditions, axisOffset ?? undefined)
       : track.points;
   return { points, analysis: analysePoints(points, options) };
 }

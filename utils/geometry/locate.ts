@@ -60,14 +60,18 @@ export function locateObservation(
   return { tMs, ...getPointOnRay(ray, distance), confidence: 0 };
 }
 
-/** One point for each observation; none when the scale marks do not describe a column. */
+/**
+ * One point for each observation; none when the scale marks do not describe a column. `axisOffset` is where
+ * a second view has located the ball; without it the ball is taken to be as far away as the axis.
+ */
 export function locateObservations(
   observations: Observation[],
   scaleMarks: ScaleMarks,
   conditions: Conditions,
+  axisOffset = ZERO_VECTOR,
 ): TrackPoint[] {
   const tube = solveTube(scaleMarks, conditions);
-  return tube ? observations.map((observation) => locateObservation(tube, observation)) : [];
+  return tube ? observations.map((observation) => locateObservation(tube, observation, axisOffset)) : [];
 }
 
 /**

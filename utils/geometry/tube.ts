@@ -9,6 +9,9 @@ import { addVectors, getHorizontalDirection, scaleVector, subtractVectors } from
 /** Typical of laboratory cylinders. An error of 1 mm changes the velocity by about 0.1 %. */
 export const WALL_THICKNESS_M = 0.002;
 
+/** The height of the floor above the bench, where nothing measures it. */
+export const TYPICAL_FOOT_HEIGHT_M = 0.01;
+
 /** Beyond this disagreement, the tap or the marks are wrong and the ratio no longer measures AR's error. */
 const MAX_DISTANCE_RATIO = 1.25;
 

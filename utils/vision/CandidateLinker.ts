@@ -5,6 +5,8 @@ const MIN_STEP = 0.25;
 const MAX_FIRST_STEP = 12;
 const MIN_TRAVEL = 1.6;
 const MIN_POINT_COUNT = 4;
+/** A ball this fast may leave the searched band after three frames. */
+const MIN_THREE_POINT_TRAVEL = 3;
 const MAX_MISSED_FRAME_COUNT = 3;
 const MAX_TRACKLET_COUNT = 32;
 
@@ -32,7 +34,10 @@ function canExtend({ points }: Tracklet, candidate: TimedColumnPoint): boolean {
 }
 
 function isConfirmed({ points }: Tracklet): boolean {
-  return points.length >= MIN_POINT_COUNT && points[points.length - 1].v - points[0].v >= MIN_TRAVEL;
+  const travel = points[points.length - 1].v - points[0].v;
+  return points.length >= MIN_POINT_COUNT
+    ? travel >= MIN_TRAVEL
+    : points.length === 3 && travel >= MIN_THREE_POINT_TRAVEL;
 }
 
 /** Links the candidates of consecutive frames into descending tracklets. Bubbles rise and glints stay, so neither links. */

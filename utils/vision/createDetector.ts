@@ -50,6 +50,7 @@ class VisionDetector implements Detector {
     private readonly tube: Tube,
     private readonly ballDiameterM: number,
     marksPosition: Vector3,
+    private readonly maxSearchCellCount: number,
   ) {
     this.column = new TubeColumn(tube, ballDiameterM);
     this.apparatus = new ApparatusDetector(this.column);
@@ -57,7 +58,7 @@ class VisionDetector implements Detector {
   }
 
   arm(): void {
-    this.tracker ??= new BallTracker(this.column.extent, MAX_SEARCH_CELL_COUNT);
+    this.tracker ??= new BallTracker(this.column.extent, this.maxSearchCellCount);
   }
 
   processFrame(cameraFrame: CameraFrame): DetectorResult {
@@ -145,9 +146,19 @@ class VisionDetector implements Detector {
   }
 }
 
-/** Throws a RangeError when the scale marks do not describe a column; `solveTube` tells beforehand. */
-export const createDetector: CreateDetector = (setup: DetectorSetup) => {
+function createVisionDetector(setup: DetectorSetup, maxSearchCellCount: number): Detector {
   const tube = solveTube(setup.scaleMarks, setup);
   if (!tube) throw new RangeError('scaleMarks.topPixel must lie above scaleMarks.bottomPixel');
-  return new VisionDetector(tube, setup.params.ballDiameterMm / 1000, setup.scaleMarks.pose.position);
-};
+  return new VisionDetector(
+    tube,
+    setup.params.ballDiameterMm / 1000,
+    setup.scaleMarks.pose.position,
+    maxSearchCellCount,
+  );
+}
+
+/** Throws a RangeError when the scale marks do not describe a column; `solveTube` tells beforehand. */
+export const createDetector: CreateDetector = (setup) => createVisionDetector(setup, MAX_SEARCH_CELL_COUNT);
+
+/** The same detector for a video file. It has no frame budget, and the ball may first appear anywhere in the column. */
+export const createVideoDetector: CreateDetector = (setup) => createVisionDetector(setup, Infinity);

@@ -2,14 +2,12 @@ import type { ScaleHandles } from '@/types/calibration';
 import type { LumaImage } from '@/types/camera';
 import type { CameraView } from '@/types/geometry';
 import type { Conditions } from '@/types/parameters';
-import { WALL_THICKNESS_M } from '@/utils/geometry/tube';
+import { TYPICAL_FOOT_HEIGHT_M, WALL_THICKNESS_M } from '@/utils/geometry/tube';
 
 import { findColumnEnds } from './columnEnds';
 import { createWallProjector } from './tubeWall';
 
-/** The expected height of the floor above the tapped point. */
-const FOOT_HEIGHT_M = 0.01;
-/** Standard deviations of that height, of the tap across the view, and of AR's distance as a fraction. */
+/** Standard deviations of the foot's height, of the tap across the view, and of AR's distance as a fraction. */
 const FOOT_HEIGHT_UNCERTAINTY_M = 0.007;
 const TAP_UNCERTAINTY_M = 0.003;
 const DISTANCE_UNCERTAINTY = 0.035;
@@ -30,15 +28,15 @@ export function proposeScaleHandles(
   const ends = findColumnEnds(luma, view, {
     radiusM,
     heightM,
-    floorZ: FOOT_HEIGHT_M,
+    floorZ: TYPICAL_FOOT_HEIGHT_M,
     floorUncertaintyM: FOOT_HEIGHT_UNCERTAINTY_M,
     heightUncertaintyM: DISTANCE_UNCERTAINTY * heightM,
     lateralUncertaintyM: TAP_UNCERTAINTY_M,
   });
   const { lateralM, floorZ, surfaceZ } = ends ?? {
     lateralM: 0,
-    floorZ: FOOT_HEIGHT_M,
-    surfaceZ: FOOT_HEIGHT_M + heightM,
+    floorZ: TYPICAL_FOOT_HEIGHT_M,
+    surfaceZ: TYPICAL_FOOT_HEIGHT_M + heightM,
   };
   const projectWall = createWallProjector(view, radiusM, lateralM);
   return {
