@@ -7,6 +7,7 @@ from fastapi.testclient import TestClient
 from pydantic import SecretStr
 
 from tests.support.accounts import AccountFactory
+from tests.support.classroom import Classroom, create_classroom
 from tests.support.mailer import FakeMailer
 from viscope.app import create_app
 from viscope.context import AppContext
@@ -92,3 +93,8 @@ def student(client: TestClient, create_account: AccountFactory) -> ApiClient:
 @pytest.fixture
 def stranger(client: TestClient, create_account: AccountFactory) -> ApiClient:
     return ApiClient(client, create_account("Stranger"))
+
+
+@pytest.fixture
+def classroom(client: TestClient, create_account: AccountFactory) -> Classroom:
+    return create_classroom(client, create_account)

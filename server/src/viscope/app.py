@@ -21,12 +21,21 @@ from viscope.jobs.scheduler import create_scheduler
 from viscope.logs import RequestLogMiddleware
 from viscope.media.router import router as media_router
 from viscope.media.store import MediaStore
+from viscope.organizations.router import router as organizations_router
 from viscope.presets.router import router as presets_router
 from viscope.rate_limits.service import RateLimiter
+from viscope.realtime.hub import run_hub
+from viscope.realtime.openapi import RealtimeApi
+from viscope.realtime.router import router as realtime_router
+from viscope.rooms.anchor_router import router as anchors_router
+from viscope.rooms.router import router as rooms_router
 from viscope.runs.router import router as runs_router
 from viscope.settings import Settings
 from viscope.simulations.router import router as simulations_router
+from viscope.tasks.router import router as tasks_router
 from viscope.users.router import router as users_router
+from viscope.workstations.pairing_router import router as pairing_router
+from viscope.workstations.router import router as workstations_router
 
 MAIL_THREAD_COUNT = 10
 
@@ -40,12 +49,19 @@ ROUTERS = [
     runs_router,
     media_router,
     changes_router,
+    organizations_router,
+    tasks_router,
+    rooms_router,
+    anchors_router,
+    workstations_router,
+    pairing_router,
+    realtime_router,
 ]
 
 
 def create_api() -> FastAPI:
     """The routes alone, which is all that the OpenAPI document needs."""
-    app = FastAPI(
+    app = RealtimeApi(
         title="Viscope",
         version="1.0.0",
         lifespan=run_background_work,
@@ -90,10 +106,12 @@ def create_app(settings: Settings, mailer: Mailer, media_store: MediaStore) -> F
 
 @asynccontextmanager
 async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
-    scheduler = create_scheduler(app.state.context)
+    context: AppContext = app.state.context
+    scheduler = create_scheduler(context)
     scheduler.start()
     try:
-        yield
+        async with run_hub(context.session_factory, context.settings.redis_url) as app.state.hub:
+            yield
     finally:
         await to_thread.run_sync(scheduler.shutdown)
         app.state.engine.dispose()

@@ -48,6 +48,7 @@ class Settings(BaseSettings):
     storage_quota_bytes: int = Field(default=5_000_000_000, gt=0)
 
     job_interval_seconds: float = Field(default=2, gt=0)
+    heartbeat_interval_seconds: float = Field(default=10, gt=0)
 
     @model_validator(mode="after")
     def check_combinations(self) -> Self:

@@ -10,6 +10,7 @@ from viscope.jobs.service import JobHandler, run_due_jobs
 from viscope.media.service import DELETE_CHUNKS_JOB, delete_stored_chunks, purge_abandoned_media
 from viscope.rate_limits.service import purge_expired_windows
 from viscope.runs.uploads import purge_abandoned_uploads
+from viscope.workstations.replays import purge_expired_replays
 
 PURGE_INTERVAL_SECONDS = 600
 
@@ -22,6 +23,7 @@ PURGE_TASKS: list[Callable[[Session], None]] = [
     purge_expired_codes,
     purge_expired_sessions,
     purge_expired_windows,
+    purge_expired_replays,
 ]
 
 

@@ -46,6 +46,8 @@ class CatchUpRequest:
 
     channel_id: UUID
     connection_id: UUID
+    user_id: UUID | None
+    device_id: str
     kind: Literal["catchUpRequest"] = "catchUpRequest"
 
 

@@ -1,3 +1,4 @@
+from collections import defaultdict
 from collections.abc import Collection
 from uuid import UUID
 
@@ -59,7 +60,9 @@ def _filter_readers(
 
 def _build_detail(records: RoomRecords, user_id: UUID) -> RoomDetail:
     summary = build_summary(records, user_id)
-    online_user_ids = records.online_user_ids
+    device_ids: defaultdict[UUID | None, set[str]] = defaultdict(set)
+    for presence in records.presences:
+        device_ids[presence.user_id].add(presence.device_id)
     removed_members = records.removed_members if summary.my_role == "host" else []
     return RoomDetail(
         **dict(summary),
@@ -68,7 +71,8 @@ def _build_detail(records: RoomRecords, user_id: UUID) -> RoomDetail:
                 user_id=member.user_id,
                 display_name=member.user.display_name,
                 role=member.role,
-                is_online=member.user_id in online_user_ids,
+                is_online=bool(device_ids[member.user_id]),
+                online_device_ids=sorted(device_ids[member.user_id]),
             )
             for member in records.active_members.values()
         ],

@@ -22,7 +22,7 @@ def require_recording_role(room: RoomDetail) -> None:
         raise ForbiddenError(f"Only the host and participants may record in room {room.id}")
 
 
-def require_aligned_device(room: RoomDetail, user_id: UUID, device_id: str) -> None:
+def require_aligned_device(room: RoomDetail, user_id: UUID | None, device_id: str) -> None:
     if not any(
         state.is_aligned and state.user.id == user_id and state.device_id == device_id
         for state in room.restore_states
@@ -30,7 +30,7 @@ def require_aligned_device(room: RoomDetail, user_id: UUID, device_id: str) -> N
         raise NotAlignedError(f"Device {device_id} is not aligned to the anchor of room {room.id}")
 
 
-def require_right_to_arm(room: RoomDetail, user_id: UUID, device_id: str) -> None:
+def require_right_to_arm(room: RoomDetail, user_id: UUID | None, device_id: str) -> None:
     require_recording_role(room)
     if room.recording_block == "closed":
         raise RoomClosedError(f"Room {room.id} is closed")

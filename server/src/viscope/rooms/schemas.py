@@ -104,6 +104,7 @@ class RoomMemberSummary(Schema):
     display_name: str
     role: Role
     is_online: bool
+    online_device_ids: list[str]
 
 
 class SharedAnchor(Schema):
