@@ -2,6 +2,7 @@ import type { Liquid } from '@/types/parameters';
 import type { LeadingResult } from '@/types/run';
 import type { AnalysedRun, Estimate, SeriesKind, SeriesRefusal } from '@/types/series';
 import { getLiquidDensity } from '@/utils/physics/liquids';
+import { getDiameterRatio } from '@/utils/physics/stokes';
 
 import { getViscosityResult } from './leadingResult';
 import { findRefusal } from './pooling';
@@ -15,7 +16,6 @@ import {
 } from './seriesFits';
 import { calculateMean } from './statistics';
 import { buildBudget, getBudgetInputs, sumSystematicTerms } from './uncertaintyBudget';
-import { getDiameterRatio } from '@/utils/physics/stokes';
 
 const PREFERRED_REF_TEMP_C = 20;
 

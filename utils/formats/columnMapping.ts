@@ -1,8 +1,9 @@
+import { sampleEvenly } from '@/utils/analysis/sampleEvenly';
 import { calculateQuantile } from '@/utils/analysis/statistics';
 
 import { interpretLabel } from './columnLabels';
 import { findDecimalMark, parseNumberCell } from './numberCells';
-import { sampleEvenly, type Table } from './readTable';
+import type { Table } from './readTable';
 import type { PositionUnit, TimeUnit } from './units';
 
 const SAMPLE_SIZE = 200;

@@ -1,3 +1,5 @@
+import { sampleEvenly } from '@/utils/analysis/sampleEvenly';
+
 import { COMMENT_PREFIX, type Delimiter, detectDelimiter, splitLine, splitLines } from './delimiters';
 import { ImportError } from './importError';
 import { isMissingCell, isNumberCell } from './numberCells';
@@ -25,15 +27,6 @@ interface Layout {
   delimiter: Delimiter;
   columnCount: number;
   numericColumns: number[];
-}
-
-/** At most `count` evenly spaced items, including the first and the last. */
-export function sampleEvenly<Item>(items: Item[], count: number): Item[] {
-  if (items.length <= count) return items;
-  return Array.from(
-    { length: count },
-    (_, index) => items[Math.round((index * (items.length - 1)) / (count - 1))],
-  );
 }
 
 function isBlank(line: string): boolean {

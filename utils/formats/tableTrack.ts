@@ -1,4 +1,5 @@
 import type { TrackPoint } from '@/types/run';
+import { sampleEvenly } from '@/utils/analysis/sampleEvenly';
 
 import type { ColumnMapping } from './columnMapping';
 import { ImportError } from './importError';
@@ -10,7 +11,7 @@ import {
   isNumberCell,
   parseNumberCell,
 } from './numberCells';
-import { sampleEvenly, type Table, type TableRow } from './readTable';
+import type { Table, TableRow } from './readTable';
 import { METRES_PER_POSITION_UNIT, MILLISECONDS_PER_TIME_UNIT } from './units';
 import { type Reading, removeUnseenZeros } from './unseenZeros';
 

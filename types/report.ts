@@ -1,0 +1,32 @@
+import type { ChartSeries, Domain } from './chart';
+
+/** What a result screen and the PDF report both show, already translated and formatted. */
+export interface TableModel {
+  label: string;
+  header: string[];
+  rows: string[][];
+}
+
+export interface ChartModel {
+  /** The y axis's label with its unit. */
+  title: string;
+  xLabel: string;
+  xUnit: string;
+  summary: string;
+  series: ChartSeries[];
+  includesZero: boolean;
+  xDomain?: Domain;
+}
+
+export interface LabelledValue {
+  label: string;
+  value: string;
+}
+
+export interface HeadlineModel {
+  label: string;
+  value: string;
+  /** The uncertainty and the unit. */
+  suffix: string;
+  details: LabelledValue[];
+}
