@@ -2,10 +2,11 @@ import pytest
 from fastapi import FastAPI
 from httpx2 import Client
 
-from tests.support.classroom import DEVICE_ID, Classroom
-from tests.support.sockets import Socket, SocketFactory, build_join
+from tests.support.classroom import Classroom
+from tests.support.sockets import Socket, SocketFactory
 from viscope.realtime import router
 from viscope.realtime.connection import CloseCode
+from viscope_dev.realtime_payloads import DEVICE_ID, build_join
 
 
 def test_a_bad_token_closes_the_socket(open_socket: SocketFactory) -> None:

@@ -6,9 +6,12 @@ from typing import Any
 
 import pytest
 
-from tests.support.classroom import DEVICE_ID, Classroom, Json
-from tests.support.sockets import (
-    SocketFactory,
+from tests.support.classroom import Classroom, Json
+from tests.support.sockets import SocketFactory
+from viscope.realtime.client_messages import MAX_MESSAGE_LENGTH
+from viscope.realtime.connection import CloseCode
+from viscope_dev.realtime_payloads import (
+    DEVICE_ID,
     build_frame,
     build_join,
     build_mesh,
@@ -17,8 +20,6 @@ from tests.support.sockets import (
     build_pose,
     build_run_state,
 )
-from viscope.realtime.client_messages import MAX_MESSAGE_LENGTH
-from viscope.realtime.connection import CloseCode
 
 MALFORMED_VALUES: list[Any] = [
     *(None, True, [], {}, [[]], {"type": None}),

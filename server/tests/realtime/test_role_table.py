@@ -7,17 +7,16 @@ import pytest
 from httpx2 import Response
 
 from tests.support.classroom import Classroom, Json, read_json
-from tests.support.sockets import (
-    SocketFactory,
+from tests.support.sockets import SocketFactory, filter_messages
+from viscope_dev.accounts import Account
+from viscope_dev.realtime_payloads import (
     build_frame,
     build_join,
     build_mesh,
     build_points,
     build_pose,
     build_run_state,
-    filter_messages,
 )
-from viscope_dev.accounts import Account
 
 RestAction = Callable[[Classroom, Account], Response]
 Outcomes = tuple[str | None, ...]

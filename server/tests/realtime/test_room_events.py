@@ -6,20 +6,18 @@ from httpx2 import Client
 from sqlalchemy import update
 
 from tests.support.classroom import Classroom
-from tests.support.sockets import (
-    Socket,
-    SocketFactory,
+from tests.support.sockets import Socket, SocketFactory, filter_messages
+from viscope.context import AppContext
+from viscope.database import get_current_time
+from viscope.realtime.events import publish_run_change
+from viscope.rooms.models import Room
+from viscope_dev.realtime_payloads import (
     build_frame,
     build_mesh,
     build_points,
     build_pose,
     build_run_state,
-    filter_messages,
 )
-from viscope.context import AppContext
-from viscope.database import get_current_time
-from viscope.realtime.events import publish_run_change
-from viscope.rooms.models import Room
 
 
 @pytest.fixture

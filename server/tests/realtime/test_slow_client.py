@@ -6,18 +6,12 @@ import pytest
 from websockets.sync.client import connect
 
 from tests.support.classroom import Classroom
-from tests.support.sockets import (
-    Socket,
-    SocketFactory,
-    build_frame,
-    build_points,
-    build_run_state,
-    filter_messages,
-)
+from tests.support.sockets import Socket, SocketFactory, filter_messages
 from viscope.realtime import throttle
 from viscope.realtime.connection import AccountCredential, CloseCode, Connection
 from viscope.realtime.outbox import MAX_QUEUED_CHARACTERS, Outbox
 from viscope.realtime.server_messages import Sender
+from viscope_dev.realtime_payloads import build_frame, build_points, build_run_state
 
 FRAME_COUNT = 60
 LARGE_JPEG_BASE64 = "/9j/" + "A" * 500_000

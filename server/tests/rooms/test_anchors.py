@@ -1,15 +1,9 @@
 from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
-from tests.support.classroom import (
-    CONDITIONS,
-    DEVICE_ID,
-    JPEG_BASE64,
-    Classroom,
-    Json,
-    read_json,
-    upload_calibration,
-)
+from tests.support.classroom import Classroom, Json, read_json, upload_calibration
+from viscope_dev.payloads import build_conditions
+from viscope_dev.realtime_payloads import DEVICE_ID, JPEG_BASE64
 
 NEEDS_REVIEW: Json = {"result": "needsReview", "confidence": 0.58, "reasons": ["lighting"]}
 
@@ -25,7 +19,7 @@ def test_a_participant_sets_the_first_anchor_and_is_aligned(classroom: Classroom
 
     room = read_json(classroom.submit_anchor(classroom.participant))
 
-    assert room["anchor"]["conditions"] == CONDITIONS
+    assert room["anchor"]["conditions"] == build_conditions()
     assert classroom.arm(classroom.participant).status_code == 204
 
 
@@ -43,7 +37,11 @@ def test_a_poor_calibration_is_refused(classroom: Classroom) -> None:
 
 def test_a_foreign_calibration_is_refused(classroom: Classroom) -> None:
     calibration_id = upload_calibration(classroom.client, classroom.outsider)
-    body = {"calibrationId": calibration_id, "conditions": CONDITIONS, "deviceId": DEVICE_ID}
+    body = {
+        "calibrationId": calibration_id,
+        "conditions": build_conditions(),
+        "deviceId": DEVICE_ID,
+    }
 
     assert classroom.request(classroom.host, "PUT", "/anchor", body).status_code == 404
 

@@ -2,7 +2,9 @@ import pytest
 from fastapi.testclient import TestClient
 
 from tests.support.accounts import AccountFactory
-from tests.support.classroom import CONDITIONS, NEW_ROOM, Classroom, read_json
+from tests.support.classroom import Classroom, read_json
+from viscope_dev.payloads import build_conditions
+from viscope_dev.realtime_payloads import NEW_ROOM
 
 
 def test_one_request_creates_school_class_task_and_room(classroom: Classroom) -> None:
@@ -10,7 +12,7 @@ def test_one_request_creates_school_class_task_and_room(classroom: Classroom) ->
 
     assert room["task"]["school"]["name"] == "School of Physics"
     assert room["task"]["schoolClass"]["name"] == "Physics 1B"
-    assert room["task"]["conditions"] == CONDITIONS
+    assert room["task"]["conditions"] == build_conditions()
     assert (room["myRole"], room["host"]["displayName"]) == ("host", "Teacher")
 
 

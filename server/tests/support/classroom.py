@@ -8,48 +8,10 @@ from httpx2 import Client, Response
 
 from tests.support.accounts import AccountFactory
 from viscope_dev.accounts import Account
+from viscope_dev.payloads import build_calibration, build_conditions
+from viscope_dev.realtime_payloads import DEVICE_ID, NEW_ROOM
 
 Json = dict[str, Any]
-
-DEVICE_ID = "phone"
-JPEG_BASE64 = "/9j/4AAQSkZJRgABAQ=="
-POSE = {"position": {"x": 0.4, "y": 0, "z": 0.2}, "orientation": {"x": 0, "y": 0, "z": 0, "w": 1}}
-CAMERA = {
-    "pose": POSE,
-    "intrinsics": {"fx": 1000, "fy": 1000, "cx": 360, "cy": 640},
-    "imageSize": {"width": 720, "height": 1280},
-}
-CONDITIONS: Json = {
-    "params": {
-        "liquidId": "castor_oil",
-        "tempC": 20,
-        "ballDiameterMm": 3,
-        "ballDensityKgM3": 7800,
-        "cylinderInnerDiameterMm": 40,
-        "liquidHeightMm": 260,
-    },
-    "liquid": {
-        "name": "",
-        "densityKgM3": 961,
-        "viscosityPaS": 0.986,
-        "tempCoeff": 6800,
-        "refTempC": 20,
-        "thermalExpansionPerK": 0.0007,
-        "refractiveIndex": 1.48,
-    },
-}
-TASK_FIELDS: Json = {
-    "title": "Stokes' law",
-    "dueDate": "2030-03-01",
-    "conditions": CONDITIONS,
-    "leadingResult": "ladenburg",
-}
-NEW_ROOM: Json = {
-    "name": "Bench 1",
-    "newSchoolName": "School of Physics",
-    "newClassName": "Physics 1B",
-    "newTask": TASK_FIELDS,
-}
 
 
 def read_json(response: Response) -> Json:
@@ -59,14 +21,7 @@ def read_json(response: Response) -> Json:
 
 
 def upload_calibration(client: Client, account: Account, quality: float = 0.9) -> str:
-    calibration = {
-        "centre": {"x": 0, "y": 0, "z": 0},
-        "directionUnit": {"x": 1, "y": 0, "z": 0},
-        "quality": quality,
-        "referenceView": CAMERA,
-        "hasDepth": False,
-        "createdAt": "2030-01-01T10:00:00.000Z",
-    }
+    calibration = build_calibration() | {"quality": quality}
     response = client.put(f"/calibrations/{uuid4()}", json=calibration, headers=account.headers)
     return str(read_json(response)["id"])
 
@@ -103,7 +58,11 @@ class Classroom:
 
     def submit_anchor(self, account: Account, quality: float = 0.9) -> Response:
         calibration_id = upload_calibration(self.client, account, quality)
-        body = {"calibrationId": calibration_id, "conditions": CONDITIONS, "deviceId": DEVICE_ID}
+        body = {
+            "calibrationId": calibration_id,
+            "conditions": build_conditions(),
+            "deviceId": DEVICE_ID,
+        }
         return self.request(account, "PUT", "/anchor", body)
 
     def report_restore(self, account: Account, **overrides: object) -> Response:

@@ -1,21 +1,20 @@
-"""A WebSocket client for a server on a real port, and builders of its messages."""
+"""A WebSocket client for a server on a real port."""
 
 import json
 from collections.abc import Callable
 from typing import Any
-from uuid import uuid4
 
 import pytest
 from pydantic import TypeAdapter
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import ClientConnection
 
-from tests.support.classroom import CAMERA, CONDITIONS, DEVICE_ID, JPEG_BASE64, Json
+from tests.support.classroom import Json
 from viscope.realtime.server_messages import ServerMessage
 from viscope_dev.accounts import Account
+from viscope_dev.realtime_payloads import DEVICE_ID, build_join
 
 RECEIVE_TIMEOUT_S = 30
-RUN_ID = str(uuid4())
 
 server_message_adapter: TypeAdapter[ServerMessage] = TypeAdapter(ServerMessage)
 
@@ -81,61 +80,3 @@ SocketFactory = Callable[[], Socket]
 
 def filter_messages(messages: list[Json], message_type: str) -> list[Json]:
     return [message for message in messages if message["type"] == message_type]
-
-
-def build_join(channel_id: str) -> Json:
-    return {
-        "type": "room:join",
-        "channelId": channel_id,
-        "receivesPoses": True,
-        "receivesFrames": True,
-    }
-
-
-def build_pairing(pairing_token: str) -> Json:
-    return {
-        "type": "auth:pairing",
-        "pairingToken": pairing_token,
-        "deviceId": DEVICE_ID,
-        "displayName": "Student 1",
-    }
-
-
-def build_pose(channel_id: str, t_ms: float = 0) -> Json:
-    return {"type": "pose", "channelId": channel_id, "tMs": t_ms, **CAMERA}
-
-
-def build_frame(channel_id: str, t_ms: float = 0, jpeg_base64: str = JPEG_BASE64) -> Json:
-    return {"type": "frame", "channelId": channel_id, "tMs": t_ms, "jpegBase64": jpeg_base64}
-
-
-def build_mesh(channel_id: str) -> Json:
-    mesh = {"positions": [0, 0, 0, 1, 0, 0, 0, 1, 0], "indices": [0, 1, 2]}
-    return {"type": "mesh", "channelId": channel_id, "mesh": mesh}
-
-
-def build_run_state(channel_id: str, status: str, followed_run_id: str | None = None) -> Json:
-    return {
-        "type": "run:state",
-        "channelId": channel_id,
-        "runId": None if status == "idle" else RUN_ID,
-        "status": status,
-        "conditions": CONDITIONS,
-        "scaleMarks": None,
-        "events": [],
-        "followedRunId": followed_run_id,
-    }
-
-
-def build_points(channel_id: str, start_index: int = 0, point_count: int = 1) -> Json:
-    points = [
-        {"tMs": index, "x": 0, "y": 0, "z": 0.26 - index * 1e-5, "confidence": 0.9}
-        for index in range(start_index, start_index + point_count)
-    ]
-    return {
-        "type": "run:points",
-        "channelId": channel_id,
-        "runId": RUN_ID,
-        "startIndex": start_index,
-        "points": points,
-    }
