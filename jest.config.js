@@ -23,6 +23,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       testMatch: ['<rootDir>/{utils,dev,modules,workstation,test/integration}/**/*.test.ts'],
       moduleNameMapper,
       transformIgnorePatterns,

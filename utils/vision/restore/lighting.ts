@@ -1,0 +1,29 @@
+import { median, quantile } from 'd3-array';
+
+import { halveResolution, type BenchMap } from './benchMap';
+import { listVisibleCells, visitOverlap, type Similarity } from './benchMatch';
+
+/** Both are differences of log luma. */
+export interface LightingChange {
+  /** Of the whole bench; negative when it is darker now. */
+  level: number;
+  /** Between its parts: a new shadow or lamp, which the camera's exposure cannot even out. */
+  spread: number;
+}
+
+export function measureLightingChange(
+  savedMap: BenchMap,
+  liveMap: BenchMap,
+  transform: Similarity,
+): LightingChange {
+  const [saved, live] = [savedMap, liveMap].map((map) => halveResolution(halveResolution(map)));
+  const cells = listVisibleCells(saved);
+  const differences: number[] = [];
+  visitOverlap(cells, live, transform, (cellIndex, liveValue) =>
+    differences.push(liveValue - cells.values[cellIndex]),
+  );
+  return {
+    level: median(differences) ?? 0,
+    spread: (quantile(differences, 0.9) ?? 0) - (quantile(differences, 0.1) ?? 0),
+  };
+}
