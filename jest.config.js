@@ -23,6 +23,8 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      // The sandbox resolves globals slowly, which dominates the pixel loops.
+      sandboxInjectedGlobals: ['Math'],
       transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       testMatch: ['<rootDir>/{utils,dev,modules,workstation,test/integration}/**/*.test.ts'],
       moduleNameMapper,

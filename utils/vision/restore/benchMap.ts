@@ -114,7 +114,7 @@ export function halveResolution({ values, mask, size, cellM }: BenchMap): BenchM
 }
 
 /** The local mean over visible cells. */
-function blurVisible(values: Float32Array, { mask, size }: BenchMap, radius: number): Float32Array {
+export function blurVisible(values: Float32Array, { mask, size }: BenchMap, radius: number): Float32Array {
   const [sums, weights] = [values.slice(), mask.slice()];
   blur2({ data: sums, width: size }, radius);
   blur2({ data: weights, width: size }, radius);

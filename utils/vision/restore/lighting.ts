@@ -1,7 +1,10 @@
 import { median, quantile } from 'd3-array';
 
-import { halveResolution, type BenchMap } from './benchMap';
+import { blurVisible, halveResolution, type BenchMap } from './benchMap';
 import { listVisibleCells, visitOverlap, type Similarity } from './benchMatch';
+
+/** Averages the pattern out, so that a small error of alignment does not read as a shadow. */
+const BLUR_RADIUS_CELLS = 1;
 
 /** Both are differences of log luma. */
 export interface LightingChange {
@@ -11,12 +14,17 @@ export interface LightingChange {
   spread: number;
 }
 
+function getIllumination(map: BenchMap): BenchMap {
+  const coarseMap = halveResolution(halveResolution(map));
+  return { ...coarseMap, values: blurVisible(coarseMap.values, coarseMap, BLUR_RADIUS_CELLS) };
+}
+
 export function measureLightingChange(
   savedMap: BenchMap,
   liveMap: BenchMap,
   transform: Similarity,
 ): LightingChange {
-  const [saved, live] = [savedMap, liveMap].map((map) => halveResolution(halveResolution(map)));
+  const [saved, live] = [savedMap, liveMap].map(getIllumination);
   const cells = listVisibleCells(saved);
   const differences: number[] = [];
   visitOverlap(cells, live, transform, (cellIndex, liveValue) =>

@@ -17,7 +17,7 @@ export const MIN_EXACT_CONFIDENCE = 0.8;
 /** On renders, one bench correlates at 0.6 to 0.97 with itself, and at under 0.3 with another. */
 const MIN_CORRELATION = 0.55;
 const MIN_OVERLAP_M2 = 0.012;
-const MIN_TEXTURE_LEVEL = 0.65;
+const MIN_TEXTURED_AREA_M2 = 0.0065;
 const MAX_AMBIGUITY = 0.7;
 /** An unmoved cylinder measures up to 6 mm, mostly along the line of sight. */
 const MAX_CYLINDER_SHIFT_M = 0.009;
@@ -31,9 +31,9 @@ interface Check {
 }
 
 /** In order of precedence: each later check is meaningful only when the earlier ones pass. */
-function checkBench({ match, ambiguity, textureLevel }: Alignment): Check[] {
+function checkBench({ match, ambiguity, texturedAreaM2 }: Alignment): Check[] {
   return [
-    { reason: 'benchFeatureless', deviation: (1 - textureLevel) / (1 - MIN_TEXTURE_LEVEL) },
+    { reason: 'benchFeatureless', deviation: MIN_TEXTURED_AREA_M2 / texturedAreaM2 },
     {
       reason: 'benchDiffers',
       deviation: Math.max((1 - match.correlation) / (1 - MIN_CORRELATION), MIN_OVERLAP_M2 / match.overlapM2),

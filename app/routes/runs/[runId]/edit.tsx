@@ -1,0 +1,1 @@
+export { EditRunScreen as default } from '@/app/features/runs/EditRunScreen';

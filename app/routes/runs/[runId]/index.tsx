@@ -1,0 +1,1 @@
+export { RunDetailScreen as default } from '@/app/features/runs/RunDetailScreen';

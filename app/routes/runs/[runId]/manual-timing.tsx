@@ -1,0 +1,1 @@
+export { ManualTimingScreen as default } from '@/app/features/runs/manualTiming/ManualTimingScreen';

@@ -1,0 +1,65 @@
+import { useWithoutAccount } from './support/account';
+import { expect, test } from './support/fixtures';
+import { getButton, recordRun } from './support/measure';
+import { chooseMenuItem, readViscosity, timeBallByHand } from './support/runDetail';
+import { setScenario } from './support/scenario';
+
+/** Stokes–Ladenburg viscosity of the replayed drop, from its true speed of 58.41 mm/s. */
+const EXPECTED_VISCOSITY_PA_S = 1.019;
+
+test('a mistyped liquid height, once corrected, gives the right viscosity', async ({ page }) => {
+  await useWithoutAccount(page);
+  await recordRun(page, { 'Liquid height': '235' });
+  expect(Math.abs((await readViscosity(page)) / EXPECTED_VISCOSITY_PA_S - 1)).toBeGreaterThan(0.04);
+
+  await chooseMenuItem(page, 'Correct parameters');
+  await page.getByRole('textbox', { name: 'Liquid height' }).fill('250');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('235 → 250 mm')).toBeVisible();
+  expect(Math.abs((await readViscosity(page)) / EXPECTED_VISCOSITY_PA_S - 1)).toBeLessThan(0.01);
+});
+
+test('a failed track is timed from the video and labelled manual', async ({ page }) => {
+  await setScenario(page, { detector: 'sixPoints' });
+  await useWithoutAccount(page);
+  await recordRun(page);
+
+  await getButton(page, 'Time it from the video').click();
+  await timeBallByHand(page);
+  await getButton(page, /^Use this timing/).click();
+
+  await expect(page.getByText('Manual timing')).toBeVisible();
+  expect(Math.abs((await readViscosity(page)) / EXPECTED_VISCOSITY_PA_S - 1)).toBeLessThan(0.01);
+});
+
+test('a dragged window is kept after a restart, until it is reset', async ({ page }) => {
+  await useWithoutAccount(page);
+  await recordRun(page);
+  const caption = page.getByText(/^Steady window/);
+  const automaticCaption = await caption.innerText();
+
+  const handle = await page.getByRole('slider', { name: 'Window start' }).boundingBox();
+  await page.mouse.move(handle.x + 22, handle.y + 30);
+  await page.mouse.down();
+  await page.mouse.move(handle.x + 122, handle.y + 30, { steps: 5 });
+  await page.mouse.up();
+  await expect(caption).toHaveText(/^Steady window 1\./);
+
+  await page.reload();
+  await expect(caption).toHaveText(/^Steady window 1\./);
+  await getButton(page, 'Reset').click();
+  await expect(caption).toHaveText(automaticCaption);
+});
+
+test('an accepted run can no longer be corrected', async ({ page }) => {
+  await useWithoutAccount(page);
+  await recordRun(page);
+
+  await getButton(page, 'Accept').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Accept' }).click();
+  await expect(page.getByText('Accepted', { exact: true }).filter({ visible: true })).toBeVisible();
+
+  await getButton(page, 'More actions').click();
+  await expect(getButton(page, /^Correct parameters/)).toBeDisabled();
+});

@@ -1,0 +1,63 @@
+import { useWithoutAccount } from '@/test/e2e/support/account';
+import { getButton, recordRun } from '@/test/e2e/support/measure';
+import { chooseMenuItem, timeBallByHand } from '@/test/e2e/support/runDetail';
+import { setScenario } from '@/test/e2e/support/scenario';
+
+import { expect, test } from './support/fixtures';
+
+test('run detail', async ({ page, captureScene }) => {
+  await useWithoutAccount(page);
+  await recordRun(page);
+  await expect(page.getByText(/^Steady window/)).toBeVisible();
+  await captureScene('run-velocity');
+
+  await page.getByRole('tab', { name: 'Position' }).click();
+  await page.getByRole('img', { name: /^Height/ }).click();
+  await captureScene('run-position');
+  await page.getByRole('tab', { name: 'Video' }).click();
+  await page.waitForFunction(() => document.querySelector('video')?.readyState >= 2);
+  await captureScene('run-video');
+  await page.getByRole('tab', { name: '3D' }).click();
+  await expect(page.locator('canvas').filter({ visible: true })).toBeVisible();
+  await captureScene('run-3d');
+  await page.getByRole('tab', { name: 'Velocity' }).click();
+
+  await chooseMenuItem(page, 'Correct parameters');
+  await page.getByRole('textbox', { name: 'Ball diameter' }).fill('9');
+  await captureScene('run-edit');
+  await getButton(page, 'Save').click();
+  await page.getByText('4.5 → 9 mm').scrollIntoViewIfNeeded();
+  await captureScene('run-facts');
+
+  await getButton(page, 'Reject').click();
+  await page.getByRole('textbox', { name: 'Comment' }).fill('Measure the ball again with the micrometer.');
+  await captureScene('run-reject');
+  await page.getByRole('dialog').getByRole('button', { name: 'Reject' }).click();
+  await expect(page.getByText('Why it was rejected')).toBeVisible();
+  await page.getByTestId('viscosity').scrollIntoViewIfNeeded();
+  await captureScene('run-rejected');
+  await getButton(page, 'More actions').click();
+  await captureScene('run-menu');
+
+  await page.goto('/runs/00000000-0000-4000-8000-000000000000');
+  await expect(page.getByRole('heading')).toHaveCount(2);
+  await captureScene('run-missing');
+  await page.goto('/unknown');
+  await expect(page.getByText('This page does not exist')).toBeVisible();
+  await captureScene('not-found');
+});
+
+test('manual timing', async ({ page, captureScene }) => {
+  await setScenario(page, { detector: 'sixPoints' });
+  await useWithoutAccount(page);
+  await recordRun(page);
+  await expect(page.getByText('Insufficient steady data')).toBeVisible();
+  await captureScene('run-insufficient');
+
+  await getButton(page, 'Time it from the video').click();
+  await timeBallByHand(page);
+  await captureScene('run-manual-timing');
+  await getButton(page, /^Use this timing/).click();
+  await expect(page.getByText('Manual timing')).toBeVisible();
+  await captureScene('run-manual');
+});
