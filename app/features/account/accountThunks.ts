@@ -1,6 +1,9 @@
+import { z } from 'zod';
+
 import { getDownloadDirectory } from '@/app/features/library/paths';
 import { createApiClient, unwrap } from '@/app/services/api/client';
 import { RequestError } from '@/app/services/api/errors';
+import { definePersistedRecord } from '@/app/store/persistedRecord';
 import type { AppThunk } from '@/app/store/types';
 import type { Account } from '@/types/account';
 
@@ -15,18 +18,27 @@ export interface SignInTarget {
   email: string;
 }
 
+/** Offered at the next sign-in, which matters on a phone that a class shares. */
+export const lastServerRecord = definePersistedRecord({
+  name: 'lastServer',
+  version: 1,
+  scope: 'device',
+  schema: z.string(),
+});
+
 export function continueWithoutAccount(): AppThunk {
   return switchProfile({ kind: 'localOnly' });
 }
 
-export function requestSignInCode({ serverUrl, email }: SignInTarget, language: 'en' | 'zh'): AppThunk {
+export function requestSignInCode({ serverUrl, email }: SignInTarget, locale: string): AppThunk {
   return async () => {
+    const language = locale === 'zh' ? 'zh' : 'en';
     await unwrap(createApiClient({ baseUrl: serverUrl }).POST('/auth/code', { body: { email, language } }));
   };
 }
 
 export function verifySignInCode({ serverUrl, email }: SignInTarget, code: string): AppThunk<Account> {
-  return async (dispatch, _getState, { tokenStore, server }) => {
+  return async (dispatch, _getState, { tokenStore, server, profileContext }) => {
     if ('problem' in parseServerUrl(serverUrl, server.allowsCleartext)) {
       throw new RequestError('invalid', `serverUrl "${serverUrl}" must be an HTTPS address`);
     }
@@ -35,6 +47,8 @@ export function verifySignInCode({ serverUrl, email }: SignInTarget, code: strin
       client.POST('/auth/verify', { body: { email, code } }),
     );
     const account = { serverUrl, userId: user.id, email: user.email, displayName: user.displayName };
+    await profileContext?.connection?.tokens.close();
+    await dispatch(lastServerRecord.save(serverUrl));
     await saveTokens(tokenStore, account, { token, refreshToken });
     await dispatch(switchProfile({ kind: 'signedIn', account }));
     return account;

@@ -69,6 +69,13 @@ export const storageQueries = storageApi.injectEndpoints({
       query: () => (library) => library.runs.countPending(),
       providesTags: ['RunList'],
     }),
+    readPendingRuns: build.query<LibraryRun[], number>({
+      query:
+        (limit) =>
+        async ({ runs }) =>
+          runs.getRuns((await runs.listPending()).slice(0, limit).map(({ id }) => id)),
+      providesTags: ['RunList'],
+    }),
     readPresets: build.query<Preset[], void>({
       query: () => async (library) =>
         (await library.presets.listItems()).sort((first, second) => first.name.localeCompare(second.name)),

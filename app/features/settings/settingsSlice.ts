@@ -1,14 +1,20 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+export const THEMES = ['system', 'light', 'dark'] as const;
+export const LANGUAGES = ['system', 'en', 'zh'] as const;
+export const VISCOSITY_UNITS = ['Pa·s', 'mPa·s', 'cP'] as const;
+export const LENGTH_UNITS = ['mm', 'cm', 'm'] as const;
+export const VIDEO_UPLOAD_POLICIES = ['always', 'wifi', 'manual'] as const;
+
 /** Each field has its own default, so a field that a release adds leaves the stored ones intact. */
 export const settingsSchema = z.object({
-  theme: z.enum(['system', 'light', 'dark']).catch('system'),
-  language: z.enum(['system', 'en', 'zh']).catch('system'),
-  viscosityUnit: z.enum(['Pa·s', 'mPa·s', 'cP']).catch('Pa·s'),
-  lengthUnit: z.enum(['mm', 'cm', 'm']).catch('mm'),
+  theme: z.enum(THEMES).catch('system'),
+  language: z.enum(LANGUAGES).catch('system'),
+  viscosityUnit: z.enum(VISCOSITY_UNITS).catch('Pa·s'),
+  lengthUnit: z.enum(LENGTH_UNITS).catch('mm'),
   workstationAddress: z.string().nullable().catch(null),
-  videoUploadPolicy: z.enum(['always', 'wifi', 'manual']).catch('wifi'),
+  videoUploadPolicy: z.enum(VIDEO_UPLOAD_POLICIES).catch('wifi'),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -3,36 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/app/components/Banner';
-import { Card } from '@/app/components/Card';
-import { ProgressBar } from '@/app/components/ProgressBar';
-import { Stack } from '@/app/components/Stack';
-import { Text } from '@/app/components/Text';
 import { selectIsSessionExpired } from '@/app/features/account/accountSlice';
 import { SessionExpiredBanner } from '@/app/features/account/SessionExpiredBanner';
-import { useFormat } from '@/app/i18n/useFormat';
 import { useErrorToast } from '@/app/services/api/useErrorMessage';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
 import type { LibraryRun } from '@/types/library';
 
-import { selectIsOnline, selectUploadProgress } from './syncSlice';
+import { selectIsOnline } from './syncSlice';
 import { dismissSyncNotice, retryRunUpload } from './syncThunks';
-
-function UploadProgressCard({ runId }: { runId: string }): ReactElement | null {
-  const { t } = useTranslation('sync');
-  const format = useFormat();
-  const progress = useAppSelector(selectUploadProgress);
-  if (progress?.runId !== runId) return null;
-  const label = t(`status.${progress.stage}`);
-  return (
-    <Card>
-      <Stack direction="row" justify="space-between">
-        <Text>{label}</Text>
-        <Text color="textMuted">{format.number(progress.fraction * 100, 0)} %</Text>
-      </Stack>
-      <ProgressBar fraction={progress.fraction} label={label} />
-    </Card>
-  );
-}
+import { UploadProgressCard } from './UploadProgressCard';
 
 function UploadStatus({ run }: { run: LibraryRun }): ReactElement | null {
   const { t } = useTranslation('sync');

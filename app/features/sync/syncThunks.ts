@@ -29,11 +29,12 @@ export function retryRunUpload(runId: string, includesVideo: boolean): AppThunk 
   };
 }
 
-export function retryAllUploads(includesVideo: boolean): AppThunk {
+/** Uploads everything now, whatever the video upload policy. */
+export function retryAllUploads(): AppThunk {
   return async (_dispatch, _getState, dependencies) => {
     const syncEngine = dependencies.profileContext?.connection?.syncEngine;
     const runIds = (await requireLibrary(dependencies).runs.listPending()).map(({ id }) => id);
-    await syncEngine?.retryRuns(runIds, includesVideo);
+    await syncEngine?.retryRuns(runIds, true);
   };
 }
 

@@ -1,1 +1,47 @@
-export const account = {};
+export const account = {
+  tagline: 'Drop a ball. Measure viscosity.\nYour phone does the timing.',
+  email: {
+    label: 'Email',
+    placeholder: 'you@university.edu',
+    invalid: 'Enter a complete email address',
+    send: 'Send me a code',
+  },
+  server: {
+    label: 'Server address',
+    placeholder: 'viscope.university.edu',
+    hint: 'Your teacher or your school’s IT team has this address.',
+    change: 'Use my school’s server',
+    invalid: 'Enter the server’s address, such as viscope.university.edu',
+    insecure: 'The address must start with https:// to keep your account safe',
+    notViscope: 'There is no Viscope server at this address',
+  },
+  localOnly: { action: 'Use without an account', hint: 'Runs stay on this phone until you sign in.' },
+  code: {
+    title: 'Check your email',
+    message: 'We sent a code to {{email}}. It works for 10 minutes.',
+    label: '6-digit code',
+    incomplete: 'Enter all 6 digits',
+    wrong: 'That code is wrong or has expired',
+    verify: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{seconds}} s',
+    resent: 'A new code is on its way',
+  },
+  displayName: {
+    title: 'What’s your name?',
+    screenTitle: 'Edit name',
+    message: 'Your teacher and lab partners see it beside your runs.',
+    label: 'Your name',
+    required: 'Enter your name',
+    continue: 'Continue',
+  },
+  adoption: {
+    runsTitle_one: 'Add {{count}} run to your account?',
+    runsTitle_other: 'Add {{count}} runs to your account?',
+    otherTitle: 'Add saved work to your account?',
+    message:
+      'This phone has runs, presets or simulations that were saved without an account. If they are yours, add them to {{email}}. Otherwise they stay on this phone for their owner.',
+    confirm: 'Add to my account',
+    decline: 'Not now',
+  },
+};

@@ -1,1 +1,59 @@
-export const archive = {};
+export const archive = {
+  sections: { label: 'Kind of experiment', runs: 'Runs', simulations: 'Simulations' },
+  import: 'Import',
+  search: { label: 'Search runs', placeholder: 'Liquid, code or notes' },
+  roomRuns: 'Room members',
+  storedRunsOnly: 'These are the runs saved on this phone. Your rooms may have more.',
+  filters: {
+    title: 'Filter',
+    active: 'Filter · {{filterCount}}',
+    any: 'Any',
+    state: 'State',
+    room: 'Room',
+    solo: 'Solo runs',
+    date: 'Date',
+    from: 'From',
+    to: 'To',
+    unnamedLiquid: 'Unnamed liquids',
+    unnamedRoom: 'Room not synced yet',
+    periods: {
+      any: 'Any',
+      today: 'Today',
+      week: 'Last 7 days',
+      month: 'Last 30 days',
+      custom: 'Choose dates',
+    },
+  },
+  sorts: {
+    title: 'Sort by',
+    newest: 'Newest',
+    oldest: 'Oldest',
+    viscosityHigh: 'Highest viscosity',
+    viscosityLow: 'Lowest viscosity',
+  },
+  selection: {
+    start: 'Select',
+    hint: 'Select at least 2 runs: repeats, ball sizes or temperatures.',
+    analyse: 'Analyse as a series',
+    analyseCount: 'Analyse {{runCount}} runs as a series',
+  },
+  emptyRuns: {
+    title: 'No runs yet',
+    message: 'Every run that you record is kept here. You can also bring in data that you already have.',
+    import: 'Import a file',
+  },
+  noMatches: {
+    title: 'No matching runs',
+    message: 'Try other words or fewer filters.',
+    clear: 'Show all runs',
+  },
+  emptySimulations: {
+    title: 'No saved simulations',
+    message: 'Try out a liquid and a ball before the lab, and save the ones that you want to keep.',
+  },
+  deleteSimulation: {
+    label: 'Delete {{name}}',
+    title: 'Delete this simulation?',
+    message: '“{{name}}” will be removed from your archive.',
+  },
+};

@@ -21,6 +21,15 @@ export const sync = {
   },
   pendingCount_one: '{{count}} to upload',
   pendingCount_other: '{{count}} to upload',
+  uploads: {
+    title: 'Uploads',
+    done: 'Everything is uploaded.',
+    offline: 'Your runs are saved on this phone and upload when you are back online.',
+    uploadAll: 'Upload all now',
+    uploadMetered: 'Upload all using mobile data',
+    otherChanges_one: '{{count}} more change is waiting.',
+    otherChanges_other: '{{count}} more changes are waiting.',
+  },
   sessionExpired: {
     title: 'Sign in again',
     message: 'Your sign-in has expired. Your runs are safe on this phone and upload once you are back in.',

@@ -23,6 +23,15 @@ export const sync: typeof english = {
   },
   pendingCount_one: '{{count}} 项待上传',
   pendingCount_other: '{{count}} 项待上传',
+  uploads: {
+    title: '上传',
+    done: '已全部上传。',
+    offline: '实验记录已保存在本机，联网后自动上传。',
+    uploadAll: '立即全部上传',
+    uploadMetered: '使用移动数据全部上传',
+    otherChanges_one: '另有 {{count}} 项更改等待上传。',
+    otherChanges_other: '另有 {{count}} 项更改等待上传。',
+  },
   sessionExpired: {
     title: '请重新登录',
     message: '登录已过期。实验记录仍保存在本机，重新登录后会自动上传。',

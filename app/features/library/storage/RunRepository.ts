@@ -39,6 +39,8 @@ export function getAttachmentsPath({ directory }: RunRecord): string {
 /** The runs of one profile. Writes are serialised, and one that is interrupted is indexed at the next use. */
 export class RunRepository {
   private readonly index: RunIndex;
+  /** Null for a run that is known to be absent. */
+  private readonly cachedRecords = new Map<string, RunRecord | null>();
   private isIndexConsistent = false;
   private uploadingRunId: string | null = null;
 
@@ -49,13 +51,14 @@ export class RunRepository {
     this.index = new RunIndex(storage);
   }
 
-  get(runId: string): Promise<RunRecord | null> {
-    return this.storage.read<RunRecord>(getRecordKey(runId));
+  async get(runId: string): Promise<RunRecord | null> {
+    const [record] = await this.readRecords([runId]);
+    return record;
   }
 
   /** In the order of `runIds`, without the runs that are absent or deleted. */
   async getRuns(runIds: string[]): Promise<LibraryRun[]> {
-    const records = await this.storage.readMany<RunRecord>(runIds.map(getRecordKey));
+    const records = await this.readRecords(runIds);
     return records.flatMap((record) =>
       record && !record.isDeleted ? toLibraryRun(record, record.run.id === this.uploadingRunId) : [],
     );
@@ -130,7 +133,7 @@ export class RunRepository {
   /** `update` runs under the lock, and may write files before it returns the record that names them. */
   updateMany(runIds: string[], update: RunUpdate): Promise<void> {
     return this.withIndex(async () => {
-      const records = await this.storage.readMany<RunRecord>(runIds.map(getRecordKey));
+      const records = await this.readRecords(runIds);
       const tombstones = await this.storage.readMany(runIds.map(getTombstoneKey));
       const writes: [RunChangeEvent, RunWrite][] = [];
       for (const [index, runId] of runIds.entries()) {
@@ -141,6 +144,16 @@ export class RunRepository {
       }
       if (writes.length > 0) await this.commit(writes);
     });
+  }
+
+  private async readRecords(runIds: string[]): Promise<(RunRecord | null)[]> {
+    const missingIds = runIds.filter((runId) => !this.cachedRecords.has(runId));
+    const records = await this.storage.readMany<RunRecord>(missingIds.map(getRecordKey));
+    missingIds.forEach((runId, index) => {
+      // A write that finished during the read has cached the newer record.
+      if (!this.cachedRecords.has(runId)) this.cachedRecords.set(runId, records[index]);
+    });
+    return runIds.map((runId) => this.cachedRecords.get(runId) ?? null);
   }
 
   private async commit(writes: [RunChangeEvent, RunWrite][]): Promise<void> {
@@ -180,6 +193,7 @@ export class RunRepository {
   private async reindex(journal: JournalEntry[]): Promise<void> {
     if (journal.length > 0) {
       const records = await this.storage.readMany<RunRecord>(journal.map(({ id }) => getRecordKey(id)));
+      records.forEach((record, index) => this.cachedRecords.set(journal[index].id, record));
       await this.index.apply(
         records.map((record, index) => ({ ...journal[index], summary: record && summarizeRun(record) })),
       );

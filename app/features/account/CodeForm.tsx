@@ -1,0 +1,105 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { Banner } from '@/app/components/Banner';
+import { Button } from '@/app/components/Button';
+import { Stack } from '@/app/components/Stack';
+import { TextField } from '@/app/components/TextField';
+import { showToast } from '@/app/components/toast';
+import { hasErrorKind } from '@/app/services/api/errors';
+import { type ErrorMessage, useErrorMessage } from '@/app/services/api/useErrorMessage';
+import { useAppDispatch } from '@/app/store/hooks';
+import { fonts } from '@/app/theme/tokens';
+import type { Account } from '@/types/account';
+
+import { requestSignInCode, type SignInTarget, verifySignInCode } from './accountThunks';
+
+interface CodeFormProps {
+  target: SignInTarget;
+  onVerified(account: Account): Promise<void>;
+}
+
+const CODE_LENGTH = 6;
+const RESEND_DELAY_S = 30;
+
+export function CodeForm({ target, onVerified }: CodeFormProps): ReactElement {
+  const { t, i18n } = useTranslation('account');
+  const dispatch = useAppDispatch();
+  const getErrorMessage = useErrorMessage();
+  const [failure, setFailure] = useState<ErrorMessage | null>(null);
+  const [resendDelayS, setResendDelayS] = useState(RESEND_DELAY_S);
+  const { control, handleSubmit, setError, reset, formState } = useForm({
+    resolver: zodResolver(z.object({ code: z.string().length(CODE_LENGTH, t('code.incomplete')) })),
+    defaultValues: { code: '' },
+    reValidateMode: 'onSubmit',
+  });
+  const { field, fieldState } = useController({ control, name: 'code' });
+
+  useEffect(() => {
+    if (resendDelayS === 0) return;
+    const timer = setTimeout(() => setResendDelayS(resendDelayS - 1), 1000);
+    return () => clearTimeout(timer);
+  }, [resendDelayS]);
+
+  const submit = handleSubmit(async ({ code }) => {
+    setFailure(null);
+    try {
+      await onVerified(await dispatch(verifySignInCode(target, code)));
+    } catch (error) {
+      if (hasErrorKind(error, 'unauthorized')) setError('code', { message: t('code.wrong') });
+      else setFailure(getErrorMessage(error));
+    }
+  });
+
+  function changeCode(text: string): void {
+    // A pasted code may contain spaces, so the field has no maxLength that would cut it first.
+    const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    field.onChange(code);
+    if (code.length === CODE_LENGTH && code !== field.value && !formState.isSubmitting) void submit();
+  }
+
+  async function resendCode(): Promise<void> {
+    setFailure(null);
+    setResendDelayS(RESEND_DELAY_S);
+    try {
+      await dispatch(requestSignInCode(target, i18n.language));
+      reset();
+      showToast('success', t('code.resent'));
+    } catch (error) {
+      setResendDelayS(0);
+      setFailure(getErrorMessage(error));
+    }
+  }
+
+  return (
+    <Stack>
+      <TextField
+        label={t('code.label')}
+        value={field.value}
+        onChangeText={changeCode}
+        error={fieldState.error?.message}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        style={styles.code}
+      />
+      {failure && <Banner tone="danger" {...failure} />}
+      <Button label={t('code.verify')} isLoading={formState.isSubmitting} onPress={submit} />
+      <Button
+        variant="ghost"
+        isCompact
+        label={resendDelayS > 0 ? t('code.resendIn', { seconds: resendDelayS }) : t('code.resend')}
+        disabled={resendDelayS > 0}
+        onPress={resendCode}
+      />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontFamily: fonts.semibold, fontSize: 24, letterSpacing: 8, textAlign: 'center' },
+});

@@ -1,0 +1,176 @@
+import { router } from 'expo-router';
+import { type ReactElement, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Banner } from '@/app/components/Banner';
+import { Button } from '@/app/components/Button';
+import { Chip } from '@/app/components/Chip';
+import { EmptyState } from '@/app/components/EmptyState';
+import { ErrorState } from '@/app/components/ErrorState';
+import { MenuSheet } from '@/app/components/MenuSheet';
+import { RunRow } from '@/app/components/runs/RunRow';
+import { SkeletonList } from '@/app/components/Skeleton';
+import { Stack } from '@/app/components/Stack';
+import { TextField } from '@/app/components/TextField';
+import { selectUserId } from '@/app/features/account/accountSlice';
+import { useErrorMessage } from '@/app/services/api/useErrorMessage';
+import { useAppSelector } from '@/app/store/hooks';
+import { spacing } from '@/app/theme/tokens';
+
+import { type ArchiveCriteria, countActiveFilters, createDefaultCriteria, SORTS } from './archiveCriteria';
+import { ArchiveFilterSheet } from './ArchiveFilterSheet';
+import { ArchiveList } from './ArchiveList';
+import { useArchiveRuns } from './useArchiveRuns';
+
+interface RunArchiveProps {
+  sectionControl: ReactElement;
+  /** Null outside selection mode. */
+  selectedIds: string[] | null;
+  onSelectionChange(selectedIds: string[]): void;
+}
+
+export function RunArchive({
+  sectionControl,
+  selectedIds,
+  onSelectionChange,
+}: RunArchiveProps): ReactElement {
+  const { t } = useTranslation(['archive', 'common']);
+  const getErrorMessage = useErrorMessage();
+  const userId = useAppSelector(selectUserId);
+  const [criteria, setCriteria] = useState(() => createDefaultCriteria(new Date()));
+  const [searchText, setSearchText] = useState('');
+  const [openSheet, setOpenSheet] = useState<'filter' | 'sort' | null>(null);
+  const { runs, storageError, serverError, isLoadingMore, loadMore, refetch } = useArchiveRuns(
+    criteria,
+    useDeferredValue(searchText),
+  );
+  const filterCount = countActiveFilters(criteria);
+
+  const changeCriteria = (changes: Partial<ArchiveCriteria>): void =>
+    setCriteria({ ...criteria, ...changes });
+
+  function clearFilters(): void {
+    const { sort, includesRoomRuns } = criteria;
+    setCriteria({ ...createDefaultCriteria(new Date()), sort, includesRoomRuns });
+  }
+
+  function toggleRun(runId: string): void {
+    const ids = selectedIds ?? [];
+    onSelectionChange(ids.includes(runId) ? ids.filter((id) => id !== runId) : [...ids, runId]);
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (storageError) return <ErrorState {...getErrorMessage(storageError)} onRetry={refetch} />;
+    if (!runs || isLoadingMore) return <SkeletonList rowCount={5} />;
+    if (filterCount === 0 && searchText.trim() === '') {
+      return (
+        <EmptyState title={t('emptyRuns.title')} message={t('emptyRuns.message')}>
+          <Button
+            variant="secondary"
+            icon="download-outline"
+            label={t('emptyRuns.import')}
+            onPress={() => router.push('/import')}
+          />
+        </EmptyState>
+      );
+    }
+    const showAllRuns = (): void => {
+      clearFilters();
+      setSearchText('');
+    };
+    return (
+      <EmptyState icon="search-outline" title={t('noMatches.title')} message={t('noMatches.message')}>
+        <Button variant="secondary" label={t('noMatches.clear')} onPress={showAllRuns} />
+      </EmptyState>
+    );
+  }
+
+  const header = (
+    <Stack gap="sm">
+      {sectionControl}
+      <TextField
+        isLabelHidden
+        label={t('search.label')}
+        placeholder={t('search.placeholder')}
+        icon="search-outline"
+        value={searchText}
+        onChangeText={setSearchText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        clearButtonMode="while-editing"
+        maxLength={100}
+        returnKeyType="search"
+      />
+      <Stack direction="row" gap="none" wrap style={styles.chips}>
+        <Chip
+          icon="options-outline"
+          label={filterCount > 0 ? t('filters.active', { filterCount }) : t('filters.title')}
+          onPress={() => setOpenSheet('filter')}
+        />
+        <Chip icon="swap-vertical" label={t(`sorts.${criteria.sort}`)} onPress={() => setOpenSheet('sort')} />
+        {userId !== null && (
+          <Chip
+            icon={criteria.includesRoomRuns ? 'checkmark' : 'people-outline'}
+            label={t('roomRuns')}
+            isSelected={criteria.includesRoomRuns}
+            onPress={() => changeCriteria({ includesRoomRuns: !criteria.includesRoomRuns })}
+          />
+        )}
+      </Stack>
+      {serverError ? (
+        <Banner
+          tone="warning"
+          title={getErrorMessage(serverError).title}
+          message={t('storedRunsOnly')}
+          action={{ label: t('common:actions.retry'), onPress: refetch }}
+        />
+      ) : null}
+    </Stack>
+  );
+
+  return (
+    <>
+      <ArchiveList
+        items={storageError ? [] : (runs ?? [])}
+        header={header}
+        renderRow={(run) => (
+          <RunRow
+            run={run}
+            showOwner={run.ownerId !== userId}
+            isSelected={selectedIds?.includes(run.id)}
+            onPress={() => (selectedIds ? toggleRun(run.id) : router.push(`/runs/${run.id}`))}
+            onLongPress={() => toggleRun(run.id)}
+          />
+        )}
+        ListEmptyComponent={renderEmptyState()}
+        ListFooterComponent={
+          isLoadingMore && runs?.length ? (
+            <ActivityIndicator aria-label={t('common:states.loading')} style={styles.spinner} />
+          ) : null
+        }
+        onEndReached={loadMore}
+      />
+      {openSheet === 'filter' && (
+        <ArchiveFilterSheet
+          criteria={criteria}
+          onChange={changeCriteria}
+          onClear={clearFilters}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      <MenuSheet
+        isVisible={openSheet === 'sort'}
+        title={t('sorts.title')}
+        onClose={() => setOpenSheet(null)}
+        items={SORTS.map((sort) => ({
+          label: t(`sorts.${sort}`),
+          icon: sort === criteria.sort ? 'radio-button-on' : 'radio-button-off',
+          onPress: () => changeCriteria({ sort }),
+        }))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { columnGap: spacing.sm }, spinner: { margin: spacing.lg } });
