@@ -8,3 +8,5 @@ export interface Account {
 
 /** Whose data the phone shows. */
 export type Profile = { kind: 'localOnly' } | { kind: 'signedIn'; account: Account };
+
+export type SignInTarget = Pick<Account, 'serverUrl' | 'email'>;

@@ -2,17 +2,26 @@ import { type Href, router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CodeForm } from '@/app/components/account/CodeForm';
+import { EmailForm } from '@/app/components/account/EmailForm';
+import { Button } from '@/app/components/Button';
 import { navigateBack } from '@/app/components/ScreenHeader';
-import { useAppSelector } from '@/app/store/hooks';
-import { usePersistedRecord } from '@/app/store/usePersistedRecord';
+import { Stack } from '@/app/components/Stack';
+import { Text } from '@/app/components/Text';
+import { useErrorToast } from '@/app/services/api/useErrorMessage';
 import { useServices } from '@/app/services/ServicesProvider';
-import type { Account } from '@/types/account';
+import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
+import { usePersistedRecord } from '@/app/store/usePersistedRecord';
+import type { SignInTarget } from '@/types/account';
 
 import { selectAccount, selectHasProfile } from './accountSlice';
-import { lastServerRecord, type SignInTarget } from './accountThunks';
-import { CodeForm } from './CodeForm';
+import {
+  continueWithoutAccount,
+  lastServerRecord,
+  requestSignInCode,
+  verifySignInCode,
+} from './accountThunks';
 import { DisplayNameForm } from './DisplayNameForm';
-import { EmailForm } from './EmailForm';
 import { SignInLayout } from './SignInLayout';
 import { useLocalDataAdoption } from './useLocalDataAdoption';
 
@@ -25,9 +34,11 @@ function getDestination(next: string | undefined): Href {
 }
 
 export function SignInScreen(): ReactElement {
-  const { t } = useTranslation(['account', 'common']);
+  const { t, i18n } = useTranslation(['account', 'common']);
   const { server: linkedServerUrl, next } = useLocalSearchParams<{ server?: string; next?: string }>();
-  const { defaultUrl } = useServices().server;
+  const { server } = useServices();
+  const dispatch = useAppDispatch();
+  const showError = useErrorToast();
   const account = useAppSelector(selectAccount);
   const hasProfile = useAppSelector(selectHasProfile);
   const lastServer = usePersistedRecord(lastServerRecord);
@@ -39,7 +50,13 @@ export function SignInScreen(): ReactElement {
     router.dismissTo(getDestination(next));
   }
 
-  async function handleVerified({ displayName }: Account): Promise<void> {
+  async function sendCode(target: SignInTarget): Promise<void> {
+    await dispatch(requestSignInCode(target, i18n.language));
+    setStep({ name: 'code', target });
+  }
+
+  async function verifyCode(target: SignInTarget, code: string): Promise<void> {
+    const { displayName } = await dispatch(verifySignInCode(target, code));
     if (displayName === '') setStep({ name: 'displayName' });
     else await finish();
   }
@@ -60,14 +77,14 @@ export function SignInScreen(): ReactElement {
         message={t('code.message', { email: target.email })}
         onBack={() => setStep({ name: 'email', target })}
       >
-        <CodeForm target={target} onVerified={handleVerified} />
+        <CodeForm onVerify={(code) => verifyCode(target, code)} onResend={() => sendCode(target)} />
       </SignInLayout>
     );
   }
 
   const initialTarget = step.target ?? {
     email: account?.email ?? '',
-    serverUrl: linkedServerUrl ?? account?.serverUrl ?? lastServer.value ?? defaultUrl ?? '',
+    serverUrl: linkedServerUrl ?? account?.serverUrl ?? lastServer.value ?? server.defaultUrl ?? '',
   };
   return (
     <SignInLayout
@@ -77,7 +94,23 @@ export function SignInScreen(): ReactElement {
       isWelcome
     >
       {!lastServer.isLoading && (
-        <EmailForm initialTarget={initialTarget} onCodeSent={(target) => setStep({ name: 'code', target })} />
+        <EmailForm initialTarget={initialTarget} serverChoice={server} onSubmit={sendCode}>
+          {!hasProfile && (
+            <Stack gap="none">
+              <Button
+                variant="ghost"
+                isCompact
+                label={t('localOnly.action')}
+                onPress={() =>
+                  dispatch(continueWithoutAccount()).then(() => router.dismissTo('/'), showError)
+                }
+              />
+              <Text variant="caption" color="textMuted" align="center">
+                {t('localOnly.hint')}
+              </Text>
+            </Stack>
+          )}
+        </EmailForm>
       )}
     </SignInLayout>
   );

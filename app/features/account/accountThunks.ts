@@ -5,18 +5,13 @@ import { createApiClient, unwrap } from '@/app/services/api/client';
 import { RequestError } from '@/app/services/api/errors';
 import { definePersistedRecord } from '@/app/store/persistedRecord';
 import type { AppThunk } from '@/app/store/types';
-import type { Account } from '@/types/account';
+import type { Account, SignInTarget } from '@/types/account';
 
 import { accountUpdated, selectAccount } from './accountSlice';
 import { requireConnection } from './profileContext';
 import { profileRecord, switchProfile } from './profileThunks';
-import { parseServerUrl } from './serverUrl';
-import { saveTokens } from './tokenSession';
-
-export interface SignInTarget {
-  serverUrl: string;
-  email: string;
-}
+import { parseServerUrl } from '@/app/services/api/serverUrl';
+import { saveTokens } from '@/app/services/api/tokenSession';
 
 /** Offered at the next sign-in, which matters on a phone that a class shares. */
 export const lastServerRecord = definePersistedRecord({

@@ -4,7 +4,7 @@ import type { SyncEngine } from '@/app/features/sync/SyncEngine';
 import { RequestError } from '@/app/services/api/errors';
 import type { Dependencies } from '@/app/store/types';
 
-import type { TokenSession } from './tokenSession';
+import type { TokenSession } from '@/app/services/api/tokenSession';
 
 export interface AccountConnection extends Remote {
   serverUrl: string;

@@ -14,8 +14,8 @@ import type { Account, Profile } from '@/types/account';
 
 import { deviceIdLoaded, profileChanged, selectIsSessionExpired, sessionExpired } from './accountSlice';
 import type { AccountConnection } from './profileContext';
-import { getProfileKey } from './profileKey';
-import { TokenSession } from './tokenSession';
+import { getProfileKey } from '@/app/services/api/profileKey';
+import { TokenSession } from '@/app/services/api/tokenSession';
 
 const TRANSFER_TIMEOUT_MS = 120_000;
 

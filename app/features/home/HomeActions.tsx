@@ -4,12 +4,22 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/app/components/Button';
 import { ButtonRow } from '@/app/components/ButtonRow';
+import { useArSupport } from '@/app/components/camera/useArSupport';
+import { Text } from '@/app/components/Text';
+import { useStartRun } from '@/app/features/setup/useStartRun';
 
 export function HomeActions(): ReactElement {
   const { t } = useTranslation('home');
+  const startRun = useStartRun();
+  const lacksAr = useArSupport() === false;
   return (
     <>
-      <Button icon="videocam" label={t('actions.newRun')} onPress={() => router.push('/setup')} />
+      <Button icon="videocam" label={t('actions.newRun')} disabled={lacksAr} onPress={() => startRun()} />
+      {lacksAr && (
+        <Text variant="caption" color="textMuted" align="center">
+          {t('noArSupport')}
+        </Text>
+      )}
       <ButtonRow>
         <Button
           variant="secondary"

@@ -20,6 +20,7 @@ import { useErrorMessage } from '@/app/services/api/useErrorMessage';
 import { useAppSelector } from '@/app/store/hooks';
 
 import { HomeActions } from './HomeActions';
+import { RepeatDropCard } from './RepeatDropCard';
 
 const RECENT_RUN_COUNT = 5;
 const RECENT_SIMULATION_COUNT = 3;
@@ -61,6 +62,7 @@ function HomeContent(): ReactElement {
   return (
     <>
       <HomeActions />
+      <RepeatDropCard />
       {runs.length > 0 && (
         <>
           <SectionHeader title={t('recentRuns')} action={getArchiveAction('runs')} />

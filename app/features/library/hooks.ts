@@ -1,8 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
 import { selectUserId } from '@/app/features/account/accountSlice';
-import type { RunScope } from '@/app/features/sync/pullRuns';
 import { toApiError } from '@/app/services/api/errors';
+import type { RunScope } from '@/app/services/api/runRequests';
 import { useAppSelector } from '@/app/store/hooks';
 import type { ApiError } from '@/types/apiError';
 import type { Calibration } from '@/types/calibration';

@@ -5,9 +5,10 @@ import {
   requireLibrary,
 } from '@/app/features/account/profileContext';
 import { pullAttachments, pullRun, pullTrack } from '@/app/features/sync/pullRuns';
-import { type ServerRun, storeServerRuns } from '@/app/features/sync/serverCopy';
+import { storeServerRuns } from '@/app/features/sync/serverCopy';
 import { unwrap } from '@/app/services/api/client';
 import { hasErrorKind, RequestError } from '@/app/services/api/errors';
+import type { ServerRun } from '@/app/services/api/runRequests';
 import type { AppThunk } from '@/app/store/types';
 import type { ReferenceResult } from '@/types/analysis';
 import type { LibraryRun } from '@/types/library';

@@ -1,8 +1,9 @@
 import { type AccountConnection, requireConnection } from '@/app/features/account/profileContext';
-import { pullAttachments, pullRun, pullRuns, type RunScope } from '@/app/features/sync/pullRuns';
+import { pullAttachments, pullRun, pullRuns } from '@/app/features/sync/pullRuns';
 import { baseApi } from '@/app/services/api/baseApi';
 import { unwrap } from '@/app/services/api/client';
 import { hasErrorKind, toApiError } from '@/app/services/api/errors';
+import type { RunScope } from '@/app/services/api/runRequests';
 import type { AppDispatch, AppThunk } from '@/app/store/types';
 import type { ApiError } from '@/types/apiError';
 import type { Calibration } from '@/types/calibration';

@@ -1,30 +1,15 @@
 import type { AttachmentChange, PendingUpload, RunRecord } from '@/app/features/library/storage/runRecord';
 import { unwrap } from '@/app/services/api/client';
-import { hasErrorKind, RequestError, toApiError } from '@/app/services/api/errors';
+import { hasErrorKind, RequestError } from '@/app/services/api/errors';
+import { countBatches, fetchRun, type ServerRun, sliceBatch } from '@/app/services/api/runRequests';
 import type { Run, RunTrack } from '@/types/run';
 
-import { fetchServerRun } from './pullRuns';
 import { pushCalibration } from './pushCalibration';
 import type { ProgressListener, Remote } from './remote';
-import { rebaseRecord, type ServerRun, takeServerCopy } from './serverCopy';
+import { rebaseRecord, takeServerCopy } from './serverCopy';
 
-/** Elements of each track array in one request, as the server requires. */
-const BATCH_SIZE = 2000;
 /** Bounds the rounds in which edits on this phone or elsewhere keep overtaking the upload. */
 const MAX_ROUND_COUNT = 10;
-
-function countBatches({ points, observations, cameraPath }: RunTrack): number {
-  return Math.ceil(Math.max(points.length, observations.length, cameraPath.length) / BATCH_SIZE);
-}
-
-function sliceBatch({ points, observations, cameraPath }: RunTrack, batchIndex: number): RunTrack {
-  const range = [batchIndex * BATCH_SIZE, (batchIndex + 1) * BATCH_SIZE];
-  return {
-    points: points.slice(...range),
-    observations: observations.slice(...range),
-    cameraPath: cameraPath.slice(...range),
-  };
-}
 
 async function sendVersion(
   remote: Remote,
@@ -81,16 +66,9 @@ async function pushVersion(
         : rebaseRecord(record, serverRun, crypto.createUuid()),
     );
   } catch (error) {
-    const { kind, field } = toApiError(error);
-    if (kind === 'conflict') {
-      const serverRun = await fetchServerRun(remote, run.id);
-      await runs.update(run.id, (record) => rebaseRecord(record, serverRun, crypto.createUuid()));
-    } else if (field === 'run.calibrationId') {
-      // The calibration is the anchor of a room from which the user has been removed.
-      await runs.update(run.id, (record) => ({ ...record, run: { ...record.run, calibrationId: null } }));
-    } else {
-      throw error;
-    }
+    if (!hasErrorKind(error, 'conflict')) throw error;
+    const serverRun = await fetchRun(remote.client, run.id);
+    await runs.update(run.id, (record) => rebaseRecord(record, serverRun, crypto.createUuid()));
   }
 }
 
@@ -102,7 +80,7 @@ async function pushDeletion(remote: Remote, { run, upload }: RunRecord): Promise
   } catch (error) {
     if (!hasErrorKind(error, 'conflict', 'forbidden', 'notFound')) throw error;
     if (!hasErrorKind(error, 'notFound')) {
-      const serverRun = await fetchServerRun(remote, run.id);
+      const serverRun = await fetchRun(remote.client, run.id);
       const isOwnAcceptance =
         serverRun.canDelete && run.state === 'accepted' && upload?.sentIds.includes(serverRun.uploadId);
       return runs.update(run.id, (record) => {

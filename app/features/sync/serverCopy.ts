@@ -7,11 +7,9 @@ import {
   type PendingUpload,
   type RunRecord,
 } from '@/app/features/library/storage/runRecord';
-import type { components } from '@/types/api';
+import type { ServerRun } from '@/app/services/api/runRequests';
 import type { SyncNotice } from '@/types/library';
 import type { Run } from '@/types/run';
-
-export type ServerRun = components['schemas']['ServerRun'];
 
 function splitServerRun(serverRun: ServerRun): Pick<RunRecord, 'run' | 'serverDetails'> {
   const { uploadId, batchCount, pointCount, updatedAt, ...storedFields } = serverRun;

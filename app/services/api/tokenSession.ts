@@ -1,7 +1,7 @@
 import { jwtDecode } from 'jwt-decode';
 
-import { createApiClient, type TokenSource, unwrap } from '@/app/services/api/client';
-import { hasErrorKind, RequestError } from '@/app/services/api/errors';
+import { createApiClient, type TokenSource, unwrap } from './client';
+import { hasErrorKind, RequestError } from './errors';
 import type { Account } from '@/types/account';
 import type { TokenStore } from '@/types/services';
 

@@ -12,23 +12,19 @@ import { TextField } from '@/app/components/TextField';
 import { showToast } from '@/app/components/toast';
 import { hasErrorKind } from '@/app/services/api/errors';
 import { type ErrorMessage, useErrorMessage } from '@/app/services/api/useErrorMessage';
-import { useAppDispatch } from '@/app/store/hooks';
 import { fonts } from '@/app/theme/tokens';
-import type { Account } from '@/types/account';
-
-import { requestSignInCode, type SignInTarget, verifySignInCode } from './accountThunks';
 
 interface CodeFormProps {
-  target: SignInTarget;
-  onVerified(account: Account): Promise<void>;
+  /** The form shows the rejection of either callback. */
+  onVerify(code: string): Promise<void>;
+  onResend(): Promise<void>;
 }
 
 const CODE_LENGTH = 6;
 const RESEND_DELAY_S = 30;
 
-export function CodeForm({ target, onVerified }: CodeFormProps): ReactElement {
-  const { t, i18n } = useTranslation('account');
-  const dispatch = useAppDispatch();
+export function CodeForm({ onVerify, onResend }: CodeFormProps): ReactElement {
+  const { t } = useTranslation('account');
   const getErrorMessage = useErrorMessage();
   const [failure, setFailure] = useState<ErrorMessage | null>(null);
   const [resendDelayS, setResendDelayS] = useState(RESEND_DELAY_S);
@@ -48,7 +44,7 @@ export function CodeForm({ target, onVerified }: CodeFormProps): ReactElement {
   const submit = handleSubmit(async ({ code }) => {
     setFailure(null);
     try {
-      await onVerified(await dispatch(verifySignInCode(target, code)));
+      await onVerify(code);
     } catch (error) {
       if (hasErrorKind(error, 'unauthorized')) setError('code', { message: t('code.wrong') });
       else setFailure(getErrorMessage(error));
@@ -66,7 +62,7 @@ export function CodeForm({ target, onVerified }: CodeFormProps): ReactElement {
     setFailure(null);
     setResendDelayS(RESEND_DELAY_S);
     try {
-      await dispatch(requestSignInCode(target, i18n.language));
+      await onResend();
       reset();
       showToast('success', t('code.resent'));
     } catch (error) {

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -9,29 +8,28 @@ import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
 import { FormTextField } from '@/app/components/FormFields';
 import { Stack } from '@/app/components/Stack';
-import { Text } from '@/app/components/Text';
 import { hasErrorKind } from '@/app/services/api/errors';
 import { type ErrorMessage, useErrorMessage } from '@/app/services/api/useErrorMessage';
-import { useServices } from '@/app/services/ServicesProvider';
-import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
+import { parseServerUrl } from '@/app/services/api/serverUrl';
+import type { SignInTarget } from '@/types/account';
+import type { Services } from '@/types/services';
 
-import { selectHasProfile } from './accountSlice';
-import { continueWithoutAccount, requestSignInCode, type SignInTarget } from './accountThunks';
-import { parseServerUrl } from './serverUrl';
-
-interface EmailFormProps {
+interface EmailFormProps extends PropsWithChildren {
   initialTarget: SignInTarget;
-  onCodeSent(target: SignInTarget): void;
+  /** Lets the user choose another server; without it the address in `initialTarget` is fixed. */
+  serverChoice?: Services['server'];
+  /** The form shows a rejection. */
+  onSubmit(target: SignInTarget): Promise<void>;
 }
 
-export function EmailForm({ initialTarget, onCodeSent }: EmailFormProps): ReactElement {
-  const { t, i18n } = useTranslation('account');
-  const dispatch = useAppDispatch();
+/** `children` are further actions under the submit button. */
+export function EmailForm({ initialTarget, serverChoice, onSubmit, children }: EmailFormProps): ReactElement {
+  const { t } = useTranslation('account');
   const getErrorMessage = useErrorMessage();
-  const { defaultUrl, allowsCleartext } = useServices().server;
-  const hasProfile = useAppSelector(selectHasProfile);
   // An address that a link supplied is shown, so that the user sees who gets their email.
-  const [isServerShown, setIsServerShown] = useState(initialTarget.serverUrl !== defaultUrl);
+  const [isServerShown, setIsServerShown] = useState(
+    serverChoice !== undefined && initialTarget.serverUrl !== serverChoice.defaultUrl,
+  );
   const [failure, setFailure] = useState<ErrorMessage | null>(null);
 
   const schema = z.object({
@@ -40,7 +38,7 @@ export function EmailForm({ initialTarget, onCodeSent }: EmailFormProps): ReactE
       .trim()
       .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: t('email.invalid') })),
     serverUrl: z.string().transform((text, context) => {
-      const result = parseServerUrl(text, allowsCleartext);
+      const result = parseServerUrl(text, serverChoice?.allowsCleartext ?? true);
       if ('url' in result) return result.url;
       context.addIssue(t(`server.${result.problem}`));
       return z.NEVER;
@@ -54,8 +52,7 @@ export function EmailForm({ initialTarget, onCodeSent }: EmailFormProps): ReactE
   async function sendCode(target: SignInTarget): Promise<void> {
     setFailure(null);
     try {
-      await dispatch(requestSignInCode(target, i18n.language));
-      onCodeSent(target);
+      await onSubmit(target);
     } catch (error) {
       if (hasErrorKind(error, 'invalid')) setError('email', { message: t('email.invalid') });
       else if (hasErrorKind(error, 'notFound')) setError('serverUrl', { message: t('server.notViscope') });
@@ -63,13 +60,6 @@ export function EmailForm({ initialTarget, onCodeSent }: EmailFormProps): ReactE
     }
   }
   const submit = handleSubmit(sendCode);
-
-  function startLocalProfile(): void {
-    dispatch(continueWithoutAccount()).then(
-      () => router.dismissTo('/'),
-      (error: unknown) => setFailure(getErrorMessage(error)),
-    );
-  }
 
   const showsServerField = isServerShown || formState.errors.serverUrl !== undefined;
   return (
@@ -105,15 +95,8 @@ export function EmailForm({ initialTarget, onCodeSent }: EmailFormProps): ReactE
       )}
       {failure && <Banner tone="danger" {...failure} />}
       <Button label={t('email.send')} isLoading={formState.isSubmitting} onPress={submit} />
-      {!hasProfile && (
-        <Stack gap="none">
-          <Button variant="ghost" isCompact label={t('localOnly.action')} onPress={startLocalProfile} />
-          <Text variant="caption" color="textMuted" align="center">
-            {t('localOnly.hint')}
-          </Text>
-        </Stack>
-      )}
-      {!showsServerField && (
+      {children}
+      {serverChoice && !showsServerField && (
         <Button
           variant="ghost"
           isCompact
