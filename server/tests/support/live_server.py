@@ -2,21 +2,13 @@
 
 import socket
 import threading
-import time
-from collections.abc import Callable, Iterator
+from collections.abc import Iterator
 from contextlib import contextmanager
 
 import uvicorn
 from fastapi import FastAPI
 
-WAIT_TIMEOUT_S = 30
-
-
-def wait_until(is_met: Callable[[], object]) -> None:
-    deadline_s = time.monotonic() + WAIT_TIMEOUT_S
-    while not is_met():
-        assert time.monotonic() < deadline_s, f"Condition not met within {WAIT_TIMEOUT_S} s"
-        time.sleep(0.01)
+from viscope_dev.processes import wait_until
 
 
 @contextmanager
@@ -29,7 +21,7 @@ def serve_app(app: FastAPI) -> Iterator[str]:
         thread = threading.Thread(target=server.run, args=([listener],))
         thread.start()
         try:
-            wait_until(lambda: server.started)
+            wait_until(lambda: server.started, "the server has started")
             yield f"127.0.0.1:{listener.getsockname()[1]}"
         finally:
             server.should_exit = True
