@@ -1,0 +1,1 @@
+export { SimulationArScreen as default } from '@/app/features/simulation/ar/SimulationArScreen';
