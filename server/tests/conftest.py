@@ -1,3 +1,4 @@
+import shutil
 from collections.abc import Iterator
 from pathlib import Path
 
@@ -11,13 +12,16 @@ from tests.support.classroom import Classroom, create_classroom
 from tests.support.mailer import FakeMailer
 from viscope.app import create_app
 from viscope.context import AppContext
-from viscope.database import create_database_engine
+from viscope.database import JsonObject, create_database_engine
 from viscope.media.directory_store import DirectoryMediaStore
 from viscope.models import metadata
 from viscope.settings import Settings
 from viscope_dev.accounts import Account, insert_account
 from viscope_dev.api_client import ApiClient
 from viscope_dev.databases import open_migrated_database
+from viscope_dev.payloads import build_run
+
+pytest.register_assert_rewrite("tests.media.contract")
 
 
 @pytest.fixture(scope="session")
@@ -37,31 +41,45 @@ def database_url(migrated_database_url: str) -> str:
     return migrated_database_url
 
 
-@pytest.fixture
-def media_directory(tmp_path: Path) -> Path:
-    return tmp_path / "media"
+@pytest.fixture(scope="session")
+def media_directory(tmp_path_factory: pytest.TempPathFactory) -> Path:
+    return tmp_path_factory.mktemp("media")
 
 
-@pytest.fixture
-def settings(database_url: str, media_directory: Path) -> Settings:
+@pytest.fixture(scope="session")
+def settings(migrated_database_url: str, media_directory: Path) -> Settings:
+    """Shared by all tests: change a value with `monkeypatch.setattr`."""
     return Settings(
-        database_url=database_url,
+        database_url=migrated_database_url,
         secret_key=SecretStr("a-secret-key-that-only-the-tests-use"),
         media_directory=media_directory,
         redis_url=None,
+        cors_origins=["https://lab.example.com"],
         # Tests run jobs themselves.
         job_interval_seconds=3600,
     )
 
 
-@pytest.fixture
+@pytest.fixture(scope="session")
 def mailer() -> FakeMailer:
     return FakeMailer()
 
 
-@pytest.fixture
-def app(settings: Settings, mailer: FakeMailer, media_directory: Path) -> FastAPI:
+@pytest.fixture(scope="session")
+def shared_app(settings: Settings, mailer: FakeMailer, media_directory: Path) -> FastAPI:
+    """Built once, because compiling its routes and queries takes longer than most tests."""
     return create_app(settings, mailer, DirectoryMediaStore(media_directory))
+
+
+@pytest.fixture
+def app(
+    shared_app: FastAPI, database_url: str, mailer: FakeMailer, media_directory: Path
+) -> FastAPI:
+    """The app with no rows, mail or media."""
+    mailer.codes.clear()
+    for directory in media_directory.iterdir():
+        shutil.rmtree(directory)
+    return shared_app
 
 
 @pytest.fixture
@@ -98,3 +116,23 @@ def stranger(client: TestClient, create_account: AccountFactory) -> ApiClient:
 @pytest.fixture
 def classroom(client: TestClient, create_account: AccountFactory) -> Classroom:
     return create_classroom(client, create_account)
+
+
+@pytest.fixture
+def host(client: TestClient, classroom: Classroom) -> ApiClient:
+    return ApiClient(client, classroom.host)
+
+
+@pytest.fixture
+def participant(client: TestClient, classroom: Classroom) -> ApiClient:
+    return ApiClient(client, classroom.participant)
+
+
+@pytest.fixture
+def observer(client: TestClient, classroom: Classroom) -> ApiClient:
+    return ApiClient(client, classroom.observer)
+
+
+@pytest.fixture
+def room_run(participant: ApiClient, classroom: Classroom) -> JsonObject:
+    return participant.upload_run(build_run(roomId=classroom.id))

@@ -15,7 +15,7 @@ INSTANT = "2026-03-02T09:30:00.000Z"
 def build_conditions() -> JsonObject:
     return {
         "params": {
-            "liquidId": "glycerol",
+            "liquidId": "glycerol_100",
             "tempC": 20,
             "ballDiameterMm": 5,
             "ballDensityKgM3": 7800,

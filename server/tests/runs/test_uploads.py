@@ -1,12 +1,9 @@
-from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-import time_machine
-from sqlalchemy import func, select
 
+from tests.support.database import advance_time, count_rows
 from viscope.context import AppContext
-from viscope.database import get_current_time
 from viscope.jobs.scheduler import run_purge_tasks
 from viscope.runs.models import TrackBatch
 from viscope_dev.api_client import ApiClient
@@ -14,11 +11,6 @@ from viscope_dev.payloads import build_analysis, build_run, build_track
 
 RUN_ID = str(uuid4())
 UPLOAD_ID = str(uuid4())
-
-
-def count_batches(context: AppContext) -> int:
-    with context.session_factory() as session:
-        return session.scalars(select(func.count()).select_from(TrackBatch)).one()
 
 
 def test_uploaded_run_comes_back_unchanged(student: ApiClient) -> None:
@@ -112,7 +104,7 @@ def test_new_track_replaces_the_previous_one(student: ApiClient, context: AppCon
 
     assert edited_run["trackId"] != run["trackId"]
     assert student.download_track(run["id"]) == build_track(9)
-    assert count_batches(context) == 1
+    assert count_rows(context, TrackBatch) == 1
 
 
 def test_edit_of_a_stale_revision_is_refused(student: ApiClient) -> None:
@@ -172,8 +164,8 @@ def test_abandoned_upload_is_purged(student: ApiClient, context: AppContext) -> 
     student.put_run(run["id"], run, 2, UPLOAD_ID)
     student.put_batch(run["id"], UPLOAD_ID, 0, build_track(9))
 
-    with time_machine.travel(get_current_time() + timedelta(days=8)):
+    with advance_time(days=8):
         run_purge_tasks(context)
 
-    assert count_batches(context) == 1
+    assert count_rows(context, TrackBatch) == 1
     assert student.download_track(run["id"]) == build_track()

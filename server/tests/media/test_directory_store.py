@@ -1,0 +1,5 @@
+from tests.media.contract import MediaStoreContract
+
+
+class TestDirectoryStore(MediaStoreContract):
+    pass
