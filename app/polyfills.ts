@@ -2,4 +2,14 @@
 // import. React Native's `process` has no such function, so the app would crash at start.
 process.emitWarning ??= () => {};
 
+// partysocket constructs a `MessageEvent` for every message, and React Native has no such global.
+globalThis.MessageEvent ??= class extends Event {
+  readonly data: unknown;
+
+  constructor(type: string, init?: MessageEventInit) {
+    super(type);
+    this.data = init?.data;
+  }
+} as unknown as typeof MessageEvent;
+
 export {};

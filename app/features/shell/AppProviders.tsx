@@ -4,6 +4,7 @@ import { Provider } from 'react-redux';
 
 import { CameraProvider } from '@/app/components/camera/CameraProvider';
 import { UiProviders } from '@/app/components/UiProviders';
+import { RealtimeProvider } from '@/app/features/rooms/RealtimeProvider';
 import { selectSettings } from '@/app/features/settings/settingsSlice';
 import { i18n, resolveLanguage } from '@/app/i18n/i18n';
 import { ServicesProvider } from '@/app/services/ServicesProvider';
@@ -23,7 +24,9 @@ export function AppProviders({
       <Provider store={store}>
         <PreferredUi>
           <CameraProvider>
-            <StoredStateGate>{children}</StoredStateGate>
+            <StoredStateGate>
+              <RealtimeProvider>{children}</RealtimeProvider>
+            </StoredStateGate>
           </CameraProvider>
         </PreferredUi>
       </Provider>
