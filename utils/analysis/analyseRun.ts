@@ -8,7 +8,14 @@ import { fitManualTiming } from './manualFit';
 
 export type AnalysableRun = Pick<
   Run,
-  'params' | 'liquid' | 'scaleMarks' | 'events' | 'manualTiming' | 'window' | 'instrumentUncertainties'
+  | 'params'
+  | 'liquid'
+  | 'source'
+  | 'scaleMarks'
+  | 'events'
+  | 'manualTiming'
+  | 'window'
+  | 'instrumentUncertainties'
 >;
 
 export interface RunAnalysis {
@@ -31,7 +38,11 @@ export function analyseRun(
   const axisOffset =
     scaleMarks &&
     triangulateAxisOffset([{ scaleMarks, observations: track.observations }, ...views], conditions);
-  const viewing = scaleMarks && { scaleMarks, hasSecondView: axisOffset !== null };
+  const viewing = scaleMarks && {
+    scaleMarks,
+    hasSecondView: axisOffset !== null,
+    isPoseAssumed: run.source === 'importedVideo',
+  };
   const options: AnalysisOptions = { conditions, instrumentUncertainties, events, window, viewing };
 
   if (scaleMarks && manualTiming) {

@@ -17,7 +17,18 @@ export function getViscosityResult(analysis: Analysis, kind: LeadingResult): Vis
     : { kind, viscosityPaS, halfWidthPaS: analysis.uncertainty?.[field] ?? null };
 }
 
+export function hasAnalysis<Item extends Pick<Run, 'analysis'>>(
+  run: Item,
+): run is Item & { analysis: Analysis } {
+  return run.analysis !== null;
+}
+
 /** The result that the run's owner or task chose, or Ladenburg's where that one does not exist. */
+export function getLeadingViscosity(run: {
+  analysis: Analysis;
+  leadingResult: LeadingResult;
+}): ViscosityResult;
+export function getLeadingViscosity(run: Pick<Run, 'analysis' | 'leadingResult'>): ViscosityResult | null;
 export function getLeadingViscosity({
   analysis,
   leadingResult,

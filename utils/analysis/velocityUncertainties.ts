@@ -11,10 +11,16 @@ const RELEASE_OFFSET_FRACTION = 0.12;
 /** What remains of that offset when a second view has located the ball. */
 const TRIANGULATED_OFFSET_M = 0.001;
 
+/** For a video file: the relative uncertainty of the typed distance, and what the assumed lens adds. */
+const ASSUMED_DISTANCE_UNCERTAINTY = 0.1;
+const ASSUMED_LENS_UNCERTAINTY = 0.003;
+
 /** How a camera saw the fall. */
 export interface ViewingGeometry {
   scaleMarks: ScaleMarks;
   hasSecondView: boolean;
+  /** A video file: the camera's distance was typed in, and its lens is assumed. */
+  isPoseAssumed: boolean;
 }
 
 interface VelocityUncertaintyInputs {
@@ -47,12 +53,17 @@ export function estimateVelocityUncertainties({
     ? TRIANGULATED_OFFSET_M
     : Math.hypot((RELEASE_OFFSET_FRACTION * params.cylinderInnerDiameterMm) / 2000, axisDistanceM);
   const cameraDistanceM = Math.hypot(pose.position.x, pose.position.y);
+  // The marks lie on the near wall, so the distance matters only through the step from there to the axis.
+  const wallToAxisScale = params.cylinderInnerDiameterMm / 2000 / (liquid.refractiveIndex * cameraDistanceM);
+  const poseUncertainty = viewing.isPoseAssumed
+    ? Math.hypot(ASSUMED_DISTANCE_UNCERTAINTY * wallToAxisScale, ASSUMED_LENS_UNCERTAINTY)
+    : POSE_DRIFT_M / travelM;
   return {
     velocityFit,
     velocityScale: Math.hypot(
       rulerUncertainty,
       (Math.SQRT2 * SCALE_MARK_UNCERTAINTY_PX) / columnPx,
-      POSE_DRIFT_M / travelM,
+      poseUncertainty,
     ),
     // Refraction shortens a distance inside the liquid by the refractive index.
     axisOffset: unseenOffsetM / (liquid.refractiveIndex * cameraDistanceM),

@@ -11,7 +11,7 @@ export interface Markup {
   readonly source: string;
 }
 
-type Content = string | number | Markup | null | Content[];
+export type Content = string | number | Markup | null | Content[];
 
 function renderContent(content: Content): string {
   if (content === null) return '';

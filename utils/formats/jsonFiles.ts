@@ -21,8 +21,8 @@ const referenceFileSchema = referenceValuesSchema
     path: ['trajectory'],
   });
 
-export interface RunRecord {
-  run: Run;
+export interface RunRecord<Item extends Run = Run> {
+  run: Item;
   track: RunTrack;
   attachments: RunAttachments;
 }

@@ -55,7 +55,7 @@ function getResultPoint(
 ): ChartPoint {
   const { factor } = format.scales.viscosity;
   const result = getLeadingViscosity({ analysis, leadingResult });
-  return { x, y: (result?.viscosityPaS ?? 0) * factor, error: (result?.halfWidthPaS ?? 0) * factor };
+  return { x, y: result.viscosityPaS * factor, error: (result.halfWidthPaS ?? 0) * factor };
 }
 
 function getViscosityTitle({ t, format }: ReportFormat): string {

@@ -49,7 +49,7 @@ export const report = {
   tableCheck: {
     heading: 'Against the expected value',
     expected: 'Expected at {{temperature}}',
-    measured: 'Measured, with temperature',
+    measured: '{{method}}, with temperature',
     temperature: 'Thermometer’s share',
     consistent: 'Agrees within the uncertainty',
     inconsistent: 'Differs by more than the uncertainty',

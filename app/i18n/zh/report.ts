@@ -50,7 +50,7 @@ export const report: typeof english = {
   tableCheck: {
     heading: '与预期值比较',
     expected: '{{temperature}} 时的预期值',
-    measured: '测量值（计入温度）',
+    measured: '{{method}}（计入温度）',
     temperature: '温度计的贡献',
     consistent: '在不确定度范围内一致',
     inconsistent: '差异超出不确定度',

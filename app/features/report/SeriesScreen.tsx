@@ -1,0 +1,104 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/app/components/Button';
+import { EmptyState } from '@/app/components/EmptyState';
+import { ErrorState } from '@/app/components/ErrorState';
+import { Screen } from '@/app/components/Screen';
+import { SeriesSelectionView } from '@/app/components/series/SeriesResults';
+import { useSeriesSelection } from '@/app/components/series/useSeriesSelection';
+import { Skeleton, SkeletonList } from '@/app/components/Skeleton';
+import { Text } from '@/app/components/Text';
+import { useRuns } from '@/app/features/library/hooks';
+import { PresetNameSheet } from '@/app/features/simulation/PresetNameSheet';
+import { useReportFormat } from '@/app/i18n/useReportFormat';
+import { useErrorMessage } from '@/app/services/api/useErrorMessage';
+import type { LibraryRun } from '@/types/library';
+import type { Liquid } from '@/types/parameters';
+
+import { ExportSheet } from './export/ExportSheet';
+
+type SeriesParams = { runIds?: string; roomId?: string; taskId?: string };
+
+function getRunSource({ runIds = '', roomId, taskId }: SeriesParams): Parameters<typeof useRuns>[0] {
+  if (roomId) return { roomId };
+  if (taskId) return { taskId };
+  return { runIds: [...new Set(runIds.split(',').filter(Boolean))] };
+}
+
+export function SeriesScreen(): ReactElement {
+  const { t } = useReportFormat();
+  const getErrorMessage = useErrorMessage();
+  const { data: runs, error, refetch } = useRuns(getRunSource(useLocalSearchParams<SeriesParams>()));
+  if (runs && runs.length > 0) return <Series runs={runs} onRefresh={refetch} />;
+  return (
+    <Screen title={t('series.title')}>
+      {error && <ErrorState {...getErrorMessage(error)} onRetry={refetch} />}
+      {runs && (
+        <EmptyState
+          icon="stats-chart-outline"
+          title={t('series.emptyTitle')}
+          message={t('series.emptyMessage')}
+        >
+          <Button
+            variant="secondary"
+            label={t('series.openArchive')}
+            onPress={() => router.navigate('/archive')}
+          />
+        </EmptyState>
+      )}
+      {!runs && !error && (
+        <>
+          <Skeleton height={190} />
+          <Skeleton height={260} />
+          <SkeletonList rowCount={3} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function Series({ runs, onRefresh }: { runs: LibraryRun[]; onRefresh(): void }): ReactElement {
+  const { t } = useReportFormat();
+  const selection = useSeriesSelection(runs);
+  const [isExporting, setIsExporting] = useState(false);
+  const [presetLiquid, setPresetLiquid] = useState<Liquid | null>(null);
+  const includedRuns = runs.filter(({ id }) => selection.includedRunIds.includes(id));
+  const { outcome } = selection;
+  return (
+    <Screen
+      title={t('series.title')}
+      subtitle={t('runCount', { count: includedRuns.length })}
+      onRefresh={onRefresh}
+      footer={
+        <>
+          {includedRuns.length === 0 && (
+            <Text variant="caption" color="textMuted" align="center">
+              {t('export.nothingSelected')}
+            </Text>
+          )}
+          <Button
+            icon="share-outline"
+            label={t('export.title')}
+            disabled={includedRuns.length === 0}
+            onPress={() => setIsExporting(true)}
+          />
+        </>
+      }
+    >
+      <SeriesSelectionView selection={selection} onSavePreset={setPresetLiquid} />
+      <ExportSheet
+        runs={includedRuns}
+        series={outcome.kind === 'refused' ? null : outcome}
+        isVisible={isExporting}
+        onClose={() => setIsExporting(false)}
+      />
+      {presetLiquid && (
+        <PresetNameSheet
+          draft={{ name: presetLiquid.name, liquid: presetLiquid, params: null }}
+          onClose={() => setPresetLiquid(null)}
+        />
+      )}
+    </Screen>
+  );
+}

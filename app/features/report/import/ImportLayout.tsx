@@ -1,0 +1,71 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { Button } from '@/app/components/Button';
+import { IconButton } from '@/app/components/IconButton';
+import { ListGroup } from '@/app/components/ListGroup';
+import { ListRow } from '@/app/components/ListRow';
+import { Screen } from '@/app/components/Screen';
+import { Text } from '@/app/components/Text';
+import { useReportFormat } from '@/app/i18n/useReportFormat';
+
+import { FileIcon } from '../FileIcon';
+
+/** What every kind of import knows about its screen and file. */
+export interface ImportSource {
+  title: string;
+  fileName: string;
+  onPickAnother(): void;
+}
+
+interface ImportLayoutProps extends PropsWithChildren {
+  source: ImportSource;
+  fileDetail?: string;
+  saveLabel: string;
+  /** When set, saving is disabled and this says why. */
+  blocker?: string;
+  isSaving: boolean;
+  onSave(): void;
+}
+
+export function ImportLayout({
+  source,
+  fileDetail,
+  saveLabel,
+  blocker,
+  isSaving,
+  onSave,
+  children,
+}: ImportLayoutProps): ReactElement {
+  const { t } = useReportFormat();
+  return (
+    <Screen
+      title={source.title}
+      footer={
+        <>
+          {blocker && (
+            <Text variant="caption" color="textMuted" align="center">
+              {blocker}
+            </Text>
+          )}
+          <Button label={saveLabel} disabled={blocker !== undefined} isLoading={isSaving} onPress={onSave} />
+        </>
+      }
+    >
+      <ListGroup>
+        <ListRow
+          leading={<FileIcon />}
+          title={source.fileName}
+          subtitle={fileDetail}
+          trailing={
+            <IconButton
+              icon="folder-open-outline"
+              label={t('import.chooseAnother')}
+              onPress={source.onPickAnother}
+            />
+          }
+        />
+      </ListGroup>
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import type { HeadlineModel, LabelledValue, TableModel } from '@/types/report';
+import { type Content, html, type Markup } from '@/utils/formats/html';
+
+export function renderSection(heading: string, ...contents: Content[]): Markup {
+  return html`<section>
+    <h2>${heading}</h2>
+    ${contents}
+  </section>`;
+}
+
+export function renderColumns(...columns: Markup[]): Markup {
+  return html`<div class="columns">${columns}</div>`;
+}
+
+export function renderNote(text: string): Markup {
+  return html`<p class="muted">${text}</p>`;
+}
+
+export function renderNotice(text: string): Markup {
+  return html`<p class="notice">${text}</p>`;
+}
+
+export function renderHeader(title: string, subtitle: string): Markup {
+  return html`<header>
+    <h1>${title}</h1>
+    <div class="muted">${subtitle}</div>
+  </header>`;
+}
+
+export function renderValues(items: LabelledValue[]): Markup {
+  return html`<table>
+    ${items.map(
+      ({ label, value }) =>
+        html`<tr>
+          <th>${label}</th>
+          <td>${value}</td>
+        </tr>`,
+    )}
+  </table>`;
+}
+
+export function renderTable({ header, rows }: Pick<TableModel, 'header'> & { rows: Content[][] }): Markup {
+  return html`<table>
+    <thead>
+      <tr>
+        ${header.map((cell) => html`<th>${cell}</th>`)}
+      </tr>
+    </thead>
+    ${rows.map(
+      (cells) =>
+        html`<tr>
+          ${cells.map((cell) => html`<td>${cell}</td>`)}
+        </tr>`,
+    )}
+  </table>`;
+}
+
+export function renderHeadline({ label, value, suffix, details }: HeadlineModel): Markup {
+  return html`<section class="headline columns">
+    <div>
+      <div class="muted">${label}</div>
+      <b>${value}</b> ${suffix}
+    </div>
+    <div>${renderValues(details)}</div>
+  </section>`;
+}
