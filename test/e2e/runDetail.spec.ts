@@ -1,6 +1,13 @@
 import { useWithoutAccount } from './support/account';
 import { expect, test } from './support/fixtures';
-import { getButton, recordRun } from './support/measure';
+import {
+  calibrateBase,
+  fillSetup,
+  getButton,
+  openSetup,
+  recordRun,
+  recordUntrackedDrop,
+} from './support/measure';
 import { chooseMenuItem, readViscosity, timeBallByHand } from './support/runDetail';
 import { setScenario } from './support/scenario';
 
@@ -21,9 +28,12 @@ test('a mistyped liquid height, once corrected, gives the right viscosity', asyn
 });
 
 test('a failed track is timed from the video and labelled manual', async ({ page }) => {
-  await setScenario(page, { detector: 'sixPoints' });
+  await setScenario(page, { detector: 'noBall' });
   await useWithoutAccount(page);
-  await recordRun(page);
+  await openSetup(page);
+  await fillSetup(page);
+  await calibrateBase(page);
+  await recordUntrackedDrop(page);
 
   await getButton(page, 'Time it from the video').click();
   await timeBallByHand(page);

@@ -1,5 +1,12 @@
 import { useWithoutAccount } from '@/test/e2e/support/account';
-import { getButton, recordRun } from '@/test/e2e/support/measure';
+import {
+  calibrateBase,
+  fillSetup,
+  getButton,
+  openSetup,
+  recordRun,
+  recordUntrackedDrop,
+} from '@/test/e2e/support/measure';
 import { chooseMenuItem, timeBallByHand } from '@/test/e2e/support/runDetail';
 import { setScenario } from '@/test/e2e/support/scenario';
 
@@ -48,9 +55,12 @@ test('run detail', async ({ page, captureScene }) => {
 });
 
 test('manual timing', async ({ page, captureScene }) => {
-  await setScenario(page, { detector: 'sixPoints' });
+  await setScenario(page, { detector: 'noBall' });
   await useWithoutAccount(page);
-  await recordRun(page);
+  await openSetup(page);
+  await fillSetup(page);
+  await calibrateBase(page);
+  await recordUntrackedDrop(page);
   await expect(page.getByText('Insufficient steady data')).toBeVisible();
   await captureScene('run-insufficient');
 

@@ -38,7 +38,7 @@ export function RunViewer(loadedRun: LoadedRun): ReactElement | null {
   const [isCursorUsed, setIsCursorUsed] = useState(false);
   const timeline = useMemo(() => getRunTimeline(run, track), [run, track]);
   const playback = usePlayback({ ...timeline.range, rate: 1 });
-  const height = Math.min(420, useWindowDimensions().height * 0.42);
+  const height = Math.min(420, useWindowDimensions().height * 0.38);
 
   const views = listViews(loadedRun);
   const view = views.find((name) => name === chosenView) ?? views.at(0);
