@@ -12,6 +12,8 @@ export interface Scenario {
   isInterrupted: boolean;
   isStorageFull: boolean;
   viewpoint: 'first' | 'second';
+  /** The replayed drop waits at this frame, so that a test can act in mid-fall. */
+  pausedFrameIndex: number | null;
   detector: 'real' | 'exactPoints' | 'sixPoints' | 'noBall';
   /** Replaces the address of the development server. */
   serverUrl: string | null;
@@ -28,6 +30,7 @@ const DEFAULT_SCENARIO: Scenario = {
   isInterrupted: false,
   isStorageFull: false,
   viewpoint: 'first',
+  pausedFrameIndex: null,
   detector: 'real',
   serverUrl: null,
 };

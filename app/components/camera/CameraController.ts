@@ -51,7 +51,8 @@ export class CameraController {
     clearTimeout(this.idleTimer);
     if (this.state.status === 'stopped' || this.state.status === 'failed') this.restart();
     return () => {
-      if (--this.referenceCount === 0) this.idleTimer = setTimeout(() => this.stop(), IDLE_TIMEOUT_MS);
+      if (--this.referenceCount > 0 || this.state.status === 'stopped') return;
+      this.idleTimer = setTimeout(() => this.stop(), IDLE_TIMEOUT_MS);
     };
   }
 

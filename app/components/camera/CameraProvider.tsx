@@ -3,6 +3,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
   useContext,
+  useEffect,
   useState,
   useSyncExternalStore,
 } from 'react';
@@ -16,6 +17,7 @@ const CameraContext = createContext<CameraController | null>(null);
 export function CameraProvider({ children }: PropsWithChildren): ReactElement {
   const { spatialSession, crashReporter } = useServices();
   const [controller] = useState(() => new CameraController(spatialSession, crashReporter));
+  useEffect(() => () => void controller.stop(), [controller]);
   return <CameraContext value={controller}>{children}</CameraContext>;
 }
 

@@ -71,6 +71,8 @@ export class ClipPlayer {
       this.frameIndex = frameIndex;
       this.tMs = startMs + clip.frames[frameIndex].tMs;
       this.listener.onFrame(true);
+      while (getScenario().pausedFrameIndex === frameIndex && !signal.aborted)
+        await sleep(HELD_FRAME_INTERVAL_MS);
       if (++frameIndex === frameCount) break;
     }
 

@@ -110,6 +110,7 @@ export function createReplaySession({ fileStore }: { fileStore: FileStore }): Sp
     },
 
     async raycast(pixel) {
+      if (getScenario().trackingState !== 'normal') return null;
       const ray = unprojectPixel(getCurrentView(getPlayer()), pixel);
       return intersectPlane(ray, getPlayer().source.clip.calibration.centre, WORLD_UP);
     },

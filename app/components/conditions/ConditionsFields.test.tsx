@@ -1,0 +1,59 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { DEFAULT_CONDITIONS } from '@/app/features/setup/lastConditions';
+import { renderWithProviders } from '@/test/support/renderWithProviders';
+
+import { Button } from '../Button';
+import { ConditionsFields } from './ConditionsFields';
+import { useConditionsForm } from './useConditionsForm';
+
+async function renderForm() {
+  const onSubmit = jest.fn();
+  function Form() {
+    const form = useConditionsForm(DEFAULT_CONDITIONS);
+    return (
+      <>
+        <ConditionsFields form={form} presets={[]} />
+        <Button label="Submit" onPress={form.handleSubmit((values) => onSubmit(values))} />
+      </>
+    );
+  }
+  await renderWithProviders(<Form />);
+  return async function submitForm() {
+    fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
+    await waitFor(() => expect(onSubmit).toHaveBeenCalled());
+    return onSubmit.mock.lastCall[0];
+  };
+}
+
+function selectOption(label: string, value: string) {
+  fireEvent.press(screen.getByText(label));
+  fireEvent(screen.UNSAFE_getAllByProps({ prompt: label })[0], 'valueChange', value);
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+}
+
+test('a weighed ball gets its density from mass and diameter', async () => {
+  const submitForm = await renderForm();
+  selectOption('Ball material', 'weighed');
+  fireEvent.changeText(screen.getByLabelText('Mass of one ball'), '0,5105');
+  fireEvent.changeText(screen.getByLabelText('Ball diameter'), '5');
+  expect((await submitForm()).params.ballDensityKgM3).toBe(7800);
+});
+
+test('an unknown liquid needs only a density', async () => {
+  const submitForm = await renderForm();
+  selectOption('Liquid', 'unknown');
+  fireEvent.changeText(screen.getByLabelText('Liquid density'), '1100');
+  expect(await submitForm()).toMatchObject({
+    params: { liquidId: null },
+    liquid: { densityKgM3: 1100, viscosityPaS: null },
+  });
+});
+
+test('an edit shows and clears the error that it causes in another field', async () => {
+  await renderForm();
+  fireEvent.changeText(screen.getByLabelText('Cylinder inner diameter'), '4');
+  expect(await screen.findByText('The ball must be narrower than the cylinder')).toBeTruthy();
+  fireEvent.changeText(screen.getByLabelText('Cylinder inner diameter'), '40');
+  await waitFor(() => expect(screen.queryByText('The ball must be narrower than the cylinder')).toBeNull());
+});

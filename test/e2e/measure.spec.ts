@@ -1,0 +1,95 @@
+import type { Page } from '@playwright/test';
+
+import { useWithoutAccount } from './support/account';
+import { expect, test } from './support/fixtures';
+import {
+  armAndPauseDrop,
+  calibrateBase,
+  fillSetup,
+  getButton,
+  getCaptureStatus,
+  openSetup,
+  placeBase,
+  recordDrop,
+  recordRun,
+  waitForRunDetail,
+} from './support/measure';
+import { setScenario } from './support/scenario';
+
+/** The Stokes–Ladenburg formula at the clip's true terminal velocity, 58.41 mm/s. */
+const EXPECTED_VISCOSITY_PA_S = 1.019;
+
+async function expectClipViscosity(page: Page) {
+  const viscosityPaS = parseFloat((await page.getByTestId('viscosity').textContent())!);
+  expect(Math.abs(viscosityPaS / EXPECTED_VISCOSITY_PA_S - 1)).toBeLessThan(0.015);
+}
+
+async function openCapture(page: Page) {
+  await openSetup(page);
+  await fillSetup(page);
+  await calibrateBase(page);
+}
+
+test.beforeEach(({ page }) => useWithoutAccount(page));
+
+test('a run goes from Home through calibration and capture to a viscosity from the pixels', async ({
+  page,
+}) => {
+  await openCapture(page);
+  await expect(page.getByTestId('cylinder-box')).toHaveCSS('opacity', '1');
+  await expect(page.getByTestId('liquid-box')).toHaveCSS('opacity', '1');
+  await recordDrop(page);
+  await expectClipViscosity(page);
+});
+
+test('a repeat drop is armed in three taps from Home, on the same calibration', async ({ page }) => {
+  const firstRunId = await recordRun(page);
+  await getButton(page, 'Back').click();
+
+  await page.getByRole('button', { name: /Drop another/ }).click();
+  await getButton(page, 'Confirm').click();
+  const secondRunId = await recordDrop(page);
+
+  expect(secondRunId).not.toBe(firstRunId);
+  await expectClipViscosity(page);
+});
+
+test('an interruption keeps the run, and the next drop needs a new calibration', async ({ page }) => {
+  await openCapture(page);
+  await armAndPauseDrop(page);
+  await setScenario(page, { isInterrupted: true });
+  await waitForRunDetail(page);
+
+  await setScenario(page, { isInterrupted: false });
+  await getButton(page, 'Drop another').click();
+  await expect(page.getByRole('heading', { name: 'Scan the bench' })).toBeVisible();
+});
+
+test('a run that is killed in mid-fall is in the archive at the next start', async ({ page }) => {
+  await openCapture(page);
+  await armAndPauseDrop(page);
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: /Castor oil, 20 °C/ })).toBeVisible();
+});
+
+test('full storage refuses Arm with the reason', async ({ page }) => {
+  await openCapture(page);
+  await setScenario(page, { isStorageFull: true });
+  await getButton(page, 'Arm').click();
+  await expect(page.getByText('Storage is full')).toBeVisible();
+  await expect(getCaptureStatus(page)).toHaveText('Idle');
+});
+
+test('dragging a scale handle off the surface lowers the quality', async ({ page }) => {
+  await openSetup(page);
+  await fillSetup(page);
+  await placeBase(page);
+
+  const box = (await page.getByRole('radio', { name: 'Surface handle' }).boundingBox())!;
+  const grip = { x: box.x + box.width - 20, y: box.y + box.height / 2 };
+  await page.mouse.move(grip.x, grip.y);
+  await page.mouse.down();
+  await page.mouse.move(grip.x, grip.y + 120, { steps: 8 });
+  await page.mouse.up();
+  await expect(page.getByText('Check the scale')).toBeVisible();
+});
