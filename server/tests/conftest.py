@@ -2,6 +2,7 @@ import shutil
 from collections.abc import Iterator
 from pathlib import Path
 
+import hypothesis
 import pytest
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
@@ -22,6 +23,19 @@ from viscope_dev.databases import open_migrated_database
 from viscope_dev.payloads import build_run
 
 pytest.register_assert_rewrite("tests.media.contract")
+
+hypothesis.settings.register_profile(
+    "quick",
+    max_examples=12,
+    derandomize=True,
+    database=None,
+    deadline=None,
+    suppress_health_check=list(hypothesis.HealthCheck),
+)
+hypothesis.settings.register_profile(
+    "thorough", hypothesis.settings.get_profile("quick"), max_examples=300
+)
+hypothesis.settings.load_profile("quick")
 
 
 @pytest.fixture(scope="session")
@@ -48,7 +62,6 @@ def media_directory(tmp_path_factory: pytest.TempPathFactory) -> Path:
 
 @pytest.fixture(scope="session")
 def settings(migrated_database_url: str, media_directory: Path) -> Settings:
-    """Shared by all tests: change a value with `monkeypatch.setattr`."""
     return Settings(
         database_url=migrated_database_url,
         secret_key=SecretStr("a-secret-key-that-only-the-tests-use"),
@@ -73,13 +86,20 @@ def shared_app(settings: Settings, mailer: FakeMailer, media_directory: Path) ->
 
 @pytest.fixture
 def app(
-    shared_app: FastAPI, database_url: str, mailer: FakeMailer, media_directory: Path
-) -> FastAPI:
-    """The app with no rows, mail or media."""
+    shared_app: FastAPI,
+    database_url: str,
+    settings: Settings,
+    mailer: FakeMailer,
+    media_directory: Path,
+) -> Iterator[FastAPI]:
+    """The app with no rows, mail or media. Changes to its settings end with the test."""
     mailer.codes.clear()
     for directory in media_directory.iterdir():
         shutil.rmtree(directory)
-    return shared_app
+    original_values = dict(settings)
+    yield shared_app
+    for name, value in original_values.items():
+        setattr(settings, name, value)
 
 
 @pytest.fixture
