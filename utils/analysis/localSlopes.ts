@@ -15,7 +15,10 @@ const MIN_HALF_WIDTH_FRACTION = 0.04;
 /** Bounds the allowance for correlated noise, which a smoothly curved track resembles. */
 const MAX_CORRELATION_GAIN = 4;
 
+const MIN_CENTRED_WIDTH_FRACTION = 0.25;
+
 interface LocalLine {
+  halfWidth: number;
   /** In m/s. */
   slope: number;
   /** The standard error of `slope` for a position noise of 1 m. */
@@ -47,6 +50,7 @@ function createLocalFitter({ timesS, depthsM }: Samples): FitLocalLine {
     const varianceSum = sumsTt[end] - sumsTt[start] - size * meanT * meanT;
     const slope = (sumsTd[end] - sumsTd[start] - size * meanT * meanD) / varianceSum;
     return {
+      halfWidth,
       slope,
       slopeNoiseGain: 1 / Math.sqrt(varianceSum),
       residualM: depthsM[index] - meanD - slope * (timesS[index] - originS - meanT),
@@ -65,13 +69,13 @@ function fitLocalLines(fit: FitLocalLine, count: number, minHalfWidth: number, m
   });
 }
 
-/** The downward speed at each sample in m/s, from regressions sized by the noise within `movingRange`. */
-export function calculateLocalSlopes(samples: Samples, movingRange: IndexRange): number[] {
+/** One regression for each sample, sized by the noise within `movingRange`. */
+function fitSizedLines(fit: FitLocalLine, samples: Samples, movingRange: IndexRange): LocalLine[] {
   const { timesS, depthsM } = samples;
   const { start, end } = movingRange;
   const meanVelocity = (depthsM[end] - depthsM[start]) / (timesS[end] - timesS[start]);
   const minHalfWidth = Math.max(MIN_HALF_WIDTH, Math.round(MIN_HALF_WIDTH_FRACTION * (end - start)));
-  const fit = createLocalFitter(samples);
+
   const fitForNoise = (noiseM: number): LocalLine[] =>
     fitLocalLines(fit, timesS.length, minHalfWidth, (MAX_RELATIVE_SLOPE_NOISE * meanVelocity) / noiseM);
 
@@ -83,5 +87,25 @@ export function calculateLocalSlopes(samples: Samples, movingRange: IndexRange):
   const noiseM = Math.max(whiteNoiseM, estimateDeviation(residualsM));
   // √((1 + ρ)/(1 − ρ)), with the correlation ρ of neighbouring samples estimated as 1 − (white/total)².
   const correlationGain = Math.min(Math.sqrt(2 * (noiseM / whiteNoiseM) ** 2 - 1), MAX_CORRELATION_GAIN);
-  return fitForNoise(noiseM * correlationGain).map((line) => line.slope);
+  return fitForNoise(noiseM * correlationGain);
+}
+
+/** The downward speed at each sample in m/s. Near the ends the regression keeps its width and stops sliding. */
+export function calculateLocalSlopes(samples: Samples, movingRange: IndexRange): number[] {
+  return fitSizedLines(createLocalFitter(samples), samples, movingRange).map((line) => line.slope);
+}
+
+/**
+ * The same speeds for a chart. Near the ends the regression narrows to stay centred, which shows
+ * the entry and the landing; null where too little of it remains.
+ */
+export function calculateCentredSlopes(samples: Samples, movingRange: IndexRange): (number | null)[] {
+  const fit = createLocalFitter(samples);
+  return fitSizedLines(fit, samples, movingRange).map(({ halfWidth, slope }, index, lines) => {
+    const availableHalfWidth = Math.min(index, lines.length - 1 - index);
+    if (availableHalfWidth >= halfWidth || lines.length <= 2 * MIN_HALF_WIDTH) return slope;
+    return availableHalfWidth < MIN_CENTRED_WIDTH_FRACTION * halfWidth
+      ? null
+      : fit(index, availableHalfWidth).slope;
+  });
 }

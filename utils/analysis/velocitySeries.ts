@@ -1,6 +1,6 @@
 import type { KeyEvent } from '@/types/run';
 
-import { calculateLocalSlopes } from './localSlopes';
+import { calculateCentredSlopes } from './localSlopes';
 import { removeOutliers } from './outliers';
 import { findMovingRange, type HeightPoint, selectSamples } from './samples';
 
@@ -10,13 +10,12 @@ export interface VelocitySample {
   velocity: number;
 }
 
-/** The local slopes to which the 3 % rule applies; empty when the ball never descends. */
+/** Local regression slopes for a chart; empty when the ball never descends. */
 export function calculateVelocitySeries(points: HeightPoint[], events: KeyEvent[] = []): VelocitySample[] {
   const samples = removeOutliers(selectSamples(points, events));
   const movingRange = findMovingRange(samples);
   if (movingRange === null) return [];
-  return calculateLocalSlopes(samples, movingRange).map((velocity, index) => ({
-    tMs: samples.timesS[index] * 1000,
-    velocity,
-  }));
+  return calculateCentredSlopes(samples, movingRange).flatMap((velocity, index) =>
+    velocity === null ? [] : { tMs: samples.timesS[index] * 1000, velocity },
+  );
 }
