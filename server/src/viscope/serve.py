@@ -1,3 +1,4 @@
+import gc
 from collections.abc import Callable
 
 import uvicorn
@@ -14,6 +15,8 @@ from viscope.settings import Settings
 SHUTDOWN_TIMEOUT_SECONDS = 20
 # Longer than a proxy's idle timeout, so that the proxy never reuses a closing connection.
 KEEP_ALIVE_TIMEOUT_SECONDS = 130
+# Above the number of objects in a typical track, most of which die with their request.
+GC_THRESHOLD = 100_000
 
 
 def create_media_store(settings: Settings) -> MediaStore:
@@ -27,6 +30,9 @@ def create_media_store(settings: Settings) -> MediaStore:
 
 def create_production_app() -> FastAPI:
     configure_logging()
+    # A collection stops every live room, so keep the imported modules out of it and make it rare.
+    gc.freeze()
+    gc.set_threshold(GC_THRESHOLD)
     settings = Settings()
     return create_app(settings, SmtpMailer(settings), create_media_store(settings))
 

@@ -14,6 +14,7 @@ from viscope.realtime.bus_events import BusEvent, Resynchronization
 
 REDIS_CHANNEL = "viscope:events"
 RECONNECT_DELAY_S = 0.5
+MIN_BATCH_INTERVAL_S = 0.005
 KEEPALIVE_INTERVAL_S = 2.0
 TIMEOUT_S = 6.0
 
@@ -70,7 +71,7 @@ class RedisBus:
                 tasks.create_task(self._receive_batches(subscription))
 
     async def _send_batches(self, client: Redis) -> None:
-        """Sends all that accumulated during the previous round trip as one Redis message."""
+        """Sends all that accumulated since the previous batch as one Redis message."""
         loop = asyncio.get_running_loop()
         while True:
             # An idle process sends empty batches, whose echo proves that its subscription works.
@@ -81,6 +82,7 @@ class RedisBus:
             batch, self._pending_events = self._pending_events, []
             payload = self._origin_prefix + batch_adapter.dump_json(batch)
             await client.publish(REDIS_CHANNEL, payload)
+            await asyncio.sleep(MIN_BATCH_INTERVAL_S)
 
     async def _receive_batches(self, subscription: PubSub) -> None:
         while True:
