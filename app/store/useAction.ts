@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { showToast } from '@/app/components/toast';
-import { useErrorMessage } from '@/app/services/api/useErrorMessage';
+import { useErrorToast } from '@/app/services/api/useErrorMessage';
 import { useAppDispatch } from './hooks';
 import type { AppThunk } from './types';
 
@@ -14,7 +13,7 @@ interface Action {
 /** Runs a thunk that the user asked for, and shows its failure. */
 export function useAction(): Action {
   const dispatch = useAppDispatch();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const [isPending, setIsPending] = useState(false);
 
   async function perform(thunk: AppThunk<unknown>): Promise<boolean> {
@@ -23,8 +22,7 @@ export function useAction(): Action {
       await dispatch(thunk);
       return true;
     } catch (error) {
-      const { title, message } = getErrorMessage(error);
-      showToast('error', `${title}\n${message}`);
+      showError(error);
       return false;
     } finally {
       setIsPending(false);

@@ -1,3 +1,5 @@
+import type { ReferenceResult } from '@/types/analysis';
+import type { Calibration } from '@/types/calibration';
 import type { LibraryRun } from '@/types/library';
 import type { Run, RunTrack } from '@/types/run';
 import { DEFAULT_INSTRUMENT_UNCERTAINTIES } from '@/utils/analysis/instrumentUncertainties';
@@ -47,5 +49,43 @@ export function buildLibraryRun(overrides: Partial<LibraryRun> = {}): LibraryRun
     hasPendingVideo: false,
     serverDetails: null,
     ...buildRun(overrides),
+  };
+}
+
+export function buildCalibration(overrides: Partial<Calibration> = {}): Calibration {
+  return {
+    id: 'ca110000-0000-4000-8000-000000000001',
+    centre: { x: 0, y: 0, z: -0.5 },
+    directionUnit: { x: 1, y: 0, z: 0 },
+    quality: 0.9,
+    referenceView: {
+      pose: {
+        position: { x: 0, y: -0.5, z: 0.2 },
+        orientation: { x: Math.SQRT1_2, y: 0, z: 0, w: Math.SQRT1_2 },
+      },
+      intrinsics: { fx: 1000, fy: 1000, cx: 360, cy: 640 },
+      imageSize: { width: 720, height: 1280 },
+    },
+    referenceImageKey: null,
+    scanMeshKey: null,
+    hasDepth: false,
+    createdAt: '2026-03-02T08:55:00.000Z',
+    ...overrides,
+  };
+}
+
+export function buildReference(id: string): ReferenceResult {
+  const trajectory = [
+    { tMs: 0, z: 0.28 },
+    { tMs: 1000, z: 0.23 },
+  ];
+  return {
+    id,
+    kind: 'imported',
+    source: 'solver.csv',
+    vTerminal: 0.05,
+    viscosityPaS: 1.4,
+    reynolds: 0.22,
+    trajectory,
   };
 }

@@ -57,7 +57,6 @@ export const sync = {
       message: 'You can no longer record in that room. You can submit the run to a room later.',
     },
   },
-  errorToast: '{{title}}. {{message}}',
   errors: {
     offline: {
       title: 'Needs connection',

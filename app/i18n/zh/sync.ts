@@ -59,7 +59,6 @@ export const sync: typeof english = {
       message: '你已不能在该房间记录实验。之后仍可将它提交到房间。',
     },
   },
-  errorToast: '{{title}}。{{message}}',
   errors: {
     offline: { title: '需要网络连接', message: '无法连接服务器。请检查网络后重试。' },
     timeout: { title: '需要网络连接', message: '服务器响应超时，请重试。' },

@@ -34,10 +34,12 @@ export function useErrorMessage(): (error: unknown) => ErrorMessage {
 
 /** Returns a rejection handler that shows the error in a toast. */
 export function useErrorToast(): (error: unknown) => void {
-  const { t } = useTranslation('sync');
   const getErrorMessage = useErrorMessage();
   return useCallback(
-    (error) => showToast('error', t('errorToast', { ...getErrorMessage(error) })),
-    [t, getErrorMessage],
+    (error) => {
+      const { title, message } = getErrorMessage(error);
+      showToast('error', `${title}\n${message}`);
+    },
+    [getErrorMessage],
   );
 }
