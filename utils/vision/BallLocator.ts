@@ -1,35 +1,47 @@
 import { clamp, getMedian } from '@/utils/geometry/scalar';
 
 import { estimateShift, selectLandmarks } from './alignment';
+import {
+  BALL_AREA,
+  type Cell,
+  CELLS_PER_BALL,
+  CENTROID_RADIUS,
+  type Coverage,
+  getCentroid,
+  measureCoverage,
+} from './ballDisc';
 import type { ColumnFrame, ColumnGrid, ColumnPoint } from './column';
 import { NO_SHIFT, sampleGrid } from './luma';
 import type { Prediction } from './MotionModel';
 import { SummedAreaTable } from './SummedAreaTable';
 
-const CELLS_PER_BALL = 8;
-/** Radii in cells. */
-const BALL_RADIUS = CELLS_PER_BALL / 2;
-const CENTROID_RADIUS = 5.5;
-const RING_RADIUS = 7.5;
-const BALL_AREA = Math.PI * BALL_RADIUS ** 2;
 const CENTROID_ITERATION_COUNT = 3;
 const GAIN_SAMPLE_COUNT = 37;
 /** A cell counts as half changed at the largest of these: luma levels, median differences, ball contrasts. */
 const MIN_THRESHOLD = 2.5;
 const NOISE_THRESHOLD_FACTOR = 4;
 const CONTRAST_THRESHOLD_FACTOR = 0.22;
-/** The score of a ball that is fully visible. */
-const FULL_SCORE = 0.64;
 
-export interface BallMeasurement extends ColumnPoint {
-  /** From 0 to 1. */
-  confidence: number;
+/** A ball stands out from its own surroundings by about as much as it changed them; a ghost in a reference does not. */
+const MIN_LOCAL_CONTRAST_RATIO = 0.4;
+const MAX_BALL_SCALE = 1.8;
+const BALL_SCALE_STEP = 1.04;
+
+export interface BallMeasurement extends ColumnPoint, Coverage {
+  /** Near 1 for a clear ball of the assumed size, and at most 0 for no ball. */
+  score: number;
 }
 
-function createWindow({ u, v, uTolerance, vTolerance }: Prediction): ColumnGrid {
-  const step = 1 / CELLS_PER_BALL;
-  const halfColumnCount = Math.round(uTolerance * CELLS_PER_BALL + CENTROID_RADIUS);
-  const halfRowCount = Math.round(vTolerance * CELLS_PER_BALL + CENTROID_RADIUS);
+/** Grows the assumed size while the ball spills into the ring, as when it leaves the focus, and shrinks it back. */
+export function adaptBallScale(ballScale: number, { disc, ring }: Coverage): number {
+  if (disc > 0.8 && ring > 0.08) return Math.min(MAX_BALL_SCALE, ballScale * BALL_SCALE_STEP);
+  return disc < 0.75 ? Math.max(1, ballScale / BALL_SCALE_STEP) : ballScale;
+}
+
+function createWindow({ u, v, uTolerance, vTolerance }: Prediction, ballScale: number): ColumnGrid {
+  const step = ballScale / CELLS_PER_BALL;
+  const halfColumnCount = Math.round(uTolerance / step + CENTROID_RADIUS);
+  const halfRowCount = Math.round(vTolerance / step + CENTROID_RADIUS);
   return {
     u: u - halfColumnCount * step,
     v: v - halfRowCount * step,
@@ -52,9 +64,17 @@ export class BallLocator {
   private readonly histogram = new Uint16Array(256);
   private readonly changeSums = new SummedAreaTable();
 
-  /** A cell has changed only if it differs from every one of `references`, so one of them may show a hand or a bubble. */
-  measure(frame: ColumnFrame, references: ColumnFrame[], prediction: Prediction): BallMeasurement {
-    const grid = createWindow(prediction);
+  /**
+   * A cell has changed only if it differs from every one of `references`, so one of them may show a hand or
+   * a bubble. `ballScale` is the ball's apparent diameter in column units.
+   */
+  measure(
+    frame: ColumnFrame,
+    references: ColumnFrame[],
+    prediction: Prediction,
+    ballScale: number,
+  ): BallMeasurement {
+    const grid = createWindow(prediction, ballScale);
     const cellCount = grid.columnCount * grid.rowCount;
     if (this.values.length < cellCount) {
       this.values = new Float32Array(cellCount);
@@ -62,23 +82,25 @@ export class BallLocator {
       this.changes = new Float32Array(cellCount);
     }
     sampleGrid(frame, grid, NO_SHIFT, this.values);
-    const landmarks = selectLandmarks(this.values, grid, prediction, 0.7);
+    const landmarks = selectLandmarks(this.values, grid, prediction, 0.7 * ballScale);
     this.changes.fill(255, 0, cellCount);
     for (const reference of references) {
       sampleGrid(reference, grid, estimateShift(reference, landmarks), this.referenceValues);
       this.keepSmallerDifferences(cellCount);
     }
-    this.saturateDifferences(cellCount);
+    const contrast = this.saturateDifferences(cellCount);
 
     let centre = this.findPeak(grid);
     for (let iteration = 0; iteration < CENTROID_ITERATION_COUNT; iteration++)
-      centre = this.getCentroid(grid, centre);
+      centre = getCentroid(this.changes, grid, centre);
     const u = grid.u + centre.column * grid.uStep;
     const v = grid.v + centre.row * grid.vStep;
     const isPlausible =
       Math.abs(u - prediction.u) <= prediction.uTolerance &&
       Math.abs(v - prediction.v) <= prediction.vTolerance;
-    return { u, v, confidence: isPlausible ? clamp(this.getScore(grid, centre) / FULL_SCORE, 0, 1) : 0 };
+    const coverage = measureCoverage(this.changes, this.values, grid, centre);
+    const isBall = isPlausible && coverage.localContrast >= MIN_LOCAL_CONTRAST_RATIO * contrast;
+    return { u, v, ...coverage, score: isBall ? coverage.disc - 2 * coverage.ring : 0 };
   }
 
   private keepSmallerDifferences(cellCount: number): void {
@@ -96,8 +118,8 @@ export class BallLocator {
     }
   }
 
-  /** Maps differences in luma levels to changes from 0 to 1. */
-  private saturateDifferences(cellCount: number): void {
+  /** Maps differences in luma levels to changes from 0 to 1, and returns the ball's contrast in luma levels. */
+  private saturateDifferences(cellCount: number): number {
     const { changes } = this;
     const histogram = this.histogram.fill(0);
     for (let cellIndex = 0; cellIndex < cellCount; cellIndex++) histogram[changes[cellIndex] | 0]++;
@@ -114,6 +136,7 @@ export class BallLocator {
       const cubedDifference = difference * difference * difference;
       changes[cellIndex] = cubedDifference / (cubedDifference + cubedThreshold);
     }
+    return contrast;
   }
 
   private getLevelAtRank(rank: number): number {
@@ -141,67 +164,4 @@ export class BallLocator {
     }
     return peak;
   }
-
-  /** One mean-shift step with a disc whose edge fades over about a cell. */
-  private getCentroid({ columnCount, rowCount }: ColumnGrid, centre: Cell): Cell {
-    const { changes } = this;
-    const { column: centreColumn, row: centreRow } = centre;
-    const firstColumn = Math.max(0, Math.ceil(centreColumn - CENTROID_RADIUS));
-    const lastColumn = Math.min(columnCount - 1, centreColumn + CENTROID_RADIUS);
-    const lastRow = Math.min(rowCount - 1, centreRow + CENTROID_RADIUS);
-    let weightSum = 1e-6;
-    let columnMoment = 0;
-    let rowMoment = 0;
-    for (let row = Math.max(0, Math.ceil(centreRow - CENTROID_RADIUS)); row <= lastRow; row++) {
-      const rowOffset = row - centreRow;
-      const squaredHalfChord = CENTROID_RADIUS * CENTROID_RADIUS - rowOffset * rowOffset;
-      for (let column = firstColumn; column <= lastColumn; column++) {
-        const columnOffset = column - centreColumn;
-        const depth = (squaredHalfChord - columnOffset * columnOffset) / (2 * CENTROID_RADIUS);
-        if (depth <= 0) continue;
-        const weight = changes[row * columnCount + column] * (depth < 1 ? depth : 1);
-        weightSum += weight;
-        columnMoment += weight * columnOffset;
-        rowMoment += weight * rowOffset;
-      }
-    }
-    return { column: centreColumn + columnMoment / weightSum, row: centreRow + rowMoment / weightSum };
-  }
-
-  /** High when the ball's disc has changed and the ring around it has not. */
-  private getScore(
-    { columnCount, rowCount }: ColumnGrid,
-    { column: centreColumn, row: centreRow }: Cell,
-  ): number {
-    const { changes } = this;
-    const firstColumn = Math.max(0, Math.ceil(centreColumn - RING_RADIUS));
-    const lastColumn = Math.min(columnCount - 1, centreColumn + RING_RADIUS);
-    const lastRow = Math.min(rowCount - 1, centreRow + RING_RADIUS);
-    let discSum = 0;
-    let ringSum = 0;
-    let ringCount = 0;
-    for (let row = Math.max(0, Math.ceil(centreRow - RING_RADIUS)); row <= lastRow; row++) {
-      const rowOffset = row - centreRow;
-      for (let column = firstColumn; column <= lastColumn; column++) {
-        const columnOffset = column - centreColumn;
-        const squaredRadius = rowOffset * rowOffset + columnOffset * columnOffset;
-        if (squaredRadius <= BALL_RADIUS * BALL_RADIUS) {
-          discSum += changes[row * columnCount + column];
-        } else if (
-          squaredRadius > CENTROID_RADIUS * CENTROID_RADIUS &&
-          squaredRadius <= RING_RADIUS * RING_RADIUS
-        ) {
-          ringSum += changes[row * columnCount + column];
-          ringCount++;
-        }
-      }
-    }
-    return discSum / BALL_AREA - (2 * ringSum) / ringCount;
-  }
-}
-
-/** A position in the window, in cells. */
-interface Cell {
-  column: number;
-  row: number;
 }

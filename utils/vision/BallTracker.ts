@@ -1,7 +1,7 @@
 import type { Pixel, Rectangle } from '@/types/geometry';
 import { containsPixel, expandRectangle, intersectRectangles } from '@/utils/geometry/rectangle';
 
-import { BallLocator, type BallMeasurement } from './BallLocator';
+import { adaptBallScale, BallLocator, type BallMeasurement } from './BallLocator';
 import { CandidateLinker } from './CandidateLinker';
 import { CandidateSearch } from './CandidateSearch';
 import {
@@ -13,6 +13,7 @@ import {
 } from './column';
 import { FrameQueue } from './FrameQueue';
 import { MotionModel } from './MotionModel';
+import { selectReferences } from './referenceFrames';
 
 const RECENT_FRAME_COUNT = 24;
 const KEYFRAME_COUNT = 5;
@@ -20,18 +21,25 @@ const IDLE_KEYFRAME_INTERVAL_MS = 800;
 /** Distances are in ball diameters. */
 const KEYFRAME_SPACING = 1.5;
 const COLUMN_MARGIN = 1.5;
-const MIN_REFERENCE_DISTANCE = 1.3;
-const PREFERRED_REFERENCE_DISTANCE = 2;
+
 /** Spreads the frames that precede a confirmation over several calls. */
 const MAX_MEASUREMENTS_PER_FRAME = 3;
-/** The coarse search resumes after this many frames without the ball. */
+/** After this many frames without the ball, the coarse search resumes, or the rewind ends. */
 const MAX_MISS_COUNT = 3;
-export const MIN_CONFIDENCE = 0.5;
+/** Nearer to the surface, part of the ball is still in the air. */
+const MIN_DEPTH = 0.3;
+/** A ball near the far wall is magnified more, and a parameter may be mistyped. Another scale must gain this score. */
+const BALL_SCALES = [1, 1.35];
+const MIN_SCALE_GAIN = 0.03;
+/** The confidence is 1 from this score, and a detection needs half of it. */
+const FULL_SCORE = 0.64;
 
 export interface BallDetection<Frame> extends BallMeasurement {
   /** Its pixels are valid until the next call of `processFrame`. */
   frame: Frame;
   pixel: Pixel;
+  /** From 0.5 to 1. */
+  confidence: number;
 }
 
 /**
@@ -47,9 +55,14 @@ export class BallTracker<Frame extends ColumnFrame> {
   private motion: MotionModel | null = null;
   private frameIntervalMs = 0;
   private measuredUntilMs = -Infinity;
-  private lastDetection = { tMs: -Infinity, v: -Infinity };
+  /** The earliest measured frame while a new tracklet is being extended backwards. */
+  private rewindMs: number | null = null;
+  /** Measured and not yet returned. */
+  private readonly detections: BallDetection<Frame>[] = [];
+  private lastDetection: TimedColumnPoint = { tMs: -Infinity, u: 0, v: -Infinity };
   private keyframeV = -Infinity;
   private missCount = 0;
+  private ballScale = 1;
 
   /** `maxSearchCellCount` limits the height of the band that the coarse search covers in one frame. */
   constructor(
@@ -75,32 +88,55 @@ export class BallTracker<Frame extends ColumnFrame> {
       const keyframeMs = this.keyframes.frames.at(-1)?.tMs ?? -Infinity;
       if (!this.motion && frame.tMs - keyframeMs >= IDLE_KEYFRAME_INTERVAL_MS)
         this.keyframes.push(copy, region);
-      if (!this.motion || (this.missCount >= MAX_MISS_COUNT && this.measuredUntilMs >= previousMs))
-        this.searchFrame(copy);
+      const isLost = this.missCount >= MAX_MISS_COUNT && this.measuredUntilMs >= previousMs;
+      if (!this.motion || isLost) this.searchFrame(copy);
     }
     return this.measureBacklog();
   }
 
-  /** Measures some of the frames that await it. At the end of a video, call it while `hasBacklog`. */
+  /** Measures some of the frames that await it. Without a frame budget, call it while `hasBacklog`. */
   measureBacklog(): BallDetection<Frame>[] {
     const { motion } = this;
     if (!motion) return [];
-    const detections: BallDetection<Frame>[] = [];
-    let measurementCount = 0;
-    for (const frame of this.recentFrames.frames) {
-      if (frame.tMs <= this.measuredUntilMs) continue;
-      if (measurementCount === MAX_MEASUREMENTS_PER_FRAME) break;
-      this.measuredUntilMs = frame.tMs;
-      this.missCount++;
-      const v = motion.predictV(frame.tMs);
-      if (v < -0.5 || v > this.extent.height + COLUMN_MARGIN) continue;
-      measurementCount++;
-      const detection = this.detectBall(frame, motion);
-      if (!detection) continue;
-      this.acceptDetection(detection, motion);
-      detections.push(detection);
+    for (let count = 0; count < MAX_MEASUREMENTS_PER_FRAME && this.hasBacklog(); count++) {
+      if (this.rewindMs === null) this.measureNextFrame(motion);
+      else this.measurePreviousFrame(motion, this.rewindMs);
     }
-    return detections;
+    return this.rewindMs === null ? this.detections.splice(0) : [];
+  }
+
+  /** Extends a new tracklet back in time, as far as the ball is visible. */
+  private measurePreviousFrame(motion: MotionModel, rewindMs: number): void {
+    const frame = this.recentFrames.frames.findLast(
+      ({ tMs }) => tMs < rewindMs && tMs > this.lastDetection.tMs,
+    );
+    if (!frame || this.missCount >= MAX_MISS_COUNT) {
+      this.rewindMs = null;
+      this.missCount = 0;
+      return;
+    }
+    const detection = this.detectBall(frame, motion, this.ballScale);
+    this.rewindMs = frame.tMs;
+    this.missCount = detection ? 0 : this.missCount + 1;
+    if (!detection) return;
+    motion.addPoint({ tMs: frame.tMs, u: detection.u, v: detection.v });
+    this.detections.unshift(detection);
+  }
+
+  private measureNextFrame(motion: MotionModel): void {
+    const frame = this.recentFrames.frames.find(({ tMs }) => tMs > this.measuredUntilMs);
+    if (!frame) return;
+    const detection = this.detectBall(frame, motion, this.ballScale);
+    this.measuredUntilMs = frame.tMs;
+    this.missCount = detection ? 0 : this.missCount + 1;
+    if (!detection) return;
+    this.lastDetection = { tMs: frame.tMs, u: detection.u, v: detection.v };
+    motion.addPoint(this.lastDetection);
+    this.detections.push(detection);
+    this.ballScale = adaptBallScale(this.ballScale, detection);
+    if (detection.v - this.keyframeV < KEYFRAME_SPACING) return;
+    this.keyframes.push(frame, frame.luma.region);
+    this.keyframeV = detection.v;
   }
 
   private getColumnRegion({ projection }: Frame): Rectangle {
@@ -116,9 +152,11 @@ export class BallTracker<Frame extends ColumnFrame> {
     const candidates = this.search.findCandidates(frame, this.motion?.predictV(frame.tMs) ?? 0);
     const tracklet = this.linker.addCandidates(candidates.filter(({ v }) => v > this.lastDetection.v - 1));
     const motion = tracklet && this.verifyTracklet(tracklet);
-    if (!motion) return;
+    if (!tracklet || !motion) return;
     this.motion = motion;
-    this.measuredUntilMs = this.lastDetection.tMs;
+    this.rewindMs = tracklet[0].tMs;
+    this.measuredUntilMs =
+      this.recentFrames.frames.findLast(({ tMs }) => tMs < tracklet[0].tMs)?.tMs ?? -Infinity;
     this.missCount = 0;
     this.linker.clear();
   }
@@ -126,66 +164,42 @@ export class BallTracker<Frame extends ColumnFrame> {
   /** The tracklet's motion, if the locator finds a ball at its end and, higher up, at its middle. */
   private verifyTracklet(points: TimedColumnPoint[]): MotionModel | null {
     const motion = new MotionModel(points);
-    const detectAt = ({ tMs }: TimedColumnPoint): BallMeasurement | null => {
+    const detectAt = ({ tMs }: TimedColumnPoint, ballScale: number): BallDetection<Frame> | null => {
       const frame = this.recentFrames.frames.find((recentFrame) => recentFrame.tMs >= tMs);
-      return frame ? this.detectBall(frame, motion) : null;
+      return frame ? this.detectBall(frame, motion, ballScale) : null;
     };
-    const last = detectAt(points[points.length - 1]);
-    const middle = last && detectAt(points[(points.length - 1) >> 1]);
+    let last: BallDetection<Frame> | null = null;
+    for (const ballScale of this.motion ? [this.ballScale] : BALL_SCALES) {
+      const detection = detectAt(points[points.length - 1], ballScale);
+      if (!detection || (last && detection.score < last.score + MIN_SCALE_GAIN)) continue;
+      last = detection;
+      this.ballScale = ballScale;
+    }
+    const middle = last && detectAt(points[(points.length - 1) >> 1], this.ballScale);
     return last && middle && last.v > middle.v ? motion : null;
   }
 
-  private detectBall(frame: Frame, motion: MotionModel): BallDetection<Frame> | null {
+  private detectBall(frame: Frame, motion: MotionModel, ballScale: number): BallDetection<Frame> | null {
     const prediction = motion.predict(frame.tMs, this.frameIntervalMs);
-    const isInCrop = ({ luma, projection }: Frame): boolean =>
+    const isInCrop = ({ luma, projection }: ColumnFrame): boolean =>
       containsPixel(luma.region, projectColumnPoint(projection, prediction.u, prediction.v - 0.5)) &&
       containsPixel(luma.region, projectColumnPoint(projection, prediction.u, prediction.v + 0.5));
-    if (!isInCrop(frame)) return null;
-    const references = this.selectReferences(frame, motion, isInCrop);
+    const isInColumn = prediction.v >= -MIN_DEPTH && prediction.v <= this.extent.height + COLUMN_MARGIN;
+    if (!isInColumn || !isInCrop(frame)) return null;
+    const references = selectReferences(
+      frame.tMs,
+      motion,
+      { recentFrames: this.recentFrames.frames, keyframes: this.keyframes.frames },
+      isInCrop,
+    );
     if (references.length === 0) return null;
-    const measurement = this.locator.measure(frame, references, prediction);
-    if (measurement.confidence < MIN_CONFIDENCE) return null;
+    const measurement = this.locator.measure(frame, references, prediction, ballScale);
+    if (measurement.score < FULL_SCORE / 2 || measurement.v < MIN_DEPTH) return null;
     return {
       ...measurement,
       frame,
+      confidence: Math.min(1, measurement.score / FULL_SCORE),
       pixel: projectColumnPoint(frame.projection, measurement.u, measurement.v),
     };
-  }
-
-  /**
-   * Up to two frames in which the ball is clear of its position in `frame`: the nearest in time, which has
-   * the least drift, and a keyframe, which predates any occlusion. They may be later than `frame`.
-   */
-  private selectReferences(frame: Frame, motion: MotionModel, isInCrop: (frame: Frame) => boolean): Frame[] {
-    const v = motion.predictV(frame.tMs);
-    const findNearest = (frames: Frame[], minDistance: number, otherV = v): Frame | undefined =>
-      [...frames]
-        .sort((a, b) => Math.abs(a.tMs - frame.tMs) - Math.abs(b.tMs - frame.tMs))
-        .find((reference) => {
-          const referenceV = motion.predictV(reference.tMs);
-          return (
-            Math.abs(referenceV - v) >= minDistance &&
-            Math.abs(referenceV - otherV) >= 1 &&
-            isInCrop(reference)
-          );
-        });
-    const allFrames = [...this.recentFrames.frames, ...this.keyframes.frames];
-    const first =
-      findNearest(allFrames, PREFERRED_REFERENCE_DISTANCE) ?? findNearest(allFrames, MIN_REFERENCE_DISTANCE);
-    if (!first) return [];
-    const firstV = motion.predictV(first.tMs);
-    const second =
-      findNearest(this.keyframes.frames, PREFERRED_REFERENCE_DISTANCE, firstV) ??
-      findNearest(allFrames, PREFERRED_REFERENCE_DISTANCE, firstV);
-    return second ? [first, second] : [first];
-  }
-
-  private acceptDetection({ frame, u, v }: BallDetection<Frame>, motion: MotionModel): void {
-    motion.addPoint({ tMs: frame.tMs, u, v });
-    this.lastDetection = { tMs: frame.tMs, v };
-    this.missCount = 0;
-    if (v - this.keyframeV < KEYFRAME_SPACING) return;
-    this.keyframes.push(frame, frame.luma.region);
-    this.keyframeV = v;
   }
 }

@@ -44,7 +44,10 @@ function isConfirmed({ points }: Tracklet): boolean {
 export class CandidateLinker {
   private tracklets: Tracklet[] = [];
 
-  /** Returns the points of a tracklet that has descended far enough to be the ball, and forgets it. */
+  /**
+   * Returns a tracklet that has descended far enough to be the ball, and forgets it. Its first point is left
+   * out: that may be the gap that the ball left in the background, seen a frame later.
+   */
   addCandidates(candidates: TimedColumnPoint[]): TimedColumnPoint[] | null {
     const tracklets: Tracklet[] = [];
     const newCandidates = new Set(candidates);
@@ -65,7 +68,7 @@ export class CandidateLinker {
     tracklets.sort((a, b) => a.missedFrameCount - b.missedFrameCount || b.points.length - a.points.length);
     const confirmed = tracklets.find(isConfirmed);
     this.tracklets = tracklets.filter((tracklet) => !isConfirmed(tracklet)).slice(0, MAX_TRACKLET_COUNT);
-    return confirmed?.points ?? null;
+    return confirmed?.points.slice(1) ?? null;
   }
 
   clear(): void {

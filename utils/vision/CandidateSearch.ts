@@ -12,7 +12,7 @@ const BACKGROUND_TIME_CONSTANT_MS = 700;
 /** A row that was not sampled for this long starts a new background. */
 const MAX_ROW_AGE_MS = 500;
 /** In luma levels. Keeps the block noise of a compressed, static image from counting as change. */
-const MIN_DEVIATION = 1;
+const MIN_DEVIATION = 0.6;
 /** A cell that differs from its background by this many mean deviations counts as half changed. */
 const CHANGE_THRESHOLD = 3;
 const MIN_CANDIDATE_SCORE = 0.3;

@@ -22,9 +22,10 @@ export class MotionModel {
     this.points = [...points];
   }
 
-  /** Ignores a point that is not newer than the latest one. */
+  /** Ignores a point that lies between known ones. */
   addPoint(point: TimedColumnPoint): void {
     const { points } = this;
+    if (point.tMs < points[0].tMs) points.unshift(point);
     if (point.tMs <= points[points.length - 1].tMs) return;
     if (points.length > 2 && points[points.length - 1].v - points[points.length - 2].v < MIN_POINT_SPACING)
       points.pop();

@@ -7,7 +7,7 @@ import type {
   DetectorResult,
   DetectorSetup,
 } from '@/types/detector';
-import type { CameraView, Rectangle, Size, Tube, Vector3 } from '@/types/geometry';
+import type { CameraView, Rectangle, Size, Tube } from '@/types/geometry';
 import type { Observation, TrackPoint } from '@/types/run';
 import { locateObservation } from '@/utils/geometry/locate';
 import { getCameraPoseInAnchor } from '@/utils/geometry/pose';
@@ -48,13 +48,12 @@ class VisionDetector implements Detector {
 
   constructor(
     private readonly tube: Tube,
-    private readonly ballDiameterM: number,
-    marksPosition: Vector3,
+    private readonly setup: DetectorSetup,
     private readonly maxSearchCellCount: number,
   ) {
-    this.column = new TubeColumn(tube, ballDiameterM);
+    this.column = new TubeColumn(tube, setup.params.ballDiameterMm / 1000);
     this.apparatus = new ApparatusDetector(this.column);
-    this.handleTracker = new HandleTracker(tube, marksPosition);
+    this.handleTracker = new HandleTracker(tube, setup.scaleMarks.pose.position);
   }
 
   arm(): void {
@@ -118,7 +117,7 @@ class VisionDetector implements Detector {
     detections: BallDetection<PosedFrame>[],
     tMs: number,
   ): FallUpdate {
-    this.monitor ??= new FallMonitor(this.tube, this.ballDiameterM, tMs);
+    this.monitor ??= new FallMonitor(this.tube, this.setup, tMs);
     const newPoints: TrackPoint[] = [];
     for (const { frame, pixel, confidence } of detections) {
       const observation = { tMs: frame.tMs, ...frame.view, pixel, confidence, handles: frame.handles };
@@ -149,12 +148,7 @@ class VisionDetector implements Detector {
 function createVisionDetector(setup: DetectorSetup, maxSearchCellCount: number): Detector {
   const tube = solveTube(setup.scaleMarks, setup);
   if (!tube) throw new RangeError('scaleMarks.topPixel must lie above scaleMarks.bottomPixel');
-  return new VisionDetector(
-    tube,
-    setup.params.ballDiameterMm / 1000,
-    setup.scaleMarks.pose.position,
-    maxSearchCellCount,
-  );
+  return new VisionDetector(tube, setup, maxSearchCellCount);
 }
 
 /** Throws a RangeError when the scale marks do not describe a column; `solveTube` tells beforehand. */
