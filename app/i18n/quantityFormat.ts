@@ -45,6 +45,11 @@ function selectUnit(value: number, units: typeof BYTE_UNITS): { unit: string; si
   return units.findLast(({ size }) => Math.abs(value) >= size) ?? units[0];
 }
 
+/** The unit that suits `durationMs`, and its size in milliseconds. */
+export function selectDurationUnit(durationMs: number): { unit: string; size: number } {
+  return selectUnit(durationMs, DURATION_UNITS);
+}
+
 export function createQuantityFormat(units: Units, locale: string): QuantityFormat {
   const scales = getUnitScales(units);
   const viscosityParts: QuantityFormat['viscosityParts'] = (value, uncertainty = null) =>
@@ -71,7 +76,7 @@ export function createQuantityFormat(units: Units, locale: string): QuantityForm
     temperature: (tempC) => `${formatTrimmed(tempC, 1, locale)} °C`,
     density: (densityKgM3) => `${formatTrimmed(densityKgM3, 1, locale)} kg/m³`,
     duration: (durationMs) => {
-      const { unit, size } = selectUnit(durationMs, DURATION_UNITS);
+      const { unit, size } = selectDurationUnit(durationMs);
       return `${formatSignificant(durationMs / size, 3, locale)} ${unit}`;
     },
     bytes: (byteCount) => {

@@ -43,7 +43,10 @@ async function startDev(): Promise<void> {
       {
         name: 'workstation',
         command: `expo start workstation --web --port ${PORTS.workstation}`,
-        env: browserEnvironment,
+        env: {
+          ...browserEnvironment,
+          EXPO_PUBLIC_NETWORK_SERVER_URL: `http://${lanAddress}:${PORTS.server}`,
+        },
       },
     ],
     { cwd: rootDirectory, prefixColors: 'auto', killOthersOn: ['failure', 'success'] },

@@ -13,6 +13,12 @@ import { selectFall, selectValidationIssues } from './simulationSlice';
 
 const NO_VALUE = '–';
 
+function formatSuperscript(integer: number): string {
+  return String(integer).replace(/./g, (character) =>
+    character === '-' ? '⁻' : '⁰¹²³⁴⁵⁶⁷⁸⁹'[Number(character)],
+  );
+}
+
 function useModelStatus(): { text: string; icon: IconName; color: ColorName } {
   const { t } = useTranslation(['simulation', 'common']);
   const fall = useAppSelector(selectFall);
@@ -49,6 +55,14 @@ export function FallSummary(): ReactElement {
       : { value: format.significant(velocity, 3), unit: 'm/s' };
   }
 
+  function formatReynolds(reynolds: number): string {
+    const isCompact = reynolds >= 1e-3 && reynolds < 1e4;
+    const [mantissa, exponent] = reynolds.toExponential(1).split('e').map(Number);
+    return isCompact
+      ? format.significant(reynolds, 2)
+      : `${format.number(mantissa, 1)}×10${formatSuperscript(exponent)}`;
+  }
+
   return (
     <Stack gap="sm">
       <Stack direction="row" gap="xs" aria-live="polite">
@@ -67,7 +81,7 @@ export function FallSummary(): ReactElement {
         ) : (
           <Stat label={t('fallTime')} value={fall ? format.duration(fall.durationMs) : NO_VALUE} />
         )}
-        <Stat label={t('reynolds')} value={fall ? format.significant(fall.reynolds, 2) : NO_VALUE} />
+        <Stat label={t('reynolds')} value={fall ? formatReynolds(fall.reynolds) : NO_VALUE} />
       </Stack>
     </Stack>
   );

@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Badge } from '@/app/components/Badge';
 import { Button } from '@/app/components/Button';
-import { ButtonRow } from '@/app/components/ButtonRow';
 import { Card } from '@/app/components/Card';
 import { Screen } from '@/app/components/Screen';
+import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { useStartRun } from '@/app/features/setup/useStartRun';
 import { useFormat } from '@/app/i18n/useFormat';
@@ -14,9 +14,10 @@ import { useAppDispatch, useAppSelector, useAppStore } from '@/app/store/hooks';
 import { spacing } from '@/app/theme/tokens';
 import type { Conditions } from '@/types/parameters';
 
+import { ChartRangeSelect } from './ChartRangeSelect';
 import { LiquidControls } from './LiquidControls';
 import { ModelWarnings } from './ModelWarnings';
-import { PARAMETER_FIELDS } from './parameterControls';
+import { PARAMETER_FIELDS, PARAMETER_QUANTITIES } from './parameterControls';
 import { ParameterSlider } from './ParameterSlider';
 import { PinControl } from './PinControl';
 import { PlaybackSpeedSelect } from './PlaybackSpeedSelect';
@@ -32,13 +33,15 @@ const MIN_HEIGHT_FOR_FIXED_PREVIEW = 740;
 
 /** Without `initialConditions` it continues from the last simulation. */
 export function SimulationEditor({ initialConditions }: { initialConditions?: Conditions }): ReactElement {
-  const { t } = useTranslation('simulation');
+  const { t } = useTranslation(['simulation', 'common']);
   const format = useFormat();
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const startRun = useStartRun();
   const { archive, archiveIfDirty } = useArchiveSimulation();
-  const isValid = useAppSelector((state) => selectValidationIssues(state).length === 0);
+  const invalidPath = useAppSelector((state) => selectValidationIssues(state).at(0)?.path);
+  const invalidField = PARAMETER_FIELDS.find((field) => invalidPath === `params.${field}`);
+  const isValid = invalidPath === undefined;
   const hasResult = useAppSelector((state) => selectFall(state) !== null);
   const [presetDraft, setPresetDraft] = useState<PresetDraft | null>(null);
   const { height, fontScale } = useWindowDimensions();
@@ -61,15 +64,21 @@ export function SimulationEditor({ initialConditions }: { initialConditions?: Co
 
   const footer = (
     <>
-      {!isValid && (
+      {invalidField && (
         <Text variant="caption" color="textMuted" align="center">
-          {t('disabledReason')}
+          {t('disabledReason', { quantity: t(`common:quantities.${PARAMETER_QUANTITIES[invalidField]}`) })}
         </Text>
       )}
-      <ButtonRow>
-        <Button variant="secondary" label={t('saveAsPreset')} disabled={!isValid} onPress={namePreset} />
-        <Button label={t('useForRealRun')} disabled={!isValid} onPress={startRealRun} />
-      </ButtonRow>
+      <Stack direction="row" align="stretch">
+        <Button
+          variant="secondary"
+          label={t('saveAsPreset')}
+          disabled={!isValid}
+          style={styles.action}
+          onPress={namePreset}
+        />
+        <Button label={t('useForRealRun')} disabled={!isValid} style={styles.action} onPress={startRealRun} />
+      </Stack>
     </>
   );
 
@@ -94,6 +103,7 @@ export function SimulationEditor({ initialConditions }: { initialConditions?: Co
             <ParameterSlider key={field} field={field} />
           ))}
           <PlaybackSpeedSelect />
+          <ChartRangeSelect />
         </Card>
         <ModelWarnings />
         <PresetList onRename={setPresetDraft} />
@@ -115,6 +125,7 @@ export function SimulationEditor({ initialConditions }: { initialConditions?: Co
 
 const styles = StyleSheet.create({
   fixedPreview: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  action: { flex: 1, paddingHorizontal: spacing.xs },
   hidden: { display: 'none' },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl, gap: spacing.sm },
   controls: { paddingVertical: spacing.sm, gap: spacing.xs },

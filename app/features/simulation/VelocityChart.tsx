@@ -1,30 +1,39 @@
 import { range } from 'd3-array';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type SharedValue } from 'react-native-reanimated';
+import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { Chart } from '@/app/components/charts/Chart';
+import { selectDurationUnit } from '@/app/i18n/quantityFormat';
 import { useFormat } from '@/app/i18n/useFormat';
 import { useAppSelector } from '@/app/store/hooks';
 import type { FallMotion } from '@/types/analysis';
 import type { ChartPoint, ChartSeries, Domain } from '@/types/chart';
 import { getFallState } from '@/utils/physics/simulation';
 
-import { selectFall, selectPinnedFall } from './simulationSlice';
+import { type ChartRange, selectChartRange, selectFall, selectPinnedFall } from './simulationSlice';
 
-const SAMPLE_COUNT = 48;
-/** The chart shows this many relaxation times; the speed is constant afterwards. */
+const SAMPLE_COUNT = 60;
+/** The start of a fall lasts this many relaxation times; the speed is constant afterwards. */
 const RELAXATION_TIME_COUNT = 10;
+const EMPTY_DOMAIN: Domain = [0, 100];
 
-function getChartedDurationMs(fall: FallMotion | null): number {
-  return fall ? Math.min(RELAXATION_TIME_COUNT * fall.relaxationTimeMs, fall.durationMs) : 0;
+function getChartedDurationMs(fall: FallMotion | null, chartRange: ChartRange): number {
+  if (!fall) return 0;
+  const startMs = Math.min(RELAXATION_TIME_COUNT * fall.relaxationTimeMs, fall.durationMs);
+  return chartRange === 'start' ? startMs : fall.durationMs;
 }
 
-/** Samples are spaced quadratically, since the curve bends most at its start. */
-function sampleVelocity(fall: FallMotion, endMs: number, speedFactor: number): ChartPoint[] {
+/** Samples are spaced cubically, since the curve bends most at its start. */
+function sampleVelocity(
+  fall: FallMotion,
+  endMs: number,
+  msPerUnit: number,
+  speedFactor: number,
+): ChartPoint[] {
   return range(SAMPLE_COUNT + 1).map((index) => {
-    const { tMs, velocity } = getFallState(fall, endMs * (index / SAMPLE_COUNT) ** 2);
-    return { x: tMs, y: velocity * speedFactor };
+    const { tMs, velocity } = getFallState(fall, endMs * (index / SAMPLE_COUNT) ** 3);
+    return { x: tMs / msPerUnit, y: velocity * speedFactor };
   });
 }
 
@@ -40,9 +49,14 @@ export function VelocityChart({ elapsedMs, height }: VelocityChartProps): ReactE
   const fall = useAppSelector(selectFall);
   const pinnedFall = useAppSelector(selectPinnedFall);
   const { factor, unit } = format.scales.speed;
-  const endMs = Math.max(getChartedDurationMs(fall), getChartedDurationMs(pinnedFall)) || 1;
+  const chartRange = useAppSelector(selectChartRange);
+  const endMs =
+    Math.max(getChartedDurationMs(fall, chartRange), getChartedDurationMs(pinnedFall, chartRange)) ||
+    EMPTY_DOMAIN[1];
+  const { unit: xUnit, size: msPerUnit } = selectDurationUnit(endMs);
+  const playheadX = useDerivedValue(() => elapsedMs.get() / msPerUnit);
 
-  const xDomain = useMemo((): Domain => [0, endMs], [endMs]);
+  const xDomain = useMemo((): Domain => [0, endMs / msPerUnit], [endMs, msPerUnit]);
   const series = useMemo(() => {
     const curves: ChartSeries[] = [];
     if (fall) {
@@ -50,7 +64,7 @@ export function VelocityChart({ elapsedMs, height }: VelocityChartProps): ReactE
         id: 'current',
         kind: 'line',
         color: 'primary',
-        data: sampleVelocity(fall, endMs, factor),
+        data: sampleVelocity(fall, endMs, msPerUnit, factor),
       });
     }
     // The asymptote of a far-off model is so high that it would flatten the curve.
@@ -59,11 +73,11 @@ export function VelocityChart({ elapsedMs, height }: VelocityChartProps): ReactE
       curves.push({ id: 'terminal', kind: 'dashed', color: 'textMuted', data });
     }
     if (pinnedFall) {
-      const data = sampleVelocity(pinnedFall, endMs, factor);
+      const data = sampleVelocity(pinnedFall, endMs, msPerUnit, factor);
       curves.push({ id: 'pinned', kind: 'dashed', color: 'reference', data });
     }
     return curves;
-  }, [fall, pinnedFall, endMs, xDomain, factor]);
+  }, [fall, pinnedFall, endMs, msPerUnit, xDomain, factor]);
 
   const summaries = [
     fall ? t('chart.summary', { speed: format.speed(fall.vTerminal) }) : t('chart.emptySummary'),
@@ -73,11 +87,12 @@ export function VelocityChart({ elapsedMs, height }: VelocityChartProps): ReactE
   return (
     <Chart
       title={`${t('common:quantities.velocity')} (${unit})`}
-      xUnit="ms"
+      xUnit={xUnit}
       summary={summaries.join(' ').trim()}
       series={series}
       xDomain={xDomain}
-      playheadX={elapsedMs}
+      yDomain={series.length === 0 ? EMPTY_DOMAIN : undefined}
+      playheadX={playheadX}
       height={height}
     />
   );

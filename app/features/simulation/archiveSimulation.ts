@@ -4,7 +4,7 @@ import type { AppThunk } from '@/app/store/types';
 import { dirtyFlagChanged, selectConditions, selectFall, selectIsDirty } from './simulationSlice';
 
 /** Saves the current simulation to the archive; resolves to false when it has no result to save. */
-export function archiveSimulation(): AppThunk<Promise<boolean>> {
+export function archiveSimulation(): AppThunk<boolean> {
   return async (dispatch, getState) => {
     const fall = selectFall(getState());
     if (!fall) return false;
@@ -22,6 +22,6 @@ export function archiveSimulation(): AppThunk<Promise<boolean>> {
   };
 }
 
-export function archiveSimulationIfDirty(): AppThunk<Promise<boolean>> {
+export function archiveSimulationIfDirty(): AppThunk<boolean> {
   return async (dispatch, getState) => selectIsDirty(getState()) && dispatch(archiveSimulation());
 }

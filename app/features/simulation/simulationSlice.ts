@@ -1,7 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { profileChanged } from '@/app/features/account/accountSlice';
-import { rootReducer } from '@/app/store/rootReducer';
 import type { FallSimulation } from '@/types/analysis';
 import type { Conditions, Liquid } from '@/types/parameters';
 import { BALL_DENSITIES_KG_M3 } from '@/utils/physics/balls';
@@ -16,10 +15,14 @@ const FITTED_DURATION_MS = 5000;
 /** A multiple of real time, or `fit` for whatever multiple plays the fall in five seconds. */
 export type PlaybackSpeed = number | 'fit';
 
+/** `start` is the acceleration, which is usually a small part of the `whole` fall. */
+export type ChartRange = 'start' | 'whole';
+
 interface SimulationState {
   conditions: Conditions;
   pinnedConditions: Conditions | null;
   playbackSpeed: PlaybackSpeed;
+  chartRange: ChartRange;
   /** Whether `conditions` changed since they were opened or last saved to the archive. */
   isDirty: boolean;
 }
@@ -38,11 +41,12 @@ const initialState: SimulationState = {
   },
   pinnedConditions: null,
   playbackSpeed: 1,
+  chartRange: 'start',
   isDirty: false,
 };
 
 /** Shared by the Simulation screen and its AR view. */
-const simulationSlice = createSlice({
+export const simulationSlice = createSlice({
   name: 'simulation',
   initialState,
   reducers: {
@@ -69,6 +73,9 @@ const simulationSlice = createSlice({
     playbackSpeedChanged(state, { payload }: PayloadAction<PlaybackSpeed>) {
       state.playbackSpeed = payload;
     },
+    chartRangeChanged(state, { payload }: PayloadAction<ChartRange>) {
+      state.chartRange = payload;
+    },
     dirtyFlagChanged(state, { payload }: PayloadAction<boolean>) {
       state.isDirty = payload;
     },
@@ -78,9 +85,10 @@ const simulationSlice = createSlice({
     selectConditions: (state) => state.conditions,
     selectPinnedConditions: (state) => state.pinnedConditions,
     selectPlaybackSpeed: (state) => state.playbackSpeed,
+    selectChartRange: (state) => state.chartRange,
     selectIsDirty: (state) => state.isDirty,
   },
-}).injectInto(rootReducer);
+});
 
 export const {
   simulationOpened,
@@ -89,11 +97,17 @@ export const {
   liquidCustomised,
   pinChanged,
   playbackSpeedChanged,
+  chartRangeChanged,
   dirtyFlagChanged,
 } = simulationSlice.actions;
 
-export const { selectConditions, selectPinnedConditions, selectPlaybackSpeed, selectIsDirty } =
-  simulationSlice.selectors;
+export const {
+  selectConditions,
+  selectPinnedConditions,
+  selectPlaybackSpeed,
+  selectChartRange,
+  selectIsDirty,
+} = simulationSlice.selectors;
 
 export const selectValidationIssues = createSelector([selectConditions], validateConditions);
 

@@ -7,7 +7,7 @@ export const simulation = {
   viewInAr: 'View in AR',
   saveAsPreset: 'Save as preset',
   useForRealRun: 'Use for real run',
-  disabledReason: 'Correct the marked value to continue.',
+  disabledReason: 'Change “{{quantity}}” to continue.',
   fallTime: 'Fall time',
   realisticSpeed: 'Realistic speed',
   reynolds: 'Re',
@@ -36,6 +36,8 @@ export const simulation = {
     fit: 'Whole fall in 5 s',
   },
   chart: {
+    range: 'Chart shows',
+    ranges: { start: 'Start of the fall', whole: 'Whole fall' },
     summary: 'Velocity against time. The ball starts from rest and speeds up towards {{speed}}.',
     pinnedSummary: 'The pinned curve approaches {{speed}}.',
     emptySummary: 'Velocity against time. There is no fall with these values.',

@@ -12,7 +12,9 @@ export const workstation = {
   noVideo: 'No video for this run',
   signIn: {
     tagline: 'Watch a drop live in 3D, replay it, and review the class’s results.',
-    haveCode: 'I already have a code',
+    noMailTitle: 'This server could not send the email',
+    noMailMessage:
+      'Ask its operator to run “python -m viscope issue-code {{email}}”, then enter the code here.',
     insecureTitle: 'This connection is not encrypted',
     insecureMessage:
       'Others on this network could read your sign-in. Open this page over HTTPS, or as localhost on the server’s own PC.',
@@ -92,15 +94,6 @@ export const workstation = {
     emptyTitle: 'Open a run to compare',
     emptyMessage: 'Then overlay a numerical reference or a second run on it.',
     chooseOverlay: 'Choose a reference or another run under “Overlay”.',
-    quantity: 'Quantity',
-    measured: 'Measured',
-    difference: 'Difference',
-    rows: {
-      speed: 'Terminal speed',
-      viscosity: 'Viscosity',
-      dragCorrectedViscosity: 'With exact drag',
-      reynolds: 'Reynolds',
-    },
     note: 'A comparison never changes the measured result.',
   },
   results: {

@@ -8,7 +8,7 @@ export const simulation: typeof english = {
   viewInAr: '在 AR 中查看',
   saveAsPreset: '存为预设',
   useForRealRun: '用于实测',
-  disabledReason: '请先修正标出的数值。',
+  disabledReason: '请先修改“{{quantity}}”。',
   fallTime: '下落时间',
   realisticSpeed: '实际速度',
   reynolds: 'Re',
@@ -37,6 +37,8 @@ export const simulation: typeof english = {
     fit: '5 秒播完全程',
   },
   chart: {
+    range: '图表范围',
+    ranges: { start: '起始阶段', whole: '全过程' },
     summary: '速度随时间的变化。小球从静止开始加速，趋近 {{speed}}。',
     pinnedSummary: '固定的曲线趋近 {{speed}}。',
     emptySummary: '速度随时间的变化。当前数值下小球无法下落。',

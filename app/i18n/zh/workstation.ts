@@ -14,7 +14,8 @@ export const workstation: typeof english = {
   noVideo: '这次实验没有视频',
   signIn: {
     tagline: '以三维方式实时观看落球、回放，并审核全班的结果。',
-    haveCode: '我已有验证码',
+    noMailTitle: '服务器未能发送邮件',
+    noMailMessage: '请让服务器管理员运行“python -m viscope issue-code {{email}}”，然后在此输入验证码。',
     insecureTitle: '当前连接未加密',
     insecureMessage:
       '同一网络中的其他人可能读取你的登录信息。请通过 HTTPS 打开本页，或在服务器所在的电脑上用 localhost 打开。',
@@ -90,15 +91,6 @@ export const workstation: typeof english = {
     emptyTitle: '打开一次实验进行对比',
     emptyMessage: '然后叠加数值参考或另一次实验。',
     chooseOverlay: '请在“叠加”中选择参考或其他实验。',
-    quantity: '物理量',
-    measured: '实测',
-    difference: '差异',
-    rows: {
-      speed: '终端速度',
-      viscosity: '黏度',
-      dragCorrectedViscosity: '精确阻力修正',
-      reynolds: '雷诺数',
-    },
     note: '对比不会改变实测结果。',
   },
   results: {

@@ -4,6 +4,9 @@ import path from 'node:path';
 export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8090);
 export const previewUrl = process.env.PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`;
 
+/** With PREVIEW_URL nothing is exported, so run `npm run build:workstation` before the workstation's tests. */
+export const WORKSTATION_DIRECTORY = path.resolve('workstation/dist');
+
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
 export function findChromium(): string {

@@ -1,8 +1,10 @@
+import { mkdirSync } from 'node:fs';
+
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
 import { startTestServer } from '@/test/support/testServer';
 
-import { previewUrl } from './environment';
+import { previewUrl, WORKSTATION_DIRECTORY } from './environment';
 import { setScenario } from './scenario';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -10,12 +12,18 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 interface TestFixtures {
   /** Opens another phone with its own storage; it has not loaded the app yet. */
   openPhone(): Promise<Page>;
+  /** A desktop window on the workstation's sign-in page, as the server serves it. */
+  workstation: Page;
 }
 
 export const test = base.extend<TestFixtures, { server: TestServer }>({
   server: [
     async ({}, provide) => {
-      const server = await startTestServer({ corsOrigins: [previewUrl] });
+      mkdirSync(WORKSTATION_DIRECTORY, { recursive: true });
+      const server = await startTestServer({
+        corsOrigins: [previewUrl],
+        environment: { WORKSTATION_DIRECTORY },
+      });
       await provide(server);
       await server.close();
     },
@@ -35,6 +43,13 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
     });
     await Promise.all(contexts.map((context) => context.close()));
     expect(pageErrors).toEqual([]);
+  },
+
+  workstation: async ({ openPhone, server }, provide) => {
+    const page = await openPhone();
+    await page.setViewportSize({ width: 1440, height: 860 });
+    await page.goto(`${server.url}/workstation/`);
+    await provide(page);
   },
 
   page: async ({ openPhone }, provide) => provide(await openPhone()),

@@ -9,7 +9,7 @@ import { IconButton } from '@/app/components/IconButton';
 import { navigateBack } from '@/app/components/ScreenHeader';
 import { Stack } from '@/app/components/Stack';
 import { useTheme } from '@/app/theme/ThemeProvider';
-import { radius, spacing } from '@/app/theme/tokens';
+import { spacing } from '@/app/theme/tokens';
 
 interface SpatialLayoutProps {
   /** Fills the space above the panel. */
@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   passThrough: { pointerEvents: 'box-none' },
   topBar: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
-  panel: { flexGrow: 0, maxHeight: '45%', borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  panel: { flexGrow: 0, maxHeight: '45%' },
   panelContent: { padding: spacing.lg, gap: spacing.sm },
 });

@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// Metro ignores files outside the project unless they are listed here.
+config.watchFolders = ['app', 'assets', 'node_modules', 'types', 'utils'].map((directory) =>
+  path.resolve(__dirname, '..', directory),
+);
+
+module.exports = config;

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/app/components/Card';
+import { DataTable } from '@/app/components/DataTable';
+import { describeComparisonTable } from '@/app/components/reference/describeComparison';
+import { Text } from '@/app/components/Text';
+import { useReportFormat } from '@/app/i18n/useReportFormat';
+import type { Analysis } from '@/types/analysis';
+
+import type { Overlay } from './useOverlay';
+
+interface ComparisonCardProps {
+  analysis: Analysis | null;
+  overlay: Overlay | undefined;
+}
+
+export function ComparisonCard({ analysis, overlay }: ComparisonCardProps): ReactElement {
+  const { t } = useTranslation(['workstation', 'common']);
+  const reportFormat = useReportFormat();
+
+  if (!overlay?.values || !analysis) {
+    return (
+      <Card style={styles.card}>
+        <Text color="textMuted" align="center">
+          {overlay ? t('common:results.insufficientData') : t('compare.chooseOverlay')}
+        </Text>
+      </Card>
+    );
+  }
+
+  // A second run's viscosity is Ladenburg's, which the drag-corrected one must not be compared with.
+  const compared = overlay.id === 'secondRun' ? { ...analysis, dragCorrectedViscosityPaS: null } : analysis;
+  const table = describeComparisonTable(reportFormat, compared, overlay.values);
+  return (
+    <Card style={styles.card}>
+      <DataTable {...table} header={table.header.with(2, overlay.label)} />
+      <Text variant="caption" color="textMuted">
+        {t('compare.note')}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flex: 1, justifyContent: 'center' } });

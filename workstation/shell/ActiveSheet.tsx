@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '@/app/components/ConfirmProvider';
+import { MenuSheet } from '@/app/components/MenuSheet';
+import { Sheet } from '@/app/components/Sheet';
+
+import { FollowRoomSheet } from '../live/FollowRoomSheet';
+import { PairingPanel } from '../pairing/PairingPanel';
+import { signOut } from '../pairing/pairingRequests';
+import { RunPickerSheet } from '../replay/RunPickerSheet';
+import { useSession, useWorkstationDispatch, useWorkstationSelector } from '../store/hooks';
+import { recordingOpened, secondRunChosen, sheetChanged } from '../store/viewSlice';
+import { ShortcutsSheet } from './ShortcutsSheet';
+
+function AccountMenu({ onClose }: { onClose(): void }): ReactElement {
+  const { t, i18n } = useTranslation('workstation');
+  const dispatch = useWorkstationDispatch();
+  const confirm = useConfirm();
+  const { email } = useSession().account;
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('signOut.title'),
+      message: t('signOut.message'),
+      confirmLabel: t('signOut.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await dispatch(signOut());
+  }
+
+  return (
+    <MenuSheet
+      isVisible
+      title={email}
+      onClose={onClose}
+      items={[
+        {
+          label: t('shortcuts.title'),
+          icon: 'keypad-outline',
+          onPress: () => dispatch(sheetChanged('shortcuts')),
+        },
+        {
+          label: t('otherLanguage'),
+          icon: 'language-outline',
+          onPress: () => i18n.changeLanguage(i18n.language === 'zh' ? 'en' : 'zh'),
+        },
+        { label: t('signOut.action'), icon: 'log-out-outline', isDestructive: true, onPress: confirmSignOut },
+      ]}
+    />
+  );
+}
+
+export function ActiveSheet(): ReactElement | null {
+  const { t } = useTranslation('workstation');
+  const dispatch = useWorkstationDispatch();
+  const sheet = useWorkstationSelector((state) => state.view.sheet);
+  const close = (): void => void dispatch(sheetChanged(null));
+
+  switch (sheet) {
+    case 'openRun':
+      return (
+        <RunPickerSheet
+          title={t('openRun')}
+          onPick={(source) => dispatch(recordingOpened(source))}
+          onClose={close}
+        />
+      );
+    case 'overlayRun':
+      return (
+        <RunPickerSheet
+          title={t('overlay.pickerTitle')}
+          onPick={(source) => dispatch(secondRunChosen(source))}
+          onClose={close}
+        />
+      );
+    case 'pairing':
+      return (
+        <Sheet isVisible title={t('pairing.title')} onClose={close}>
+          <PairingPanel />
+        </Sheet>
+      );
+    case 'followRoom':
+      return <FollowRoomSheet onClose={close} />;
+    case 'menu':
+      return <AccountMenu onClose={close} />;
+    case 'shortcuts':
+      return <ShortcutsSheet onClose={close} />;
+    case null:
+      return null;
+  }
+}
