@@ -15,7 +15,7 @@ def list_paths(value: object, prefix: JsonPath = ()) -> Iterator[JsonPath]:
         yield from list_paths(value[0], (*prefix, 0))
 
 
-def replace_value(document: Any, path: JsonPath, value: object) -> object:  # noqa: ANN401
+def replace_value(document: Any, path: JsonPath, value: object) -> Any:  # noqa: ANN401
     if not path:
         return value
     result = copy(document)
