@@ -4,7 +4,7 @@ import type { ChartSeries, Domain } from './chart';
 export interface TableModel {
   label: string;
   header: string[];
-  rows: string[][];
+  rows: { name: string; unit: string; figures: string[] }[];
 }
 
 export interface ChartModel {

@@ -15,6 +15,9 @@ export type SeriesRefusal =
   | 'noWallTrend'
   | 'tooFewTemperatures';
 
+/** A run in a list of results; the server's details name who recorded it. */
+export type ListedRun = Run & { serverDetails?: { ownerName: string } | null };
+
 export type AnalysedRun = Run & { analysis: Analysis };
 
 export interface Estimate {

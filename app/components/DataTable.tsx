@@ -9,11 +9,11 @@ import { Text } from './Text';
 
 /** Four columns of figures share a phone's width, so they grow less than running text. */
 const MAX_FONT_SCALE = 1.2;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** The first column names each row, and the last holds its conclusion. */
 export function DataTable({ label, header, rows }: TableModel): ReactElement {
   const { colors } = useTheme();
-  const getCellStyle = (column: number): object => (column === 0 ? styles.nameCell : styles.figureCell);
   return (
     <View role="table" aria-label={label}>
       <View role="row" style={[styles.row, styles.header]}>
@@ -24,28 +24,36 @@ export function DataTable({ label, header, rows }: TableModel): ReactElement {
             variant="caption"
             color="textMuted"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={getCellStyle(column)}
+            style={column === 0 ? styles.nameCell : styles.figureCell}
           >
             {cell}
           </Text>
         ))}
       </View>
-      {rows.map((cells, index) => (
+      {rows.map(({ name, unit, figures }) => (
         <View
-          key={index}
+          key={name}
           role="row"
           accessible
           style={[styles.row, styles.body, { borderColor: colors.border }]}
         >
-          {cells.map((cell, column) => (
+          <Text role="rowheader" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.nameCell}>
+            {name}
+            <Text
+              variant="caption"
+              color="textMuted"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >{` ${unit}`}</Text>
+          </Text>
+          {figures.map((figure, column) => (
             <Text
               key={column}
-              role={column === 0 ? 'rowheader' : 'cell'}
-              variant={column === cells.length - 1 ? 'bodyStrong' : 'body'}
+              role="cell"
+              variant={column === figures.length - 1 ? 'bodyStrong' : 'body'}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={getCellStyle(column)}
+              style={styles.figureCell}
             >
-              {cell}
+              {figure.replace(' ', NO_BREAK_SPACE)}
             </Text>
           ))}
         </View>
@@ -55,9 +63,9 @@ export function DataTable({ label, header, rows }: TableModel): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
   header: { paddingBottom: spacing.sm },
   body: { borderTopWidth: 1, paddingVertical: spacing.md },
-  nameCell: { flex: 1.3, textAlign: 'left' },
-  figureCell: { flex: 1, textAlign: 'right' },
+  nameCell: { flex: 1, textAlign: 'left' },
+  figureCell: { width: '21%', minWidth: 64, flexShrink: 0, textAlign: 'right' },
 });

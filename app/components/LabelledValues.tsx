@@ -24,11 +24,13 @@ export function LabelledValues({ items }: { items: LabelledValue[] }): ReactElem
           <Text variant="caption" color="textMuted">
             {label}
           </Text>
-          <Text variant="bodyStrong">{value}</Text>
+          <Text variant="bodyStrong" align="right" style={styles.value}>
+            {value}
+          </Text>
         </Stack>
       ))}
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ row: { rowGap: 0 } });
+const styles = StyleSheet.create({ row: { rowGap: 0 }, value: { marginLeft: 'auto' } });

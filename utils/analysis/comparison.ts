@@ -82,3 +82,10 @@ export function alignAtEntry(reference: Trajectory, measured: Trajectory): Traje
   const offsetM = measured[0].z - interpolateHeight(reference, measured[0].tMs);
   return reference.map(({ tMs, z }) => ({ tMs, z: z + offsetM }));
 }
+
+export function truncateTrajectory(trajectory: Trajectory, endMs: number): Trajectory {
+  const kept = trajectory.filter(({ tMs }) => tMs < endMs);
+  return kept.length === trajectory.length
+    ? kept
+    : [...kept, { tMs: endMs, z: interpolateHeight(trajectory, endMs) }];
+}

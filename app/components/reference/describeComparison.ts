@@ -9,11 +9,14 @@ import {
   compareWithReference,
   type ComparisonRow,
   getMeasuredTrajectory,
+  truncateTrajectory,
 } from '@/utils/analysis/comparison';
 import { sampleEvenly } from '@/utils/analysis/sampleEvenly';
 
 /** Few enough that the dashed reference shows between them. */
-const MEASURED_MARKER_COUNT = 24;
+const MEASURED_MARKER_COUNT = 18;
+/** The reference is drawn this much longer than the measured fall. */
+const REFERENCE_DURATION_FACTOR = 1.04;
 
 export function describeComparisonTable(
   { t, format }: ReportFormat,
@@ -38,13 +41,15 @@ export function describeComparisonTable(
     ],
     rows: compareWithReference(analysis, reference).map((row) => {
       const { unit, formatValue } = formatters[row.quantity];
-      const name = t(`reference.rows.${row.quantity}`);
-      return [
-        unit ? `${name} (${unit})` : name,
-        formatValue(row.measured),
-        formatValue(row.reference),
-        format.percent(row.difference, { signed: true }),
-      ];
+      return {
+        name: t(`reference.rows.${row.quantity}`),
+        unit,
+        figures: [
+          formatValue(row.measured),
+          formatValue(row.reference),
+          format.percent(row.difference, { signed: true }),
+        ],
+      };
     }),
   };
 }
@@ -57,6 +62,7 @@ export function describeOverlay(
 ): ChartModel {
   const { unit, factor } = format.scales.length;
   const measured = getMeasuredTrajectory(points, run.events);
+  const endMs = REFERENCE_DURATION_FACTOR * (measured.at(-1)?.tMs ?? Infinity);
   const toChartPoint = ({ tMs, z }: { tMs: number; z: number }): ChartPoint => ({
     x: tMs / 1000,
     y: z * factor,
@@ -82,7 +88,7 @@ export function describeOverlay(
         label: t('reference.reference'),
         kind: 'dashed',
         color: 'reference',
-        data: alignAtEntry(reference.trajectory, measured).map(toChartPoint),
+        data: truncateTrajectory(alignAtEntry(reference.trajectory, measured), endMs).map(toChartPoint),
       },
     ],
   };

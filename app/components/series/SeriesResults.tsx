@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { useReportFormat } from '@/app/i18n/useReportFormat';
 import type { Liquid } from '@/types/parameters';
-import type { Run } from '@/types/run';
+import type { ListedRun } from '@/types/series';
 import { SERIES_KINDS } from '@/utils/analysis/pooling';
 import { createFittedLiquid, type Series, type TemperatureSeries } from '@/utils/analysis/series';
 import { CONDITION_LIMITS, liquidSchema } from '@/utils/physics/conditionsSchema';
@@ -112,6 +112,6 @@ export function SeriesSelectionView({
 }
 
 /** Repeats, diameters or temperatures of `runs`, with the reason when they cannot be pooled. Memoise `runs`. */
-export function SeriesResults({ runs, onSavePreset }: PresetProps & { runs: Run[] }): ReactElement {
+export function SeriesResults({ runs, onSavePreset }: PresetProps & { runs: ListedRun[] }): ReactElement {
   return <SeriesSelectionView selection={useSeriesSelection(runs)} onSavePreset={onSavePreset} />;
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { useReportFormat } from '@/app/i18n/useReportFormat';
-import type { Run } from '@/types/run';
+import type { ListedRun } from '@/types/series';
 import { getLeadingViscosity } from '@/utils/analysis/leadingResult';
 import { isPoolable } from '@/utils/analysis/pooling';
 
@@ -25,8 +25,10 @@ export function SeriesRunList({ selection }: { selection: SeriesSelection }): Re
   const series = outcome.kind === 'refused' ? null : outcome;
   const shownRuns = showsAll ? runs : runs.slice(0, INITIAL_ROW_COUNT);
 
-  function renderRow(run: Run): ReactElement {
-    const title = t('runCode', { code: run.displayCode });
+  function renderRow(run: ListedRun): ReactElement {
+    const title = [t('runCode', { code: run.displayCode }), run.serverDetails?.ownerName]
+      .filter(Boolean)
+      .join(' · ');
     const result = getLeadingViscosity({
       analysis: run.analysis,
       leadingResult: series?.leadingResult ?? run.leadingResult,

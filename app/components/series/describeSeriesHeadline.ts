@@ -33,7 +33,7 @@ function describeRepeats(reportFormat: ReportFormat, series: RepeatSeries): Head
     ...describeViscosityFigures(format, value, halfWidth),
     details: [
       {
-        label: t(`common:results.${otherResult}`),
+        label: t(`working.${otherResult}`),
         value: formatEstimate(reportFormat, series.means[otherResult]),
       },
       { label: t('series.deviation'), value: formatSpread(standardError * Math.sqrt(series.runs.length)) },
@@ -80,7 +80,7 @@ function describeTemperatures(reportFormat: ReportFormat, series: TemperatureSer
     ...describeViscosityFigures(format, viscosityPaS.value, viscosityPaS.halfWidth),
     details: [
       {
-        label: t(`common:results.${otherResult}`),
+        label: t(`working.${otherResult}`),
         value: formatEstimate(reportFormat, series.fits[otherResult]?.viscosityPaS),
       },
       {

@@ -1,12 +1,11 @@
 import { useMemo, useState } from 'react';
 
-import type { Run } from '@/types/run';
-import type { SeriesKind } from '@/types/series';
+import type { ListedRun, SeriesKind } from '@/types/series';
 import { isPoolable, suggestSeriesKind } from '@/utils/analysis/pooling';
 import { analyseSeries, type SeriesOutcome } from '@/utils/analysis/series';
 
 export interface SeriesSelection {
-  runs: Run[];
+  runs: ListedRun[];
   includedRunIds: string[];
   kind: SeriesKind;
   outcome: SeriesOutcome;
@@ -15,7 +14,7 @@ export interface SeriesSelection {
 }
 
 /** The series that `runs` form. Its kind follows the runs until the user chooses one. */
-export function useSeriesSelection(runs: Run[]): SeriesSelection {
+export function useSeriesSelection(runs: ListedRun[]): SeriesSelection {
   const [chosenKind, setKind] = useState<SeriesKind | null>(null);
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
   const analysed = useMemo(() => {

@@ -8,6 +8,7 @@ import { Screen } from '@/app/components/Screen';
 import { selectUserId } from '@/app/features/account/accountSlice';
 import { useDropAnother } from '@/app/features/capture/useDropAnother';
 import { useRunPermissions } from '@/app/features/library/hooks';
+import { ExportButton } from '@/app/features/report/export/ExportButton';
 import { RunSyncStatus } from '@/app/features/sync/RunSyncStatus';
 import { useFormat } from '@/app/i18n/useFormat';
 import { useAppSelector } from '@/app/store/hooks';
@@ -25,6 +26,7 @@ import { RunMenu } from './RunMenu';
 import { RunNotes } from './RunNotes';
 import { RunNotices } from './RunNotices';
 import { RunViewer } from './RunViewer';
+import { ViewsCard } from './ViewsCard';
 
 export function RunDetailScreen(): ReactElement {
   const { t } = useTranslation('runs');
@@ -78,7 +80,12 @@ function RunDetail({ run: storedRun, track, attachments }: LoadedRun): ReactElem
     <Screen
       title={format.runTitle(run)}
       subtitle={`${t('code', { code: run.displayCode })} · ${format.ball(run.params)}`}
-      headerActions={<RunMenu {...loadedRun} />}
+      headerActions={
+        <>
+          <ExportButton runs={[run]} />
+          <RunMenu {...loadedRun} />
+        </>
+      }
       footer={pendingStep ?? renderDropAnother('primary')}
     >
       <ResultCard run={run} />
@@ -88,6 +95,7 @@ function RunDetail({ run: storedRun, track, attachments }: LoadedRun): ReactElem
       {isAwaitingReview && !canReview && <Banner tone="neutral" icon="time" message={t('review.waiting')} />}
       <RunSyncStatus run={run} />
       <RunLinks {...loadedRun} />
+      <ViewsCard {...loadedRun} />
       <RunNotes run={run} />
       <RunFacts {...loadedRun} />
       <ParameterEditList edits={run.parameterEdits} />

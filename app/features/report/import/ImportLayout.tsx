@@ -23,6 +23,8 @@ interface ImportLayoutProps extends PropsWithChildren {
   saveLabel: string;
   /** When set, saving is disabled and this says why. */
   blocker?: string;
+  /** What will be saved, where the fields that decide it may be scrolled out of view. */
+  summary?: string;
   isSaving: boolean;
   onSave(): void;
 }
@@ -32,19 +34,21 @@ export function ImportLayout({
   fileDetail,
   saveLabel,
   blocker,
+  summary,
   isSaving,
   onSave,
   children,
 }: ImportLayoutProps): ReactElement {
   const { t } = useReportFormat();
+  const footerNote = blocker ?? summary;
   return (
     <Screen
       title={source.title}
       footer={
         <>
-          {blocker && (
+          {footerNote && (
             <Text variant="caption" color="textMuted" align="center">
-              {blocker}
+              {footerNote}
             </Text>
           )}
           <Button label={saveLabel} disabled={blocker !== undefined} isLoading={isSaving} onPress={onSave} />

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { ConditionsFields } from '@/app/components/conditions/ConditionsFields';
 import { type ConditionsForm, useConditionsForm } from '@/app/components/conditions/useConditionsForm';
@@ -12,6 +12,7 @@ import { useAction } from '@/app/store/useAction';
 import type { Conditions } from '@/types/parameters';
 import type { Run } from '@/types/run';
 import type { Table } from '@/utils/formats/readTable';
+import { conditionsSchema } from '@/utils/physics/conditionsSchema';
 
 import { FileImport, ImportFailure } from './FileImport';
 import { ImportLayout, type ImportSource } from './ImportLayout';
@@ -29,12 +30,12 @@ interface TableRunImportProps {
 /** Turns a position–time table and the set-up that the user enters into a run. */
 function TableRunImport({ source, table, form, onSaved }: TableRunImportProps): ReactElement {
   const reportFormat = useReportFormat();
-  const { t } = reportFormat;
+  const { t, format } = reportFormat;
   const { perform, isPending } = useAction();
   const presets = usePresets().data ?? [];
   const tableTrack = useTableTrack(table);
   const { outcome } = tableTrack;
-  const hasInvalidSetup = Object.keys(useFormState({ control: form.control }).errors).length > 0;
+  const setup = conditionsSchema.safeParse(useWatch({ control: form.control })).data;
 
   async function saveRun(conditions: Conditions): Promise<void> {
     if (outcome.status !== 'extracted') return;
@@ -49,9 +50,8 @@ function TableRunImport({ source, table, form, onSaved }: TableRunImportProps): 
       source={source}
       fileDetail={t('import.rowCount', { count: table.rows.length })}
       saveLabel={t('import.saveRun')}
-      blocker={
-        describeTableBlocker(reportFormat, outcome) ?? (hasInvalidSetup ? t('import.checkSetup') : undefined)
-      }
+      blocker={describeTableBlocker(reportFormat, outcome) ?? (setup ? undefined : t('import.checkSetup'))}
+      summary={setup && `${format.runTitle(setup)} · ${format.ball(setup.params)}`}
       isSaving={isPending}
       onSave={form.handleSubmit(saveRun)}
     >

@@ -39,7 +39,7 @@ export function renderValues(items: LabelledValue[]): Markup {
   </table>`;
 }
 
-export function renderTable({ header, rows }: Pick<TableModel, 'header'> & { rows: Content[][] }): Markup {
+export function renderTable({ header, rows }: { header: string[]; rows: Content[][] }): Markup {
   return html`<table>
     <thead>
       <tr>
@@ -63,4 +63,11 @@ export function renderHeadline({ label, value, suffix, details }: HeadlineModel)
     </div>
     <div>${renderValues(details)}</div>
   </section>`;
+}
+
+export function renderDataTable({ header, rows }: TableModel): Markup {
+  return renderTable({
+    header,
+    rows: rows.map(({ name, unit, figures }) => [unit ? `${name} (${unit})` : name, ...figures]),
+  });
 }

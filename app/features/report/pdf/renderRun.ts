@@ -16,6 +16,7 @@ import { describeRunHeadline, describeWorking } from '../working/describeWorking
 import { describeRecord, describeSetup, describeTrackCharts } from './describeRun';
 import {
   renderColumns,
+  renderDataTable,
   renderHeader,
   renderHeadline,
   renderNote,
@@ -109,7 +110,7 @@ function renderComparisons(
     typeof builtIn === 'string' ? imported : [{ ...builtIn, source: t('reference.builtIn') }, ...imported];
   const tableCheck = describeTableCheck(reportFormat, run);
   return html`${tableCheck && renderSection(`${t('tableCheck.heading')}: ${tableCheck.verdict.toLowerCase()}`, renderValues(tableCheck.values))}
-  ${references.map((reference) => renderSection(reference.source, renderTable(describeComparisonTable(reportFormat, run.analysis, reference))))}`;
+  ${references.map((reference) => renderSection(reference.source, renderDataTable(describeComparisonTable(reportFormat, run.analysis, reference))))}`;
 }
 
 export function renderRun(

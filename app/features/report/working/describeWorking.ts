@@ -40,7 +40,7 @@ export function describeRunHeadline({ t, format }: ReportFormat, run: AnalysedRu
     ...describeViscosityFigures(format, viscosityPaS, halfWidthPaS),
     details: [
       {
-        label: t(`common:results.${otherKind}`),
+        label: t(`working.${otherKind}`),
         value: other
           ? format.viscosity(other.viscosityPaS, other.halfWidthPaS)
           : t('common:results.noCorrection'),

@@ -1,0 +1,47 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/app/components/Card';
+import { LabelledValues } from '@/app/components/LabelledValues';
+import { SectionHeader } from '@/app/components/SectionHeader';
+import { Text } from '@/app/components/Text';
+import { useFormat } from '@/app/i18n/useFormat';
+import type { LabelledValue } from '@/types/report';
+import { compareViews } from '@/utils/analysis/compareViews';
+
+import type { LoadedRun } from './RunLoader';
+
+/** Each phone's speed for the same drop; nothing for a run that only one phone saw. */
+export function ViewsCard({ run, track, attachments }: LoadedRun): ReactElement | null {
+  const { t } = useTranslation(['runs', 'common']);
+  const format = useFormat();
+  const comparison = useMemo(() => compareViews(run, track, attachments.views), [run, track, attachments]);
+  if (comparison === null) return null;
+
+  const { views, relativeSpread, axisOffset } = comparison;
+  const items: LabelledValue[] = views.map(({ vTerminal, angleDeg }, index) => ({
+    label:
+      index === 0
+        ? t('views.thisPhone')
+        : `${t('views.otherPhone', { number: index + 1 })} · ${format.number(angleDeg, 0)}°`,
+    value: vTerminal === null ? t('common:results.insufficientData') : format.speed(vTerminal),
+  }));
+  if (relativeSpread !== null)
+    items.push({ label: t('views.agreement'), value: format.percent(relativeSpread) });
+  if (axisOffset)
+    items.push({ label: t('views.offset'), value: format.length(Math.hypot(axisOffset.x, axisOffset.y)) });
+
+  return (
+    <>
+      <SectionHeader title={t('views.title')} />
+      <Card>
+        <LabelledValues items={items} />
+        {axisOffset === null && (
+          <Text variant="caption" color="textMuted">
+            {t('views.tooClose')}
+          </Text>
+        )}
+      </Card>
+    </>
+  );
+}
