@@ -4,7 +4,7 @@ from httpx2 import Client
 
 from tests.support.classroom import Classroom
 from tests.support.sockets import Socket, SocketFactory
-from viscope.realtime import router
+from viscope.realtime import registry, router
 from viscope.realtime.connection import CloseCode
 from viscope_dev.realtime_payloads import DEVICE_ID, build_join
 
@@ -44,6 +44,18 @@ def test_unanswered_pings_time_the_connection_out(
     socket.authenticate(classroom.participant)
 
     assert socket.wait_for_close() == CloseCode.TIMED_OUT
+
+
+def test_one_token_holds_a_limited_number_of_connections(
+    open_socket: SocketFactory, classroom: Classroom, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setattr(registry, "MAX_CONNECTIONS_PER_CREDENTIAL", 1)
+    open_socket().authenticate(classroom.host)
+    socket = open_socket()
+
+    socket.send({"type": "auth", "token": classroom.host.token, "deviceId": DEVICE_ID})
+
+    assert socket.wait_for_close() == CloseCode.TRY_AGAIN_LATER
 
 
 def test_signing_out_closes_only_that_account(

@@ -184,11 +184,11 @@ def test_a_demotion_stops_the_points_at_once(classroom: Classroom, recorder: Soc
     path = f"/members/{classroom.participant.id}"
     classroom.request(classroom.host, "PATCH", path, {"role": "observer"})
 
-    recorder.send(build_run_state(classroom.id, "tracking"))
     recorder.send(build_points(classroom.id))
+    recorder.send(build_run_state(classroom.id, "tracking"))
 
     refusals = filter_messages(recorder.flush(), "error:role")
-    assert [event["refusedType"] for event in refusals] == ["run:state", "run:points"]
+    assert [event["refusedType"] for event in refusals] == ["run:points", "run:state"]
 
 
 def test_a_removed_member_receives_nothing_more(

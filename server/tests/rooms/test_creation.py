@@ -55,12 +55,12 @@ def test_one_request_opens_a_room_for_each_bench(client: TestClient, classroom: 
 def test_the_list_puts_closed_rooms_last(client: TestClient, classroom: Classroom) -> None:
     headers = classroom.host.headers
     body = {"name": "Bench 2", "taskId": classroom.task_id}
-    newer_id = read_json(client.post("/rooms", json=body, headers=headers))["id"]
-    client.patch(f"/rooms/{newer_id}", json={"state": "closed"}, headers=headers)
+    read_json(client.post("/rooms", json=body, headers=headers))
+    client.patch(f"/rooms/{classroom.id}", json={"state": "closed"}, headers=headers)
 
     rooms = client.get("/rooms", headers=headers).json()
 
     assert [(room["name"], room["memberCount"]) for room in rooms] == [
-        ("Bench 1", 3),
         ("Bench 2", 1),
+        ("Bench 1", 3),
     ]

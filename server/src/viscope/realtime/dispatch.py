@@ -1,12 +1,11 @@
+"""Branches on `message.type`, since `isinstance` on a model costs more than parsing a pose."""
+
 from pydantic import ValidationError
 
 from viscope.errors import ApiError, ForbiddenError, InvalidInputError, PayloadTooLargeError
 from viscope.realtime.client_messages import (
     MAX_MESSAGE_LENGTH,
-    AuthMessage,
     ClientMessage,
-    PairingAuthMessage,
-    PongMessage,
     RoomJoinMessage,
     RoomLeaveMessage,
     StreamMessage,
@@ -41,9 +40,9 @@ async def dispatch_message(hub: Hub, connection: Connection, payload: str | byte
     """Answers every refusal with an error message, and keeps the connection open."""
     try:
         message = parse_message(payload)
-        if isinstance(message, AuthMessage | PairingAuthMessage):
+        if message.type in ("auth", "auth:pairing"):
             raise InvalidInputError("This connection is authenticated already")
-        if not isinstance(message, PongMessage):
+        if message.type != "pong":
             await _handle_channel_message(hub, connection, message)
     except (InvalidInputError, PayloadTooLargeError) as error:
         connection.send(MessageErrorEvent(code=error.code, message=error.message))
@@ -53,7 +52,7 @@ async def _handle_channel_message(
     hub: Hub, connection: Connection, message: SubscriptionMessage | StreamMessage
 ) -> None:
     try:
-        if isinstance(message, SubscriptionMessage):
+        if message.type in ("room:join", "room:leave", "workstation:join"):
             await _change_subscription(hub, connection, message)
         else:
             await relay_message(hub, connection, message)
@@ -75,7 +74,7 @@ async def _change_subscription(
 ) -> None:
     if isinstance(connection.credential, PairingCredential):
         raise ForbiddenError("A pairing token only permits streaming to its workstation")
-    if isinstance(message, RoomLeaveMessage):
+    if message.type == "room:leave":
         hub.unsubscribe(connection, message.channel_id)
         return
     if (
@@ -85,7 +84,7 @@ async def _change_subscription(
         raise ForbiddenError(
             f"A connection joins at most {MAX_SUBSCRIPTIONS_PER_CONNECTION} channels"
         )
-    if isinstance(message, RoomJoinMessage):
+    if message.type == "room:join":
         subscription = Subscription(
             connection, message.channel_id, "room", message.receives_poses, message.receives_frames
         )

@@ -7,7 +7,6 @@ from redis.asyncio import Redis
 from redis.asyncio.client import PubSub
 from redis.asyncio.retry import Retry
 from redis.backoff import NoBackoff
-from redis.exceptions import RedisError
 
 from viscope.realtime.bus import EventHandler
 from viscope.realtime.bus_events import BusEvent, Resynchronization
@@ -47,8 +46,8 @@ class RedisBus:
         while True:
             try:
                 await self._exchange_events()
-            except* (RedisError, OSError) as errors:
-                logger.warning("redis_unavailable", error=repr(errors.exceptions[0]))
+            except* Exception as errors:
+                logger.warning("redis_bus_interrupted", error=repr(errors.exceptions[0]))
             self._is_connected = False
             self._pending_events.clear()
             await asyncio.sleep(RECONNECT_DELAY_S)

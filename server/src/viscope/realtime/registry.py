@@ -9,7 +9,13 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from viscope.auth.models import AuthSession
-from viscope.realtime.connection import AccountCredential, CloseCode, Connection, Subscription
+from viscope.realtime.connection import (
+    AccountCredential,
+    CloseCode,
+    Connection,
+    PairingCredential,
+    Subscription,
+)
 from viscope.realtime.database_runner import DatabaseRunner
 from viscope.realtime.presence import PresenceEntry, store_presences
 from viscope.rooms.pausing import update_host_pauses
@@ -17,6 +23,8 @@ from viscope.rooms.pausing import update_host_pauses
 SYNCHRONIZATION_INTERVAL_S = 10.0
 # Lets the joins of a whole class share a few transactions.
 MIN_SYNCHRONIZATION_GAP_S = 0.1
+# Each connection holds buffers. All phones of a class may share one pairing token.
+MAX_CONNECTIONS_PER_CREDENTIAL = 100
 
 logger = structlog.get_logger()
 
@@ -33,6 +41,10 @@ class ConnectionRegistry:
         self._database = database
         self._process_id = uuid4()
         self._is_outdated = asyncio.Event()
+
+    def has_capacity(self, credential: AccountCredential | PairingCredential) -> bool:
+        connection_count = sum(other.credential == credential for other in self.connections)
+        return connection_count < MAX_CONNECTIONS_PER_CREDENTIAL
 
     def request_synchronization(self) -> None:
         self._is_outdated.set()

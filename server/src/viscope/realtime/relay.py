@@ -3,11 +3,6 @@
 from viscope.errors import ForbiddenError, NotFoundError
 from viscope.realtime.bus_events import Broadcast, LossyStream
 from viscope.realtime.client_messages import (
-    FrameMessage,
-    MeshMessage,
-    PoseMessage,
-    RunPointsMessage,
-    RunStateMessage,
     StreamMessage,
 )
 from viscope.realtime.connection import Connection
@@ -24,7 +19,7 @@ from viscope.rooms.schemas import RoomDetail
 async def relay_message(hub: Hub, connection: Connection, message: StreamMessage) -> None:
     subscription = connection.subscriptions.get(message.channel_id)
     # Arm is decided on the latest state; the frequent messages must not wait for the database.
-    if subscription and (isinstance(message, RunStateMessage) or not subscription.is_verified):
+    if subscription and (message.type == "run:state" or not subscription.is_verified):
         await hub.wait_until_current(message.channel_id)
         subscription = connection.subscriptions.get(message.channel_id)
     if subscription is None or not subscription.is_verified:
@@ -37,15 +32,15 @@ async def relay_message(hub: Hub, connection: Connection, message: StreamMessage
     # Appending to the JSON object costs a fraction of building the event's model.
     text = f'{message.model_dump_json()[:-1]},"sender":{connection.sender_json}}}'
     lossy_stream: LossyStream | None = None
-    match message:
-        case PoseMessage() | FrameMessage():
+    match message.type:
+        case "pose" | "frame":
             lossy_stream = message.type
-        case MeshMessage():
+        case "mesh":
             lossy_stream = message.type
             _open_stream(connection, message).mesh_text = text
-        case RunStateMessage():
+        case "run:state":
             _open_stream(connection, message).record_state(message, text)
-        case RunPointsMessage():
+        case "run:points":
             _open_stream(connection, message).record_points(message, text)
     hub.bus.publish(Broadcast(message.channel_id, text, connection.id, None, lossy_stream))
 
@@ -59,7 +54,7 @@ def _open_stream(connection: Connection, message: StreamMessage) -> LiveStream:
 def _authorize_in_room(connection: Connection, room: RoomDetail, message: StreamMessage) -> None:
     if room.my_role is None:
         raise ForbiddenError(f"Only a member may send to room {room.id}")
-    if isinstance(message, RunStateMessage) and message.status != "idle":
+    if message.type == "run:state" and message.status != "idle":
         user_id, device_id = connection.sender.user_id, connection.sender.device_id
         if message.followed_run_id is not None:
             require_aligned_device(room, user_id, device_id)
@@ -69,7 +64,7 @@ def _authorize_in_room(connection: Connection, room: RoomDetail, message: Stream
             # A run that is in progress continues in a room that has paused or closed since Arm.
             require_recording_role(room)
             require_aligned_device(room, user_id, device_id)
-    elif isinstance(message, RunPointsMessage):
+    elif message.type == "run:points":
         run_state = _open_stream(connection, message).run_state
         if run_state is None or run_state.followed_run_id is None:
             require_recording_role(room)

@@ -56,6 +56,8 @@ async def _authenticate(
         return CloseCode.UNAUTHORIZED
     except SQLAlchemyError:
         return CloseCode.TRY_AGAIN_LATER
+    if not hub.registry.has_capacity(credential):
+        return CloseCode.TRY_AGAIN_LATER
     return Connection(sender, credential)
 
 

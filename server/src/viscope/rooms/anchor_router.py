@@ -26,7 +26,7 @@ router = APIRouter(prefix="/rooms/{roomId}", tags=["rooms"])
 def submit_anchor(
     room_id: RoomId, submission: AnchorSubmission, session: DatabaseSession, user: CurrentUser
 ) -> RoomDetail:
-    """Upload the calibration and its media first. A participant's replacement is a proposal."""
+    """The calibration must be uploaded. A participant's replacement is a proposal."""
     anchors.submit_anchor(session, user.id, room_id, submission)
     return get_room_detail(session, user.id, room_id)
 

@@ -52,6 +52,7 @@ def change_role(session: Session, room: Room, user_id: UUID, role: GuestRole) ->
     member.role = role
     if member.status == "removed":
         member.status = "active"
+    publish_access_revocation(session, room.id, user_id)
 
 
 def remove_member(session: Session, room: Room, user_id: UUID) -> None:

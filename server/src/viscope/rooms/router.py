@@ -41,7 +41,7 @@ def list_rooms(
     limit: Annotated[int, Query(ge=1, le=500)] = 200,
     offset: Annotated[int, Query(ge=0, le=1_000_000)] = 0,
 ) -> list[RoomSummary]:
-    """The caller's rooms: open ones first, then the newest first."""
+    """The caller's rooms: open ones first, then by task from the newest."""
     return list_joined_rooms(session, user.id, limit, offset)
 
 

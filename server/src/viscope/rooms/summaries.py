@@ -8,6 +8,7 @@ from viscope.rooms.access import select_joined_room_ids, select_readable_room_id
 from viscope.rooms.models import Room
 from viscope.rooms.records import RoomRecords, load_room_records
 from viscope.rooms.schemas import RoomSummary, UserReference
+from viscope.tasks.models import Task
 from viscope.tasks.schemas import TaskDescription
 
 
@@ -16,8 +17,9 @@ def list_joined_rooms(
 ) -> list[RoomSummary]:
     query = (
         select(Room.id)
+        .join(Room.task)
         .where(Room.id.in_(select_joined_room_ids(user_id)))
-        .order_by(Room.state != "open", Room.created_at.desc(), Room.id)
+        .order_by(Room.state != "open", Task.created_at.desc(), Room.created_at, Room.id)
     )
     room_ids = session.scalars(query.limit(limit).offset(offset)).all()
     return summarize_rooms(session, user_id, room_ids)
