@@ -37,7 +37,7 @@ class Cluster:
 
     def is_connected(self) -> bool:
         with Redis.from_url(self.redis.url) as client:
-            return client.pubsub_numsub(REDIS_CHANNEL) == [(REDIS_CHANNEL.encode(), 2)]
+            return bool(client.pubsub_numsub(REDIS_CHANNEL) == [(REDIS_CHANNEL.encode(), 2)])
 
 
 @pytest.fixture(scope="module")

@@ -40,10 +40,13 @@ async def dispatch_message(hub: Hub, connection: Connection, payload: str | byte
     """Answers every refusal with an error message, and keeps the connection open."""
     try:
         message = parse_message(payload)
-        if message.type in ("auth", "auth:pairing"):
-            raise InvalidInputError("This connection is authenticated already")
-        if message.type != "pong":
-            await _handle_channel_message(hub, connection, message)
+        match message.type:
+            case "auth" | "auth:pairing":
+                raise InvalidInputError("This connection is authenticated already")
+            case "pong":
+                return
+            case _:
+                await _handle_channel_message(hub, connection, message)
     except (InvalidInputError, PayloadTooLargeError) as error:
         connection.send(MessageErrorEvent(code=error.code, message=error.message))
 
@@ -52,10 +55,11 @@ async def _handle_channel_message(
     hub: Hub, connection: Connection, message: SubscriptionMessage | StreamMessage
 ) -> None:
     try:
-        if message.type in ("room:join", "room:leave", "workstation:join"):
-            await _change_subscription(hub, connection, message)
-        else:
-            await relay_message(hub, connection, message)
+        match message.type:
+            case "room:join" | "room:leave" | "workstation:join":
+                await _change_subscription(hub, connection, message)
+            case _:
+                await relay_message(hub, connection, message)
     except InvalidInputError:
         raise
     except ApiError as error:
