@@ -9,7 +9,12 @@ def create_room(host: ApiClient, name: str = "Bench 1") -> JsonObject:
         "name": name,
         "newSchoolName": "Example University",
         "newClassName": "Physics Lab",
-        "newTask": {"title": "Viscosity of glycerol", "dueDate": None, "conditions": None, "leadingResult": "ladenburg"},
+        "newTask": {
+            "title": "Viscosity of glycerol",
+            "dueDate": None,
+            "conditions": None,
+            "leadingResult": "ladenburg",
+        },
     }
     room: JsonObject = host.call("POST", "/rooms", body)
     return room

@@ -3,6 +3,7 @@ import sys
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from pathlib import Path
+from typing import Literal
 
 import httpx2
 from pydantic import SecretStr
@@ -69,9 +70,16 @@ class ServerProcess(ManagedProcess):
             yield session
 
     def create_client(self, display_name: str = "Student 1") -> ApiClient:
-        settings = Settings.model_construct(database_url=self.database_url, secret_key=SecretStr(SECRET_KEY))
+        settings = Settings.model_construct(
+            database_url=self.database_url, secret_key=SecretStr(SECRET_KEY)
+        )
         with self.open_session() as session:
             return ApiClient(self.http, insert_account(session, settings, display_name))
+
+    def read_memory_mb(self, field_name: Literal["VmRSS", "VmHWM"]) -> float:
+        """The current or the peak resident memory, from Linux's /proc."""
+        status = Path(f"/proc/{self.pid}/status").read_text()
+        return int(status.split(f"{field_name}:")[1].split()[0]) * 1024 / 1e6
 
     def __exit__(self, *_: object) -> None:
         self.http.close()

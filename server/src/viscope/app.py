@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 from anyio import CapacityLimiter, Semaphore, to_thread
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.responses import RedirectResponse
 from fastapi.staticfiles import StaticFiles
 from sqlalchemy.orm import sessionmaker
 
@@ -101,6 +102,7 @@ def create_app(settings: Settings, mailer: Mailer, media_store: MediaStore) -> F
     )
     if settings.workstation_directory is not None:
         app.mount("/workstation", StaticFiles(directory=settings.workstation_directory, html=True))
+        app.add_route("/", lambda _: RedirectResponse("/workstation/"))
     return app
 
 

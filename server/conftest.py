@@ -1,3 +1,5 @@
+"""Fixtures of tests/ and tests_infrastructure/."""
+
 import shutil
 from collections.abc import Iterator
 from pathlib import Path
