@@ -1,3 +1,4 @@
+import gzip
 import json
 import math
 from uuid import uuid4
@@ -15,8 +16,14 @@ RUN_PATH = f"/runs/{uuid4()}"
 BATCH_PATH = f"{RUN_PATH}/uploads/{uuid4()}/batches/0"
 
 
-def put_content(student: ApiClient, path: str, content: str | bytes) -> Response:
-    headers = {**student.account.headers, "Content-Type": "application/json"}
+def put_content(
+    student: ApiClient, path: str, content: str | bytes, encoding: str = "identity"
+) -> Response:
+    headers = {
+        **student.account.headers,
+        "Content-Type": "application/json",
+        "Content-Encoding": encoding,
+    }
     return student.http.put(path, content=content, headers=headers)
 
 
@@ -101,3 +108,21 @@ def test_only_configured_origins_may_read(
     response = client.get("/health", headers={"Origin": origin})
 
     assert ("Access-Control-Allow-Origin" in response.headers) == is_allowed
+
+
+def test_body_may_be_compressed(student: ApiClient) -> None:
+    upload = {"uploadId": str(uuid4()), "run": build_run(), "batchCount": 0}
+
+    response = put_content(student, RUN_PATH, gzip.compress(json.dumps(upload).encode()), "gzip")
+
+    assert response.json()["run"]["revision"] == 1
+
+
+def test_limit_applies_to_the_decompressed_body(student: ApiClient) -> None:
+    content = gzip.compress(b" " * (MAX_BODY_BYTES + 1))
+
+    assert get_refusal(put_content(student, RUN_PATH, content, "gzip")) == (413, "body")
+
+
+def test_corrupt_compressed_body_is_a_client_error(student: ApiClient) -> None:
+    assert put_content(student, RUN_PATH, b"not gzip", "gzip").status_code == 400

@@ -10,6 +10,7 @@ from viscope.database import acquire_lock
 from viscope.errors import ConflictError, ForbiddenError, NotFoundError
 from viscope.media.models import Media
 from viscope.media.schemas import MediaUpload
+from viscope.rooms.notifications import publish_calibration_change
 from viscope.runs.access import find_readable_run, lock_own_run
 from viscope.runs.models import Run
 from viscope.runs.notifications import announce_change
@@ -46,5 +47,7 @@ def attach_to_parent(session: Session, media: Media) -> None:
         announce_change(session, run)
     elif media.purpose == "referenceImage":
         session.get_one(Calibration, media.parent_id).reference_image_key = media.key
+        publish_calibration_change(session, media.parent_id)
     elif media.purpose == "scanMesh":
         session.get_one(Calibration, media.parent_id).scan_mesh_key = media.key
+        publish_calibration_change(session, media.parent_id)
