@@ -30,7 +30,7 @@ test('guide and set-up', async ({ page, captureScene }) => {
   await page.getByLabel('Liquid', { exact: true }).selectOption({ label: 'Unknown liquid' });
   await page.getByLabel('Name (optional)').fill('Sample 7 from the cupboard above the fume hood');
   await page.getByLabel('Liquid density').fill('9000');
-  await expect(page.getByText('Ball will not sink')).toBeVisible();
+  await expect(page.getByText('Ball will not sink', { exact: true })).toBeVisible();
   await captureScene('setup-invalid');
 });
 
@@ -38,6 +38,7 @@ test('calibration and capture', async ({ page, captureScene }) => {
   await openSetup(page);
   await fillSetup(page);
   await expect(getButton(page, 'Next')).toBeEnabled();
+  await expect(page.locator('canvas')).toHaveCount(2);
   await captureScene('calibration-scan');
   await completeStep(page, 'Scan the bench');
   await captureScene('calibration-base');

@@ -2,6 +2,7 @@ import type { CameraFrame, TrackingState } from '@/types/camera';
 import type { Pose, Size } from '@/types/geometry';
 import type { CrashReporter } from '@/types/services';
 import type { SpatialSession, SpatialSessionEvent, Unsubscribe } from '@/types/spatialSession';
+import { composePoses } from '@/utils/geometry/pose';
 
 /** How long tracking continues without a camera screen, so that the anchor survives a look at the result. */
 export const IDLE_TIMEOUT_MS = 5 * 60_000;
@@ -30,6 +31,7 @@ export class CameraController {
   private state = STOPPED_STATE;
   private readonly listeners = new Set<() => void>();
   private subscriptions: Unsubscribe[] = [];
+  private anchorPose: Pose | null = null;
   private referenceCount = 0;
   private idleTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -78,7 +80,15 @@ export class CameraController {
     const { subscriptions } = this;
     if (anchorId !== this.state.anchorId) this.update({ anchorId: null });
     await this.session.setAnchor(anchorPose);
+    this.anchorPose = anchorPose;
     if (subscriptions === this.subscriptions && this.state.status === 'running') this.update({ anchorId });
+  }
+
+  /** `offset` maps the new anchor to the current one, so the move holds however the world frame has drifted. */
+  async moveAnchor(offset: Pose): Promise<void> {
+    const { anchorId } = this.state;
+    if (anchorId === null || this.anchorPose === null) throw new Error('moveAnchor needs a tracked anchor.');
+    await this.setAnchor(anchorId, composePoses(this.anchorPose, offset));
   }
 
   /** Stops treating the current anchor as located. */
@@ -89,6 +99,7 @@ export class CameraController {
   private handleFrame({ trackingState, anchorPose, imageSize }: CameraFrame): void {
     const { state } = this;
     const isAnchorTracked = anchorPose !== null;
+    this.anchorPose = anchorPose;
     if (state.status === 'starting') {
       this.update({ status: 'running', imageSize, trackingState, isAnchorTracked });
     } else if (trackingState !== state.trackingState || isAnchorTracked !== state.isAnchorTracked) {

@@ -1,6 +1,5 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
-import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { CameraTopBar } from './CameraTopBar';
 import { useCamera, useCameraState } from './CameraProvider';
 import { type CameraAlternative, CameraUnavailable } from './CameraUnavailable';
 import { useCameraAccess } from './useCameraAccess';
+import { useRetainedCamera } from './useRetainedCamera';
 
 interface CameraGateProps extends PropsWithChildren {
   /** Replaces the explainer on a phone without AR, or with the camera blocked. */
@@ -39,8 +39,7 @@ function RunningCamera({ alternative, children }: Omit<CameraGateProps, 'fallbac
   const { colors } = useTheme();
   const camera = useCamera();
   const { status, imageSize } = useCameraState();
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  useEffect(() => camera.retain(), [camera]);
+  useRetainedCamera();
 
   if (status === 'failed')
     return <CameraUnavailable reason="failed" alternative={alternative} onResolve={() => camera.restart()} />;

@@ -5,7 +5,7 @@ import Svg, { Circle, G, Line, Polygon } from 'react-native-svg';
 import type { Viewport } from '@/app/components/camera/CameraViewport';
 import { getAnchorView, useLatestFrame } from '@/app/components/camera/useCameraFrames';
 import { useTheme } from '@/app/theme/ThemeProvider';
-import type { Pixel, Vector3 } from '@/types/geometry';
+import type { CameraView, Pixel, Vector3 } from '@/types/geometry';
 import type { RunParameters } from '@/types/parameters';
 import { projectPoint } from '@/utils/geometry/projection';
 import { ZERO_VECTOR } from '@/utils/geometry/vector';
@@ -13,6 +13,8 @@ import { ZERO_VECTOR } from '@/utils/geometry/vector';
 const RING_SEGMENT_COUNT = 36;
 /** Clears the foot of a usual measuring cylinder. */
 const RING_TO_TUBE_RADIUS = 2.6;
+/** On a shorter image, such as a thumbnail, the dots shrink. */
+const FULL_SIZE_HEIGHT = 500;
 
 interface BaseMarkerProps {
   viewport: Viewport;
@@ -21,11 +23,16 @@ interface BaseMarkerProps {
   directionEnd?: Vector3;
 }
 
-/** The anchor on the live image: a ring on the bench, the vertical axis, and the direction line. */
-export function BaseMarker({ viewport, params, directionEnd }: BaseMarkerProps): ReactElement | null {
-  const { colors } = useTheme();
+export function BaseMarker(props: BaseMarkerProps): ReactElement | null {
   const view = getAnchorView(useLatestFrame());
-  if (!view) return null;
+  return view && <ProjectedBaseMarker {...props} view={view} />;
+}
+
+/** The anchor as `view` sees it: a ring on the bench, the vertical axis, and the direction line. */
+export function ProjectedBaseMarker(props: BaseMarkerProps & { view: CameraView }): ReactElement | null {
+  const { viewport, params, directionEnd, view } = props;
+  const { colors } = useTheme();
+  const sizeRatio = Math.min(1, viewport.viewSize.height / FULL_SIZE_HEIGHT);
 
   const projectToView = (point: Vector3): Pixel | null => {
     const pixel = projectPoint(view, point);
@@ -58,18 +65,18 @@ export function BaseMarker({ viewport, params, directionEnd }: BaseMarkerProps):
         {end && (
           <G>
             <Line {...fromCentre} x2={end.x} y2={end.y} strokeWidth={3} />
-            <Circle cx={end.x} cy={end.y} r={22} fill={colors.onCamera} fillOpacity={0.3} />
+            <Circle cx={end.x} cy={end.y} r={22 * sizeRatio} fill={colors.onCamera} fillOpacity={0.3} />
             <Circle
               cx={end.x}
               cy={end.y}
-              r={11}
+              r={11 * sizeRatio}
               fill={colors.primary}
               stroke={colors.onCamera}
               strokeWidth={3}
             />
           </G>
         )}
-        <Circle cx={centre.x} cy={centre.y} r={7} fill={colors.onCamera} />
+        <Circle cx={centre.x} cy={centre.y} r={7 * sizeRatio} fill={colors.onCamera} />
       </Svg>
     </View>
   );

@@ -23,7 +23,7 @@ interface CalibrationFlowProps {
   conditions: Conditions;
   /** Back from the first step. */
   onExit(): void;
-  onCalibrated(base: CalibratedBase): Promise<void>;
+  onCalibrated(base: Omit<CalibratedBase, 'roomId'>): Promise<void>;
 }
 
 export function CalibrationFlow({ conditions, onExit, onCalibrated }: CalibrationFlowProps): ReactElement {

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCamera, useCameraState } from '@/app/components/camera/CameraProvider';
@@ -9,7 +9,6 @@ import { Stack } from '@/app/components/Stack';
 import { useServices } from '@/app/services/ServicesProvider';
 import type { Pixel, Vector3 } from '@/types/geometry';
 import type { RunParameters } from '@/types/parameters';
-import { composePoses } from '@/utils/geometry/pose';
 import { intersectPlane, unprojectPixel } from '@/utils/geometry/projection';
 import { createRotation, rotateVector } from '@/utils/geometry/quaternion';
 import { clamp } from '@/utils/geometry/scalar';
@@ -30,8 +29,6 @@ interface DirectionStepProps extends StepProps, PropsWithChildren {
   anchorId: string;
   params: RunParameters;
   hint: string;
-  /** Shown on the left of the image. */
-  leading?: ReactNode;
   /** Called once the anchor's +x axis follows the line. */
   onNext(): void;
 }
@@ -59,14 +56,9 @@ export function DirectionStep(props: DirectionStepProps): ReactElement {
   }
 
   async function applyDirection(): Promise<void> {
-    const anchorPose = frameRef.current?.anchorPose;
-    if (!anchorPose) return;
     const heading = createRotation(ANCHOR_UP, Math.atan2(end.y, end.x));
     try {
-      await camera.setAnchor(
-        anchorId,
-        composePoses(anchorPose, { position: ZERO_VECTOR, orientation: heading }),
-      );
+      await camera.moveAnchor({ position: ZERO_VECTOR, orientation: heading });
       onNext();
     } catch (error) {
       crashReporter.reportError(error);

@@ -15,6 +15,8 @@ import { radius, typography } from '@/app/theme/tokens';
 export interface StepProps {
   progress: { index: number; count: number };
   onBack(): void;
+  /** Shown on the left of the image. */
+  leading?: ReactNode;
 }
 
 interface StepLayoutProps extends StepProps, PropsWithChildren {
@@ -23,10 +25,9 @@ interface StepLayoutProps extends StepProps, PropsWithChildren {
   /** Replaces the hint. */
   problem?: string | null;
   action: ButtonProps;
-  /** Controls on the left of the image; `children` go on the right. */
-  leading?: ReactNode;
 }
 
+/** `children` go on the right of the image. */
 export function StepLayout(props: StepLayoutProps): ReactElement {
   const { progress, onBack, title, hint, problem, action, leading, children } = props;
   const { t } = useTranslation();

@@ -4,16 +4,21 @@ import type { ReactElement } from 'react';
 import { CameraGate } from '@/app/components/camera/CameraGate';
 import { CameraViewport } from '@/app/components/camera/CameraViewport';
 import { selectBench } from '@/app/features/setup/benchSlice';
-import { getRunStepHref, useRoomIdParam } from '@/app/features/setup/runRoutes';
+import { useRoomIdParam } from '@/app/features/setup/runRoutes';
 import { useAppSelector } from '@/app/store/hooks';
 
 import { CaptureView } from './CaptureView';
+import { RoomCaptureScreen } from './room/RoomCaptureScreen';
 
 export function CaptureScreen(): ReactElement {
   const roomId = useRoomIdParam();
+  return roomId === null ? <SoloCaptureScreen /> : <RoomCaptureScreen roomId={roomId} />;
+}
+
+function SoloCaptureScreen(): ReactElement {
   const { setup, base } = useAppSelector(selectBench);
-  if (setup?.roomId !== roomId) return <Redirect href={getRunStepHref('/setup', roomId)} />;
-  if (!base) return <Redirect href={getRunStepHref('/calibrate', roomId)} />;
+  if (setup?.roomId !== null) return <Redirect href="/setup" />;
+  if (!base) return <Redirect href="/calibrate" />;
   return (
     <CameraGate>
       <CameraViewport>

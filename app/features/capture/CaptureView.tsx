@@ -7,9 +7,11 @@ import { useQualityText } from '@/app/features/calibration/QualityMeter';
 import { type CalibratedBase, type RunSetup, selectBench } from '@/app/features/setup/benchSlice';
 import { confirmSetup } from '@/app/features/setup/lastConditions';
 import { getRunStepHref } from '@/app/features/setup/runRoutes';
+import { useErrorMessage } from '@/app/services/api/useErrorMessage';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
 
 import { CapturePanel, type CaptureProblem, PanelLink } from './CapturePanel';
+import { useRoomPublisher } from './room/useRoomPublisher';
 import type { ShutterButtonProps } from './ShutterButton';
 import { DropCounter } from './SpeedCard';
 import { TemperatureSheet } from './TemperatureSheet';
@@ -17,14 +19,23 @@ import { TrackingLayers } from './TrackingLayers';
 import { useBaseProblem } from './useBaseProblem';
 import { useCaptureObservers } from './useCaptureObservers';
 import { useCaptureStatus, useDropTracker } from './useDropTracker';
-import { useRunRecording } from './useRunRecording';
+import { type RecordingRules, useRunRecording } from './useRunRecording';
+
+/** What a room adds to the capture screen. */
+export interface RoomCapture extends RecordingRules {
+  /** Blocks Arm. */
+  problem: CaptureProblem | null;
+  onCalibrate(): void;
+  onBusyChange(isBusy: boolean): void;
+}
 
 interface CaptureViewProps {
+  room?: RoomCapture;
   setup: RunSetup;
   base: CalibratedBase;
 }
 
-export function CaptureView({ setup, base }: CaptureViewProps): ReactElement {
+export function CaptureView({ setup, base, room }: CaptureViewProps): ReactElement {
   const { conditions, roomId } = setup;
   const { t } = useTranslation(['capture', 'common']);
   const dispatch = useAppDispatch();
@@ -32,19 +43,25 @@ export function CaptureView({ setup, base }: CaptureViewProps): ReactElement {
   const [isAskingTemperature, setIsAskingTemperature] = useState(!isTemperatureConfirmed);
   const tracker = useDropTracker(conditions, base.scaleMarks);
   const status = useCaptureStatus(tracker);
-  const { recorder, state, record } = useRunRecording(tracker);
+  const { recorder, state, record } = useRunRecording(tracker, room);
   const { quality, problem: baseProblem } = useBaseProblem(base, conditions);
   const qualityText = useQualityText(quality);
+  const getErrorMessage = useErrorMessage();
+  useRoomPublisher(roomId, recorder, { conditions, scaleMarks: base.scaleMarks, followedRunId: null });
   useCaptureObservers(recorder);
 
   useEffect(() => {
     if (status === 'done') void notificationAsync(NotificationFeedbackType.Success);
   }, [status]);
 
-  const isIdle = state.kind === 'ready' || state.kind === 'storageFull' || state.kind === 'armFailed';
+  const isIdle = state.kind !== 'recording' && state.kind !== 'saving' && state.kind !== 'saveFailed';
+  const armProblem = baseProblem ?? room?.problem ?? null;
+  const onBusyChange = room?.onBusyChange;
+  useEffect(() => onBusyChange?.(!isIdle), [onBusyChange, isIdle]);
 
   function getProblem(): CaptureProblem | null {
-    if (isIdle && baseProblem) return baseProblem;
+    if (isIdle && armProblem) return armProblem;
+    if (state.kind === 'refused') return getErrorMessage(state.error);
     if (state.kind === 'ready' || state.kind === 'recording' || state.kind === 'saving') return null;
     return {
       title: t(`problems.${state.kind}.title`),
@@ -59,7 +76,7 @@ export function CaptureView({ setup, base }: CaptureViewProps): ReactElement {
       return {
         variant: 'start',
         label: t('arm'),
-        disabled: !isIdle || baseProblem !== null,
+        disabled: !isIdle || armProblem !== null,
         onPress: () => (isTemperatureConfirmed ? void record(setup, base) : setIsAskingTemperature(true)),
       };
     }
@@ -82,7 +99,7 @@ export function CaptureView({ setup, base }: CaptureViewProps): ReactElement {
             <PanelLink
               label={t('calibrate')}
               caption={t('quality', { quality: qualityText })}
-              onPress={() => router.replace(getRunStepHref('/calibrate', roomId))}
+              onPress={room?.onCalibrate ?? (() => router.replace('/calibrate'))}
             />
           ) : (
             <DropCounter subscribe={tracker.subscribeToUpdates} />

@@ -106,7 +106,15 @@ function Trail({ tracker }: Pick<OverlayProps, 'tracker'>): ReactElement {
       {dots.map(({ x, y }) => (
         <View
           key={y}
-          style={[styles.dot, { left: `${100 * x}%`, top: `${100 * y}%`, borderColor: colors.primary }]}
+          style={[
+            styles.dot,
+            {
+              left: `${100 * x}%`,
+              top: `${100 * y}%`,
+              backgroundColor: colors.primary,
+              borderColor: colors.onPrimary,
+            },
+          ]}
         />
       ))}
     </>
@@ -123,7 +131,7 @@ const styles = StyleSheet.create({
     width: 7,
     height: 7,
     margin: -3.5,
-    borderWidth: 1.5,
+    borderWidth: 0.75,
     borderRadius: radius.pill,
   },
 });

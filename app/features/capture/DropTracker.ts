@@ -36,7 +36,7 @@ export class DropTracker {
 
   private detector: Detector;
   private status: CaptureStatus = 'idle';
-  private originMs = 0;
+  private originMs: number | null = null;
   private cropRegion: Rectangle | null = null;
   private camera: CameraSample | null = null;
   private pendingData = createPendingData();
@@ -72,8 +72,8 @@ export class DropTracker {
     return () => this.updateListeners.delete(listener);
   };
 
-  /** `originMs` is the session time that becomes 0 in the drop's points and events. */
-  arm(originMs: number): void {
+  /** `originMs` is the session time that becomes 0 in the drop's points and events; by default the next frame's. */
+  arm(originMs: number | null = null): void {
     this.originMs = originMs;
     this.detector.arm();
     this.status = 'armed';
@@ -83,7 +83,7 @@ export class DropTracker {
   /** Ends the drop with a `stop` event, unless it has ended already. */
   stop(): void {
     if (this.status === 'idle' || this.status === 'done') return;
-    this.pendingData.events.push({ tMs: this.frameTimeMs - this.originMs, kind: 'stop' });
+    this.pendingData.events.push(this.shiftTime({ tMs: this.frameTimeMs, kind: 'stop' as const }));
     this.status = 'done';
     this.emitUpdate();
   }
@@ -98,6 +98,7 @@ export class DropTracker {
 
   private processFrame(frame: CameraFrame): void {
     this.frameTimeMs = frame.tMs;
+    this.originMs ??= frame.tMs;
     if (this.status === 'done') return;
 
     const result = this.detector.processFrame(frame);
@@ -122,7 +123,7 @@ export class DropTracker {
 
   private shiftTime = <Sample extends { tMs: number }>(sample: Sample): Sample => ({
     ...sample,
-    tMs: sample.tMs - this.originMs,
+    tMs: sample.tMs - (this.originMs ?? sample.tMs),
   });
 
   private setCropRegion(region: Rectangle | null): void {

@@ -7,7 +7,8 @@ const FORMAT_VERSION = 1;
 export type RunHeader = Pick<
   Run,
   'id' | 'params' | 'liquid' | 'roomId' | 'calibrationId' | 'scaleMarks' | 'startedAt'
->;
+> &
+  Partial<Pick<Run, 'leadingResult'>>;
 
 export interface RecordedDrop {
   header: RunHeader;

@@ -11,6 +11,7 @@ import { getRunVideoPath } from '@/app/features/library/paths';
 import { type CalibratedBase, dropSaved, type RunSetup } from '@/app/features/setup/benchSlice';
 import { useServices } from '@/app/services/ServicesProvider';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
+import type { LeadingResult } from '@/types/run';
 
 import { discardDrop, getJournalPath, isDropEmpty, recoverDrop, saveDrop } from './dropThunks';
 import type { DropTracker } from './DropTracker';
@@ -19,7 +20,15 @@ import { type RecordingOutcome, RunRecorder, StorageFullError } from './RunRecor
 
 export type RecordingState =
   | { kind: 'ready' | 'recording' | 'saving' | 'storageFull' | 'armFailed' }
+  | { kind: 'refused'; error: unknown }
   | { kind: 'saveFailed'; retry(): void };
+
+/** What a room adds to a recording. */
+export interface RecordingRules {
+  leadingResult: LeadingResult;
+  /** Rejects when the server refuses the drop. */
+  authorise(): Promise<unknown>;
+}
 
 export interface RunRecording {
   recorder: RunRecorder;
@@ -28,7 +37,7 @@ export interface RunRecording {
   record(setup: RunSetup, base: CalibratedBase): Promise<void>;
 }
 
-export function useRunRecording(tracker: DropTracker): RunRecording {
+export function useRunRecording(tracker: DropTracker, rules?: RecordingRules): RunRecording {
   const { t } = useTranslation('capture');
   const { spatialSession, fileStore, crashReporter } = useServices();
   const dispatch = useAppDispatch();
@@ -90,10 +99,16 @@ export function useRunRecording(tracker: DropTracker): RunRecording {
       roomId,
       calibrationId,
       scaleMarks,
+      ...(rules && { leadingResult: rules.leadingResult }),
       startedAt: new Date().toISOString(),
     };
     const imageSize = camera.getState().imageSize ?? scaleMarks.imageSize;
     setState({ kind: 'recording' });
+    try {
+      await rules?.authorise();
+    } catch (error) {
+      return setState({ kind: 'refused', error });
+    }
     try {
       // A drop whose save failed earlier is still in the journal, which this one replaces.
       await dispatch(recoverDrop());

@@ -23,7 +23,7 @@ export function FallForecast({ conditions }: { conditions: Conditions }): ReactE
       <Banner
         tone={isTooFast ? 'warning' : 'primary'}
         icon="speedometer-outline"
-        title={t('forecast.title', { duration: format.duration(Number(durationMs.toPrecision(2))) })}
+        title={t('forecast.title', { seconds: format.significant(durationMs / 1000, 2) })}
         message={t(isTooFast ? 'forecast.tooFast' : 'forecast.advice')}
       />
       {fall.warnings.map((warning) => (

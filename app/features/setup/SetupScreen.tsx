@@ -6,6 +6,7 @@ import { Button } from '@/app/components/Button';
 import { ButtonRow } from '@/app/components/ButtonRow';
 import { CameraUnavailable } from '@/app/components/camera/CameraUnavailable';
 import { useArSupport } from '@/app/components/camera/useArSupport';
+import { useConditionsErrorText } from '@/app/components/conditions/ConditionField';
 import { ConditionsFields } from '@/app/components/conditions/ConditionsFields';
 import { useConditionsForm } from '@/app/components/conditions/useConditionsForm';
 import { IconButton } from '@/app/components/IconButton';
@@ -14,6 +15,7 @@ import { SkeletonList } from '@/app/components/Skeleton';
 import { Text } from '@/app/components/Text';
 import { useDiscardGuard } from '@/app/components/useDiscardGuard';
 import { usePresets } from '@/app/features/library/hooks';
+import { useRoom } from '@/app/features/rooms/roomHooks';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
 import { usePersistedRecord } from '@/app/store/usePersistedRecord';
 import type { Conditions } from '@/types/parameters';
@@ -27,18 +29,28 @@ import { useLocatedBase } from './useLocatedBase';
 
 export function SetupScreen(): ReactElement {
   const { t } = useTranslation('setup');
-  const { draft } = useAppSelector(selectBench);
+  const { draft, setup } = useAppSelector(selectBench);
+  const roomId = useRoomIdParam();
+  const room = useRoom(roomId);
   const lastConditions = usePersistedRecord(lastConditionsRecord);
 
   if (useArSupport() === false) return <CameraUnavailable reason="unsupported" />;
-  if (lastConditions.isLoading) {
+  if (lastConditions.isLoading || room.isLoading) {
     return (
       <Screen title={t('title')}>
         <SkeletonList rowCount={5} />
       </Screen>
     );
   }
-  return <SetupForm initialConditions={draft ?? lastConditions.value ?? DEFAULT_CONDITIONS} />;
+  const currentConditions = setup?.roomId === roomId ? setup.conditions : null;
+  const roomConditions = room.data?.anchor?.conditions ?? room.data?.task.conditions;
+  return (
+    <SetupForm
+      initialConditions={
+        draft ?? currentConditions ?? roomConditions ?? lastConditions.value ?? DEFAULT_CONDITIONS
+      }
+    />
+  );
 }
 
 function SetupForm({ initialConditions }: { initialConditions: Conditions }): ReactElement {
@@ -51,7 +63,9 @@ function SetupForm({ initialConditions }: { initialConditions: Conditions }): Re
   const form = useConditionsForm(initialConditions);
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
-  const conditions = conditionsSchema.safeParse(form.getValues()).data;
+  const getErrorText = useConditionsErrorText();
+
+  const { data: conditions, error } = conditionsSchema.safeParse(form.getValues());
   const isCalibrated = base !== null && setup !== null && isSameColumn(setup.conditions, form.getValues());
 
   function continueTo(pathname: '/calibrate' | '/capture'): void {
@@ -65,9 +79,9 @@ function SetupForm({ initialConditions }: { initialConditions: Conditions }): Re
   const primaryStep = isCalibrated || roomId !== null ? '/capture' : '/calibrate';
   const footer = (
     <>
-      {!conditions && (
+      {error && (
         <Text variant="caption" color="danger" align="center">
-          {t('fixErrors')}
+          {t('fixErrors', { error: getErrorText(error.issues[0].message) })}
         </Text>
       )}
       <ButtonRow>

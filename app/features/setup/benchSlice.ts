@@ -15,6 +15,8 @@ export interface RunSetup {
 export interface CalibratedBase {
   calibrationId: string;
   anchorId: string;
+  /** The room that it was calibrated or restored for. */
+  roomId: string | null;
   scaleMarks: ScaleMarks;
   /** At the moment that the scale marks were set. */
   trackingState: TrackingState;
@@ -41,7 +43,7 @@ export function isSameColumn(a: Conditions, b: Conditions): boolean {
 }
 
 function applySetup(state: BenchState, setup: RunSetup): void {
-  if (state.setup && !isSameColumn(state.setup.conditions, setup.conditions)) state.base = null;
+  if (!state.setup || !isSameColumn(state.setup.conditions, setup.conditions)) state.base = null;
   state.setup = setup;
   state.draft = null;
 }
@@ -64,6 +66,16 @@ export const benchSlice = createSlice({
     baseCalibrated(state, action: PayloadAction<CalibratedBase>) {
       state.base = action.payload;
     },
+    /** `setup` is null for an observer, who has no drop of their own to repeat. */
+    baseRestored(state, action: PayloadAction<{ base: CalibratedBase; setup: RunSetup | null }>) {
+      const { base, setup } = action.payload;
+      if (state.setup?.roomId !== base.roomId) state.isTemperatureConfirmed = false;
+      state.setup = setup;
+      state.base = base;
+    },
+    setupMadeSolo(state) {
+      if (state.setup) state.setup.roomId = null;
+    },
     dropSaved(state) {
       state.isTemperatureConfirmed = false;
     },
@@ -72,5 +84,13 @@ export const benchSlice = createSlice({
   selectors: { selectBench: (state) => state },
 }).injectInto(rootReducer);
 
-export const { draftSet, setupConfirmed, setupRepeated, baseCalibrated, dropSaved } = benchSlice.actions;
+export const {
+  draftSet,
+  setupConfirmed,
+  setupRepeated,
+  baseCalibrated,
+  baseRestored,
+  setupMadeSolo,
+  dropSaved,
+} = benchSlice.actions;
 export const { selectBench } = benchSlice.selectors;

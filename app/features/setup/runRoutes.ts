@@ -5,6 +5,14 @@ export function getRunStepHref(pathname: '/setup' | '/calibrate' | '/capture', r
   return { pathname, params: roomId === null ? {} : { roomId } };
 }
 
+export function getRestoreHref(roomId: string): Href {
+  return { pathname: '/rooms/[roomId]/restore', params: { roomId } };
+}
+
 export function useRoomIdParam(): string | null {
   return useLocalSearchParams<{ roomId?: string }>().roomId ?? null;
+}
+
+export function getWatchHref(roomId: string): Href {
+  return { pathname: '/capture', params: { roomId, mode: 'watch' } };
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { selectHasProfile } from '@/app/features/account/accountSlice';
+import { usePendingViews } from '@/app/features/capture/room/usePendingViews';
 import { useRunRecovery } from '@/app/features/capture/useRunRecovery';
 import { BackgroundTasks } from '@/app/features/sync/BackgroundTasks';
 import { useAppSelector } from '@/app/store/hooks';
@@ -16,6 +17,7 @@ export function RootLayout(): ReactElement {
   const hasProfile = useAppSelector(selectHasProfile);
   const isMotionReduced = useReducedMotion();
   useRunRecovery();
+  usePendingViews();
   return (
     <>
       <BackgroundTasks />

@@ -63,6 +63,16 @@ export const calibration = {
       right: 'Move the handle right',
     },
   },
+  replace: {
+    title: 'Replace the shared anchor?',
+    message: 'Every other phone in the room will have to align again.',
+    confirm: 'Replace',
+  },
+  propose: {
+    title: 'Ask the host to replace the anchor?',
+    message: 'The room already has a shared anchor. You can record with this one once the host approves it.',
+    confirm: 'Ask the host',
+  },
   reference: {
     title: 'Capture the reference image',
     hint: 'Keep the base and the bench around it in view. The picture lets any phone find this spot again.',

@@ -18,7 +18,7 @@ export const guide = {
     },
     temperature: {
       title: 'Read the temperature',
-      text: 'Measure it in the liquid before every drop. One degree changes the viscosity of glycerol or castor oil by 8 to 9 %.',
+      text: 'Measure it in the liquid before every drop. One degree changes the viscosity of glycerol or castor oil by 8 to 9 %.',
     },
     axis: {
       title: 'Drop on the axis',

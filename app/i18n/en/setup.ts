@@ -4,7 +4,7 @@ export const setup = {
   calibrate: 'Scan and calibrate',
   recalibrate: 'Calibrate again',
   continue: 'Open capture',
-  fixErrors: 'Correct the marked values to continue.',
+  fixErrors: 'To continue, correct the marked value: {{error}}',
   liquid: {
     custom: 'Custom values',
     unknown: 'Unknown liquid',
@@ -15,7 +15,7 @@ export const setup = {
     tempCoeffHint: 'How fast the liquid thins as it warms. It does not affect the measured result.',
     refractiveIndexHint: 'Use 1.47 if unsure.',
     temperatureHint: 'Read it in the liquid, just before the drop.',
-    temperatureHintWithDensity: 'Read it in the liquid. Density at this temperature: {{density}}.',
+    temperatureHintWithDensity: 'Read it in the liquid. Density: {{density}}.',
   },
   ball: {
     material: 'Ball material',
@@ -27,10 +27,10 @@ export const setup = {
   cylinder: {
     title: 'Cylinder',
     heightHint:
-      'Measure the height with a ruler, from the inside of the bottom to the surface. It sets the scale: 1 % here is 1 % in the result.',
+      'Measure the height with a ruler, from the inside of the bottom to the surface. It sets the scale: 1 % here is 1 % in the result.',
   },
   forecast: {
-    title: 'Expect a fall of about {{duration}}',
+    title: 'Expect a fall of about {{seconds}} s',
     advice: 'Release the ball on the axis, just above the surface. A drop guide helps.',
     tooFast: 'That is too quick to track well. Try a smaller or lighter ball.',
   },

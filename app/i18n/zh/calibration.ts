@@ -54,6 +54,12 @@ export const calibration: typeof english = {
     handles: { topPixel: '液面标记点', bottomPixel: '筒底标记点' },
     nudge: { up: '上移标记点', down: '下移标记点', left: '左移标记点', right: '右移标记点' },
   },
+  replace: { title: '替换共享锚点？', message: '房间内的其他手机都需要重新对齐。', confirm: '替换' },
+  propose: {
+    title: '请求主持人替换锚点？',
+    message: '房间已有共享锚点。主持人批准后，你就可以使用这个锚点录制。',
+    confirm: '请求主持人',
+  },
   reference: {
     title: '拍摄参考图像',
     hint: '让底座及其周围的台面都在画面内。任何手机都能凭这张图找回此位置。',

@@ -17,7 +17,7 @@ export const guide: typeof english = {
     height: { title: '测量液柱高度', text: '用直尺从筒内底面量到液面。Viscope 以这个长度作为标尺。' },
     temperature: {
       title: '读取温度',
-      text: '每次落球前都要测量液体内的温度。温度每差一度，甘油或蓖麻油的黏度就变化 8 % 到 9 %。',
+      text: '每次落球前都要测量液体内的温度。温度每差一度，甘油或蓖麻油的黏度就变化 8 % 到 9 %。',
     },
     axis: {
       title: '沿轴线落球',

@@ -6,7 +6,7 @@ export const setup: typeof english = {
   calibrate: '扫描并标定',
   recalibrate: '重新标定',
   continue: '开始采集',
-  fixErrors: '请先更正标出的数值。',
+  fixErrors: '请先更正标出的数值：{{error}}',
   liquid: {
     custom: '自定义数值',
     unknown: '未知液体',
@@ -26,9 +26,9 @@ export const setup: typeof english = {
     mass: '单个小球的质量',
     massHint: '一次称十个再除以十，密度会自动算出。',
   },
-  cylinder: { title: '量筒', heightHint: '用直尺从筒内底面量到液面。它决定标尺：这里差 1 %，结果就差 1 %。' },
+  cylinder: { title: '量筒', heightHint: '用直尺从筒内底面量到液面。它决定标尺：这里差 1 %，结果就差 1 %。' },
   forecast: {
-    title: '预计下落约 {{duration}}',
+    title: '预计下落约 {{seconds}} 秒',
     advice: '在液面正上方沿轴线释放小球，最好使用落球导管。',
     tooFast: '下落太快，难以跟踪。请换用更小或更轻的小球。',
   },

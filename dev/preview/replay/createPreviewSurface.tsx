@@ -6,12 +6,13 @@ const CANVAS_STYLE = { position: 'absolute', width: '100%', height: '100%', obje
 interface PreviewSurface {
   CameraPreview: ComponentType<ViewProps>;
   /** Shows `image` in every mounted `CameraPreview`. */
-  showImage(image: OffscreenCanvas): void;
+  showImage(image: OffscreenCanvas, frameIndex: number): void;
 }
 
 export function createPreviewSurface(): PreviewSurface {
   const canvases = new Set<HTMLCanvasElement>();
   let currentImage: OffscreenCanvas | null = null;
+  let currentFrameIndex = 0;
 
   function paintCanvas(canvas: HTMLCanvasElement): void {
     if (!currentImage) return;
@@ -20,6 +21,7 @@ export function createPreviewSurface(): PreviewSurface {
       canvas.height = currentImage.height;
     }
     canvas.getContext('2d')?.drawImage(currentImage, 0, 0);
+    canvas.dataset.frameIndex = String(currentFrameIndex);
   }
 
   function attachCanvas(canvas: HTMLCanvasElement): () => void {
@@ -38,7 +40,8 @@ export function createPreviewSurface(): PreviewSurface {
 
   return {
     CameraPreview,
-    showImage(image) {
+    showImage(image, frameIndex) {
+      currentFrameIndex = frameIndex;
       currentImage = image;
       canvases.forEach(paintCanvas);
     },

@@ -46,7 +46,7 @@ export function createReplaySession({ fileStore }: { fileStore: FileStore }): Sp
   function emitFrame(hasImageChanged: boolean): void {
     const { source, context, frameIndex, tMs } = getPlayer();
     const { isInterrupted, trackingState } = getScenario();
-    if (hasImageChanged) surface.showImage(context.canvas);
+    if (hasImageChanged) surface.showImage(context.canvas, frameIndex);
     if (isInterrupted) return;
     const imageBounds = { x: 0, y: 0, ...source.clip.image };
     const luma = readLuma(

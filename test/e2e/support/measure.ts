@@ -97,6 +97,17 @@ export async function recordDrop(page: Page) {
   return waitForRunDetail(page);
 }
 
+/** With the scenario's `noBall` detector: films most of the fall, stops, and keeps the video. */
+export async function recordUntrackedDrop(page: Page) {
+  await setScenario(page, { pausedFrameIndex: 140 });
+  await getButton(page, 'Arm').click();
+  await page.locator('canvas[data-frame-index="140"]').waitFor({ timeout: DROP_TIMEOUT_MS });
+  await getButton(page, 'Stop').click();
+  await resumeDrop(page);
+  await getButton(page, 'Keep the video').click();
+  return waitForRunDetail(page);
+}
+
 /** From Home to the detail screen of a new solo run, whose id it resolves to. */
 export async function recordRun(page: Page, values: Record<string, string> = {}) {
   await openSetup(page);

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/app/components/ListGroup';
+import { ListRow } from '@/app/components/ListRow';
+import { useQualityText } from '@/app/features/calibration/QualityMeter';
+import { useFormat } from '@/app/i18n/useFormat';
+import type { RestoreOutcome } from '@/types/restore';
+import { MIN_EXACT_CONFIDENCE } from '@/utils/vision/restore/restoreCalibration';
+
+const BENCH_REASONS = ['benchFeatureless', 'benchDiffers', 'matchAmbiguous'] as const;
+/** Within this factor the light has changed in direction rather than in strength. */
+const NOTICEABLE_BRIGHTNESS_RATIO = 1.15;
+
+function describeLightingChange(brightnessRatio: number): 'darker' | 'brighter' | 'different' {
+  if (brightnessRatio > NOTICEABLE_BRIGHTNESS_RATIO) return 'brighter';
+  return brightnessRatio < 1 / NOTICEABLE_BRIGHTNESS_RATIO ? 'darker' : 'different';
+}
+
+function CheckRow({
+  hasPassed,
+  ...texts
+}: {
+  title: string;
+  value: string;
+  hasPassed: boolean;
+}): ReactElement {
+  return (
+    <ListRow
+      {...texts}
+      icon={hasPassed ? 'checkmark-circle' : 'alert-circle'}
+      tone={hasPassed ? 'success' : 'warning'}
+    />
+  );
+}
+
+export function RestoreChecks({ outcome }: { outcome: RestoreOutcome }): ReactElement {
+  const { t } = useTranslation('restore', { keyPrefix: 'checks' });
+  const format = useFormat();
+  const { reasons, confidence, cylinderShiftM, brightnessRatio } = outcome;
+  const benchReason = BENCH_REASONS.find((reason) => reasons.includes(reason));
+  const hasMoved = reasons.includes('cylinderMoved');
+  const hasLightingChanged = reasons.includes('lightingChanged');
+  const isConfident = confidence >= MIN_EXACT_CONFIDENCE;
+  const value = useQualityText(confidence);
+  const distance =
+    cylinderShiftM === null ? null : format.length(Math.max(1, Math.ceil(cylinderShiftM * 1000)) / 1000);
+
+  return (
+    <ListGroup>
+      <CheckRow title={t('bench')} value={t(benchReason ?? 'matches')} hasPassed={!benchReason} />
+      <CheckRow
+        title={t('cylinder')}
+        value={distance === null ? t('unknown') : t(hasMoved ? 'moved' : 'within', { distance })}
+        hasPassed={distance !== null && !hasMoved}
+      />
+      <CheckRow
+        title={t('lighting')}
+        value={t(hasLightingChanged ? describeLightingChange(brightnessRatio) : 'similar')}
+        hasPassed={!hasLightingChanged}
+      />
+      <CheckRow
+        title={t('confidence')}
+        value={isConfident ? value : t('needed', { value, minimum: format.number(MIN_EXACT_CONFIDENCE, 2) })}
+        hasPassed={isConfident}
+      />
+    </ListGroup>
+  );
+}

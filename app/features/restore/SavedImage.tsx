@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useReferenceImageUri } from '@/app/features/library/hooks';
+import { useFormat } from '@/app/i18n/useFormat';
+import type { TriangleMesh } from '@/types/geometry';
+import type { SharedAnchor } from '@/types/room';
+
+import { BenchImage } from './BenchImage';
+
+export function SavedImage({
+  anchor,
+  mesh,
+}: {
+  anchor: SharedAnchor;
+  mesh?: TriangleMesh | null;
+}): ReactElement {
+  const { t } = useTranslation('restore');
+  const format = useFormat();
+  const { calibration, conditions } = anchor;
+  return (
+    <BenchImage
+      uri={useReferenceImageUri(calibration.id).data}
+      view={calibration.referenceView}
+      params={conditions.params}
+      mesh={mesh}
+      label={t('images.saved', { date: format.relativeDate(calibration.createdAt) })}
+      description={t('images.savedDescription')}
+    />
+  );
+}

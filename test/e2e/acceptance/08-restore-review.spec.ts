@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../support/fixtures';
+import { completeStep, getButton } from '../support/measure';
+import {
+  checkAlignment,
+  openRoomCapture,
+  setOwnScale,
+  setRoomAnchor,
+  signInAsHost,
+} from '../support/roomCapture';
+import { setScenario } from '../support/scenario';
+
+async function expectBlockedCapture(page: Page) {
+  await expect(page.getByText('Manual review needed')).toBeVisible();
+  await expect(page.getByText(/The lighting has changed/)).toBeVisible();
+  await expect(getButton(page, 'Set the scale')).toHaveCount(0);
+  await expect(getButton(page, 'Arm')).toHaveCount(0);
+}
+
+test('08 Restore review: changed lighting blocks capture until Re-calibrate or host confirmation', async ({
+  page,
+  server,
+}) => {
+  const { room } = await signInAsHost(page, server);
+  await setRoomAnchor(page, room);
+  await setScenario(page, { isLightingChanged: true });
+
+  await openRoomCapture(page, room);
+  await checkAlignment(page);
+  await expectBlockedCapture(page);
+  await getButton(page, 'Re-calibrate').click();
+  await completeStep(page, 'Tap the base centre');
+  await completeStep(page, 'Drag the direction line');
+  await completeStep(page, 'Set the scale');
+  await expect(getButton(page, 'Arm')).toBeEnabled();
+
+  await openRoomCapture(page, room);
+  await checkAlignment(page);
+  await expectBlockedCapture(page);
+  await getButton(page, 'Confirm as host').click();
+  await setOwnScale(page);
+  await expect(getButton(page, 'Arm')).toBeEnabled();
+});

@@ -1,0 +1,51 @@
+import { armAndPauseDrop, completeStep, getButton, getCaptureStatus } from '@/test/e2e/support/measure';
+import {
+  checkAlignment,
+  openRoomCapture,
+  setRoomAnchor,
+  signInAsGuest,
+  signInAsHost,
+} from '@/test/e2e/support/roomCapture';
+import { setScenario } from '@/test/e2e/support/scenario';
+
+import { expect, test } from './support/fixtures';
+
+test('restore and room capture', async ({ page, openPhone, server, captureScene }) => {
+  const host = await openPhone();
+  const { room } = await signInAsHost(host, server);
+  await setRoomAnchor(host, room);
+  await host.context().setOffline(true);
+  await expect(host.getByText('Reconnecting')).toBeVisible();
+  await captureScene('capture-reconnecting', host);
+  await host.context().setOffline(false);
+
+  await signInAsGuest(page, server, room, 'observer');
+  await openRoomCapture(page, room);
+  await expect(page.getByText('Waiting for the next drop')).toBeVisible();
+  await captureScene('watch-empty');
+
+  await setScenario(page, { viewpoint: 'second' });
+  await getButton(page, 'Follow with this phone’s camera').click();
+  await checkAlignment(page, 'second');
+  await captureScene('restore-exact');
+
+  await setScenario(page, { isLightingChanged: true });
+  await getButton(page, 'Check again').click();
+  await getButton(page, 'Check alignment').click();
+  await expect(page.getByText('Manual review needed')).toBeVisible({ timeout: 60_000 });
+  await captureScene('restore-review');
+  await getButton(page, 'Re-calibrate').click();
+  await completeStep(page, 'Tap the base centre');
+  await captureScene('restore-manual');
+  await setScenario(page, { isLightingChanged: false, pausedFrameIndex: 85 });
+  await completeStep(page, 'Drag the direction line');
+  await completeStep(page, 'Set the scale');
+  await expect(getCaptureStatus(page)).toHaveText('Idle');
+
+  await armAndPauseDrop(host);
+  await expect(page.getByText(/^[5-9]\d points$/)).toBeVisible({ timeout: 60_000 });
+  await captureScene('capture-following');
+  await openRoomCapture(page, room);
+  await expect(getCaptureStatus(page)).toHaveText('Tracking');
+  await captureScene('watch-live');
+});
