@@ -30,7 +30,7 @@ test('the working shows the run’s numbers, and keeps edited instruments and th
   await expect(page.getByRole('tab', { name: 'Exact correction' })).toHaveAttribute('aria-selected', 'true');
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByTestId('viscosity')).toHaveText(/^1\.32/);
+  await expect(page.getByTestId('viscosity')).toHaveText('1.319');
 });
 
 test('the import asks for units that the header does not state, and names a bad line', async ({ page }) => {

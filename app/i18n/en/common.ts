@@ -143,7 +143,7 @@ export const common = {
     speedDrift: {
       title: 'Speed drifts during the fall',
       detail:
-        'Likely causes: the liquid is warmer at one end, a bubble clings to the ball, or the cylinder is tilted.',
+        'Likely causes: the ball was still speeding up, the liquid is warmer at one end, a bubble clings to the ball, or the cylinder is tilted.',
     },
     windowNotSteady: {
       title: 'Window is not steady',

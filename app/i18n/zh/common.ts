@@ -134,7 +134,7 @@ export const common: typeof english = {
     },
     speedDrift: {
       title: '下落过程中速度漂移',
-      detail: '可能的原因：液体上下温度不均、小球附着气泡，或量筒倾斜。',
+      detail: '可能的原因：小球仍在加速、液体上下温度不均、小球附着气泡，或量筒倾斜。',
     },
     windowNotSteady: { title: '所选区间不是匀速', detail: '所选区间内速度变化超过 3 %。请缩小区间或重置。' },
     ballOffAxis: {
