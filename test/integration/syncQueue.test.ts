@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { selectIsSessionExpired } from '@/app/features/account/accountSlice';
 import { removeSyncedVideos } from '@/app/features/settings/storageUsage';
 import { updateSettings } from '@/app/features/settings/updateSettings';
@@ -128,6 +130,25 @@ describe('tries', () => {
 
     expect(await phone.getRun(refused.id)).toMatchObject({ syncState: 'failed', syncProblem: 'invalid' });
     expect(await listServerRuns(phone)).toMatchObject([{ id: accepted.id }]);
+  });
+
+  it('keeps a run when a 410 does not come from the server', async () => {
+    const phone = await environment.openPhone();
+    environment.proxy.inject(RUN_UPLOAD, (exchange) => exchange.respond(410));
+
+    const { id } = await phone.recordRun();
+
+    await waitUntilSynced(phone);
+    expect(await listServerRuns(phone)).toMatchObject([{ id }]);
+  });
+
+  it('uploads a run whose calibration no longer exists', async () => {
+    const phone = await environment.openPhone();
+
+    const { id } = await phone.recordRun({ run: { calibrationId: randomUUID() } });
+
+    await waitUntilSynced(phone);
+    expect(await listServerRuns(phone)).toMatchObject([{ id, calibrationId: null }]);
   });
 
   it('keeps a run local while the session is expired, and uploads it after the next sign-in', async () => {

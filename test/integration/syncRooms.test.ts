@@ -62,7 +62,7 @@ describe('uploading to a room', () => {
   it('keeps a run that the room refuses as a solo run, and says so', async () => {
     const { host, student, roomId } = await environment.openRoom();
     await student.setNetwork('offline');
-    const { id } = await student.recordRun({ run: { roomId, calibrationId: await host.calibrate() } });
+    const { id } = await student.recordRun({ run: { roomId } });
     await removeMember(host, student, roomId);
 
     await student.setNetwork('wifi');

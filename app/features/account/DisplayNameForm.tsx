@@ -39,12 +39,13 @@ export function DisplayNameForm({
     defaultValues: { displayName: initialName },
   });
 
-  useDiscardGuard(guardsChanges && formState.isDirty && !formState.isSubmitting);
+  const markSaved = useDiscardGuard(guardsChanges && formState.isDirty);
 
   const submit = handleSubmit(async ({ displayName }) => {
     setFailure(null);
     try {
       await dispatch(updateDisplayName(displayName));
+      markSaved();
       await onSaved();
     } catch (error) {
       setFailure(getErrorMessage(error));

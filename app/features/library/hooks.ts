@@ -32,6 +32,8 @@ interface QueryState {
 
 type Id = string | null | undefined;
 
+/** The server's media addresses expire after 15 minutes. */
+const MEDIA_URL_RENEWAL_MS = 14 * 60_000;
 const ON_MOUNT = { refetchOnMountOrArgChange: true };
 
 function toLoadable<Data>(data: Data | undefined, ...queries: QueryState[]): Loadable<Data> {
@@ -76,7 +78,9 @@ export function useRunVideoUri(runId: Id): Loadable<string | null> {
   const stored = storageQueries.useReadVideoSourceQuery(runId ?? skipToken);
   const source = stored.currentData ?? undefined;
   const remoteKey = source?.fileUri ? null : source?.key;
-  const remote = serverQueries.useCreateMediaUrlQuery(remoteKey ?? skipToken);
+  const remote = serverQueries.useCreateMediaUrlQuery(remoteKey ?? skipToken, {
+    pollingInterval: MEDIA_URL_RENEWAL_MS,
+  });
   return toLoadable(remoteKey ? remote.currentData : source?.fileUri, stored, remote);
 }
 

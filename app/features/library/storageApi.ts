@@ -4,6 +4,7 @@ import { RequestError, toApiError } from '@/app/services/api/errors';
 import type { ApiError } from '@/types/apiError';
 
 import type { Library, LibraryEvent } from './storage/Library';
+import type { RunRecord } from './storage/runRecord';
 
 type LibraryRead = (library: Library) => Promise<unknown>;
 
@@ -24,12 +25,17 @@ const readLibrary: BaseQueryFn<LibraryRead, unknown, ApiError> = async (read, { 
 export const storageApi = createApi({
   reducerPath: 'storage',
   baseQuery: readLibrary,
-  tagTypes: ['Run', 'Track', 'RunList', 'presets', 'simulations', 'calibrations'],
+  tagTypes: ['Run', 'Track', 'Video', 'RunList', 'presets', 'simulations', 'calibrations'],
   keepUnusedDataFor: 10,
   endpoints: () => ({}),
 });
 
 type StorageTags = Parameters<typeof storageApi.util.invalidateTags>[0];
+
+function hasSameVideo(previous: RunRecord | null, current: RunRecord | null): boolean {
+  if (previous?.hasVideoFile !== current?.hasVideoFile) return false;
+  return Boolean(current?.hasVideoFile) || previous?.run.video?.key === current?.run.video?.key;
+}
 
 export function getChangedTags(event: LibraryEvent): StorageTags {
   if (event.kind !== 'runs') return [event.kind];
@@ -38,6 +44,7 @@ export function getChangedTags(event: LibraryEvent): StorageTags {
     ...event.changes.flatMap(({ runId: id, previous, current }): StorageTags => [
       { type: 'Run', id },
       previous?.trackFileName === current?.trackFileName ? null : { type: 'Track', id },
+      hasSameVideo(previous, current) ? null : { type: 'Video', id },
     ]),
   ];
 }

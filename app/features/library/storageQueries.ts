@@ -63,7 +63,7 @@ export const storageQueries = storageApi.injectEndpoints({
             : null;
           return record && { fileUri, key: record.run.video?.key ?? null };
         },
-      providesTags: (_source, _error, id) => [{ type: 'Run', id }],
+      providesTags: (_source, _error, id) => [{ type: 'Video', id }],
     }),
     countPendingRuns: build.query<number, void>({
       query: () => (library) => library.runs.countPending(),

@@ -4,7 +4,7 @@ import {
   MAX_TRY_COUNT,
   type PendingWork,
 } from '@/app/features/library/storage/runRecord';
-import { hasErrorKind, toApiError } from '@/app/services/api/errors';
+import { hasErrorKind, isTombstoneError, toApiError } from '@/app/services/api/errors';
 
 import { pushCalibrationFiles } from './pushCalibration';
 import { pushRunVideo } from './pushMedia';
@@ -178,7 +178,7 @@ export class SyncEngine {
 
   private async handleRunError(runId: string, error: unknown): Promise<void> {
     const { runs } = this.remote.library;
-    if (hasErrorKind(error, 'gone')) return runs.update(runId, () => 'purge');
+    if (isTombstoneError(error)) return runs.update(runId, () => 'purge');
     if (!this.canRun()) return;
     if (hasErrorKind(error, 'unexpected')) this.environment.onUnexpectedError(error);
     await runs.update(runId, (record) => {

@@ -2,7 +2,7 @@ import { writeTrackFile } from '@/app/features/library/runEdits';
 import { getPendingWork } from '@/app/features/library/storage/runRecord';
 import { getAttachmentsPath } from '@/app/features/library/storage/RunRepository';
 import { unwrap } from '@/app/services/api/client';
-import { hasErrorKind } from '@/app/services/api/errors';
+import { hasErrorKind, isTombstoneError } from '@/app/services/api/errors';
 import { fetchAllRuns, fetchRun, fetchTrack, type RunScope } from '@/app/services/api/runRequests';
 import type { RunTrack } from '@/types/run';
 
@@ -16,7 +16,7 @@ export async function pullRun(remote: Remote, runId: string, userId: string): Pr
   try {
     await storeServerRuns(remote.library, [await fetchRun(remote.client, runId)]);
   } catch (error) {
-    if (hasErrorKind(error, 'gone')) await runs.update(runId, () => 'purge');
+    if (isTombstoneError(error)) await runs.update(runId, () => 'purge');
     // The phone may hold the last copy of an own run, so only a tombstone removes one.
     if (hasErrorKind(error, 'notFound'))
       await runs.update(runId, ({ run }) => (run.ownerId === userId ? null : 'evict'));

@@ -1,6 +1,6 @@
 import type { AttachmentChange, PendingUpload, RunRecord } from '@/app/features/library/storage/runRecord';
 import { unwrap } from '@/app/services/api/client';
-import { hasErrorKind, RequestError } from '@/app/services/api/errors';
+import { hasErrorKind, RequestError, toApiError } from '@/app/services/api/errors';
 import { countBatches, fetchRun, type ServerRun, sliceBatch } from '@/app/services/api/runRequests';
 import type { Run, RunTrack } from '@/types/run';
 
@@ -66,9 +66,16 @@ async function pushVersion(
         : rebaseRecord(record, serverRun, crypto.createUuid()),
     );
   } catch (error) {
-    if (!hasErrorKind(error, 'conflict')) throw error;
-    const serverRun = await fetchRun(remote.client, run.id);
-    await runs.update(run.id, (record) => rebaseRecord(record, serverRun, crypto.createUuid()));
+    const { kind, field } = toApiError(error);
+    if (kind === 'conflict') {
+      const serverRun = await fetchRun(remote.client, run.id);
+      await runs.update(run.id, (record) => rebaseRecord(record, serverRun, crypto.createUuid()));
+    } else if (field === 'run.calibrationId') {
+      // Neither this phone nor the server has the calibration. The run's own scale marks locate its points.
+      await runs.update(run.id, (record) => ({ ...record, run: { ...record.run, calibrationId: null } }));
+    } else {
+      throw error;
+    }
   }
 }
 

@@ -1,6 +1,6 @@
 import type { Collection } from '@/app/features/library/storage/Collection';
 import { unwrap } from '@/app/services/api/client';
-import { hasErrorKind } from '@/app/services/api/errors';
+import { hasErrorKind, isTombstoneError } from '@/app/services/api/errors';
 
 import type { Remote } from './remote';
 import { storeServerRuns } from './serverCopy';
@@ -30,7 +30,7 @@ async function pushCollection<Item extends { id: string }>(
         );
       }
     } catch (error) {
-      if (hasErrorKind(error, 'gone') || (sent.pending === 'deletion' && hasErrorKind(error, 'notFound'))) {
+      if (isTombstoneError(error) || (sent.pending === 'deletion' && hasErrorKind(error, 'notFound'))) {
         await collection.update(id, () => null);
       } else if (!hasErrorKind(error, 'invalid')) {
         // An item that the server refuses stays on the phone and does not hold up the others.

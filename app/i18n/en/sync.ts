@@ -81,7 +81,7 @@ export const sync = {
     gone: { title: 'Deleted', message: 'This has been deleted.' },
     tooLarge: {
       title: 'Too large',
-      message: 'The server takes up to 100,000 points a run and 1 GB a video.',
+      message: 'The server takes up to 100,000 points a run and 1 GB a video, while your account has space.',
     },
     invalid: { title: 'Not accepted', message: 'The server refused these values. Check them and try again.' },
     rateLimited: { title: 'Too many tries', message: 'Wait a few minutes, then try again.' },

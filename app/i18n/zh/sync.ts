@@ -69,7 +69,10 @@ export const sync: typeof english = {
     notFound: { title: '未找到', message: '该内容不存在，或未与你共享。' },
     conflict: { title: '内容已更改', message: '其他人刚刚更改了此内容，请核对后重试。' },
     gone: { title: '已删除', message: '该内容已被删除。' },
-    tooLarge: { title: '内容过大', message: '每次实验最多 100,000 个点，每段视频最大 1 GB。' },
+    tooLarge: {
+      title: '内容过大',
+      message: '每次实验最多 100,000 个点，每段视频最大 1 GB，且账号须有剩余空间。',
+    },
     invalid: { title: '未被接受', message: '服务器拒绝了这些数值，请检查后重试。' },
     rateLimited: { title: '尝试次数过多', message: '请等待几分钟后再试。' },
     storage: { title: '存储出错', message: '本机无法读取或保存数据。请释放一些空间后重试。' },

@@ -48,6 +48,11 @@ export function toApiError(error: unknown): ApiError {
   return { kind: 'unexpected', status: null, code: null, field: null, message: String(error) };
 }
 
+/** Whether the server holds a tombstone. A bare 410, which a proxy may send too, is no reason to delete data. */
+export function isTombstoneError(error: unknown): boolean {
+  return toApiError(error).code === 'deleted';
+}
+
 export function hasErrorKind(error: unknown, ...kinds: ApiErrorKind[]): boolean {
   return kinds.includes(toApiError(error).kind);
 }

@@ -62,7 +62,7 @@ export function setUpSyncEnvironment() {
         name: 'Bench 4',
         newSchoolName: 'School',
         newClassName: 'Physics 1B',
-        newTask: { title: 'Stokes' },
+        newTask: { title: 'Stokes', dueDate: null, conditions: null, leadingResult: 'ladenburg' as const },
       };
       const room = await unwrap(host.connection.client.POST('/rooms', { body }));
       await unwrap(

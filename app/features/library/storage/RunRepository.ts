@@ -26,7 +26,13 @@ export interface RunChangeEvent {
   current: RunRecord | null;
 }
 
-type JournalEntry = { id: string; startedAt: string };
+/** A run that is being written. Replaying the entry brings the index and the files in line with its record. */
+interface JournalEntry {
+  id: string;
+  startedAt: string;
+  /** A directory or track file to remove once the stored record no longer refers to it. */
+  obsoletePath: string | null;
+}
 
 const JOURNAL_KEY = 'index/journal';
 const getRecordKey = (runId: string): string => `runs/${runId}`;
@@ -34,6 +40,19 @@ const getTombstoneKey = (runId: string): string => `tombstones/${runId}`;
 
 export function getAttachmentsPath({ directory }: RunRecord): string {
   return `${directory}/attachments.json`;
+}
+
+function getTrackPath({ directory, trackFileName }: RunRecord): string | null {
+  return trackFileName && `${directory}/${trackFileName}`;
+}
+
+function createJournalEntry({ runId, previous, current }: RunChangeEvent, write: RunWrite): JournalEntry[] {
+  const record = current ?? previous;
+  if (!record) return [];
+  const obsoletePath = current ? previous && getTrackPath(previous) : record.directory;
+  return [
+    { id: runId, startedAt: record.run.startedAt, obsoletePath: write === 'detach' ? null : obsoletePath },
+  ];
 }
 
 /** The runs of one profile. Writes are serialised, and one that is interrupted is indexed at the next use. */
@@ -88,11 +107,8 @@ export class RunRepository {
   getWithTrack(runId: string): Promise<{ record: RunRecord | null; track: RunTrack | null }> {
     return this.storage.runExclusive(async () => {
       const record = await this.get(runId);
-      if (!record?.trackFileName) return { record, track: null };
-      return {
-        record,
-        track: await this.storage.readFile<RunTrack>(`${record.directory}/${record.trackFileName}`),
-      };
+      const trackPath = record && getTrackPath(record);
+      return { record, track: trackPath ? await this.storage.readFile<RunTrack>(trackPath) : null };
     });
   }
 
@@ -158,17 +174,8 @@ export class RunRepository {
 
   private async commit(writes: [RunChangeEvent, RunWrite][]): Promise<void> {
     const events = writes.map(([event]) => event);
-    const journal = events.flatMap(({ runId, previous, current }): JournalEntry[] => {
-      const record = current ?? previous;
-      return record ? [{ id: runId, startedAt: record.run.startedAt }] : [];
-    });
-    // Files of a removed run go first: an interruption then leaves a record that is removed again.
-    for (const [{ previous }, write] of writes) {
-      if (previous && (write === 'purge' || write === 'evict'))
-        await this.storage.fileStore.remove(previous.directory);
-    }
-
-    // AsyncStorage has no transaction on iOS, so the journal names the runs whose index entries may be stale.
+    const journal = writes.flatMap(([event, write]) => createJournalEntry(event, write));
+    // AsyncStorage has no transaction on iOS, and none that covers files.
     this.isIndexConsistent = false;
     await this.storage.write(JOURNAL_KEY, journal);
     await this.storage.writeMany(
@@ -180,23 +187,23 @@ export class RunRepository {
     await this.storage.remove(
       events.filter(({ current }) => !current).map(({ runId }) => getRecordKey(runId)),
     );
-    await this.reindex(journal);
-
-    for (const { previous, current } of events) {
-      if (current && previous?.trackFileName && previous.trackFileName !== current.trackFileName) {
-        await this.storage.fileStore.remove(`${previous.directory}/${previous.trackFileName}`);
-      }
-    }
+    await this.replayJournal(journal);
     this.onChange(events);
   }
 
-  private async reindex(journal: JournalEntry[]): Promise<void> {
+  private async replayJournal(journal: JournalEntry[]): Promise<void> {
     if (journal.length > 0) {
       const records = await this.storage.readMany<RunRecord>(journal.map(({ id }) => getRecordKey(id)));
       records.forEach((record, index) => this.cachedRecords.set(journal[index].id, record));
       await this.index.apply(
         records.map((record, index) => ({ ...journal[index], summary: record && summarizeRun(record) })),
       );
+      for (const [index, { obsoletePath }] of journal.entries()) {
+        const record = records[index];
+        const usedPaths = record ? [record.directory, getTrackPath(record)] : [];
+        if (obsoletePath && !usedPaths.includes(obsoletePath))
+          await this.storage.fileStore.remove(obsoletePath);
+      }
       await this.storage.remove([JOURNAL_KEY]);
     }
     this.isIndexConsistent = true;
@@ -205,7 +212,7 @@ export class RunRepository {
   private withIndex<Result>(operation: () => Promise<Result>): Promise<Result> {
     return this.storage.runExclusive(async () => {
       if (!this.isIndexConsistent)
-        await this.reindex((await this.storage.read<JournalEntry[]>(JOURNAL_KEY)) ?? []);
+        await this.replayJournal((await this.storage.read<JournalEntry[]>(JOURNAL_KEY)) ?? []);
       return operation();
     });
   }
