@@ -34,7 +34,7 @@ export interface BallMeasurement extends ColumnPoint, Coverage {
 
 /** Grows the assumed size while the ball spills into the ring, as when it leaves the focus, and shrinks it back. */
 export function adaptBallScale(ballScale: number, { disc, ring }: Coverage): number {
-  if (disc > 0.8 && ring > 0.08) return Math.min(MAX_BALL_SCALE, ballScale * BALL_SCALE_STEP);
+  if (disc > 0.85 && ring > 0.04) return Math.min(MAX_BALL_SCALE, ballScale * BALL_SCALE_STEP);
   return disc < 0.75 ? Math.max(1, ballScale / BALL_SCALE_STEP) : ballScale;
 }
 

@@ -77,6 +77,11 @@ export class BallTracker<Frame extends ColumnFrame> {
     return this.motion !== null && this.recentFrames.frames.some(({ tMs }) => tMs > this.measuredUntilMs);
   }
 
+  /** Whether a ball was confirmed and has not been seen since `tMs`. */
+  isMissingSince(tMs: number): boolean {
+    return this.motion !== null && !this.hasBacklog() && this.lastDetection.tMs < tMs;
+  }
+
   /** Returns the new detections in order of time. They may belong to earlier frames. */
   processFrame(frame: Frame): BallDetection<Frame>[] {
     const region = intersectRectangles(this.getColumnRegion(frame), frame.luma.region);

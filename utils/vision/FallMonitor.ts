@@ -90,13 +90,15 @@ export class FallMonitor {
     return events;
   }
 
-  /** Extrapolates to the surface. The first points are skipped, since the meniscus hides part of the ball. */
+  /** Extrapolates to the surface. The speed comes from the later points, since the meniscus hides part of the first ones. */
   private estimateEntryMs(): number {
     const { points } = this;
     const last = points[points.length - 1];
     const start = points.findLast(({ z }) => z - last.z >= this.ballDiameterM) ?? points[0];
-    const entryMs =
-      start.tMs - ((this.tube.surfaceZ - start.z) * (last.tMs - start.tMs)) / (start.z - last.z);
+    const msPerM = (last.tMs - start.tMs) / (start.z - last.z);
+    const entryMs = Math.max(
+      ...[points[0], start].map(({ tMs, z }) => tMs - (this.tube.surfaceZ - z) * msPerM),
+    );
     return clamp(
       entryMs + this.impactLeadMs,
       Math.max(this.armedMs, points[0].tMs - MAX_ENTRY_LEAD_MS),

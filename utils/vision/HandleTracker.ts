@@ -27,6 +27,8 @@ const MAX_TEMPLATE_AGE_MS = 600;
 /** Drift moves both ends together. Only a change of distance separates them, and that is slow. */
 const COMMON_TIME_CONSTANT_MS = 50;
 const DIFFERENTIAL_TIME_CONSTANT_MS = 300;
+/** When the ends disagree by more, a wave or a hand has moved one of them, and the steadier one is followed. */
+const MAX_DISAGREEMENT_M = 0.0007;
 /** Within this distance of a viewpoint, the arcs look the same and AR's scale error is negligible. */
 const VIEWPOINT_RADIUS_M = 0.04;
 const MIN_SEARCH_INTERVAL_MS = 1500;
@@ -162,8 +164,12 @@ export class HandleTracker {
     this.previousMs = tMs;
     const getRate = (timeConstantMs: number): number => 1 - Math.exp(-intervalMs / timeConstantMs);
     // An end without a match moves with the other one.
-    const floorErrorM = floorShiftM ?? surfaceShiftM ?? 0;
-    const surfaceErrorM = surfaceShiftM ?? floorErrorM;
+    let floorErrorM = floorShiftM ?? surfaceShiftM ?? 0;
+    let surfaceErrorM = surfaceShiftM ?? floorErrorM;
+    if (Math.abs(surfaceErrorM - floorErrorM) > MAX_DISAGREEMENT_M) {
+      floorErrorM = Math.abs(floorErrorM) < Math.abs(surfaceErrorM) ? floorErrorM : surfaceErrorM;
+      surfaceErrorM = floorErrorM;
+    }
     const commonM = (getRate(COMMON_TIME_CONSTANT_MS) * (surfaceErrorM + floorErrorM)) / 2;
     const differentialM = (getRate(DIFFERENTIAL_TIME_CONSTANT_MS) * (surfaceErrorM - floorErrorM)) / 2;
     ends.floorZ += commonM - differentialM;

@@ -24,6 +24,8 @@ const MIN_EDGE_STRENGTH = 0.3;
 const CLEAR_EDGE_STRENGTH = 4;
 const EDGE_WEIGHT = 5;
 const FAR_ARC_PENALTY = 3;
+const RIM_PENALTY = 3;
+const MIN_HEADROOM_M = 0.015;
 const TYPICAL_REFRACTIVE_INDEX = 1.45;
 const LATERAL_STEP_M = 0.0004;
 const WALL_ROW_COUNT = 15;
@@ -132,7 +134,7 @@ function findArcEdges(
     for (let index = 0; index < ARC_SEGMENT_COUNT; index++)
       responses[index] = getEdgeResponse(profiles[index], step);
     responses.sort();
-    strengths.push((responses[1] + responses[2] + responses[3]) / 3);
+    strengths.push((responses[0] + responses[1] + responses[2]) / 3);
   }
 
   const noise = getMedian(strengths);
@@ -171,6 +173,14 @@ function penalizeFarArcs(edges: Edge[], { pose }: CameraView, radiusM: number): 
   });
 }
 
+/** The rim is as clear an arc as the surface, but only the rim has another such arc well below it. */
+function penalizeRim(edges: Edge[]): Edge[] {
+  return edges.map(({ z, score }) => {
+    const hasLowerArc = edges.some((edge) => edge.z < z - MIN_HEADROOM_M && edge.score > score - 0.5);
+    return { z, score: hasLowerArc ? score - RIM_PENALTY : score };
+  });
+}
+
 /** The pair of arcs that best combines edge strength with `prior`; null when either end shows no edge. */
 export function findColumnEnds(luma: LumaImage, view: CameraView, prior: ColumnPrior): ColumnEnds | null {
   const { floorZ, heightM, floorUncertaintyM, heightUncertaintyM } = prior;
@@ -179,7 +189,9 @@ export function findColumnEnds(luma: LumaImage, view: CameraView, prior: ColumnP
   const findEdges = (z: number, uncertaintyM: number): Edge[] =>
     penalizeFarArcs(findArcEdges(luma, projectWall, z, uncertaintyM), view, prior.radiusM);
   const floorEdges = findEdges(floorZ, floorUncertaintyM);
-  const surfaceEdges = findEdges(floorZ + heightM, Math.hypot(floorUncertaintyM, heightUncertaintyM));
+  const surfaceEdges = penalizeRim(
+    findEdges(floorZ + heightM, Math.hypot(floorUncertaintyM, heightUncertaintyM)),
+  );
 
   let bestScore = -Infinity;
   let ends: ColumnEnds | null = null;

@@ -128,6 +128,14 @@ describe('a drop', () => {
     });
   });
 
+  test('waits for the drop after something dips into the liquid and vanishes', async () => {
+    const getBalls = (tMs: number) =>
+      tMs < 420 ? [getFallingBall(tMs, 225, SPEED)] : [getFallingBall(tMs, 2000, SPEED)];
+    const { events } = await record(createFrames({ durationMs: 4300, getBalls }));
+    expect(events.map(({ kind }) => kind)).toEqual(['enterLiquid', 'bottom']);
+    expect(Math.abs(events[0].tMs - 2000)).toBeLessThan(70);
+  });
+
   test('logs an occlusion and has no point within it', async () => {
     const recording = await record(coverColumn(createFrames(), 1200, 1700));
     expect(getEventKinds(recording)).toEqual(['enterLiquid', 'trackingLost', 'trackingRegained', 'bottom']);

@@ -29,6 +29,9 @@ const CROP_HEADROOM = 0.3;
 const CROP_MARGIN = 0.025;
 const CROP_ALIGNMENT_PX = 16;
 
+/** Something that sinks a little and then vanishes for this long was not the drop. */
+const FALSE_START_TIMEOUT_MS = 500;
+
 interface PosedFrame extends ColumnFrame {
   view: CameraView;
   handles?: ScaleHandles | null;
@@ -127,8 +130,18 @@ class VisionDetector implements Detector {
     }
     this.points.push(...newPoints);
     const events = this.monitor.update(newPoints, tracker.hasBacklog() ? -Infinity : tMs);
-    if (this.monitor.status === 'armed') return { observations: [], points: [], events };
-    return { observations: this.observations.splice(0), points: this.points.splice(0), events };
+    if (this.monitor.status !== 'armed')
+      return { observations: this.observations.splice(0), points: this.points.splice(0), events };
+    if (tracker.isMissingSince(tMs - FALSE_START_TIMEOUT_MS)) this.rearm();
+    return { observations: [], points: [], events };
+  }
+
+  private rearm(): void {
+    this.tracker = null;
+    this.monitor = null;
+    this.observations = [];
+    this.points = [];
+    this.arm();
   }
 
   private getCropRegion(projection: ColumnProjection, imageSize: Size): Rectangle | null {

@@ -7,10 +7,13 @@ import { TYPICAL_FOOT_HEIGHT_M, WALL_THICKNESS_M } from '@/utils/geometry/tube';
 import { findColumnEnds } from './columnEnds';
 import { createWallProjector } from './tubeWall';
 
-/** Standard deviations of the foot's height, of the tap across the view, and of AR's distance as a fraction. */
-const FOOT_HEIGHT_UNCERTAINTY_M = 0.007;
+/**
+ * Standard deviations of the foot's height, of the tap across the view, and of the column's height as a
+ * fraction. The last is wide, so that the handles find the true ends even when the height is mistyped.
+ */
+const FOOT_HEIGHT_UNCERTAINTY_M = 0.006;
 const TAP_UNCERTAINTY_M = 0.003;
-const DISTANCE_UNCERTAINTY = 0.035;
+const HEIGHT_UNCERTAINTY = 0.08;
 
 export interface ScaleHandleProposal extends ScaleHandles {
   /** False when the handles are only AR's estimate. */
@@ -30,7 +33,7 @@ export function proposeScaleHandles(
     heightM,
     floorZ: TYPICAL_FOOT_HEIGHT_M,
     floorUncertaintyM: FOOT_HEIGHT_UNCERTAINTY_M,
-    heightUncertaintyM: DISTANCE_UNCERTAINTY * heightM,
+    heightUncertaintyM: HEIGHT_UNCERTAINTY * heightM,
     lateralUncertaintyM: TAP_UNCERTAINTY_M,
   });
   const { lateralM, floorZ, surfaceZ } = ends ?? {
