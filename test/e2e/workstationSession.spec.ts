@@ -41,3 +41,11 @@ test('a join code makes the workstation follow a room as an observer', async ({ 
   expect(data.members.map(({ role }) => role).sort()).toEqual(['host', 'observer']);
   expect(data.hasFrameSubscriber).toBe(true);
 });
+
+test('the F key enters full screen', async ({ workstation, server }) => {
+  await signInToWorkstation(workstation, server);
+
+  await workstation.keyboard.press('f');
+
+  await expect.poll(() => workstation.evaluate(() => document.fullscreenElement !== null)).toBe(true);
+});

@@ -1,9 +1,15 @@
 import { createClassWithRuns, uploadClipRunWithVideo } from '@/test/e2e/support/classData';
-import { getTwin, openArchivedRun, signInToWorkstation } from '@/test/e2e/support/workstation';
+import { streamHalfOfFall } from '@/test/e2e/support/scriptedPhone';
+import {
+  getTwin,
+  openArchivedRun,
+  readPairingAddress,
+  signInToWorkstation,
+} from '@/test/e2e/support/workstation';
 
 import { expect, test } from './support/fixtures';
 
-test('workstation', async ({ workstation, server, captureScene }) => {
+test('workstation', async ({ page, workstation, server, captureScene }) => {
   const { teacher } = await createClassWithRuns(server, 5);
   await uploadClipRunWithVideo(teacher.client, 'C0DE');
   const header = workstation.getByRole('banner');
@@ -13,6 +19,10 @@ test('workstation', async ({ workstation, server, captureScene }) => {
   await signInToWorkstation(workstation, server, teacher);
   await expect(workstation.getByTestId('pairing-address')).toBeVisible();
   await captureScene('workstation-waiting', workstation);
+
+  await streamHalfOfFall(page, await readPairingAddress(workstation));
+  await expect(workstation.getByRole('group', { name: /^Second phone agrees/ })).toBeVisible();
+  await captureScene('workstation-live', workstation);
 
   await header.getByRole('button', { name: 'Follow a room' }).click();
   await expect(workstation.getByRole('checkbox', { name: /Bench 4/ })).toBeVisible();

@@ -55,7 +55,7 @@ export function RunTable({
   const columns: Column<ServerRun>[] = [
     {
       title: t('results.recordedBy'),
-      weight: 1.6,
+      weight: 2.1,
       renderCell: (run) => (
         <TwoLineCell
           title={run.ownerName || NO_VALUE}
@@ -80,7 +80,7 @@ export function RunTable({
     },
     {
       title: t('results.status'),
-      weight: 1.3,
+      weight: 1.1,
       renderCell: ({ state, analysis }) => (
         <>
           <RunStateBadge state={state} />

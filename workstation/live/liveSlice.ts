@@ -51,8 +51,9 @@ function getOnlineDeviceIds({ workstation, room }: Pick<LiveState, 'workstation'
 }
 
 function isMidFall(state: LiveState, deviceId: string | null): boolean {
-  const status = state.streams.find((stream) => stream.deviceId === deviceId)?.run?.status;
-  return (status === 'tracking' || status === 'lost') && getOnlineDeviceIds(state).includes(deviceId ?? '');
+  const run = state.streams.find((stream) => stream.deviceId === deviceId)?.run;
+  const isRecording = run?.followedRunId === null && (run.status === 'tracking' || run.status === 'lost');
+  return isRecording && getOnlineDeviceIds(state).includes(run.sender.deviceId);
 }
 
 function applyRunMessage(state: LiveState, message: Schemas['RunStateEvent' | 'RunPointsEvent']): void {

@@ -1,6 +1,6 @@
 import { type ReactElement, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Chip } from '@/app/components/Chip';
 import { useTheme } from '@/app/theme/ThemeProvider';
@@ -8,6 +8,9 @@ import { spacing } from '@/app/theme/tokens';
 
 import { type OrbitHandle, OrbitScene } from './OrbitScene';
 import { type RunSceneData, useRunSceneModel } from './useRunSceneModel';
+
+/** In a narrower window the toggles would cover the cylinder, so they go under the scene. */
+const MIN_WIDTH_FOR_FLOATING_TOGGLES = 900;
 
 type Layer = 'axes' | 'phones' | 'scan';
 
@@ -23,6 +26,7 @@ interface RunSceneProps extends RunSceneData {
 export function RunScene({ recorderLabel, style, ref, ...data }: RunSceneProps): ReactElement {
   const { t } = useTranslation('scene');
   const { colors } = useTheme();
+  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_FLOATING_TOGGLES;
   const [isVisible, setIsVisible] = useState({ axes: true, phones: true, scan: true });
   const model = useRunSceneModel(data, recorderLabel ?? t('phone'));
 
@@ -43,7 +47,7 @@ export function RunScene({ recorderLabel, style, ref, ...data }: RunSceneProps):
           scan: isVisible.scan ? model.scan : undefined,
         }}
       />
-      <View style={styles.layers}>
+      <View style={[styles.layers, isWide && styles.floatingLayers]}>
         {layers.map((layer) => (
           <Chip
             key={layer}
@@ -61,4 +65,5 @@ const styles = StyleSheet.create({
   container: { overflow: 'hidden' },
   scene: { flex: 1 },
   layers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, padding: spacing.sm },
+  floatingLayers: { position: 'absolute', top: 0, left: spacing.lg },
 });

@@ -14,7 +14,7 @@ import { BUILT_IN_LIQUIDS } from '@/utils/physics/liquids';
 import { createTestUser } from './account';
 import type { TestServer } from './fixtures';
 
-const CLIP_VIDEO_PATH = 'dev/clips/castor-handheld.mp4';
+export const CLIP_VIDEO_PATH = 'dev/clips/castor-handheld.mp4';
 
 export async function createAccount(server: TestServer, displayName: string) {
   const user = createTestUser(displayName);
