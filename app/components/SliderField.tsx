@@ -86,8 +86,9 @@ export function SliderField({
           maxFontSizeMultiplier={1.6}
           value={typedText ?? valueText}
           onChangeText={handleTextChange}
+          onFocus={() => setTypedText(valueText)}
           onBlur={() => setTypedText(null)}
-          style={[styles.input, { color: colors.text }]}
+          style={[styles.input, { color: typedText === null ? colors.text : colors.primary }]}
         />
         <Text variant="bodyStrong" style={styles.unit}>
           {unit}
@@ -123,6 +124,8 @@ const styles = StyleSheet.create({
     fontFamily: fonts.semibold,
     fontSize: 15,
     fontVariant: ['tabular-nums'],
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   unit: { flexShrink: 0 },
 });

@@ -84,7 +84,7 @@ export function SyncedVideo({
   const positionS = Math.max(cursorMs - video.startMs + SEEK_MARGIN_MS, 0) / 1000;
 
   useEffect(() => followCursor(player, positionS, isPlaying), [player, positionS, isPlaying, isLoaded]);
-  useEffect(() => setPlayback(player, isPlaying, rate), [player, isPlaying, rate]);
+  useEffect(() => setPlayback(player, isPlaying && isLoaded, rate), [player, isPlaying, isLoaded, rate]);
 
   // A playing video lags the cursor a little, and the overlay has to stay on its pixels.
   const isReportCurrent = isPlaying && Math.abs(reportedPositionS - positionS) <= MAX_DRIFT_S;

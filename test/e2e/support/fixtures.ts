@@ -37,7 +37,7 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
       const context = await browser.newContext();
       contexts.push(context);
       const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+      page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
       await setScenario(page, { serverUrl: server.url });
       return page;
     });
