@@ -14,6 +14,7 @@ import { SessionExpiredBanner } from '@/app/features/account/SessionExpiredBanne
 import { SimulationRow } from '@/app/features/archive/SimulationRow';
 import { useSimulations } from '@/app/features/library/hooks';
 import { storageQueries } from '@/app/features/library/storageQueries';
+import { HomeRoomsSection } from '@/app/features/rooms/HomeRoomsSection';
 import { PendingUploadsButton } from '@/app/features/sync/PendingUploadsButton';
 import { usePullToRefresh } from '@/app/features/sync/usePullToRefresh';
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
@@ -49,9 +50,12 @@ function HomeContent(): ReactElement {
 
   if (runs.length === 0 && simulations.length === 0) {
     return (
-      <EmptyState title={t('empty.title')} message={t('empty.message')}>
-        <HomeActions />
-      </EmptyState>
+      <>
+        <HomeRoomsSection />
+        <EmptyState title={t('empty.title')} message={t('empty.message')}>
+          <HomeActions />
+        </EmptyState>
+      </>
     );
   }
 
@@ -63,6 +67,7 @@ function HomeContent(): ReactElement {
     <>
       <HomeActions />
       <RepeatDropCard />
+      <HomeRoomsSection />
       {runs.length > 0 && (
         <>
           <SectionHeader title={t('recentRuns')} action={getArchiveAction('runs')} />

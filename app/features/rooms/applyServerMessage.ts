@@ -8,11 +8,15 @@ import { roomsApi, storeRoom } from './roomsApi';
 export function applyServerMessage(message: ServerMessage): SynchronousThunk {
   return (dispatch) => {
     const { invalidateTags } = roomsApi.util;
-    if (message.type === 'room:state') dispatch(storeRoom(message.room));
+    if (message.type === 'room:state') {
+      dispatch(storeRoom(message.room));
+      if (message.isSnapshot) dispatch(invalidateTags(['ReviewQueue']));
+    }
     if (message.type === 'run:changed') {
       void dispatch(refreshRun(message.runId));
-      dispatch(invalidateTags(['ReviewQueue', 'Task']));
+      dispatch(invalidateTags(['ReviewQueue', 'RoomList', 'Task']));
     }
+    if (message.type === 'member:join') dispatch(invalidateTags(['Task']));
     if (message.type === 'error:role' && message.refusedType === 'room:join') {
       dispatch(invalidateTags(['RoomList', { type: 'Room', id: message.channelId }]));
     }

@@ -18,8 +18,11 @@ type RoomId = string | null | undefined;
 /** Kept current by realtime events. After a removal, `error.kind` is `notFound`. A null id skips. */
 export function useRoom(roomId: RoomId): Loadable<RoomDetail> {
   const client = useRealtimeClient();
-  useEffect(() => (roomId ? client?.joinRoom(roomId) : undefined), [client, roomId]);
-  return toLoadable(roomsApi.useGetRoomQuery(roomId ?? skipToken));
+  const room = toLoadable(roomsApi.useGetRoomQuery(roomId ?? skipToken));
+  // Following the data renews the subscription, which the server ends at a removal, on readmission.
+  const joinedRoomId = room.data?.id;
+  useEffect(() => (joinedRoomId ? client?.joinRoom(joinedRoomId) : undefined), [client, joinedRoomId]);
+  return room;
 }
 
 export function useRoomAccess(room: RoomDetail): RoomAccess {

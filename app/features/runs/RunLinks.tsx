@@ -4,14 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/app/components/ListGroup';
 import { ListRow } from '@/app/components/ListRow';
+import { useRunPermissions } from '@/app/features/library/hooks';
+import { SubmitToRoomRow } from '@/app/features/rooms/SubmitToRoomRow';
 
 import type { LoadedRun } from './RunLoader';
 
 /** What can be done next with a run. */
 export function RunLinks({ run }: LoadedRun): ReactElement {
   const { t } = useTranslation('runs');
+  const { canSubmit } = useRunPermissions(run);
   return (
     <ListGroup>
+      {canSubmit && <SubmitToRoomRow run={run} />}
       {run.analysis && (
         <ListRow
           icon="calculator-outline"

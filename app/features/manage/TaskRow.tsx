@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/app/components/ListRow';
+import { IconTile } from '@/app/features/rooms/IconTile';
+import { useFormat } from '@/app/i18n/useFormat';
+import type { TaskDescription } from '@/types/room';
+
+export function TaskRow({ task }: { task: TaskDescription }): ReactElement {
+  const { t } = useTranslation('manage');
+  const format = useFormat();
+  const details = [
+    task.dueDate ? t('task.dueOn', { date: format.date(task.dueDate) }) : t('task.noDueDate'),
+    task.conditions && format.runTitle(task.conditions),
+  ];
+  return (
+    <ListRow
+      leading={<IconTile icon="clipboard-outline" />}
+      title={task.title}
+      subtitle={details.filter(Boolean).join(' · ')}
+      onPress={() => router.push(`/manage/tasks/${task.id}`)}
+    />
+  );
+}

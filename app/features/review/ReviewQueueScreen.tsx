@@ -1,0 +1,92 @@
+import { groups } from 'd3-array';
+import { Fragment, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/app/components/Banner';
+import { Button } from '@/app/components/Button';
+import { EmptyState } from '@/app/components/EmptyState';
+import { ListGroup } from '@/app/components/ListGroup';
+import { Screen } from '@/app/components/Screen';
+import { SectionHeader } from '@/app/components/SectionHeader';
+import { LoadState } from '@/app/features/rooms/LoadState';
+import { OfflineBanner } from '@/app/features/rooms/OfflineBanner';
+import { roomsApi } from '@/app/features/rooms/roomsApi';
+import { toLoadable } from '@/app/features/rooms/toLoadable';
+import { usePullToRefresh } from '@/app/features/sync/usePullToRefresh';
+import type { LibraryRun } from '@/types/library';
+
+import { ReviewActions } from './ReviewActions';
+import { reviewApi } from './reviewApi';
+import { ReviewRow } from './ReviewRow';
+
+/** A selection names the revision too, so a run that its owner edits is no longer selected. */
+function getSelectionKey({ id, revision }: LibraryRun): string {
+  return `${id}/${revision}`;
+}
+
+export function ReviewQueueScreen(): ReactElement {
+  const { t } = useTranslation('rooms');
+  const queue = toLoadable(reviewApi.useGetReviewQueueQuery(undefined, { refetchOnMountOrArgChange: true }));
+  const rooms = roomsApi.useListRoomsQuery().currentData;
+  const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
+  const runs = queue.data?.runs ?? [];
+  const isSelected = (run: LibraryRun): boolean => selectedKeys.includes(getSelectionKey(run));
+  const hasRuns = runs.length > 0;
+  const isAllSelected = runs.every(isSelected);
+
+  function toggleRun(run: LibraryRun): void {
+    const key = getSelectionKey(run);
+    setSelectedKeys(isSelected(run) ? selectedKeys.filter((entry) => entry !== key) : [...selectedKeys, key]);
+  }
+
+  function describeRoom({ roomId, serverDetails }: LibraryRun): string {
+    const className = rooms?.find(({ id }) => id === roomId)?.task.schoolClass.name;
+    return [serverDetails?.roomName, className].filter(Boolean).join(' · ');
+  }
+
+  return (
+    <Screen
+      title={t('review.title')}
+      headerActions={
+        hasRuns && (
+          <Button
+            variant="ghost"
+            isCompact
+            label={t(isAllSelected ? 'review.selectNone' : 'review.selectAll')}
+            onPress={() => setSelectedKeys(isAllSelected ? [] : runs.map(getSelectionKey))}
+          />
+        )
+      }
+      footer={
+        hasRuns && <ReviewActions runs={runs.filter(isSelected)} onReviewed={() => setSelectedKeys([])} />
+      }
+      {...usePullToRefresh()}
+    >
+      {queue.data ? <OfflineBanner /> : <LoadState {...queue} />}
+      {queue.data && !hasRuns && (
+        <EmptyState
+          icon="checkmark-done"
+          tone="success"
+          title={t('review.empty.title')}
+          message={t('review.empty.message')}
+        />
+      )}
+      {groups(runs, ({ roomId }) => roomId).map(([roomId, roomRuns]) => (
+        <Fragment key={roomId}>
+          <SectionHeader title={describeRoom(roomRuns[0])} />
+          <ListGroup>
+            {roomRuns.map((run) => (
+              <ReviewRow
+                key={run.id}
+                run={run}
+                isSelected={isSelected(run)}
+                onToggle={() => toggleRun(run)}
+              />
+            ))}
+          </ListGroup>
+        </Fragment>
+      ))}
+      {queue.data?.hasMore && <Banner message={t('review.hasMore')} />}
+    </Screen>
+  );
+}

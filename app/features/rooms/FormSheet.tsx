@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { Banner } from '@/app/components/Banner';
+import { Button } from '@/app/components/Button';
+import { Sheet, type SheetProps } from '@/app/components/Sheet';
+
+import { useSubmission } from './useSubmission';
+
+interface FormSheetProps<Values extends FieldValues> extends Omit<SheetProps, 'footer'> {
+  form: UseFormReturn<Values>;
+  submitLabel: string;
+  /** The sheet shows a rejection, and closes otherwise. */
+  onSubmit(values: Values): Promise<unknown>;
+}
+
+/** A short form. Its owner holds `form`, so closing the sheet keeps what was typed. */
+export function FormSheet<Values extends FieldValues>({
+  form,
+  submitLabel,
+  onSubmit,
+  children,
+  ...sheetProps
+}: FormSheetProps<Values>): ReactElement {
+  const { submit, failure } = useSubmission();
+
+  async function saveValues(values: Values): Promise<void> {
+    await onSubmit(values);
+    form.reset();
+    sheetProps.onClose();
+  }
+
+  return (
+    <Sheet
+      {...sheetProps}
+      footer={
+        <Button
+          label={submitLabel}
+          isLoading={form.formState.isSubmitting}
+          onPress={form.handleSubmit((values) => submit(() => saveValues(values)))}
+        />
+      }
+    >
+      {children}
+      {failure && <Banner tone="danger" {...failure} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,113 @@
+import { groups } from 'd3-array';
+import { router } from 'expo-router';
+import { Fragment, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/app/components/Button';
+import { ButtonRow } from '@/app/components/ButtonRow';
+import { EmptyState } from '@/app/components/EmptyState';
+import { ListGroup } from '@/app/components/ListGroup';
+import { ListRow } from '@/app/components/ListRow';
+import { Screen } from '@/app/components/Screen';
+import { SectionHeader } from '@/app/components/SectionHeader';
+import { usePullToRefresh } from '@/app/features/sync/usePullToRefresh';
+import type { RoomSummary } from '@/types/room';
+
+import { IconTile } from './IconTile';
+import { LoadState } from './LoadState';
+import { OfflineBanner } from './OfflineBanner';
+import { countPendingReviews, ReviewQueueRow } from './ReviewQueueRow';
+import { sortRoomsByName } from './roomOrder';
+import { RoomRow } from './RoomRow';
+import { roomsApi } from './roomsApi';
+import { toLoadable } from './toLoadable';
+
+function RoomActions(): ReactElement {
+  const { t } = useTranslation('rooms');
+  return (
+    <ButtonRow>
+      <Button icon="qr-code-outline" label={t('join.title')} onPress={() => router.push('/join')} />
+      <Button
+        variant="secondary"
+        icon="add"
+        label={t('create.title')}
+        onPress={() => router.push('/rooms/new')}
+      />
+    </ButtonRow>
+  );
+}
+
+function RoomsByTask({ rooms }: { rooms: RoomSummary[] }): ReactElement[] {
+  const { t } = useTranslation('rooms');
+  return groups(rooms, ({ task }) => task.id).map(([taskId, taskRooms]) => {
+    const [{ task }] = taskRooms;
+    return (
+      <Fragment key={taskId}>
+        <SectionHeader
+          title={`${task.schoolClass.name} · ${task.title}`}
+          action={{ label: t('list.openTask'), onPress: () => router.push(`/manage/tasks/${taskId}`) }}
+        />
+        <ListGroup>
+          {sortRoomsByName(taskRooms).map((room) => (
+            <RoomRow key={room.id} room={room} />
+          ))}
+        </ListGroup>
+      </Fragment>
+    );
+  });
+}
+
+function RoomList({ rooms }: { rooms: RoomSummary[] }): ReactElement {
+  const { t } = useTranslation(['rooms', 'manage']);
+  const [showsClosedRooms, setShowsClosedRooms] = useState(false);
+  const closedRooms = rooms.filter(({ state }) => state === 'closed');
+  const openManagement = (): void => router.push('/manage');
+
+  if (rooms.length === 0) {
+    return (
+      <EmptyState icon="people-outline" title={t('list.empty.title')} message={t('list.empty.message')}>
+        <RoomActions />
+        <Button variant="ghost" icon="school-outline" label={t('manage:title')} onPress={openManagement} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <RoomActions />
+      <ListGroup>
+        {rooms.some(({ myRole }) => myRole === 'host') && (
+          <ReviewQueueRow runCount={countPendingReviews(rooms)} />
+        )}
+        <ListRow
+          leading={<IconTile icon="school-outline" />}
+          title={t('manage:title')}
+          subtitle={t('manage:subtitle')}
+          onPress={openManagement}
+        />
+      </ListGroup>
+      <RoomsByTask rooms={rooms.filter(({ state }) => state === 'open')} />
+      {closedRooms.length > 0 && (
+        <Button
+          variant="ghost"
+          icon={showsClosedRooms ? 'chevron-up' : 'chevron-down'}
+          label={
+            showsClosedRooms ? t('list.hideClosed') : t('list.showClosed', { count: closedRooms.length })
+          }
+          onPress={() => setShowsClosedRooms(!showsClosedRooms)}
+        />
+      )}
+      {showsClosedRooms && <RoomsByTask rooms={closedRooms} />}
+    </>
+  );
+}
+
+export function RoomsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const rooms = toLoadable(roomsApi.useListRoomsQuery());
+  return (
+    <Screen isTab title={t('tabs.rooms')} {...usePullToRefresh()}>
+      {rooms.data && <OfflineBanner />}
+      {rooms.data ? <RoomList rooms={rooms.data} /> : <LoadState {...rooms} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/app/components/Badge';
+import { Card } from '@/app/components/Card';
+import { Stack } from '@/app/components/Stack';
+import { Text } from '@/app/components/Text';
+import { useReferenceImageUri } from '@/app/features/library/hooks';
+import { useFormat } from '@/app/i18n/useFormat';
+import { spacing } from '@/app/theme/tokens';
+import type { DeviceRestoreState, RoomDetail } from '@/types/room';
+
+import { useRoomAccess } from '../roomHooks';
+import { BenchImage } from './BenchImage';
+
+function RestoreBadge({ state }: { state: DeviceRestoreState | null }): ReactElement {
+  const { t } = useTranslation('rooms');
+  if (!state) return <Badge label={t('anchor.notRestored')} />;
+  return (
+    <Badge
+      tone={state.isAligned ? 'success' : 'warning'}
+      label={t(`anchor.${state.resolution ?? state.result}`)}
+    />
+  );
+}
+
+export function AnchorCard({ room }: { room: RoomDetail }): ReactElement {
+  const { t } = useTranslation('rooms');
+  const format = useFormat();
+  const { anchor } = room;
+  const { restoreState, recordingBlock } = useRoomAccess(room);
+  const imageUri = useReferenceImageUri(anchor?.calibration.id).data;
+  const summary = anchor
+    ? t('anchor.summary', {
+        time: format.relativeDate(anchor.setAt),
+        quality: format.number(anchor.calibration.quality, 2),
+      })
+    : t(recordingBlock === 'observer' ? 'anchor.missingForObserver' : 'anchor.missing');
+  return (
+    <Card testID="shared-anchor" style={styles.card}>
+      <BenchImage uri={imageUri} label={t('anchor.image')} style={styles.thumbnail} />
+      <Stack flex direction="row" wrap gap="xs" justify="space-between">
+        <View style={styles.titles}>
+          <Text variant="bodyStrong">{t('anchor.title')}</Text>
+          <Text variant="caption" color="textMuted">
+            {summary}
+          </Text>
+        </View>
+        {anchor && <RestoreBadge state={restoreState} />}
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  thumbnail: { width: 52, height: 52 },
+  titles: { flexShrink: 1 },
+});

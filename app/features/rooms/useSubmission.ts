@@ -1,0 +1,21 @@
+import { useState } from 'react';
+
+import { type ErrorMessage, useErrorMessage } from '@/app/services/api/useErrorMessage';
+
+interface FormSubmission {
+  /** Runs `save`, and keeps its failure for the form to show. */
+  submit(save: () => Promise<unknown>): Promise<void>;
+  failure: ErrorMessage | null;
+}
+
+export function useSubmission(): FormSubmission {
+  const getErrorMessage = useErrorMessage();
+  const [failure, setFailure] = useState<ErrorMessage | null>(null);
+
+  async function submit(save: () => Promise<unknown>): Promise<void> {
+    setFailure(null);
+    await save().catch((error: unknown) => setFailure(getErrorMessage(error)));
+  }
+
+  return { submit, failure };
+}

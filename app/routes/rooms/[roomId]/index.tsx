@@ -1,0 +1,1 @@
+export { RoomScreen as default } from '@/app/features/rooms/detail/RoomScreen';
