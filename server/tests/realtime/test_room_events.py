@@ -11,6 +11,7 @@ from viscope.context import AppContext
 from viscope.database import get_current_time
 from viscope.realtime.events import publish_run_change
 from viscope.rooms.models import Room
+from viscope_dev.api_client import ApiClient
 from viscope_dev.realtime_payloads import (
     build_frame,
     build_mesh,
@@ -55,6 +56,19 @@ def test_a_new_anchor_is_announced(classroom: Classroom, observer: Socket) -> No
     anchor = classroom.submit_anchor(classroom.host).json()["anchor"]
 
     assert observer.wait_for("anchor:set")["anchor"] == anchor
+
+
+def test_a_late_reference_image_reaches_the_room(classroom: Classroom, observer: Socket) -> None:
+    calibration_id = classroom.get_detail()["anchor"]["calibration"]["id"]
+    observer.wait_for("member:join")
+
+    key = ApiClient(classroom.client, classroom.host).upload_media(
+        calibration_id, b"jpeg", "referenceImage"
+    )
+
+    assert (
+        observer.wait_for("room:state")["room"]["anchor"]["calibration"]["referenceImageKey"] == key
+    )
 
 
 def test_the_host_leaving_is_announced(classroom: Classroom, observer: Socket) -> None:

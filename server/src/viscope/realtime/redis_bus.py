@@ -1,4 +1,5 @@
 import asyncio
+from collections.abc import Hashable
 from uuid import uuid4
 
 import structlog
@@ -9,7 +10,7 @@ from redis.asyncio.retry import Retry
 from redis.backoff import NoBackoff
 
 from viscope.realtime.bus import EventHandler
-from viscope.realtime.bus_events import BusEvent, Resynchronization
+from viscope.realtime.bus_events import Broadcast, BusEvent, Resynchronization
 
 REDIS_CHANNEL = "viscope:events"
 RECONNECT_DELAY_S = 0.5
@@ -34,11 +35,16 @@ class RedisBus:
         self._origin_prefix = uuid4().bytes
         self._is_connected = False
         self._pending_events: list[BusEvent] = []
+        self._latest_events: dict[Hashable, Broadcast] = {}
         self._has_pending_events = asyncio.Event()
 
     def publish(self, event: BusEvent) -> None:
         if self._is_connected:
-            self._pending_events.append(event)
+            if isinstance(event, Broadcast) and event.lossy_stream in ("pose", "frame"):
+                stream_key = (event.lossy_stream, event.sender_connection_id, event.channel_id)
+                self._latest_events[stream_key] = event
+            else:
+                self._pending_events.append(event)
             self._has_pending_events.set()
         self._handle_event(event)
 
@@ -49,13 +55,20 @@ class RedisBus:
             except* Exception as errors:
                 logger.warning("redis_bus_interrupted", error=repr(errors.exceptions[0]))
             self._is_connected = False
-            self._pending_events.clear()
+            self._take_batch()
             await asyncio.sleep(RECONNECT_DELAY_S)
+
+    def _take_batch(self) -> list[BusEvent]:
+        batch = [*self._pending_events, *self._latest_events.values()]
+        self._pending_events.clear()
+        self._latest_events.clear()
+        return batch
 
     async def _exchange_events(self) -> None:
         # The client's own retries would reconnect silently and hide the loss of events.
         client = Redis.from_url(
             self._redis_url,
+            protocol=2,
             retry=Retry(NoBackoff(), retries=0),
             socket_timeout=TIMEOUT_S,
             socket_connect_timeout=TIMEOUT_S,
@@ -78,8 +91,7 @@ class RedisBus:
             await self._has_pending_events.wait()
             keepalive.cancel()
             self._has_pending_events.clear()
-            batch, self._pending_events = self._pending_events, []
-            payload = self._origin_prefix + batch_adapter.dump_json(batch)
+            payload = self._origin_prefix + batch_adapter.dump_json(self._take_batch())
             await client.publish(REDIS_CHANNEL, payload)
             await asyncio.sleep(MIN_BATCH_INTERVAL_S)
 
