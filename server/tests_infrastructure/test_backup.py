@@ -33,6 +33,8 @@ def test_backup_of_a_busy_server_restores_every_earlier_run(
         run_ids = list(session.acknowledged_run_ids)
         video_keys = list(session.acknowledged_video_keys)
         run_documented_commands("Backup", database_url, server.media_directory, tmp_path)
+        session.wait_for_progress()
+        later_cursor = session.student.call("GET", "/changes")["cursor"]
 
     media_directory = tmp_path / "restored-media"
     with open_empty_database() as restored_url:
@@ -42,4 +44,6 @@ def test_backup_of_a_busy_server_restores_every_earlier_run(
 
             assert all(host.download_track(run_id) == TRACK for run_id in run_ids)
             assert all(host.send("GET", f"/media/{key}").content == VIDEO for key in video_keys)
-            assert host.upload_run()["revision"] == 1
+            student = ApiClient(restored_server.http, session.student.account)
+            new_run = student.upload_run()
+            assert student.call("GET", "/changes", cursor=later_cursor)["runs"] == [new_run]

@@ -16,6 +16,7 @@ from viscope.migrate import migrate_database
 from viscope.serve import create_media_store, run_server
 from viscope.settings import Settings
 from viscope_dev.databases import create_database, get_development_database_url
+from viscope_dev.sample_class import SAMPLE_NAMES, seed_sample_class
 
 SECRET_KEY = SecretStr("development-only-secret-key-of-viscope")
 MEDIA_ROOT_DIRECTORY = Path(__file__).parents[3] / ".cache" / "media"
@@ -64,6 +65,9 @@ def main() -> None:
         media_directory=MEDIA_ROOT_DIRECTORY / str(make_url(arguments.database_url).database),
     )
     app = create_app(settings, PrintingMailer(), create_media_store(settings))
+    if not arguments.no_seed:
+        seed_sample_class(app)
+        print(f"Sample accounts: {', '.join(SAMPLE_NAMES)}. Their sign-in codes appear here.")
     run_server(settings, lambda: app)
 
 

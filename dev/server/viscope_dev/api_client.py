@@ -1,6 +1,8 @@
 """The app's upload protocol in Python, for tests and benchmarks. Each call raises on a refusal."""
 
+import gzip
 import hashlib
+import json
 import math
 from dataclasses import dataclass
 from typing import Any
@@ -19,6 +21,10 @@ Track = dict[str, list[Any]]
 def slice_track(track: Track, batch_index: int) -> Track:
     start = batch_index * BATCH_SIZE
     return {name: items[start : start + BATCH_SIZE] for name, items in track.items()}
+
+
+def compress_batch(batch: Track) -> bytes:
+    return gzip.compress(json.dumps(batch, separators=(",", ":")).encode(), compresslevel=1)
 
 
 @dataclass(frozen=True)
@@ -49,7 +55,14 @@ class ApiClient:
         return self.send("PUT", f"/runs/{run_id}", body)
 
     def put_batch(self, run_id: str, upload_id: str, batch_index: int, batch: Track) -> Response:
-        return self.send("PUT", f"/runs/{run_id}/uploads/{upload_id}/batches/{batch_index}", batch)
+        return self.put_compressed_batch(run_id, upload_id, batch_index, compress_batch(batch))
+
+    def put_compressed_batch(
+        self, run_id: str, upload_id: str, batch_index: int, content: bytes
+    ) -> Response:
+        headers = {"Content-Type": "application/json", "Content-Encoding": "gzip"}
+        path = f"/runs/{run_id}/uploads/{upload_id}/batches/{batch_index}"
+        return self.http.put(path, content=content, headers=self.account.headers | headers)
 
     def upload_run(
         self,

@@ -4,15 +4,17 @@ from viscope.database import JsonObject
 from viscope_dev.api_client import ApiClient
 
 
-def create_room(host: ApiClient, name: str = "Bench 1") -> JsonObject:
+def create_room(
+    host: ApiClient, task_title: str = "Viscosity of glycerol", conditions: JsonObject | None = None
+) -> JsonObject:
     body = {
-        "name": name,
+        "name": "Bench 1",
         "newSchoolName": "Example University",
         "newClassName": "Physics Lab",
         "newTask": {
-            "title": "Viscosity of glycerol",
+            "title": task_title,
             "dueDate": None,
-            "conditions": None,
+            "conditions": conditions,
             "leadingResult": "ladenburg",
         },
     }

@@ -20,7 +20,8 @@ VARIED_COLUMNS = {
     "id": "gen_random_uuid()",
     "owner_id": "CASE WHEN n % 10 = 0 THEN :researcher_id "
     f"ELSE (CAST(:student_ids AS uuid[]))[1 + n / 10 % {STUDENT_COUNT}] END",
-    "room_id": f"CASE WHEN n % 10 > 0 THEN (CAST(:room_ids AS uuid[]))[1 + n / 10 % {ROOM_COUNT}] END",
+    "room_id": "CASE WHEN n % 10 > 0 "
+    f"THEN (CAST(:room_ids AS uuid[]))[1 + n / 10 % {ROOM_COUNT}] END",
     "display_code": "upper(left(md5(n::text), 4))",
     "state": "CASE WHEN n % 3 = 0 THEN 'analysed' ELSE 'accepted' END",
     "started_at": "started_at - n * interval '5 minutes'",

@@ -63,3 +63,9 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_database_error(_: Request, error: exc.SQLAlchemyError) -> JSONResponse:
         logger.error("database_unavailable", error_type=type(error.__cause__ or error).__name__)
         return create_error_response(UnavailableError("The database is unavailable; retry later"))
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
+        # Starlette raises the exception again after this response, and Uvicorn logs it.
+        body = ErrorBody(code="internal_error", message="Internal server error", field=None)
+        return JSONResponse(body.model_dump(), 500)

@@ -169,3 +169,8 @@ def test_abandoned_upload_is_purged(student: ApiClient, context: AppContext) -> 
 
     assert count_rows(context, TrackBatch) == 1
     assert student.download_track(run["id"]) == build_track()
+
+
+def test_edit_of_an_unknown_run_must_bring_its_track(student: ApiClient) -> None:
+    assert student.put_run(RUN_ID, build_run(revision=2)).status_code == 404
+    assert student.upload_run(build_run(revision=2), run_id=RUN_ID)["pointCount"] == 3

@@ -36,6 +36,8 @@ def start_upload(
     run = lock_upload_target(session, user_id, run_id)
     if run is not None and run.upload_id == upload.upload_id:
         return create_committed_status(session, run)
+    if run is None and upload.run.revision > 0 and upload.batch_count is None:
+        raise NotFoundError(f"No run has id {run_id}; send it with its track", "batchCount")
     check_version(session, user_id, run, upload.run, has_track=upload.batch_count is not None)
 
     if run is not None and upload.batch_count is None:
