@@ -7,18 +7,19 @@ const MAX_COMMENT_LENGTH = 1000;
 
 interface RejectSheetProps {
   isVisible: boolean;
+  title?: string;
   /** Resolves to whether the run was rejected. */
   onSubmit(comment: string): Promise<boolean>;
   onClose(): void;
 }
 
 /** Asks for the comment that goes with a run's rejection. */
-export function RejectSheet(props: RejectSheetProps): ReactElement {
+export function RejectSheet({ title, ...props }: RejectSheetProps): ReactElement {
   const { t } = useTranslation('runs');
   return (
     <TextPromptSheet
       {...props}
-      title={t('review.rejectTitle')}
+      title={title ?? t('review.rejectTitle')}
       field={{
         label: t('review.comment'),
         hint: t('review.commentHint'),

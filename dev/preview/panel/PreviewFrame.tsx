@@ -37,6 +37,10 @@ export function PreviewFrame({ services }: { services: Services }): ReactElement
             The camera replays a rendered drop: castor oil at 20 °C, a 4.5 mm steel ball, a 40 mm cylinder and
             250 mm of liquid.
           </Text>
+          <Text color="textMuted">
+            Test logins: teacher@example.com and student1@example.com to student3@example.com. The terminal
+            prints their codes.
+          </Text>
           <ScenarioSwitches />
           <DataActions services={services} onRestart={() => setRestartCount(restartCount + 1)} />
         </ScrollView>
