@@ -34,7 +34,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
 
 /** Inter's tabular forms also widen hyphens and colons, so they apply only to text that starts with a figure. */
 function hasFigures(children: NativeTextProps['children']): boolean {
-  return /^[±+−]? ?\d/.test(String(children));
+  return /^[±+−]? ?\d(?!-)/.test(String(children));
 }
 
 const styles = StyleSheet.create({

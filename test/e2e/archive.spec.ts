@@ -1,8 +1,10 @@
-import { openTab, signIn } from './support/account';
+import { createRoomWithParticipant } from '@/test/support/testRoom';
+
+import { createTestUser, openTab, signIn } from './support/account';
 import { confirmDialog, getRunRows } from './support/archive';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/measure';
-import { createUserWithSampleRuns } from './support/sampleData';
+import { createUserWithSampleRuns, signInTestPhone } from './support/sampleData';
 
 test('the archive searches, filters and sorts offline', async ({ page, server }) => {
   await signIn(page, server, await createUserWithSampleRuns(server));
@@ -61,4 +63,25 @@ test('a simulation is deleted from the archive after confirmation', async ({ pag
   await confirmDialog(page, 'Delete');
 
   await expect(page.getByText('No saved simulations')).toBeVisible();
+});
+
+test('a host finds the class’s runs in the archive, also after going offline', async ({ page, server }) => {
+  const teacher = createTestUser('Teacher');
+  const [host, student] = [
+    await signInTestPhone(server, teacher),
+    await signInTestPhone(server, createTestUser()),
+  ];
+  await student.recordRun({ run: { roomId: await createRoomWithParticipant(host, student) } });
+  await student.setNetwork('wifi');
+  await signIn(page, server, teacher);
+  await openTab(page, 'Archive');
+  await expect(page.getByText('No runs yet')).toBeVisible();
+
+  await page.getByRole('checkbox', { name: 'Everyone’s' }).click();
+  await expect(getRunRows(page)).toHaveText([/Student 1/]);
+
+  await page.context().setOffline(true);
+  await page.getByLabel('Search runs').fill('bench 4');
+  await expect(page.getByText('Needs connection')).toBeVisible();
+  await expect(getRunRows(page)).toHaveText([/Student 1/]);
 });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
@@ -9,7 +9,6 @@ import { Chip } from '@/app/components/Chip';
 import { EmptyState } from '@/app/components/EmptyState';
 import { ErrorState } from '@/app/components/ErrorState';
 import { MenuSheet } from '@/app/components/MenuSheet';
-import { RunRow } from '@/app/components/runs/RunRow';
 import { SkeletonList } from '@/app/components/Skeleton';
 import { Stack } from '@/app/components/Stack';
 import { TextField } from '@/app/components/TextField';
@@ -21,6 +20,7 @@ import { spacing } from '@/app/theme/tokens';
 import { type ArchiveCriteria, countActiveFilters, createDefaultCriteria, SORTS } from './archiveCriteria';
 import { ArchiveFilterSheet } from './ArchiveFilterSheet';
 import { ArchiveList } from './ArchiveList';
+import { ArchiveRunRow } from './ArchiveRunRow';
 import { useArchiveRuns } from './useArchiveRuns';
 
 interface RunArchiveProps {
@@ -55,10 +55,13 @@ export function RunArchive({
     setCriteria({ ...createDefaultCriteria(new Date()), sort, includesRoomRuns });
   }
 
-  function toggleRun(runId: string): void {
-    const ids = selectedIds ?? [];
-    onSelectionChange(ids.includes(runId) ? ids.filter((id) => id !== runId) : [...ids, runId]);
-  }
+  const toggleRun = useCallback(
+    (runId: string) => {
+      const ids = selectedIds ?? [];
+      onSelectionChange(ids.includes(runId) ? ids.filter((id) => id !== runId) : [...ids, runId]);
+    },
+    [selectedIds, onSelectionChange],
+  );
 
   function renderEmptyState(): ReactElement {
     if (storageError) return <ErrorState {...getErrorMessage(storageError)} onRetry={refetch} />;
@@ -102,7 +105,7 @@ export function RunArchive({
         maxLength={100}
         returnKeyType="search"
       />
-      <Stack direction="row" gap="none" wrap style={styles.chips}>
+      <View style={styles.chips}>
         <Chip
           icon="options-outline"
           label={filterCount > 0 ? t('filters.active', { filterCount }) : t('filters.title')}
@@ -117,7 +120,7 @@ export function RunArchive({
             onPress={() => changeCriteria({ includesRoomRuns: !criteria.includesRoomRuns })}
           />
         )}
-      </Stack>
+      </View>
       {serverError ? (
         <Banner
           tone="warning"
@@ -135,12 +138,11 @@ export function RunArchive({
         items={storageError ? [] : (runs ?? [])}
         header={header}
         renderRow={(run) => (
-          <RunRow
+          <ArchiveRunRow
             run={run}
             showOwner={run.ownerId !== userId}
             isSelected={selectedIds?.includes(run.id)}
-            onPress={() => (selectedIds ? toggleRun(run.id) : router.push(`/runs/${run.id}`))}
-            onLongPress={() => toggleRun(run.id)}
+            onToggle={toggleRun}
           />
         )}
         ListEmptyComponent={renderEmptyState()}
@@ -173,4 +175,7 @@ export function RunArchive({
   );
 }
 
-const styles = StyleSheet.create({ chips: { columnGap: spacing.sm }, spinner: { margin: spacing.lg } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  spinner: { margin: spacing.lg },
+});

@@ -11,7 +11,7 @@ import { BUILT_IN_LIQUID_IDS } from '@/utils/physics/liquids';
 import { type ArchiveCriteria, toRunFilter } from './archiveCriteria';
 import { usePullArchiveInfiniteQuery } from './archiveQueries';
 
-export const ARCHIVE_PAGE_SIZE = 30;
+const ARCHIVE_PAGE_SIZE = 30;
 
 interface ArchiveRuns {
   runs: LibraryRun[] | undefined;

@@ -59,7 +59,7 @@ function HomeContent(): ReactElement {
     );
   }
 
-  const getArchiveAction = (section: string) => ({
+  const getArchiveAction = (section: string): { label: string; onPress(): void } => ({
     label: t('common:actions.seeAll'),
     onPress: () => router.navigate({ pathname: '/archive', params: { section } }),
   });

@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { useConfirm } from '@/app/components/ConfirmProvider';
 import { ListGroup } from '@/app/components/ListGroup';
-import { ListRow } from '@/app/components/ListRow';
+import { ListRow, type ListRowProps } from '@/app/components/ListRow';
 import { SectionHeader } from '@/app/components/SectionHeader';
 import { deleteAccount, exportAccount, signOut } from '@/app/features/account/accountThunks';
 import { storageQueries } from '@/app/features/library/storageQueries';
@@ -53,7 +53,7 @@ export function AccountActions({ account }: { account: Account }): ReactElement 
     if (isConfirmed) await runServerAction('deletion', deleteAccount());
   }
 
-  const getServerRowProps = (action: ServerAction) => ({
+  const getServerRowProps = (action: ServerAction): ListRowProps => ({
     title: t(`${action}.action`),
     subtitle: isOnline ? t(`${action}.hint`) : t('common:states.needsConnection'),
     disabled: !isOnline || activeAction !== null,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/app/components/ConfirmProvider';
 import { ListGroup } from '@/app/components/ListGroup';
-import { ListRow } from '@/app/components/ListRow';
+import { ListRow, type ListRowProps } from '@/app/components/ListRow';
 import { SectionHeader } from '@/app/components/SectionHeader';
 import { SelectRow } from '@/app/components/SelectRow';
 import { Skeleton } from '@/app/components/Skeleton';
@@ -69,7 +69,7 @@ export function StorageSection(): ReactElement {
     void measureStorage();
   }
 
-  const renderMissingValue = (error: unknown) =>
+  const renderMissingValue = (error: unknown): Partial<ListRowProps> =>
     error ? { value: getErrorMessage(error).title } : { trailing: <Skeleton height={16} width={64} /> };
   const syncedVideoSize = usage?.syncedVideoBytes ? format.bytes(usage.syncedVideoBytes) : null;
   return (

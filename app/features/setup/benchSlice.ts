@@ -1,7 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { profileChanged } from '@/app/features/account/accountSlice';
-import { rootReducer } from '@/app/store/rootReducer';
 import type { ScaleMarks } from '@/types/calibration';
 import type { TrackingState } from '@/types/camera';
 import type { Conditions } from '@/types/parameters';
@@ -82,7 +81,7 @@ export const benchSlice = createSlice({
   },
   extraReducers: (builder) => builder.addCase(profileChanged, () => initialState),
   selectors: { selectBench: (state) => state },
-}).injectInto(rootReducer);
+});
 
 export const {
   draftSet,

@@ -1,5 +1,6 @@
 import type { AttachmentChange, PendingUpload, RunRecord } from '@/app/features/library/storage/runRecord';
 import { unwrap } from '@/app/services/api/client';
+import { compressBody } from '@/app/services/api/compressedBody';
 import { hasErrorKind, RequestError, toApiError } from '@/app/services/api/errors';
 import { countBatches, fetchRun, type ServerRun, sliceBatch } from '@/app/services/api/runRequests';
 import type { Run, RunTrack } from '@/types/run';
@@ -28,7 +29,7 @@ async function sendVersion(
       status = await unwrap(
         remote.transferClient.PUT('/runs/{runId}/uploads/{uploadId}/batches/{batchIndex}', {
           params: { path: { ...path, batchIndex } },
-          body: sliceBatch(track, batchIndex),
+          ...(await compressBody(sliceBatch(track, batchIndex))),
         }),
       );
     }
@@ -109,9 +110,16 @@ async function pushAttachment(remote: Remote, record: RunRecord, change: Attachm
   const params = { path: { runId, referenceId: attachmentId, viewId: attachmentId } };
 
   if (view) {
-    await unwrap(transferClient.PUT('/runs/{runId}/views/{viewId}', { params, body: view }));
+    await unwrap(
+      transferClient.PUT('/runs/{runId}/views/{viewId}', { params, ...(await compressBody(view)) }),
+    );
   } else if (reference) {
-    await unwrap(transferClient.PUT('/runs/{runId}/references/{referenceId}', { params, body: reference }));
+    await unwrap(
+      transferClient.PUT('/runs/{runId}/references/{referenceId}', {
+        params,
+        ...(await compressBody(reference)),
+      }),
+    );
   } else {
     await unwrap(transferClient.DELETE('/runs/{runId}/references/{referenceId}', { params }));
   }

@@ -18,7 +18,7 @@ export const account = {
   localOnly: { action: 'Use without an account', hint: 'Runs stay on this phone until you sign in.' },
   code: {
     title: 'Check your email',
-    message: 'We sent a code to {{email}}. It works for 10 minutes.',
+    message: 'Your code works for 10 minutes. We sent it to\n{{email}}',
     label: '6-digit code',
     incomplete: 'Enter all 6 digits',
     wrong: 'That code is wrong or has expired',

@@ -2,7 +2,7 @@ export const archive = {
   sections: { label: 'Kind of experiment', runs: 'Runs', simulations: 'Simulations' },
   import: 'Import',
   search: { label: 'Search runs', placeholder: 'Liquid, code or notes' },
-  roomRuns: 'Room members',
+  roomRuns: 'Everyone’s',
   storedRunsOnly: 'These are the runs saved on this phone. Your rooms may have more.',
   filters: {
     title: 'Filter',

@@ -4,7 +4,7 @@ export const archive: typeof english = {
   sections: { label: '实验类型', runs: '实验', simulations: '模拟' },
   import: '导入',
   search: { label: '搜索实验', placeholder: '液体、编号或备注' },
-  roomRuns: '房间成员',
+  roomRuns: '所有成员',
   storedRunsOnly: '这里只显示本机保存的实验，房间里可能还有更多。',
   filters: {
     title: '筛选',

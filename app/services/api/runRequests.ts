@@ -54,7 +54,7 @@ export async function fetchTrack(
   client: ApiClient,
   runId: string,
 ): Promise<{ trackId: string; track: RunTrack }> {
-  const fetchBatch = (batchIndex: number) =>
+  const fetchBatch = (batchIndex: number): Promise<components['schemas']['RunTrackPage']> =>
     unwrap(client.GET('/runs/{runId}/track', { params: { path: { runId }, query: { batchIndex } } }));
   const batches = [await fetchBatch(0)];
   const [{ trackId, batchCount }] = batches;

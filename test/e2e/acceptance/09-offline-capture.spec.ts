@@ -9,10 +9,12 @@ test('09 Offline capture: a solo run recorded in airplane mode is local, and rea
 }) => {
   const { email } = await signIn(page, server);
   const { token } = await server.signIn(email);
-  await page.context().setOffline(true);
-
   await openSetup(page);
   await fillSetup(page);
+  // The preview's camera downloads its clip when it starts.
+  await page.getByRole('heading', { name: 'Scan the bench' }).waitFor();
+
+  await page.context().setOffline(true);
   await calibrateBase(page);
   const runId = await recordDrop(page);
 

@@ -60,6 +60,8 @@ export class RunRepository {
   private readonly index: RunIndex;
   /** Null for a run that is known to be absent. */
   private readonly cachedRecords = new Map<string, RunRecord | null>();
+  /** An unchanged run keeps its identity, so that Redux does not walk it again in each longer list. */
+  private readonly libraryRuns = new WeakMap<RunRecord, LibraryRun>();
   private isIndexConsistent = false;
   private uploadingRunId: string | null = null;
 
@@ -78,9 +80,7 @@ export class RunRepository {
   /** In the order of `runIds`, without the runs that are absent or deleted. */
   async getRuns(runIds: string[]): Promise<LibraryRun[]> {
     const records = await this.readRecords(runIds);
-    return records.flatMap((record) =>
-      record && !record.isDeleted ? toLibraryRun(record, record.run.id === this.uploadingRunId) : [],
-    );
+    return records.flatMap((record) => (record && !record.isDeleted ? this.getLibraryRun(record) : []));
   }
 
   async isDeleted(runId: string): Promise<boolean> {
@@ -160,6 +160,13 @@ export class RunRepository {
       }
       if (writes.length > 0) await this.commit(writes);
     });
+  }
+
+  private getLibraryRun(record: RunRecord): LibraryRun {
+    if (record.run.id === this.uploadingRunId) return toLibraryRun(record, true);
+    const run = this.libraryRuns.get(record) ?? toLibraryRun(record, false);
+    this.libraryRuns.set(record, run);
+    return run;
   }
 
   private async readRecords(runIds: string[]): Promise<(RunRecord | null)[]> {

@@ -90,7 +90,7 @@ function getSyncState(record: RunRecord, isUploading: boolean): SyncState {
   return pendingWork === 'result' ? 'local' : 'synced';
 }
 
-export function toLibraryRun(record: RunRecord, isUploading = false): LibraryRun {
+export function toLibraryRun(record: RunRecord, isUploading: boolean): LibraryRun {
   return {
     ...record.run,
     syncState: getSyncState(record, isUploading),
