@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildDrops } from '@/test/fakes/series';
 import { writeBundle } from '@/utils/formats/jsonFiles';
 
-import { useWithoutAccount } from './support/account';
+import { signIn, useWithoutAccount } from './support/account';
 import { expect, test } from './support/fixtures';
 import { chooseFile, createFallTable, exportFile, importRun } from './support/importing';
 import { chooseOption, getStat, setParameter } from './support/simulation';
@@ -56,16 +56,21 @@ test('a long table shows progress while it is read', async ({ page }) => {
   await expect(getStat(page, 'Rows used')).toContainText('100000');
 });
 
-test('an exported bundle imports on another phone with the same result', async ({ page, openPhone }) => {
+test('an exported bundle imports whole into an account on another phone', async ({
+  page,
+  openPhone,
+  server,
+}) => {
   await importRun(page, createFallTable({ velocity: 0.05 }));
   const bundle = await exportFile(page, 'Bundle (JSON)');
 
   const otherPhone = await openPhone();
-  await useWithoutAccount(otherPhone);
+  await signIn(otherPhone, server);
   await otherPhone.goto('/import');
   await chooseFile(otherPhone, bundle);
   await otherPhone.getByRole('button', { name: 'Import 1 run' }).click();
   await expect(otherPhone.getByTestId('viscosity')).toHaveText('1.371');
+  await expect(otherPhone.getByText('Synced').filter({ visible: true })).toBeVisible();
   expect((await exportFile(otherPhone, 'Bundle (JSON)')).text).toBe(bundle.text);
 });
 

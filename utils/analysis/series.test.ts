@@ -1,5 +1,5 @@
 import { buildDrops } from '@/test/fakes/series';
-import { BUILT_IN_LIQUIDS } from '@/utils/physics/liquids';
+import { BUILT_IN_LIQUIDS, getLiquidViscosity } from '@/utils/physics/liquids';
 
 import { isPoolable, suggestSeriesKind } from './pooling';
 import { analyseSeries, createFittedLiquid, type TemperatureSeries } from './series';
@@ -42,6 +42,15 @@ describe('worked examples', () => {
       residuals: [0.0144, -0.0081, -0.0144, -0.0062, 0.0143].map((residual) => expect.closeTo(residual, 3)),
     });
   });
+});
+
+test('the thermometer widens the interval of an exact Arrhenius fit', () => {
+  const temperaturesC = [20, 30, 40];
+  const viscosities = temperaturesC.map((tempC) => getLiquidViscosity(BUILT_IN_LIQUIDS.glycerol_100, tempC)!);
+  expect(fitArrhenius(temperaturesC, viscosities, 20, 0, 0.2).viscosityPaS.halfWidth).toBeCloseTo(
+    1.96 * 0.017694 * 1.414,
+    4,
+  );
 });
 
 test('repeats mark an outlier and keep it in the mean', () => {

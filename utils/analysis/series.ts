@@ -104,6 +104,7 @@ export function analyseSeries(kind: SeriesKind, runs: AnalysedRun[]): SeriesOutc
 
   if (kind === 'temperatures') {
     const temperaturesC = runs.map(({ params }) => params.tempC);
+    const tempUncertaintyK = calculateMean(runs.map((run) => run.instrumentUncertainties.tempC));
     const refTempC = Math.min(
       Math.max(PREFERRED_REF_TEMP_C, Math.min(...temperaturesC)),
       Math.max(...temperaturesC),
@@ -111,7 +112,9 @@ export function analyseSeries(kind: SeriesKind, runs: AnalysedRun[]): SeriesOutc
     return {
       ...base,
       kind,
-      fits: computeByResult(runs, (values, shared) => fitArrhenius(temperaturesC, values, refTempC, shared)),
+      fits: computeByResult(runs, (values, shared) =>
+        fitArrhenius(temperaturesC, values, refTempC, shared, tempUncertaintyK),
+      ),
     };
   }
   const means = computeByResult(runs, averageRepeats);

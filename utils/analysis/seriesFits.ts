@@ -1,7 +1,7 @@
 import getStudentQuantile from '@stdlib/stats-base-dists-t-quantile';
 
 import type { Estimate } from '@/types/series';
-import { getInverseTemperatureOffset } from '@/utils/physics/liquids';
+import { convertToKelvin, getInverseTemperatureOffset } from '@/utils/physics/liquids';
 
 import { calculateMean, calculateSampleDeviation, expandUncertainty, fitLine } from './statistics';
 
@@ -86,12 +86,13 @@ export interface ArrheniusFit {
   residuals: number[];
 }
 
-/** Regresses ln η on 1/T − 1/Tref. */
+/** Regresses ln η on 1/T − 1/Tref. A thermometer that is off by `tempUncertaintyK` shifts the whole curve. */
 export function fitArrhenius(
   temperaturesC: number[],
   viscositiesPaS: number[],
   refTempC: number,
   sharedUncertainty: number,
+  tempUncertaintyK = 0,
 ): ArrheniusFit {
   const offsets = temperaturesC.map((tempC) => getInverseTemperatureOffset(tempC, refTempC));
   const { slope, intercept, slopeError, interceptError, residuals } = fitLine(
@@ -100,13 +101,14 @@ export function fitArrhenius(
   );
   const viscosityPaS = Math.exp(intercept);
   const degreesOfFreedom = offsets.length - 2;
+  const thermometerUncertainty = (slope * tempUncertaintyK) / convertToKelvin(refTempC) ** 2;
   return {
     refTempC,
     viscosityPaS: createEstimate(
       viscosityPaS,
       viscosityPaS * interceptError,
       degreesOfFreedom,
-      sharedUncertainty,
+      Math.hypot(sharedUncertainty, thermometerUncertainty),
     ),
     tempCoeff: createEstimate(slope, slopeError, degreesOfFreedom),
     activationEnergyJMol: slope * GAS_CONSTANT_J_MOL_K,

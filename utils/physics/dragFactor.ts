@@ -1,8 +1,15 @@
 import table from './dragFactorTable.json';
-import { interpolateCubic } from './interpolation';
+import { createSpline } from './interpolation';
 
 const { diameterRatios, reynoldsNumbers, dragFactors } = table;
 const REYNOLDS_NODES = reynoldsNumbers.map(Math.log1p);
+/** ln K over d/D, one spline for each tabulated Re. */
+const LOG_FACTOR_SPLINES = reynoldsNumbers.map((_, column) =>
+  createSpline(
+    diameterRatios,
+    dragFactors.map((row) => Math.log(row[column])),
+  ),
+);
 
 export const MAX_TABULATED_REYNOLDS = Math.max(...reynoldsNumbers);
 
@@ -13,11 +20,11 @@ export const MAX_TABULATED_REYNOLDS = Math.max(...reynoldsNumbers);
 export function createDragCurve(diameterRatio: number): ((reynolds: number) => number) | null {
   if (diameterRatio < diameterRatios[0] || diameterRatio > diameterRatios[diameterRatios.length - 1])
     return null;
-  const logFactors = REYNOLDS_NODES.map((_, column) =>
-    interpolateCubic(diameterRatios, (row) => Math.log(dragFactors[row][column]), diameterRatio),
+  const getLogFactor = createSpline(
+    REYNOLDS_NODES,
+    LOG_FACTOR_SPLINES.map((spline) => spline(diameterRatio)),
   );
-  return (reynolds) =>
-    Math.exp(interpolateCubic(REYNOLDS_NODES, (column) => logFactors[column], Math.log1p(reynolds)));
+  return (reynolds) => Math.exp(getLogFactor(Math.log1p(reynolds)));
 }
 
 /** K = F/(3πηdv) of a sphere on the axis of a long tube; null outside the table. */

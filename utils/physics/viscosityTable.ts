@@ -1,6 +1,6 @@
 import type { Conditions } from '@/types/parameters';
 
-import { interpolateCubic } from './interpolation';
+import { createSpline } from './interpolation';
 import { BUILT_IN_LIQUIDS, type BuiltInLiquidId, getLiquidViscosity, isBuiltInLiquidId } from './liquids';
 
 const TEMPERATURES_C = [0, 5, 10, 15, 20, 25, 30, 35, 40, 45, 50, 55, 60, 65, 70, 75, 80];
@@ -58,8 +58,7 @@ export function getTabulatedViscosity({ params, liquid }: Conditions): number | 
   if (!isBuiltInLiquidId(liquidId) || liquid.viscosityPaS !== BUILT_IN_LIQUIDS[liquidId].viscosityPaS) {
     return getLiquidViscosity(liquid, tempC);
   }
-  const viscosities = VISCOSITIES_PA_S[liquidId];
-  return Math.exp(interpolateCubic(TEMPERATURES_C, (index) => Math.log(viscosities[index]), tempC));
+  return Math.exp(createSpline(TEMPERATURES_C, VISCOSITIES_PA_S[liquidId].map(Math.log))(tempC));
 }
 
 /** |d ln η / dT| of the expected viscosity, in 1/K; null for an unknown liquid. */

@@ -173,7 +173,7 @@ export const report = {
     reading: 'Reading {{name}}',
     failed: 'Could not import {{name}}',
     pickFailed: 'Could not open the file',
-    unreadable: 'The file could not be read. Save a copy on this phone and try again.',
+    unreadable: 'The file could not be read. Save a copy on this phone as UTF-8 text, then try again.',
     rowCount_one: '{{count}} row',
     rowCount_other: '{{count}} rows',
     preview: 'First rows of the file',

@@ -160,7 +160,7 @@ export const report: typeof english = {
     reading: '正在读取 {{name}}',
     failed: '无法导入 {{name}}',
     pickFailed: '无法打开文件',
-    unreadable: '无法读取该文件。请先在本机保存一份副本，然后重试。',
+    unreadable: '无法读取该文件。请先在本机另存为 UTF-8 文本，然后重试。',
     rowCount_one: '{{count}} 行',
     rowCount_other: '{{count}} 行',
     preview: '文件的前几行',

@@ -6,6 +6,8 @@ import { shareAsync } from 'expo-sharing';
 import type { DocumentExchange } from '@/types/services';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
+/** Only iOS reads these; Android takes its margins from the document's `@page` rule. */
+const REPORT_MARGINS_POINTS = { top: 45, bottom: 45, left: 51, right: 51 };
 
 /** In the cache, because the receiving app may read the file after the share sheet has closed. */
 function createSharedFile(name: string): File {
@@ -28,7 +30,7 @@ export const documentExchange: DocumentExchange = {
     await shareAsync(file.uri, { mimeType });
   },
   async sharePdf({ name, html }) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
+    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS, margins: REPORT_MARGINS_POINTS });
     const file = createSharedFile(name);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
