@@ -1,1 +1,1 @@
-export const ask = {};
+export const ask = { title: 'Ask about your runs' };

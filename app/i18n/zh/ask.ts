@@ -1,3 +1,3 @@
 import type { ask as english } from '../en/ask';
 
-export const ask: typeof english = {};
+export const ask: typeof english = { title: '就你的实验提问' };

@@ -1,0 +1,1 @@
+export { AskScreen as default } from '@/app/features/ask/AskScreen';
