@@ -112,11 +112,11 @@ class LabSession:
         wait_until(lambda: len(self.announced_run_ids) > announced_count, "a run is announced")
 
     def assert_all_runs_whole(self) -> None:
-        runs, cursor = [], {}
-        while cursor is not None:
-            page = self.host.call("GET", "/runs", **cursor)
+        page = self.host.call("GET", "/runs")
+        runs = page["items"]
+        while page["nextCursor"] is not None:
+            page = self.host.call("GET", "/runs", cursor=page["nextCursor"])
             runs += page["items"]
-            cursor = page["nextCursor"] and {"cursor": page["nextCursor"]}
         assert sorted(run["id"] for run in runs) == sorted(self.acknowledged_run_ids)
         for run in runs:
             assert (run["revision"], run["roomId"]) == (1, self.room["id"])

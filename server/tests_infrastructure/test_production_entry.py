@@ -61,9 +61,12 @@ def test_unusable_setting_is_refused_in_one_line(
     assert (result.returncode, message in line) == (1, True)
 
 
-def test_migrate_prepares_an_empty_database(tmp_path: Path) -> None:
+def test_empty_database_is_refused_until_migrated(tmp_path: Path) -> None:
     with open_empty_database() as database_url:
-        run_command(build_server_environment(database_url, tmp_path), "migrate").check_returncode()
+        environment = build_server_environment(database_url, tmp_path)
+        assert "Run: python -m viscope migrate" in run_command(environment, "serve").stderr
+
+        run_command(environment, "migrate").check_returncode()
 
         with ServerProcess(database_url) as process:
             assert process.create_client().call("GET", "/runs")["items"] == []

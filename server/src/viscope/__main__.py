@@ -10,8 +10,9 @@ from sqlalchemy.orm import Session
 from viscope.auth.codes import issue_code
 from viscope.auth.schemas import CodeRequest
 from viscope.database import create_database_engine
+from viscope.errors import UnavailableError
 from viscope.logs import configure_logging
-from viscope.migrate import migrate_database
+from viscope.migrate import check_migrated, migrate_database
 from viscope.serve import run_server
 from viscope.settings import Settings
 
@@ -43,6 +44,14 @@ def load_settings() -> Settings:
         sys.exit(f"Invalid settings. {'; '.join(problems)}")
 
 
+def serve_api(settings: Settings) -> None:
+    engine = create_database_engine(settings.database_url)
+    with engine.connect() as connection:
+        check_migrated(connection)
+    engine.dispose()
+    run_server(settings, "viscope.serve:create_production_app")
+
+
 def print_code(settings: Settings, email: str) -> None:
     with Session(create_database_engine(settings.database_url)) as session, session.begin():
         code = issue_code(session, settings, email)
@@ -55,11 +64,13 @@ def main() -> None:
     configure_logging()
     try:
         if arguments.command == "serve":
-            run_server(settings, "viscope.serve:create_production_app")
+            serve_api(settings)
         elif arguments.command == "migrate":
             migrate_database(settings.database_url)
         else:
             print_code(settings, arguments.email)
+    except UnavailableError as error:
+        sys.exit(error.message)
     except OperationalError as error:
         sys.exit(f"Cannot use the database at DATABASE_URL: {error.orig}")
 

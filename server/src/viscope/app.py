@@ -91,7 +91,7 @@ def create_app(settings: Settings, mailer: Mailer, media_store: MediaStore) -> F
         media_store=media_store,
         rate_limiter=RateLimiter(session_factory, settings.secret_key),
     )
-    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(BodyLimitMiddleware, settings.secret_key)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(
         CORSMiddleware,

@@ -1,18 +1,13 @@
-from functools import cache
 from typing import Literal
 
-from alembic.migration import MigrationContext
 from fastapi import APIRouter
 
 from viscope.context import Context
 from viscope.dependencies import DatabaseSession
-from viscope.errors import UnavailableError
-from viscope.migrate import get_head_revision
+from viscope.migrate import check_migrated
 from viscope.schema import Schema
 
 router = APIRouter(tags=["health"])
-
-get_expected_revision = cache(get_head_revision)
 
 
 class Health(Schema):
@@ -29,10 +24,6 @@ async def get_health() -> Health:
 @router.get("/health/ready")
 def get_readiness(context: Context, session: DatabaseSession) -> Health:
     """Succeeds when the database is migrated and the media store is reachable."""
-    revision = MigrationContext.configure(session.connection()).get_current_revision()
-    if revision != get_expected_revision():
-        raise UnavailableError(
-            f"The database is at revision {revision}, expected {get_expected_revision()}"
-        )
+    check_migrated(session.connection())
     context.media_store.check_available()
     return Health(status="ok", service="viscope")

@@ -15,7 +15,7 @@ from tests.api.sample_resources import SampleResources, Snapshot, restore_snapsh
 from tests.support.json_paths import JsonPath, list_paths, replace_value
 from viscope.context import AppContext
 
-EDGE_VALUES = [
+EDGE_VALUES: list[object] = [
     *[None, True, [], {}, [[]], [None] * 3_000, {"": {}}],
     *[0, -1, 2**31, 2**63, 10**400, 5e-324, 1.7e308, -1.7e308, math.nan, math.inf],
     *["", " ", "\x00", "\ud800", "%_\\'\"", "a\r\nBcc: b@example.com", "甘" * 90, "x" * 20_000],

@@ -126,3 +126,11 @@ def test_limit_applies_to_the_decompressed_body(student: ApiClient) -> None:
 
 def test_corrupt_compressed_body_is_a_client_error(student: ApiClient) -> None:
     assert put_content(student, RUN_PATH, b"not gzip", "gzip").status_code == 400
+
+
+def test_compressed_body_needs_an_account(client: TestClient) -> None:
+    content = gzip.compress(b'{"email":"student@example.com"}')
+
+    response = client.post("/auth/code", content=content, headers={"Content-Encoding": "gzip"})
+
+    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")

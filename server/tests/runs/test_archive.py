@@ -11,7 +11,7 @@ def list_codes(caller: ApiClient, **query: object) -> str:
     codes = "".join(run["displayCode"] for run in page["items"])
     if page["nextCursor"] is None:
         return codes
-    return codes + list_codes(caller, **query | {"cursor": page["nextCursor"]})
+    return codes + list_codes(caller, **{**query, "cursor": page["nextCursor"]})
 
 
 @pytest.fixture
