@@ -72,6 +72,29 @@ test('a run that is killed in mid-fall is in the archive at the next start', asy
   await expect(page.getByRole('button', { name: /Castor oil, 20 °C/ })).toBeVisible();
 });
 
+test('the first set-up has no measured value prefilled, and later ones remember the last', async ({
+  page,
+}) => {
+  const heightField = page.getByRole('textbox', { name: 'Liquid height' });
+  await openSetup(page);
+  await expect(heightField).toHaveValue('');
+  await expect(getButton(page, 'Scan and calibrate')).toBeDisabled();
+  await fillSetup(page, { 'Liquid height': '231,5' });
+  await expect(page.getByRole('heading', { name: 'Scan the bench' })).toBeVisible();
+
+  await page.goto('/setup');
+  await expect(heightField).toHaveValue('231.5');
+});
+
+test('an interruption during calibration returns to the base tap', async ({ page }) => {
+  await openSetup(page);
+  await fillSetup(page);
+  await placeBase(page);
+  await setScenario(page, { isInterrupted: true });
+  await setScenario(page, { isInterrupted: false });
+  await expect(page.getByText(/the base is no longer located/)).toBeVisible();
+});
+
 test('full storage refuses Arm with the reason', async ({ page }) => {
   await openCapture(page);
   await setScenario(page, { isStorageFull: true });

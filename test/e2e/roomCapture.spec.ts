@@ -27,7 +27,7 @@ test('a phone restores the shared anchor, and replacing it takes the host’s ap
   await signInAsGuest(participant, server, room, 'participant');
   await signInAsGuest(observer, server, room, 'observer');
   await openRoomCapture(observer, room);
-  const followButton = getButton(observer, 'Follow with this phone’s camera');
+  const followButton = getButton(observer, 'Follow with the camera');
   await expect(followButton).toBeDisabled();
 
   await setRoomAnchor(host, room);

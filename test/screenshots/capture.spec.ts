@@ -10,6 +10,7 @@ import {
   passGuide,
   resumeDrop,
   tapBase,
+  typeSetupValues,
   waitForRunDetail,
 } from '@/test/e2e/support/measure';
 import { setScenario } from '@/test/e2e/support/scenario';
@@ -25,6 +26,8 @@ test('guide and set-up', async ({ page, captureScene }) => {
   await page.getByText('Release the ball just above').scrollIntoViewIfNeeded();
   await captureScene('guide-end');
   await passGuide(page);
+  await captureScene('setup-empty');
+  await typeSetupValues(page);
   await captureScene('setup');
 
   await page.getByLabel('Liquid', { exact: true }).selectOption({ label: 'Unknown liquid' });

@@ -25,7 +25,7 @@ test('restore and room capture', async ({ page, openPhone, server, captureScene 
   await captureScene('watch-empty');
 
   await setScenario(page, { viewpoint: 'second' });
-  await getButton(page, 'Follow with this phone’s camera').click();
+  await getButton(page, 'Follow with the camera').click();
   await checkAlignment(page, 'second');
   await captureScene('restore-exact');
 

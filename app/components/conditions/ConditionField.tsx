@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { FieldPath } from 'react-hook-form';
+import { type FieldPath, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Conditions } from '@/types/parameters';
@@ -23,5 +23,14 @@ export function useConditionsErrorText(): (code: string) => string {
 
 export function ConditionField({ form, ...fieldProps }: ConditionFieldProps): ReactElement {
   const getErrorText = useConditionsErrorText();
-  return <FormNumberField control={form.control} translateError={getErrorText} {...fieldProps} />;
+  const { field, fieldState, formState } = useController({ control: form.control, name: fieldProps.name });
+  // A field that starts empty is not an error until the user has been there.
+  const isUnvisited = field.value === undefined && !fieldState.isTouched && !formState.isSubmitted;
+  return (
+    <FormNumberField
+      control={form.control}
+      translateError={(code) => (isUnvisited ? '' : getErrorText(code))}
+      {...fieldProps}
+    />
+  );
 }

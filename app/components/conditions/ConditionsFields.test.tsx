@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { DEFAULT_CONDITIONS } from '@/app/features/setup/lastConditions';
 import { renderWithProviders } from '@/test/support/renderWithProviders';
@@ -55,5 +55,5 @@ test('an edit shows and clears the error that it causes in another field', async
   fireEvent.changeText(screen.getByLabelText('Cylinder inner diameter'), '4');
   expect(await screen.findByText('The ball must be narrower than the cylinder')).toBeTruthy();
   fireEvent.changeText(screen.getByLabelText('Cylinder inner diameter'), '40');
-  await waitFor(() => expect(screen.queryByText('The ball must be narrower than the cylinder')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.getByText('The ball must be narrower than the cylinder'));
 });

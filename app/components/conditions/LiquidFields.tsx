@@ -89,7 +89,7 @@ export function LiquidFields({ form, presets }: LiquidFieldsProps): ReactElement
         label={t('common:quantities.temperature')}
         unit="°C"
         hint={
-          liquidId === null
+          liquidId === null || !Number.isFinite(params.tempC)
             ? t('liquid.temperatureHint')
             : t('liquid.temperatureHintWithDensity', {
                 density: format.density(getLiquidDensity(liquid, params.tempC)),

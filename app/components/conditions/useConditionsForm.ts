@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
-import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+import { type DefaultValues, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import type { Conditions } from '@/types/parameters';
 import { conditionsSchema } from '@/utils/physics/conditionsSchema';
 
 export type ConditionsForm = UseFormReturn<Conditions>;
 
-export function useConditionsForm(initialConditions: Conditions): ConditionsForm {
+/** A field that `initialConditions` leaves out starts empty. */
+export function useConditionsForm(initialConditions: DefaultValues<Conditions>): ConditionsForm {
   const form = useForm<Conditions>({
     resolver: zodResolver(conditionsSchema),
     defaultValues: { params: initialConditions.params, liquid: initialConditions.liquid },

@@ -29,6 +29,8 @@ export function ScaleHandle({
 }: ScaleHandleProps): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = isSelected ? colors.primary : colors.onCamera;
+  // Keeps the thin lines visible on a liquid of any colour.
+  const lineStyle = { backgroundColor, boxShadow: `0 0 0 0.75px ${colors.cameraPanel}` };
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(1)
@@ -48,8 +50,8 @@ export function ScaleHandle({
           onPress={onSelect}
           style={styles.row}
         >
-          <View style={[styles.line, { backgroundColor }]} />
-          <View style={[styles.mark, { backgroundColor }]} />
+          <View style={[styles.line, lineStyle]} />
+          <View style={[styles.mark, lineStyle]} />
           <View style={[styles.grip, { backgroundColor, borderColor: colors.onCamera }]}>
             <Icon name="swap-vertical" size={16} color="onPrimary" />
           </View>

@@ -103,7 +103,8 @@ function Trail({ tracker }: Pick<OverlayProps, 'tracker'>): ReactElement {
 
   return (
     <>
-      {dots.map(({ x, y }) => (
+      {/* The newest dot would cover the ball. */}
+      {dots.slice(0, -1).map(({ x, y }) => (
         <View
           key={y}
           style={[

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import type { DefaultValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/app/components/Button';
@@ -19,13 +20,21 @@ import { useRoom } from '@/app/features/rooms/roomHooks';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
 import { usePersistedRecord } from '@/app/store/usePersistedRecord';
 import type { Conditions } from '@/types/parameters';
+import { BALL_DENSITIES_KG_M3 } from '@/utils/physics/balls';
 import { conditionsSchema } from '@/utils/physics/conditionsSchema';
+import { BUILT_IN_LIQUIDS } from '@/utils/physics/liquids';
 
 import { isSameColumn, selectBench } from './benchSlice';
 import { FallForecast } from './FallForecast';
-import { confirmSetup, DEFAULT_CONDITIONS, lastConditionsRecord } from './lastConditions';
+import { confirmSetup, lastConditionsRecord } from './lastConditions';
 import { getRunStepHref, useRoomIdParam } from './runRoutes';
 import { useLocatedBase } from './useLocatedBase';
+
+/** Nothing that the user must measure is prefilled: an unnoticed default would scale the result. */
+const FIRST_CONDITIONS: DefaultValues<Conditions> = {
+  liquid: BUILT_IN_LIQUIDS.castor_oil,
+  params: { liquidId: 'castor_oil', ballDensityKgM3: BALL_DENSITIES_KG_M3.chromeSteel },
+};
 
 export function SetupScreen(): ReactElement {
   const { t } = useTranslation('setup');
@@ -47,13 +56,13 @@ export function SetupScreen(): ReactElement {
   return (
     <SetupForm
       initialConditions={
-        draft ?? currentConditions ?? roomConditions ?? lastConditions.value ?? DEFAULT_CONDITIONS
+        draft ?? currentConditions ?? roomConditions ?? lastConditions.value ?? FIRST_CONDITIONS
       }
     />
   );
 }
 
-function SetupForm({ initialConditions }: { initialConditions: Conditions }): ReactElement {
+function SetupForm({ initialConditions }: { initialConditions: DefaultValues<Conditions> }): ReactElement {
   const { t } = useTranslation('setup');
   const dispatch = useAppDispatch();
   const roomId = useRoomIdParam();
@@ -66,6 +75,7 @@ function SetupForm({ initialConditions }: { initialConditions: Conditions }): Re
   const getErrorText = useConditionsErrorText();
 
   const { data: conditions, error } = conditionsSchema.safeParse(form.getValues());
+  const errorCode = error?.issues[0].message;
   const isCalibrated = base !== null && setup !== null && isSameColumn(setup.conditions, form.getValues());
 
   function continueTo(pathname: '/calibrate' | '/capture'): void {
@@ -79,9 +89,9 @@ function SetupForm({ initialConditions }: { initialConditions: Conditions }): Re
   const primaryStep = isCalibrated || roomId !== null ? '/capture' : '/calibrate';
   const footer = (
     <>
-      {error && (
-        <Text variant="caption" color="danger" align="center">
-          {t('fixErrors', { error: getErrorText(error.issues[0].message) })}
+      {errorCode && (
+        <Text variant="caption" color={errorCode === 'required' ? 'textMuted' : 'danger'} align="center">
+          {errorCode === 'required' ? t('enterValues') : t('fixErrors', { error: getErrorText(errorCode) })}
         </Text>
       )}
       <ButtonRow>

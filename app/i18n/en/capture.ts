@@ -135,7 +135,7 @@ export const capture = {
     subtitle: 'Watching live',
     emptyTitle: 'Waiting for the next drop',
     emptyMessage: 'The ball’s path and speed appear here as soon as someone starts a run.',
-    follow: 'Follow with this phone’s camera',
+    follow: 'Follow with the camera',
     noAnchor: 'You can add your own view once the room has a shared anchor.',
     reconnecting: 'The live view continues when the connection is back.',
     openRun: 'Open the result',

@@ -4,6 +4,7 @@ export const setup = {
   calibrate: 'Scan and calibrate',
   recalibrate: 'Calibrate again',
   continue: 'Open capture',
+  enterValues: 'Enter your measured values to continue.',
   fixErrors: 'To continue, correct the marked value: {{error}}',
   liquid: {
     custom: 'Custom values',

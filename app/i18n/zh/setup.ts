@@ -6,6 +6,7 @@ export const setup: typeof english = {
   calibrate: '扫描并标定',
   recalibrate: '重新标定',
   continue: '开始采集',
+  enterValues: '请先填写测得的数值。',
   fixErrors: '请先更正标出的数值：{{error}}',
   liquid: {
     custom: '自定义数值',

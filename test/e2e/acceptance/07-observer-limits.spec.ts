@@ -31,7 +31,7 @@ test('07 Observer limits: Arm and Calibrate are hidden in Capture', async ({
   await expect(observer.getByText('Waiting for the next drop')).toBeVisible();
   await expectNoRecordingControls(observer);
 
-  await getButton(observer, 'Follow with this phone’s camera').click();
+  await getButton(observer, 'Follow with the camera').click();
   await checkAlignment(observer);
   await setOwnScale(observer);
   await expectNoRecordingControls(observer);

@@ -4,6 +4,12 @@ import { setScenario } from './scenario';
 
 /** The centre of the cylinder's base in each replayed view, as fractions of the image. */
 const BASE_POSITIONS = { first: { x: 0.5, y: 0.824 }, second: { x: 0.52, y: 0.798 } };
+const CLIP_VALUES = {
+  Temperature: '20',
+  'Ball diameter': '4.5',
+  'Cylinder inner diameter': '40',
+  'Liquid height': '250',
+};
 const IMAGE_ASPECT_RATIO = 720 / 1280;
 /** A replay delivers every frame, so it takes longer than the clip on a loaded machine. */
 const DROP_TIMEOUT_MS = 120_000;
@@ -30,11 +36,16 @@ export async function passGuide(page: Page) {
   await expect(formTitle).toBeVisible();
 }
 
-/** Types `values` by field label and submits. The form's defaults are the conditions of the replayed clip. */
-export async function fillSetup(page: Page, values: Record<string, string> = {}) {
-  for (const [label, value] of Object.entries(values)) {
-    await page.getByRole('textbox', { name: label, exact: true }).fill(value);
+/** Types `values` by field label, and the replayed clip's values into the fields that are still empty. */
+export async function typeSetupValues(page: Page, values: Record<string, string> = {}) {
+  for (const [label, value] of Object.entries({ ...CLIP_VALUES, ...values })) {
+    const field = page.getByRole('textbox', { name: label, exact: true });
+    if (label in values || (await field.inputValue()) === '') await field.fill(value);
   }
+}
+
+export async function fillSetup(page: Page, values: Record<string, string> = {}) {
+  await typeSetupValues(page, values);
   await getButton(page, /^(Scan and calibrate|Open capture)$/).click();
 }
 
