@@ -19,7 +19,7 @@ export function createFakeFileStore(): FakeFileStore {
   }
 
   function writeFile(path: string, content: string | Uint8Array) {
-    const bytes = Uint8Array.from(typeof content === 'string' ? Buffer.from(content) : content);
+    const bytes = new Uint8Array(typeof content === 'string' ? Buffer.from(content) : content);
     if (bytes.length > store.freeBytes) throw new Error(`No space left on device for "${path}"`);
     files.set(path, bytes);
   }

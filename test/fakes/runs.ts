@@ -11,7 +11,7 @@ export function buildTrack(options: FallOptions = {}): RunTrack {
   return { points: createFallPoints({ pointCount: 40, ...options }), observations: [], cameraPath: [] };
 }
 
-/** A solo run, analysed from `track` under the conditions in `overrides`. */
+/** A solo run, analysed from `track` under the conditions in `overrides` unless they have an analysis. */
 export function buildRun(overrides: Partial<Run> = {}, track = buildTrack()): Run {
   const run: Run = {
     ...createConditions(),
@@ -38,7 +38,8 @@ export function buildRun(overrides: Partial<Run> = {}, track = buildTrack()): Ru
     ...overrides,
     state: 'recorded',
   };
-  return { ...reanalyseRun(run, track).run, ...overrides };
+  const analysedRun: Run = overrides.analysis ? { ...run, state: 'analysed' } : reanalyseRun(run, track).run;
+  return { ...analysedRun, ...overrides };
 }
 
 export function buildLibraryRun(overrides: Partial<LibraryRun> = {}): LibraryRun {

@@ -4,7 +4,7 @@ import { jwtDecode } from 'jwt-decode';
 
 import { unwrap } from '@/app/services/api/client';
 import { fetchTrack } from '@/app/services/api/runRequests';
-import { buildReference, buildTrack } from '@/test/fakes/runs';
+import { buildReference, buildRun, buildTrack } from '@/test/fakes/runs';
 import { REFERENCE_JPEG, type TestPhone } from '@/test/support/TestPhone';
 
 import { cutRequest, type Fault, loseResponse, returnServerError } from './support/faultProxy';
@@ -20,6 +20,7 @@ const environment = setUpSyncEnvironment();
 
 /** Two batches and two chunks, so that each transfer has a first and a committing request. */
 const track = buildTrack({ pointCount: 2001, frameRate: 400, noiseM: 1e-5 });
+const { analysis } = buildRun({}, track);
 const video = Uint8Array.from(randomBytes(2 ** 20 + 1000));
 
 const STEPS = [
@@ -49,7 +50,7 @@ async function recordRunOffline() {
   await phone.setNetwork('offline');
   const attachments = { references: [buildReference(randomUUID())], views: [] };
   const run = await phone.recordRun({
-    run: { calibrationId: await phone.calibrate() },
+    run: { analysis, calibrationId: await phone.calibrate() },
     track,
     video,
     attachments,

@@ -2,31 +2,15 @@ import { type AccountConnection, requireConnection } from '@/app/features/accoun
 import { pullAttachments, pullRun, pullRuns } from '@/app/features/sync/pullRuns';
 import { baseApi } from '@/app/services/api/baseApi';
 import { unwrap } from '@/app/services/api/client';
-import { hasErrorKind, toApiError } from '@/app/services/api/errors';
+import { hasErrorKind } from '@/app/services/api/errors';
 import type { RunScope } from '@/app/services/api/runRequests';
-import type { AppDispatch, AppThunk } from '@/app/store/types';
-import type { ApiError } from '@/types/apiError';
+import { fromThunk, type QueryFunction } from '@/app/store/fromThunk';
 import type { Calibration } from '@/types/calibration';
 import type { TriangleMesh } from '@/types/geometry';
 import type { RunTrack } from '@/types/run';
 
 import { loadCalibration, loadCalibrationMesh, loadReferenceImage } from './calibrationThunks';
 import { loadRun, loadRunTrack } from './runThunks';
-
-type QueryFunction<Argument, Result> = (
-  argument: Argument,
-  api: { dispatch: AppDispatch },
-) => Promise<{ data: Result } | { error: ApiError }>;
-
-function fromThunk<Argument, Result>(
-  createThunk: (argument: Argument) => AppThunk<Result>,
-): QueryFunction<Argument, Result> {
-  return (argument, { dispatch }) =>
-    dispatch(createThunk(argument)).then(
-      (data) => ({ data }),
-      (error: unknown) => ({ error: toApiError(error) }),
-    );
-}
 
 function fromPull<Argument>(
   pull: (connection: AccountConnection, argument: Argument) => Promise<void>,

@@ -106,6 +106,27 @@ export const sync = {
       title: 'Account storage is full',
       message: 'Delete runs that you no longer need, then try again.',
     },
+    unknown_join_code: {
+      title: 'No room has this code',
+      message: 'Check the code. The host may have renewed it.',
+    },
+    removed_from_room: {
+      title: 'Needs permission',
+      message: 'The host has removed you from this room, and can readmit you.',
+    },
+    room_closed: { title: 'Room closed', message: 'Ask the host to reopen it.' },
+    room_paused: { title: 'Room paused', message: 'No runs can start until the host is back.' },
+    not_aligned: { title: 'Not aligned', message: 'Align this phone to the shared anchor first.' },
+    anchor_changed: {
+      title: 'The anchor has changed',
+      message: 'Someone has just set another anchor. Try again with the new one.',
+    },
+    unknown_email: {
+      title: 'No account has this address',
+      message: 'Check it, or ask them to sign in to this server once.',
+    },
+    last_admin: { title: 'An admin is needed', message: 'Make another member an admin first.' },
+    not_empty: { title: 'Still in use', message: 'It has rooms or classes, which are kept with their runs.' },
     run_accepted: { title: 'Already accepted', message: 'An accepted run can no longer be changed.' },
   },
 };

@@ -17,6 +17,15 @@ const DESCRIBED_CODES = [
   'mail_failed',
   'quota_exceeded',
   'run_accepted',
+  'unknown_join_code',
+  'removed_from_room',
+  'room_closed',
+  'room_paused',
+  'not_aligned',
+  'anchor_changed',
+  'unknown_email',
+  'last_admin',
+  'not_empty',
 ] as const;
 
 /** Translates any thrown value into a cause and a next step. */
