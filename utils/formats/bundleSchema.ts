@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+import type { Analysis } from '@/types/analysis';
+import type { ScaleMarks } from '@/types/calibration';
+import type { Conditions } from '@/types/parameters';
+import type { Observation, Run, RunTrack } from '@/types/run';
 import { instrumentUncertaintiesSchema } from '@/utils/analysis/instrumentUncertainties';
 import { conditionsSchema } from '@/utils/physics/conditionsSchema';
 
@@ -7,6 +11,12 @@ import { conditionsSchema } from '@/utils/physics/conditionsSchema';
 const MAX_SAMPLE_COUNT = 100_000;
 const MAX_VIEW_OBSERVATION_COUNT = 10_000;
 export const MAX_SOURCE_LENGTH = 255;
+
+/** A schema drops the fields that it does not name; this makes a field added to `Type` a compile error here. */
+type ShapeOf<Type> = Record<keyof Type, z.ZodType>;
+
+/** What ties a run to one account, room or device. */
+type LocalField = 'id' | 'ownerId' | 'roomId' | 'calibrationId' | 'video' | 'revision';
 
 const positiveSchema = z.number().positive();
 const nonNegativeSchema = z.number().min(0);
@@ -20,12 +30,18 @@ const cameraViewSchema = z.object({
   intrinsics: z.object({ fx: positiveSchema, fy: positiveSchema, cx: z.number(), cy: z.number() }),
 });
 const cameraSampleSchema = cameraViewSchema.extend({ tMs: z.number() });
-const observationSchema = cameraSampleSchema.extend({ pixel: pixelSchema, confidence: confidenceSchema });
-const scaleMarksSchema = cameraViewSchema.extend({
-  topPixel: pixelSchema,
-  bottomPixel: pixelSchema,
+const handlesSchema = z.object({ topPixel: pixelSchema, bottomPixel: pixelSchema });
+const observationSchema = z.object({
+  ...cameraSampleSchema.shape,
+  pixel: pixelSchema,
+  confidence: confidenceSchema,
+  handles: handlesSchema.nullish(),
+} satisfies ShapeOf<Observation>);
+const scaleMarksSchema = z.object({
+  ...cameraViewSchema.shape,
+  ...handlesSchema.shape,
   imageSize: z.object({ width: positiveSchema, height: positiveSchema }),
-});
+} satisfies ShapeOf<ScaleMarks>);
 const eventsSchema = z
   .array(
     z.object({
@@ -72,11 +88,10 @@ const analysisSchema = z.object({
   warnings: z.array(
     z.enum(['stokesAssumptionWeak', 'wallEffectLarge', 'speedDrift', 'windowNotSteady', 'ballOffAxis']),
   ),
-});
+} satisfies ShapeOf<Analysis>);
 
 const editedValueSchema = z.union([z.number(), z.string().max(200), z.null()]);
 
-/** A run without what ties it to one account, room or device. */
 const runSchema = conditionsSchema
   .safeExtend({
     displayCode: z.string().regex(/^[0-9A-Za-z-]{1,12}$/),
@@ -103,7 +118,7 @@ const runSchema = conditionsSchema
       )
       .max(1000),
     reviewComment: z.string().max(2000).nullable(),
-  })
+  } satisfies ShapeOf<Omit<Run, keyof Conditions | LocalField>>)
   .refine(({ state, analysis }) => (state === 'recorded') === (analysis === null), { path: ['state'] });
 
 export const referenceValuesSchema = z.object({
@@ -126,7 +141,7 @@ export const bundleEntrySchema = z.object({
       .max(MAX_SAMPLE_COUNT),
     observations: z.array(observationSchema).max(MAX_SAMPLE_COUNT),
     cameraPath: z.array(cameraSampleSchema).max(MAX_SAMPLE_COUNT),
-  }),
+  } satisfies ShapeOf<RunTrack>),
   attachments: z.object({
     references: z.array(
       referenceValuesSchema.extend({

@@ -28,6 +28,19 @@ test('the bundle of version 1 is read whole, and its observations give its store
   expect(hasAnalysisChanged(run.analysis, analyseRun(run, track).analysis)).toBe(false);
 });
 
+test('a bundle keeps the scale handles that were tracked in each frame', () => {
+  const { run, track } = readEntries(VERSION_1)[0];
+  const { topPixel, bottomPixel } = run.scaleMarks!;
+  const observations = track.observations.map((observation) => ({
+    ...observation,
+    handles: { topPixel, bottomPixel },
+  }));
+  const text = writeBundle([
+    { run: buildRun(), track: { ...track, observations }, attachments: { references: [], views: [] } },
+  ]);
+  expect(readEntries(text)[0].track.observations).toEqual(observations);
+});
+
 test('a reference needs only a speed or a trajectory, and may start with a byte-order mark', () => {
   expect(readJsonFile('\uFEFF{"vTerminal": 0.05}')).toEqual({
     kind: 'reference',

@@ -36,7 +36,7 @@ export function describeComparisonTable(
     header: [
       t('reference.quantity'),
       t('reference.thisRun'),
-      t('reference.reference'),
+      t('reference.referenceColumn'),
       t('reference.difference'),
     ],
     rows: compareWithReference(analysis, reference).map((row) => {

@@ -141,6 +141,7 @@ export const report = {
     table: 'This run against the reference',
     quantity: 'Quantity',
     thisRun: 'This run',
+    referenceColumn: 'Ref.',
     reference: 'Reference',
     difference: 'Diff.',
     measured: 'Measured',

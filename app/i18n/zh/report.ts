@@ -134,6 +134,7 @@ export const report: typeof english = {
     table: '本次实验与参考结果',
     quantity: '物理量',
     thisRun: '本次实验',
+    referenceColumn: '参考',
     reference: '参考',
     difference: '差异',
     measured: '测量值',

@@ -24,6 +24,10 @@ export interface WorkingStep {
 /** Enough for a reader who repeats a step on a calculator to get the same result. */
 const DIGIT_COUNT = 4;
 
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 function formatReynolds(format: Format, reynolds: number, halfWidth: number | undefined): string {
   if (!halfWidth) return format.significant(reynolds, 3);
   const decimalCount = 1 - Math.floor(Math.log10(halfWidth));
@@ -101,7 +105,7 @@ export function describeWorking(
       title: t('working.steps.viscosity'),
       symbol: 'η',
       formula: '(ρs − ρf) g d² / (18 v∞)',
-      substitution: `${numerator} / (18 × ${correctedVelocity})`,
+      substitution: `${numerator} / ${preventLineBreaks(`(18 × ${correctedVelocity})`)}`,
       result: `${round(analysis.viscosityPaS)} Pa·s`,
     },
     {
@@ -132,7 +136,7 @@ export function describeWorking(
       title: t('working.steps.dragCorrected'),
       symbol: 'η′',
       formula: '(ρs − ρf) g d² / (18 v K)',
-      substitution: `${numerator} / (18 × ${velocity} × ${round(dragFactor)})`,
+      substitution: `${numerator} / ${preventLineBreaks(`(18 × ${velocity} × ${round(dragFactor)})`)}`,
       result: `${round(dragCorrectedViscosityPaS)} Pa·s`,
     },
   ];
