@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { unwrap } from '@/app/services/api/client';
 import { createJoinLink } from '@/utils/formats/joinLink';
 
 import { createTestUser, fillSignIn, signIn } from './support/account';
+import { postAnchor, postDoubtfulRestore } from './support/anchors';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/measure';
 import {
@@ -208,6 +210,30 @@ test('role changes, removal, hand-over and closing reach the open screens at onc
   await expect(getButton(host, 'Open capture')).toBeDisabled();
   await getButton(participant, 'Reopen room').click();
   await expect(getButton(host, 'Open capture')).toBeEnabled();
+});
+
+test('the host confirms another phone’s doubtful restore and approves a proposed anchor', async ({
+  server,
+  page,
+}) => {
+  const { room, accounts } = await postClassroom(server);
+  const fetchRoom = () =>
+    unwrap(accounts.host.client.GET('/rooms/{roomId}', { params: { path: { roomId: room.id } } }));
+  const calibrationId = await postAnchor(accounts.host, room.id);
+  await openMemberPhone(page, server, accounts.host);
+
+  await postDoubtfulRestore(accounts.participant, room.id, calibrationId);
+  await expect(page.getByText('The lighting has changed.')).toBeVisible();
+  await getButton(page, 'Confirm restore').click();
+  await expect(getButton(page, 'Confirm restore')).toBeHidden();
+  expect((await fetchRoom()).restoreStates).toContainEqual(
+    expect.objectContaining({ resolution: 'hostConfirmed', isAligned: true }),
+  );
+
+  const proposalId = await postAnchor(accounts.participant, room.id, 'live');
+  await getButton(page, 'Approve').click();
+  await expect(getButton(page, 'Approve')).toBeHidden();
+  expect((await fetchRoom()).anchor?.calibration.id).toBe(proposalId);
 });
 
 test('a solo run that is submitted to a room waits for the host’s review', async ({ server, page }) => {

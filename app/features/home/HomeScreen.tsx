@@ -14,7 +14,7 @@ import { SessionExpiredBanner } from '@/app/features/account/SessionExpiredBanne
 import { SimulationRow } from '@/app/features/archive/SimulationRow';
 import { useSimulations } from '@/app/features/library/hooks';
 import { storageQueries } from '@/app/features/library/storageQueries';
-import { HomeRoomsSection } from '@/app/features/rooms/HomeRoomsSection';
+import { HomeRoomsSection, useHasOpenRooms } from '@/app/features/rooms/HomeRoomsSection';
 import { PendingUploadsButton } from '@/app/features/sync/PendingUploadsButton';
 import { usePullToRefresh } from '@/app/features/sync/usePullToRefresh';
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
@@ -32,6 +32,7 @@ function HomeContent(): ReactElement {
   const ownerId = useAppSelector(selectUserId);
   const runsQuery = storageQueries.useFindRunsQuery({ filter: { ownerId }, limit: RECENT_RUN_COUNT });
   const simulationsQuery = useSimulations();
+  const hasOpenRooms = useHasOpenRooms();
   const runs = runsQuery.currentData;
   const simulations = simulationsQuery.data ?? [];
 
@@ -48,14 +49,12 @@ function HomeContent(): ReactElement {
     );
   }
 
-  if (runs.length === 0 && simulations.length === 0) {
+  const isEmpty = runs.length === 0 && simulations.length === 0;
+  if (isEmpty && !hasOpenRooms) {
     return (
-      <>
-        <HomeRoomsSection />
-        <EmptyState title={t('empty.title')} message={t('empty.message')}>
-          <HomeActions />
-        </EmptyState>
-      </>
+      <EmptyState title={t('empty.title')} message={t('empty.message')}>
+        <HomeActions />
+      </EmptyState>
     );
   }
 
@@ -68,6 +67,7 @@ function HomeContent(): ReactElement {
       <HomeActions />
       <RepeatDropCard />
       <HomeRoomsSection />
+      {isEmpty && <EmptyState icon="flask-outline" title={t('empty.title')} message={t('empty.message')} />}
       {runs.length > 0 && (
         <>
           <SectionHeader title={t('recentRuns')} action={getArchiveAction('runs')} />

@@ -66,6 +66,7 @@ export function ReviewActions({ runs, onReviewed }: { runs: Run[]; onReviewed():
       </ButtonRow>
       <RejectSheet
         isVisible={isRejecting && count > 0}
+        title={t('rejectTitle', { count })}
         onSubmit={(comment) => reviewRuns('rejected', comment)}
         onClose={() => setIsRejecting(false)}
       />

@@ -11,6 +11,10 @@ import { roomsApi } from './roomsApi';
 
 const HOME_ROOM_COUNT = 3;
 
+export function useHasOpenRooms(): boolean {
+  return roomsApi.useListRoomsQuery().currentData?.some(({ state }) => state === 'open') ?? false;
+}
+
 /** Absent without open rooms. Home works offline, so only the Rooms tab reports a failed request. */
 export function HomeRoomsSection(): ReactElement | null {
   const { t } = useTranslation();

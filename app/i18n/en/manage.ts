@@ -1,6 +1,6 @@
 export const manage = {
   title: 'Classes and tasks',
-  subtitle: 'Schools, members, due dates and results',
+  subtitle: 'Members, due dates and results',
   empty: {
     title: 'No classes yet',
     message:

@@ -100,6 +100,7 @@ export const rooms = {
     },
   },
   notices: {
+    recording: '{{name}} is recording',
     outdated: 'This may be out of date. It updates when the server is back in reach.',
     reconnecting: {
       title: 'Reconnecting',
@@ -118,6 +119,7 @@ export const rooms = {
     },
   },
   menu: {
+    watch: 'Watch live',
     task: 'Open task',
     renew: {
       action: 'Renew join code',
@@ -143,9 +145,9 @@ export const rooms = {
     title: 'Shared anchor',
     image: 'Reference image of the base',
     summary: 'Set {{time}} · quality {{quality}}',
-    missing: 'Not set. Open capture to calibrate the base.',
-    missingForObserver: 'Not set. A participant calibrates the base first.',
-    notRestored: 'Not restored',
+    calibrate: 'Not set. Open capture to calibrate the base.',
+    missing: 'Nobody has calibrated the base yet.',
+    needsRestore: 'Restore needed',
     exact: 'Exact restore',
     needsReview: 'Manual review needed',
     failed: 'Restore failed',

@@ -2,7 +2,7 @@ import type { manage as english } from '../en/manage';
 
 export const manage: typeof english = {
   title: '班级与任务',
-  subtitle: '学校、成员、截止日期和结果',
+  subtitle: '成员、截止日期和结果',
   empty: { title: '还没有班级', message: '教师先新建学校，再添加班级和任务。学生加入房间后即成为班级成员。' },
   deleteQuestion: '删除“{{name}}”？',
   leave: {

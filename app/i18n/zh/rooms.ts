@@ -97,6 +97,7 @@ export const rooms: typeof english = {
     },
   },
   notices: {
+    recording: '{{name}}正在记录',
     outdated: '内容可能不是最新的，连上服务器后会自动更新。',
     reconnecting: { title: '正在重新连接', message: '连接恢复前无法在此房间开始实验。' },
     closed: { title: '房间已关闭', message: '实验仍保留在这里。主持人重新开放前，无法加入或记录。' },
@@ -108,6 +109,7 @@ export const rooms: typeof english = {
     },
   },
   menu: {
+    watch: '实时观看',
     task: '查看任务',
     renew: {
       action: '更换加入码',
@@ -132,9 +134,9 @@ export const rooms: typeof english = {
     title: '共享锚点',
     image: '底座参考图像',
     summary: '设于 {{time}} · 质量 {{quality}}',
-    missing: '尚未设置。打开拍摄以标定底座。',
-    missingForObserver: '尚未设置，需由参与者先标定底座。',
-    notRestored: '尚未恢复',
+    calibrate: '尚未设置。打开拍摄以标定底座。',
+    missing: '还没有人标定底座。',
+    needsRestore: '需要恢复',
     exact: '精确恢复',
     needsReview: '需要人工核对',
     failed: '恢复失败',

@@ -7,16 +7,19 @@ import { Card } from '@/app/components/Card';
 import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { useReferenceImageUri } from '@/app/features/library/hooks';
+import { useLocatedBase } from '@/app/features/setup/useLocatedBase';
 import { useFormat } from '@/app/i18n/useFormat';
 import { spacing } from '@/app/theme/tokens';
 import type { DeviceRestoreState, RoomDetail } from '@/types/room';
 
 import { useRoomAccess } from '../roomHooks';
-import { BenchImage } from './BenchImage';
+import { CroppedImage } from './CroppedImage';
 
-function RestoreBadge({ state }: { state: DeviceRestoreState | null }): ReactElement {
+function RestoreBadge({ roomId, state }: { roomId: string; state: DeviceRestoreState | null }): ReactElement {
   const { t } = useTranslation('rooms');
-  if (!state) return <Badge label={t('anchor.notRestored')} />;
+  // A stored alignment holds only in the AR session that made it.
+  const isLocated = useLocatedBase()?.roomId === roomId;
+  if (!state || (state.isAligned && !isLocated)) return <Badge label={t('anchor.needsRestore')} />;
   return (
     <Badge
       tone={state.isAligned ? 'success' : 'warning'}
@@ -29,17 +32,17 @@ export function AnchorCard({ room }: { room: RoomDetail }): ReactElement {
   const { t } = useTranslation('rooms');
   const format = useFormat();
   const { anchor } = room;
-  const { restoreState, recordingBlock } = useRoomAccess(room);
+  const { restoreState } = useRoomAccess(room);
   const imageUri = useReferenceImageUri(anchor?.calibration.id).data;
   const summary = anchor
     ? t('anchor.summary', {
         time: format.relativeDate(anchor.setAt),
         quality: format.number(anchor.calibration.quality, 2),
       })
-    : t(recordingBlock === 'observer' ? 'anchor.missingForObserver' : 'anchor.missing');
+    : t(room.recordingBlock === 'noAnchor' ? 'anchor.calibrate' : 'anchor.missing');
   return (
     <Card testID="shared-anchor" style={styles.card}>
-      <BenchImage uri={imageUri} label={t('anchor.image')} style={styles.thumbnail} />
+      <CroppedImage uri={imageUri} label={t('anchor.image')} style={styles.thumbnail} />
       <Stack flex direction="row" wrap gap="xs" justify="space-between">
         <View style={styles.titles}>
           <Text variant="bodyStrong">{t('anchor.title')}</Text>
@@ -47,7 +50,7 @@ export function AnchorCard({ room }: { room: RoomDetail }): ReactElement {
             {summary}
           </Text>
         </View>
-        {anchor && <RestoreBadge state={restoreState} />}
+        {anchor && <RestoreBadge roomId={room.id} state={restoreState} />}
       </Stack>
     </Card>
   );

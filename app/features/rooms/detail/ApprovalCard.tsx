@@ -8,7 +8,7 @@ import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { useTheme } from '@/app/theme/ThemeProvider';
 
-import { BenchImage } from './BenchImage';
+import { CroppedImage } from './CroppedImage';
 
 interface ApprovalCardProps extends PropsWithChildren {
   title: string;
@@ -33,7 +33,7 @@ export function ApprovalCard({ title, message, images, children }: ApprovalCardP
       <Stack direction="row" align="flex-start">
         {images.map((image) => (
           <Stack key={image.label} flex gap="xs">
-            <BenchImage {...image} style={styles.image} />
+            <CroppedImage {...image} style={styles.image} />
             <Text variant="caption" color="textMuted" align="center" aria-hidden>
               {image.label}
             </Text>

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/app/components/IconButton';
 import { type MenuItem, MenuSheet } from '@/app/components/MenuSheet';
+import { usePrintBaseSheet } from '@/app/features/restore/usePrintBaseSheet';
+import { getWatchHref } from '@/app/features/setup/runRoutes';
 import type { RoomDetail } from '@/types/room';
 
 import { NameSheet } from '../NameSheet';
@@ -13,8 +15,9 @@ import { useRequest } from '../useRequest';
 const { leaveRoom, renewJoinCode, updateRoom } = roomsApi.endpoints;
 
 export function RoomMenu({ room }: { room: RoomDetail }): ReactElement {
-  const { t } = useTranslation(['rooms', 'common']);
+  const { t } = useTranslation(['rooms', 'restore', 'common']);
   const { send } = useRequest();
+  const printBaseSheet = usePrintBaseSheet(room);
   const [renameRoom] = roomsApi.useUpdateRoomMutation();
   const [sheet, setSheet] = useState<'menu' | 'name' | null>(null);
   const roomId = room.id;
@@ -32,6 +35,12 @@ export function RoomMenu({ room }: { room: RoomDetail }): ReactElement {
   }
 
   const items: (MenuItem | false)[] = [
+    isOpen && {
+      label: t('menu.watch'),
+      icon: 'eye-outline',
+      onPress: () => router.push(getWatchHref(roomId)),
+    },
+    isOpen && { label: t('restore:options.print'), icon: 'print-outline', onPress: printBaseSheet },
     {
       label: t('menu.task'),
       icon: 'clipboard-outline',

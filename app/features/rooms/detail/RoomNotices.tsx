@@ -10,6 +10,7 @@ import type { RoomDetail } from '@/types/room';
 import { useConnectionStatus } from '../RealtimeProvider';
 import { roomsApi } from '../roomsApi';
 import { useRequest } from '../useRequest';
+import { LiveRunNotice } from './LiveRunNotice';
 
 function StateNotice({ room }: { room: RoomDetail }): ReactElement | null {
   const { t } = useTranslation('rooms', { keyPrefix: 'notices' });
@@ -37,6 +38,7 @@ function StateNotice({ room }: { room: RoomDetail }): ReactElement | null {
 export function RoomNotices({ room }: { room: RoomDetail }): ReactElement {
   const { t } = useTranslation('rooms');
   const { send } = useRequest();
+  const status = useConnectionStatus();
   const userId = useAppSelector(selectUserId);
   const withdrawProposal = (): Promise<boolean> =>
     send(roomsApi.endpoints.discardAnchorProposal.initiate({ roomId: room.id }));
@@ -44,6 +46,7 @@ export function RoomNotices({ room }: { room: RoomDetail }): ReactElement {
     <>
       <SessionExpiredBanner />
       <StateNotice room={room} />
+      {status === 'connected' && <LiveRunNotice roomId={room.id} />}
       {room.myRole !== 'host' && room.anchorProposal?.setBy?.id === userId && (
         <Banner
           icon="time"

@@ -6,7 +6,7 @@ import { Icon } from '@/app/components/Icon';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { radius } from '@/app/theme/tokens';
 
-interface BenchImageProps {
+interface CroppedImageProps {
   /** Undefined while it loads, and when there is none. */
   uri: string | undefined;
   label: string;
@@ -14,7 +14,7 @@ interface BenchImageProps {
 }
 
 /** A crop keeps the lower part of the image, where the cylinder's base is. */
-export function BenchImage({ uri, label, style }: BenchImageProps): ReactElement {
+export function CroppedImage({ uri, label, style }: CroppedImageProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.frame, { backgroundColor: colors.surfaceVariant }, style]}>
