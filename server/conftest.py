@@ -1,11 +1,13 @@
 """Fixtures of tests/ and tests_infrastructure/."""
 
+import logging
 import shutil
 from collections.abc import Iterator
 from pathlib import Path
 
 import hypothesis
 import pytest
+import structlog
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
 from pydantic import SecretStr
@@ -24,6 +26,7 @@ from viscope_dev.api_client import ApiClient
 from viscope_dev.databases import open_migrated_database
 from viscope_dev.payloads import build_run
 
+structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
 pytest.register_assert_rewrite("tests.media.contract")
 
 hypothesis.settings.register_profile(

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.classroom import Classroom
+from viscope.database import JsonObject
 from viscope_dev.api_client import ApiClient
 from viscope_dev.payloads import build_analysis, build_conditions, build_run
 
@@ -17,7 +18,7 @@ def list_codes(caller: ApiClient, **query: object) -> str:
 @pytest.fixture
 def _archive(host: ApiClient, participant: ApiClient, classroom: Classroom) -> None:
     castor_oil = {**build_conditions()["params"], "liquidId": "castor_oil"}
-    runs = [
+    runs: list[tuple[ApiClient, str, float | None, JsonObject]] = [
         (host, "1", 3.0, {"notes": "100% pure 甘油"}),
         (participant, "2", 1.0, {"roomId": classroom.id, "params": castor_oil}),
         (host, "3", None, {"roomId": classroom.id, "state": "recorded"}),
