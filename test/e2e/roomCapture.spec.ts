@@ -7,43 +7,34 @@ import {
   resumeDrop,
   waitForRunDetail,
 } from './support/measure';
-import {
-  checkAlignment,
-  openRoomCapture,
-  setOwnScale,
-  setRoomAnchor,
-  signInAsGuest,
-  signInAsHost,
-} from './support/roomCapture';
+import { checkAlignment, setOwnScale, setRoomAnchor } from './support/roomCapture';
+import { getVisibleText, openClassroom, openMemberPhone, postClassroom } from './support/rooms';
 import { setScenario } from './support/scenario';
 
 test('a phone restores the shared anchor, and replacing it takes the host’s approval', async ({
-  page: host,
   openPhone,
   server,
 }) => {
-  const [participant, observer] = [await openPhone(), await openPhone()];
-  const { room, client } = await signInAsHost(host, server);
-  await signInAsGuest(participant, server, room, 'participant');
-  await signInAsGuest(observer, server, room, 'observer');
-  await openRoomCapture(observer, room);
+  const { room, accounts, host, participant, observer } = await openClassroom(server, openPhone);
+  await getButton(observer, 'Open capture').click();
   const followButton = getButton(observer, 'Follow with the camera');
   await expect(followButton).toBeDisabled();
 
-  await setRoomAnchor(host, room);
+  await setRoomAnchor(host);
   await expect(followButton).toBeEnabled();
-  await openRoomCapture(participant, room);
+  await getButton(participant, 'Open capture').click();
   await checkAlignment(participant);
-  await expect(participant.getByText('Exact restore')).toBeVisible();
+  await expect(getVisibleText(participant, 'Exact restore')).toBeVisible();
 
   await getButton(participant, 'Set a new shared anchor').click();
   const calibration = calibrateBase(participant);
   await getButton(participant, 'Ask the host').click({ timeout: 120_000 });
   await calibration;
   await getButton(participant, 'Confirm').click();
-  await expect(participant.getByText('Waiting for the host')).toBeVisible();
+  await expect(getVisibleText(participant, 'Waiting for the host')).toBeVisible();
   await expect(getButton(participant, 'Arm')).toBeDisabled();
 
+  const { client } = accounts.host;
   const params = { path: { roomId: room.id } };
   const { data } = await client.GET('/rooms/{roomId}', { params });
   const body = { calibrationId: data!.anchorProposal!.calibration.id };
@@ -53,19 +44,12 @@ test('a phone restores the shared anchor, and replacing it takes the host’s ap
   await expect(getButton(host, 'Arm')).toBeDisabled();
 });
 
-test('a live run reaches the observer, and an aligned phone adds its view', async ({
-  page: host,
-  openPhone,
-  server,
-}) => {
-  const [participant, observer] = [await openPhone(), await openPhone()];
-  const { room } = await signInAsHost(host, server);
+test('a live run reaches the observer, and an aligned phone adds its view', async ({ openPhone, server }) => {
+  const { host, participant, observer } = await openClassroom(server, openPhone);
+  await setRoomAnchor(host);
+  await getButton(observer, 'Open capture').click();
   await setScenario(participant, { viewpoint: 'second' });
-  await signInAsGuest(participant, server, room, 'participant');
-  await signInAsGuest(observer, server, room, 'observer');
-  await setRoomAnchor(host, room);
-  await openRoomCapture(observer, room);
-  await openRoomCapture(participant, room);
+  await getButton(participant, 'Open capture').click();
   await checkAlignment(participant, 'second');
   await setOwnScale(participant);
 
@@ -84,16 +68,12 @@ test('a live run reaches the observer, and an aligned phone adds its view', asyn
 });
 
 test('a lost connection blocks Arm but not a run in progress, and reconnecting restores the room', async ({
-  page: participant,
   openPhone,
   server,
 }) => {
-  const [host, observer] = [await openPhone(), await openPhone()];
-  const { room } = await signInAsHost(host, server);
-  await signInAsGuest(participant, server, room, 'participant');
-  await signInAsGuest(observer, server, room, 'observer');
-  await openRoomCapture(observer, room);
-  await setRoomAnchor(participant, room);
+  const { host, participant, observer } = await openClassroom(server, openPhone);
+  await getButton(observer, 'Open capture').click();
+  await setRoomAnchor(participant);
 
   await armAndPauseDrop(participant);
   await expect(getCaptureStatus(observer)).toHaveText('Tracking');
@@ -103,7 +83,7 @@ test('a lost connection blocks Arm but not a run in progress, and reconnecting r
 
   await getButton(participant, 'Drop another').click();
   await getButton(participant, 'Confirm').click();
-  await expect(participant.getByText('Reconnecting')).toBeVisible();
+  await expect(getVisibleText(participant, 'Reconnecting')).toBeVisible();
   await expect(getButton(participant, 'Arm')).toBeDisabled();
 
   await participant.context().setOffline(false);
@@ -115,4 +95,28 @@ test('a lost connection blocks Arm but not a run in progress, and reconnecting r
   await participant.context().setOffline(true);
   await getButton(participant, 'Record solo, submit later').click();
   await expect(getButton(participant, 'Arm')).toBeEnabled();
+});
+
+test('a phone in review waits for the host, and a paused room blocks its Arm', async ({
+  openPhone,
+  server,
+}) => {
+  const { room, accounts } = await postClassroom(server);
+  const host = await openMemberPhone(await openPhone(), server, accounts.host);
+  const participant = await openMemberPhone(await openPhone(), server, accounts.participant);
+  await setRoomAnchor(host);
+  await getButton(host, 'Close').click();
+
+  await setScenario(participant, { isLightingChanged: true });
+  await getButton(participant, 'Open capture').click();
+  await checkAlignment(participant);
+  await expect(getButton(participant, 'Confirm as host')).toHaveCount(0);
+  await getButton(host, 'Confirm restore').click();
+  await setOwnScale(participant);
+  await getButton(participant, 'Confirm').click();
+  await expect(getButton(participant, 'Arm')).toBeEnabled();
+
+  await accounts.host.client.POST('/rooms/{roomId}/leave', { params: { path: { roomId: room.id } } });
+  await expect(participant.getByText('The room is paused')).toBeVisible();
+  await expect(getButton(participant, 'Arm')).toBeDisabled();
 });

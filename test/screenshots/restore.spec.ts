@@ -1,25 +1,20 @@
 import { armAndPauseDrop, completeStep, getButton, getCaptureStatus } from '@/test/e2e/support/measure';
-import {
-  checkAlignment,
-  openRoomCapture,
-  setRoomAnchor,
-  signInAsGuest,
-  signInAsHost,
-} from '@/test/e2e/support/roomCapture';
+import { checkAlignment, openRoomCapture, setRoomAnchor } from '@/test/e2e/support/roomCapture';
+import { getVisibleText, openMemberPhone, postClassroom } from '@/test/e2e/support/rooms';
 import { setScenario } from '@/test/e2e/support/scenario';
 
 import { expect, test } from './support/fixtures';
 
 test('restore and room capture', async ({ page, openPhone, server, captureScene }) => {
-  const host = await openPhone();
-  const { room } = await signInAsHost(host, server);
-  await setRoomAnchor(host, room);
+  const { room, accounts } = await postClassroom(server);
+  const host = await openMemberPhone(await openPhone(), server, accounts.host);
+  await setRoomAnchor(host);
   await host.context().setOffline(true);
-  await expect(host.getByText('Reconnecting')).toBeVisible();
+  await expect(getVisibleText(host, 'Reconnecting')).toBeVisible();
   await captureScene('capture-reconnecting', host);
   await host.context().setOffline(false);
 
-  await signInAsGuest(page, server, room, 'observer');
+  await openMemberPhone(page, server, accounts.observer);
   await openRoomCapture(page, room);
   await expect(page.getByText('Waiting for the next drop')).toBeVisible();
   await captureScene('watch-empty');

@@ -112,6 +112,7 @@ export function useRunRecording(tracker: DropTracker, rules?: RecordingRules): R
     try {
       // A drop whose save failed earlier is still in the journal, which this one replaces.
       await dispatch(recoverDrop());
+      if (signal.aborted) return;
       const outcome = await recorder.record({ header, imageSize, videoPath: getRunVideoPath(id) }, signal);
       if (!(await shouldDiscard(outcome, signal))) return await saveOutcome(outcome, signal);
       await dispatch(discardDrop(id, journal));

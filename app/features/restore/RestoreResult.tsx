@@ -20,7 +20,7 @@ import { getWatchHref } from '@/app/features/setup/runRoutes';
 import { useErrorToast } from '@/app/services/api/useErrorMessage';
 import type { RoomDetail, SharedAnchor } from '@/types/room';
 
-import { BenchImage } from './BenchImage';
+import { AnchoredImage } from './AnchoredImage';
 import { RestoreChecks } from './RestoreChecks';
 import type { RestoreAttempt } from './restoreThunks';
 import { SavedImage } from './SavedImage';
@@ -100,7 +100,7 @@ export function RestoreResult(props: RestoreResultProps): ReactElement {
           <SavedImage anchor={anchor} mesh={mesh} />
         </Stack>
         <Stack flex>
-          <BenchImage
+          <AnchoredImage
             uri={liveUri}
             view={attempt.liveView}
             params={anchor.conditions.params}

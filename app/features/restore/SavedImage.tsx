@@ -6,7 +6,7 @@ import { useFormat } from '@/app/i18n/useFormat';
 import type { TriangleMesh } from '@/types/geometry';
 import type { SharedAnchor } from '@/types/room';
 
-import { BenchImage } from './BenchImage';
+import { AnchoredImage } from './AnchoredImage';
 
 export function SavedImage({
   anchor,
@@ -19,7 +19,7 @@ export function SavedImage({
   const format = useFormat();
   const { calibration, conditions } = anchor;
   return (
-    <BenchImage
+    <AnchoredImage
       uri={useReferenceImageUri(calibration.id).data}
       view={calibration.referenceView}
       params={conditions.params}

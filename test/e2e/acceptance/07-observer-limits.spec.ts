@@ -1,15 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { signIn } from '../support/account';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/measure';
-import {
-  checkAlignment,
-  openRoomCapture,
-  setOwnScale,
-  setRoomAnchor,
-  signInAsGuest,
-  signInAsHost,
-} from '../support/roomCapture';
+import { checkAlignment, setOwnScale, setRoomAnchor } from '../support/roomCapture';
+import { createAccount, joinByCode, openMemberPhone, postRoom } from '../support/rooms';
 
 async function expectNoRecordingControls(page: Page) {
   await expect(getButton(page, 'Arm')).toHaveCount(0);
@@ -21,13 +16,15 @@ test('07 Observer limits: Arm and Calibrate are hidden in Capture', async ({
   openPhone,
   server,
 }) => {
-  const host = await openPhone();
-  const { room } = await signInAsHost(host, server);
-  await setRoomAnchor(host, room);
+  const teacher = await createAccount(server, 'Teacher');
+  const room = await postRoom(teacher);
+  const host = await openMemberPhone(await openPhone(), server, teacher);
+  await setRoomAnchor(host);
   await expect(host.getByRole('button', { name: /Calibrate/ })).toBeVisible();
 
-  await signInAsGuest(observer, server, room, 'observer');
-  await openRoomCapture(observer, room);
+  await signIn(observer, server);
+  await joinByCode(observer, room.joinCode, 'Observer');
+  await getButton(observer, 'Open capture').click();
   await expect(observer.getByText('Waiting for the next drop')).toBeVisible();
   await expectNoRecordingControls(observer);
 

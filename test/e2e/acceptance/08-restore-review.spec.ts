@@ -2,13 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
 import { completeStep, getButton } from '../support/measure';
-import {
-  checkAlignment,
-  openRoomCapture,
-  setOwnScale,
-  setRoomAnchor,
-  signInAsHost,
-} from '../support/roomCapture';
+import { checkAlignment, openRoomCapture, setOwnScale, setRoomAnchor } from '../support/roomCapture';
+import { createAccount, openMemberPhone, postRoom } from '../support/rooms';
 import { setScenario } from '../support/scenario';
 
 async function expectBlockedCapture(page: Page) {
@@ -22,8 +17,10 @@ test('08 Restore review: changed lighting blocks capture until Re-calibrate or h
   page,
   server,
 }) => {
-  const { room } = await signInAsHost(page, server);
-  await setRoomAnchor(page, room);
+  const teacher = await createAccount(server, 'Teacher');
+  const room = await postRoom(teacher);
+  await openMemberPhone(page, server, teacher);
+  await setRoomAnchor(page);
   await setScenario(page, { isLightingChanged: true });
 
   await openRoomCapture(page, room);

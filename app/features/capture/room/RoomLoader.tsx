@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ErrorState } from '@/app/components/ErrorState';
 import { Screen } from '@/app/components/Screen';
-import { Skeleton, SkeletonList } from '@/app/components/Skeleton';
+import { LoadState } from '@/app/features/rooms/LoadState';
 import { useRoom } from '@/app/features/rooms/roomHooks';
-import { useErrorMessage } from '@/app/services/api/useErrorMessage';
 import type { RoomDetail } from '@/types/room';
 
 interface RoomLoaderProps {
@@ -15,20 +13,11 @@ interface RoomLoaderProps {
 }
 
 export function RoomLoader({ roomId, title, children }: RoomLoaderProps): ReactElement {
-  const getErrorMessage = useErrorMessage();
   const { data: room, error, refetch } = useRoom(roomId);
-  const isRemoved = error?.kind === 'notFound';
-  if (room && !isRemoved) return children(room);
+  if (room && error?.kind !== 'notFound') return children(room);
   return (
     <Screen title={title}>
-      {error ? (
-        <ErrorState {...getErrorMessage(error)} onRetry={isRemoved ? undefined : refetch} />
-      ) : (
-        <>
-          <Skeleton height={280} />
-          <SkeletonList rowCount={3} />
-        </>
-      )}
+      <LoadState error={error} refetch={refetch} />
     </Screen>
   );
 }

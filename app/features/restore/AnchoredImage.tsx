@@ -14,7 +14,7 @@ import type { Size, TriangleMesh } from '@/types/geometry';
 import type { RunParameters } from '@/types/parameters';
 import { IDENTITY_POSE } from '@/utils/geometry/pose';
 
-interface BenchImageProps {
+interface AnchoredImageProps {
   /** Undefined while it loads. */
   uri: string | undefined;
   view: ReferenceView;
@@ -25,7 +25,14 @@ interface BenchImageProps {
 }
 
 /** A still, as wide as its parent, with the anchor and optionally the saved scan drawn where `view` puts them. */
-export function BenchImage({ uri, view, params, label, description, mesh }: BenchImageProps): ReactElement {
+export function AnchoredImage({
+  uri,
+  view,
+  params,
+  label,
+  description,
+  mesh,
+}: AnchoredImageProps): ReactElement {
   const { colors } = useTheme();
   const [size, setSize] = useState<Size | null>(null);
   const { imageSize, intrinsics, pose } = view;
