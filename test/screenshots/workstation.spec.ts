@@ -9,7 +9,7 @@ import {
 
 import { expect, test } from './support/fixtures';
 
-test('workstation', async ({ page, workstation, server, captureScene }) => {
+test('workstation', async ({ workstation, server, captureScene }) => {
   const { teacher } = await createClassWithRuns(server, 5);
   await uploadClipRunWithVideo(teacher.client, 'C0DE');
   const header = workstation.getByRole('banner');
@@ -20,7 +20,7 @@ test('workstation', async ({ page, workstation, server, captureScene }) => {
   await expect(workstation.getByTestId('pairing-address')).toBeVisible();
   await captureScene('workstation-waiting', workstation);
 
-  await streamHalfOfFall(page, await readPairingAddress(workstation));
+  await streamHalfOfFall(workstation, await readPairingAddress(workstation));
   await expect(workstation.getByRole('group', { name: /^Second phone agrees/ })).toBeVisible();
   await captureScene('workstation-live', workstation);
 

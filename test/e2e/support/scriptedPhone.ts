@@ -59,7 +59,8 @@ function sendAsPhone(
       const deviceId = crypto.randomUUID();
       socket.onopen = () =>
         socket.send(JSON.stringify({ type: 'auth:pairing', pairingToken, displayName, deviceId }));
-      return new Promise<void>((resolve) => {
+      return new Promise<void>((resolve, reject) => {
+        socket.onclose = ({ code, reason }) => reject(new Error(`The socket closed: code=${code} ${reason}`));
         socket.onmessage = ({ data }) => {
           const { type, channelId } = JSON.parse(data);
           if (type === 'ping') socket.send(JSON.stringify({ type: 'pong' }));
