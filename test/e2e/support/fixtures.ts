@@ -18,6 +18,7 @@ interface TestFixtures {
 
 export const test = base.extend<TestFixtures, { server: TestServer }>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       mkdirSync(WORKSTATION_DIRECTORY, { recursive: true });
       const server = await startTestServer({
