@@ -61,6 +61,7 @@ export function findLongestSteadyRange(
   let longestDurationS = 0;
   for (let first = 0; first < blocks.length; first++) {
     const { start } = blocks[first];
+    if (samples.timesS[samples.timesS.length - 1] - samples.timesS[start] <= longestDurationS) break;
     let [min, max, sum] = [Infinity, -Infinity, 0];
     for (let last = first; last < blocks.length; last++) {
       const block = blocks[last];
