@@ -114,7 +114,9 @@ export function PairingPanel(): ReactElement {
   const dispatch = useWorkstationDispatch();
   const showErrorToast = useErrorToast();
   const pairing = useWorkstationSelector((state) => state.settings.pairing);
-  const creation = pairingApi.useCreatePairingQuery(undefined, { skip: pairing !== null });
+  // Signing out deletes the pairing, which must not be replaced.
+  const isSigningOut = useWorkstationSelector((state) => state.view.isSigningOut);
+  const creation = pairingApi.useCreatePairingQuery(undefined, { skip: pairing !== null || isSigningOut });
 
   if (pairing) return <PairingAddress {...pairing} />;
   if (creation.error && toApiError(creation.error).code === 'too_many_workstations') {

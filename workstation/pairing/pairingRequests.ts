@@ -6,6 +6,7 @@ import { unwrap } from '@/app/services/api/client';
 import type { Schemas } from '../store/serverApi';
 import { settingsChanged } from '../store/settingsSlice';
 import type { WorkstationThunk } from '../store/store';
+import { signOutStarted } from '../store/viewSlice';
 
 const WORKSTATION_NAME = 'Viscope workstation';
 
@@ -51,13 +52,17 @@ export function takeOverOldestPairing(): WorkstationThunk<Promise<void>> {
 
 /** Removes the workstation with its address and the runs sent to it, then ends the session. */
 export function signOut(): WorkstationThunk<Promise<void>> {
-  return async (_dispatch, getState, { session }) => {
+  return async (dispatch, getState, { session }) => {
+    dispatch(signOutStarted());
     const workstationId = getState().settings.pairing?.workstationId;
     if (workstationId) {
       // Without a connection the pairing stays, and is used again at this account's next sign-in here.
       await session.client
         .DELETE('/workstations/{workstationId}', { params: { path: { workstationId } } })
-        .catch(() => null);
+        .then(
+          () => dispatch(settingsChanged({ pairing: null })),
+          () => null,
+        );
     }
     await session.signOut();
   };

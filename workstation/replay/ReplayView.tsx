@@ -9,6 +9,7 @@ import { usePlayback } from '@/app/components/scene/usePlayback';
 import { SelectRow } from '@/app/components/SelectRow';
 import { Stack } from '@/app/components/Stack';
 import { useFormat } from '@/app/i18n/useFormat';
+import { compareViews } from '@/utils/analysis/compareViews';
 import { getRunTimeline } from '@/utils/analysis/runTimeline';
 
 import { ErrorBanner } from '../shell/QueryFallback';
@@ -33,6 +34,7 @@ export function ReplayView({ recording }: { recording: Recording }): ReactElemen
   const isComparing = useWorkstationSelector((state) => state.view.tab === 'compare');
   const { run, track, mesh, videoUri, views, recorderName } = recording;
   const timeline = useMemo(() => getRunTimeline(run, track), [run, track]);
+  const viewSpread = useMemo(() => compareViews(run, track, views)?.relativeSpread, [run, track, views]);
   const [rate, setRate] = useState(1);
   const autoPlay = !useReducedMotion();
   const playback = usePlayback({ ...timeline.range, rate, autoPlay });
@@ -94,7 +96,11 @@ export function ReplayView({ recording }: { recording: Recording }): ReactElemen
           />
         ) : null}
       </VideoPanel>
-      <ResultCard analysis={run.analysis} leadingResult={run.leadingResult} />
+      <ResultCard
+        analysis={run.analysis}
+        leadingResult={run.leadingResult}
+        secondViewDifference={viewSpread}
+      />
     </>
   );
 

@@ -18,6 +18,7 @@ interface ViewState {
   /** `builtIn`, `secondRun`, the id of an attached reference, or `none`; null until the user chooses. */
   overlayId: string | null;
   sheet: SheetName | null;
+  isSigningOut: boolean;
 }
 
 const initialState: ViewState = {
@@ -26,6 +27,7 @@ const initialState: ViewState = {
   secondSource: null,
   overlayId: null,
   sheet: null,
+  isSigningOut: false,
 };
 
 export const viewSlice = createSlice({
@@ -49,11 +51,21 @@ export const viewSlice = createSlice({
     overlayChosen(state, { payload }: PayloadAction<string>) {
       state.overlayId = payload;
     },
+    signOutStarted(state) {
+      state.isSigningOut = true;
+    },
     sheetChanged(state, { payload }: PayloadAction<SheetName | null>) {
       state.sheet = payload;
     },
   },
 });
 
-export const { tabSelected, recordingOpened, liveOpened, secondRunChosen, overlayChosen, sheetChanged } =
-  viewSlice.actions;
+export const {
+  tabSelected,
+  recordingOpened,
+  liveOpened,
+  secondRunChosen,
+  overlayChosen,
+  signOutStarted,
+  sheetChanged,
+} = viewSlice.actions;

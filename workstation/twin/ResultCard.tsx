@@ -33,7 +33,7 @@ function Figures({ speed, reynolds, secondViewDifference = null }: FiguresProps)
   const { t } = useTranslation(['workstation', 'common']);
   const format = useFormat();
   return (
-    <Stack direction="row" wrap style={styles.figures}>
+    <Stack direction="row" gap="xl" wrap>
       <Stat
         label={t('common:quantities.speed')}
         {...(speed === undefined ? { value: NO_VALUE } : format.speedParts(speed))}
@@ -66,10 +66,16 @@ interface EstimateCardProps extends Pick<FiguresProps, 'secondViewDifference'> {
 
 /** The figures while the ball is falling. */
 export function EstimateCard({ estimate, secondViewDifference }: EstimateCardProps): ReactElement {
-  const { t } = useTranslation('workstation');
+  const { t } = useTranslation(['workstation', 'common']);
+  const format = useFormat();
+  const correctedPaS = estimate?.dragCorrectedViscosityPaS;
   return (
     <Card style={styles.card}>
       <ViscosityHeadline label={t('result.soFar')} viscosityPaS={estimate?.viscosityPaS} />
+      <Stat
+        label={t('common:results.dragCorrected')}
+        value={correctedPaS ? format.viscosity(correctedPaS) : NO_VALUE}
+      />
       <Figures
         speed={estimate?.velocity}
         reynolds={estimate?.reynolds}
@@ -129,5 +135,4 @@ export function ResultCard({ analysis, leadingResult, secondViewDifference }: Re
 const styles = StyleSheet.create({
   card: { flex: 1, gap: spacing.lg },
   centred: { justifyContent: 'center' },
-  figures: { columnGap: spacing.xxl, rowGap: spacing.lg },
 });
