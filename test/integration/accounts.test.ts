@@ -126,14 +126,21 @@ describe('signing out', () => {
     expect((await fetch(`${environment.server.url}/users/me`, { headers })).status).toBe(401);
   });
 
-  it('works without a connection', async () => {
+  it('works without a connection, and revokes the tokens once there is one', async () => {
     const phone = await environment.openPhone();
+    const headers = { Authorization: `Bearer ${await phone.dispatch(getAccessToken())}` };
+    const fetchStatus = async () => (await fetch(`${environment.server.url}/users/me`, { headers })).status;
     environment.proxy.inject(/sign-out/, (exchange) => exchange.disconnect());
 
     await phone.dispatch(signOut());
     await phone.restart();
-
     expect(selectHasProfile(phone.store.getState())).toBe(false);
+    expect(await fetchStatus()).toBe(200);
+
+    await phone.setNetwork('wifi');
+
+    expect(await fetchStatus()).toBe(401);
+    expect(phone.services.tokenStore.tokens.size).toBe(0);
   });
 });
 

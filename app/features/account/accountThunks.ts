@@ -3,15 +3,17 @@ import { z } from 'zod';
 import { getDownloadDirectory } from '@/app/features/library/paths';
 import { createApiClient, unwrap } from '@/app/services/api/client';
 import { RequestError } from '@/app/services/api/errors';
+import { parseServerUrl } from '@/app/services/api/serverUrl';
+import { saveTokens } from '@/app/services/api/tokenSession';
 import { definePersistedRecord } from '@/app/store/persistedRecord';
 import type { AppThunk } from '@/app/store/types';
 import type { Account, SignInTarget } from '@/types/account';
+import type { TokenStore } from '@/types/services';
 
 import { accountUpdated, selectAccount } from './accountSlice';
-import { requireConnection } from './profileContext';
+import { type AccountConnection, requireConnection } from './profileContext';
 import { profileRecord, switchProfile } from './profileThunks';
-import { parseServerUrl } from '@/app/services/api/serverUrl';
-import { saveTokens } from '@/app/services/api/tokenSession';
+import { queueRevocation, sendRevocations } from './revocationQueue';
 
 /** Offered at the next sign-in, which matters on a phone that a class shares. */
 export const lastServerRecord = definePersistedRecord({
@@ -20,6 +22,11 @@ export const lastServerRecord = definePersistedRecord({
   scope: 'device',
   schema: z.string(),
 });
+
+async function closeSession(tokenStore: TokenStore, { tokens, serverUrl }: AccountConnection): Promise<void> {
+  const refreshToken = await tokens.close();
+  if (refreshToken) await queueRevocation(tokenStore, { serverUrl, refreshToken });
+}
 
 export function continueWithoutAccount(): AppThunk {
   return switchProfile({ kind: 'localOnly' });
@@ -42,7 +49,7 @@ export function verifySignInCode({ serverUrl, email }: SignInTarget, code: strin
       client.POST('/auth/verify', { body: { email, code } }),
     );
     const account = { serverUrl, userId: user.id, email: user.email, displayName: user.displayName };
-    await profileContext?.connection?.tokens.close();
+    if (profileContext?.connection) await closeSession(tokenStore, profileContext.connection);
     await dispatch(lastServerRecord.save(serverUrl));
     await saveTokens(tokenStore, account, { token, refreshToken });
     await dispatch(switchProfile({ kind: 'signedIn', account }));
@@ -72,14 +79,10 @@ export function getAccessToken(): AppThunk<string> {
 /** Keeps the account's library on the phone, so its unsynced runs upload at the next sign-in. */
 export function signOut(): AppThunk {
   return async (dispatch, _getState, dependencies) => {
-    const { tokens, serverUrl } = requireConnection(dependencies);
+    const connection = requireConnection(dependencies);
     await dispatch(switchProfile(null));
-    const refreshToken = await tokens.close();
-    if (!refreshToken) return;
-    // Signing out works offline too; the phone has then discarded the only copy of the tokens.
-    await createApiClient({ baseUrl: serverUrl })
-      .POST('/auth/sign-out', { body: { refreshToken } })
-      .catch(() => undefined);
+    await closeSession(dependencies.tokenStore, connection);
+    await sendRevocations(dependencies.tokenStore);
   };
 }
 

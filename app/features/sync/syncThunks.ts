@@ -1,4 +1,5 @@
 import { requireLibrary } from '@/app/features/account/profileContext';
+import { sendRevocations } from '@/app/features/account/revocationQueue';
 import { baseApi } from '@/app/services/api/baseApi';
 import type { AppThunk, SynchronousThunk } from '@/app/store/types';
 import type { SyncNotice } from '@/types/library';
@@ -6,10 +7,14 @@ import type { Run } from '@/types/run';
 
 import { type Connectivity, connectivityChanged, selectIsOnline } from './syncSlice';
 
-/** Resolves when nothing more can be sent or fetched now; does nothing without an account. */
+/** Resolves when nothing more can be sent or fetched now. It never rejects. */
 export function synchronize(): AppThunk {
-  return async (_dispatch, _getState, { profileContext }) => {
-    await profileContext?.connection?.syncEngine.synchronize();
+  return async (_dispatch, getState, { profileContext, tokenStore, crashReporter }) => {
+    await Promise.all([
+      profileContext?.connection?.syncEngine.synchronize(),
+      selectIsOnline(getState()) &&
+        sendRevocations(tokenStore).catch((error: unknown) => crashReporter.reportError(error)),
+    ]);
   };
 }
 
