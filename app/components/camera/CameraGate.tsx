@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ThemeProvider, useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
 
+import { ConfirmProvider } from '../ConfirmProvider';
 import { Text } from '../Text';
 import { CameraTopBar } from './CameraTopBar';
 import { useCamera, useCameraState } from './CameraProvider';
@@ -19,7 +20,7 @@ interface CameraGateProps extends PropsWithChildren {
   alternative?: CameraAlternative;
 }
 
-/** Renders `children`, in the dark theme, once the camera delivers frames; until then, what is missing. */
+/** Renders `children` and their questions in the dark theme once the camera delivers frames; until then, what is missing. */
 export function CameraGate({ fallback, alternative, children }: CameraGateProps): ReactElement {
   const { access, requestAccess } = useCameraAccess();
   if (fallback && (access === 'unsupported' || access === 'blocked')) return <>{fallback}</>;
@@ -27,7 +28,11 @@ export function CameraGate({ fallback, alternative, children }: CameraGateProps)
     <ThemeProvider scheme="dark">
       <StatusBar style="light" />
       {access === 'checking' && <CameraStarting />}
-      {access === 'granted' && <RunningCamera alternative={alternative}>{children}</RunningCamera>}
+      {access === 'granted' && (
+        <ConfirmProvider>
+          <RunningCamera alternative={alternative}>{children}</RunningCamera>
+        </ConfirmProvider>
+      )}
       {access !== 'checking' && access !== 'granted' && (
         <CameraUnavailable reason={access} alternative={alternative} onResolve={requestAccess} />
       )}
