@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { unwrap } from '@/app/services/api/client';
 import { createJoinLink } from '@/utils/formats/joinLink';
 
-import { createTestUser, fillSignIn, signIn } from './support/account';
+import { createTestUser, fillSignIn, openTab, signIn, useWithoutAccount } from './support/account';
 import { postAnchor, postDoubtfulRestore } from './support/anchors';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/measure';
@@ -69,6 +69,20 @@ test('a participant joins by link before signing in, an observer by QR code, and
   }
   await observer.close();
   await expect(getMemberRow(host, 'Student 2')).toContainText('Offline');
+});
+
+test('a local-only user who signs in from the Rooms tab returns to it, and is online in their room', async ({
+  server,
+  page,
+}) => {
+  const { accounts } = await postClassroom(server);
+  await useWithoutAccount(page);
+  await openTab(page, 'Rooms');
+  await getButton(page, 'Sign in').click();
+  await fillSignIn(page, server, accounts.participant);
+
+  await expect(page).toHaveURL(/\/rooms$/);
+  await expect(getButton(page, /Bench 1 1 of 3 online/)).toBeVisible();
 });
 
 test('a renewed code replaces the old one, and is accepted in lower case', async ({
