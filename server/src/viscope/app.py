@@ -9,6 +9,7 @@ from fastapi.staticfiles import StaticFiles
 from sqlalchemy.orm import sessionmaker
 
 from viscope import health
+from viscope.ai.router import router as ai_router
 from viscope.auth.mailer import Mailer
 from viscope.auth.router import router as auth_router
 from viscope.body_limit import BodyLimitMiddleware
@@ -57,6 +58,7 @@ ROUTERS = [
     workstations_router,
     pairing_router,
     realtime_router,
+    ai_router,
 ]
 
 

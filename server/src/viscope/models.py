@@ -1,5 +1,6 @@
 """Imports every table, so that Alembic sees the whole schema."""
 
+import viscope.ai.models
 import viscope.auth.models
 import viscope.calibrations.models
 import viscope.changes.models

@@ -7,6 +7,7 @@ from fastapi import Path
 
 from viscope.schema import MAX_INTEGER
 
+AiQueryId = Annotated[UUID, Path(alias="aiQueryId")]
 BatchIndex = Annotated[int, Path(alias="batchIndex", ge=0, le=MAX_INTEGER)]
 CalibrationId = Annotated[UUID, Path(alias="calibrationId")]
 ChunkIndex = Annotated[int, Path(alias="chunkIndex", ge=0, le=MAX_INTEGER)]

@@ -47,6 +47,12 @@ class Settings(BaseSettings):
     s3_secret_access_key: SecretStr = SecretStr("")
     storage_quota_bytes: int = Field(default=5_000_000_000, gt=0)
 
+    ai_base_url: str | None = Field(default=None, pattern=r"^https?://", repr=False)
+    ai_model: str = ""
+    ai_api_key: SecretStr = SecretStr("")
+    # The app gives a request 20 s.
+    ai_timeout_seconds: float = Field(default=12, gt=0, le=18)
+
     job_interval_seconds: float = Field(default=2, gt=0)
     heartbeat_interval_seconds: float = Field(default=10, gt=0)
 
@@ -60,4 +66,6 @@ class Settings(BaseSettings):
             raise ValueError("S3_BUCKET requires S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY")
         if self.smtp_host and not self.mail_from:
             raise ValueError("SMTP_HOST requires MAIL_FROM")
+        if self.ai_base_url and not self.ai_model:
+            raise ValueError("AI_BASE_URL requires AI_MODEL")
         return self

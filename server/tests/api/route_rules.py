@@ -159,6 +159,12 @@ ROUTE_RULES: dict[str, Rule] = {
     "report_restore": Rule(RESOURCE, RESTORE_REPORT),
     "confirm_restore": Rule(RESOURCE),
     "get_restore_image": Rule(RESOURCE),
+    # Explanations
+    "ask_question": Rule(RESOURCE, {"question": "Why do runs differ?", "runId": "{runId}"}),
+    "list_ai_queries": Rule(CALLER),
+    "delete_ai_queries": Rule(CALLER),
+    "get_ai_query": Rule(RESOURCE),
+    "delete_ai_query": Rule(RESOURCE),
     # Workstations
     "list_workstations": Rule(CALLER),
     "create_workstation": Rule(CALLER, {"name": "Projector"}),

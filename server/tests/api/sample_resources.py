@@ -48,6 +48,7 @@ def create_sample_resources(classroom: Classroom) -> SampleResources:
     workstation.upload_video(replay_id, VIDEO)
 
     ids = {
+        "aiQueryId": host.call("POST", "/ai/ask", {"question": "Why do runs differ?"})["id"],
         "anchorCalibrationId": room["anchor"]["calibration"]["id"],
         "calibrationId": host.upload_calibration(),
         "classId": classroom.class_id,

@@ -4,10 +4,12 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index
+from sqlalchemy import Computed, ForeignKey, Index, text
+from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from viscope.database import Base, JsonObject, get_current_time
+from viscope.runs.search_keys import INDEXED_SQL, SEARCH_VECTOR_SQL
 
 RunState = Literal["draft", "recording", "recorded", "analysed", "accepted", "rejected"]
 RunSource = Literal["tracked", "manual", "importedTable", "importedVideo"]
@@ -19,10 +21,15 @@ SORT_COLUMN_NAMES = ["started_at", "ascending_viscosity", "descending_viscosity"
 
 class Run(Base):
     __tablename__ = "runs"
-    __table_args__ = tuple(
-        Index(None, scope_column_name, sort_column_name, "id")
-        for scope_column_name in ["owner_id", "room_id"]
-        for sort_column_name in SORT_COLUMN_NAMES
+    __table_args__ = (
+        *(
+            Index(None, scope_column_name, sort_column_name, "id")
+            for scope_column_name in ["owner_id", "room_id"]
+            for sort_column_name in SORT_COLUMN_NAMES
+        ),
+        *(Index(f"ix_runs_{name}", text(sql)) for name, sql in INDEXED_SQL.items()),
+        Index(None, "started_at"),
+        Index(None, "search_vector", postgresql_using="gin"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -63,6 +70,9 @@ class Run(Base):
     )
     descending_viscosity: Mapped[float] = mapped_column(
         Computed(f"coalesce({VISCOSITY_SQL}, 0)", persisted=True)
+    )
+    search_vector: Mapped[str | None] = mapped_column(
+        TSVECTOR, Computed(SEARCH_VECTOR_SQL, persisted=True), deferred=True
     )
 
 

@@ -9,6 +9,7 @@ from pydantic_core import to_json
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from viscope.ai.history import export_queries
 from viscope.calibrations.models import Calibration
 from viscope.calibrations.schemas import CalibrationDetail
 from viscope.context import AppContext
@@ -87,6 +88,7 @@ def collect_account(session: Session, user: User) -> dict[str, object]:
         "presets": [PresetDetail.model_validate(row) for row in presets],
         "simulations": [SimulationDetail.model_validate(row) for row in simulations],
         "calibrations": [CalibrationDetail.model_validate(row) for row in calibrations],
+        "aiQueries": export_queries(session, user.id),
     }
 
 

@@ -1,0 +1,74 @@
+"""Why one ball fell faster: speed grows with d² and buoyant weight, and falls with K and η."""
+
+from viscope.ai.engine.comparison import compare_runs, compute_log_ratio
+from viscope.ai.engine.diagnosis import compute_buoyancy_term, describe_finding, diagnose_comparison
+from viscope.ai.engine.formatting import format_change, format_percent, format_speed
+from viscope.ai.engine.writer import AnswerWriter
+from viscope.ai.evidence import Evidence, RunEvidence
+from viscope.ai.schemas import Cause, CitedField
+
+MIN_SHOWN_TERM = 0.0005
+FIELDS: dict[Cause, CitedField] = {
+    "ballSize": "params.ballDiameterMm",
+    "ballDensity": "params.ballDensityKgM3",
+    "wall": "params.cylinderInnerDiameterMm",
+    "temperature": "params.tempC",
+    "liquid": "liquid",
+}
+
+
+def compare_speeds(run: RunEvidence, base: RunEvidence) -> float:
+    return compute_log_ratio(run.analysis.v_terminal, base.analysis.v_terminal)
+
+
+def get_drag_factor(run: RunEvidence) -> float:
+    return run.analysis.drag_factor or run.analysis.wall_correction
+
+
+def select_pair(evidence: Evidence) -> tuple[RunEvidence, RunEvidence]:
+    runs = evidence.focus_runs if len(evidence.focus_runs) > 1 else evidence.runs
+    fastest = max(runs, key=lambda run: run.analysis.v_terminal)
+    run = evidence.focus_runs[0] if 0 < len(evidence.focus_runs) <= 2 else fastest
+    peers = [peer for peer in runs if peer is not run]
+    return run, max(peers, key=lambda peer: abs(compare_speeds(run, peer)))
+
+
+def explain_speed_difference(writer: AnswerWriter, evidence: Evidence) -> None:
+    run, base = select_pair(evidence)
+    comparison = compare_runs(run, base)
+    diameters_mm = run.params.ball_diameter_mm, base.params.ball_diameter_mm
+    terms: dict[Cause, float] = {
+        "ballSize": 2 * compute_log_ratio(*diameters_mm),
+        "ballDensity": compute_buoyancy_term(run, base),
+        "wall": -compute_log_ratio(get_drag_factor(run), get_drag_factor(base)),
+        "temperature": -comparison.temperature,
+        "liquid": -comparison.liquid,
+    }
+    causes = sorted(terms, key=lambda cause: -abs(terms[cause]))
+    finding = diagnose_comparison(comparison)
+
+    speed, base_speed = (format_speed(each.analysis.v_terminal) for each in (run, base))
+    writer.add_sentence("speed.total", run=run, base=base, speed=speed, base_speed=base_speed)
+    writer.cite_fields([run, base], "analysis.vTerminal")
+    largest_term = terms[causes[0]]
+    is_explained = abs(largest_term) > comparison.best_tolerance
+    if is_explained:
+        writer.set_headline(f"headline.{causes[0]}", causes[0])
+        writer.add_sentence(f"speed.{causes[0]}", change=format_change(largest_term))
+        writer.cite_fields([run, base], FIELDS[causes[0]])
+    else:
+        writer.set_headline("headline.none", "none")
+    if finding is None:
+        key = "withinUncertainty.rest" if is_explained else "withinUncertainty.total"
+        writer.add_sentence(key, tolerance=format_percent(comparison.tolerance))
+    else:
+        describe_finding(writer, finding)
+        if not is_explained or abs(comparison.rest) > abs(largest_term):
+            writer.set_headline(f"headline.{finding.cause}", finding.cause)
+
+    for cause in causes:
+        if abs(terms[cause]) >= MIN_SHOWN_TERM:
+            label = writer.translate("label.drag" if cause == "wall" else f"label.{cause}")
+            writer.add_change_bar(label, terms[cause])
+    rest = compare_speeds(run, base) - sum(terms.values())
+    writer.add_change_bar(writer.translate("label.rest"), rest)
