@@ -26,11 +26,12 @@ export interface CellList {
   cellAreaM2: number;
 }
 
-const HEADING_STEP_RAD = (4 * Math.PI) / 180;
+const HEADING_STEP_RAD = (2 * Math.PI) / 180;
+const SEARCH_SCALES = [0.92, 1, 1.08];
 const MAX_SHIFT_CELLS = 3;
 /** Distance from the base at which steps of heading and scale move a cell as far as a step of shift. */
 const LEVER_ARM_M = 0.12;
-const MAX_SCALE_ERROR = 0.15;
+const MAX_SCALE_ERROR = 0.2;
 const MAX_REFINEMENT_COUNT = 12;
 
 export function listVisibleCells(map: BenchMap, stride = 1): CellList {
@@ -99,13 +100,21 @@ export function getSignificance({ correlation, overlapM2 }: Match): number {
   return correlation * Math.sqrt(overlapM2);
 }
 
-export const SEARCH_HEADINGS_RAD = range(0, 2 * Math.PI, HEADING_STEP_RAD);
+/** Neighbouring headings take turns at the scales, which covers all three for the cost of fewer. */
+export const SEARCH_STARTS = range(0, 2 * Math.PI, HEADING_STEP_RAD).map((headingRad, index) => ({
+  headingRad,
+  scale: SEARCH_SCALES[index % SEARCH_SCALES.length],
+}));
 
-/** The best whole-cell shift at one heading. Cells that `live` does not show are 0 and add nothing. */
-export function searchShifts(cells: CellList, live: BenchMap, headingRad: number): Match {
+/** The best whole-cell shift at one heading and scale. Cells that `live` does not show are 0 and add nothing. */
+export function searchShifts(
+  cells: CellList,
+  live: BenchMap,
+  { headingRad, scale }: Pick<Similarity, 'headingRad' | 'scale'>,
+): Match {
   const { values, size, cellM } = live;
-  const cosine = Math.cos(headingRad) / cellM;
-  const sine = Math.sin(headingRad) / cellM;
+  const cosine = (scale * Math.cos(headingRad)) / cellM;
+  const sine = (scale * Math.sin(headingRad)) / cellM;
   const width = 2 * MAX_SHIFT_CELLS + 1;
   const products = new Float32Array(width * width);
   cells.values.forEach((value, cellIndex) => {
@@ -122,7 +131,7 @@ export function searchShifts(cells: CellList, live: BenchMap, headingRad: number
   const bestIndex = products.indexOf(Math.max(...products));
   return evaluateMatch(cells, live, {
     headingRad,
-    scale: 1,
+    scale,
     xM: ((bestIndex % width) - MAX_SHIFT_CELLS) * cellM,
     yM: (Math.floor(bestIndex / width) - MAX_SHIFT_CELLS) * cellM,
   });
