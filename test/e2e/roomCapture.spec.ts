@@ -47,13 +47,14 @@ test('a phone restores the shared anchor, and replacing it takes the host’s ap
 test('a live run reaches the observer, and an aligned phone adds its view', async ({ openPhone, server }) => {
   const { host, participant, observer } = await openClassroom(server, openPhone);
   await setRoomAnchor(host);
-  await getButton(observer, 'Open capture').click();
   await setScenario(participant, { viewpoint: 'second' });
   await getButton(participant, 'Open capture').click();
   await checkAlignment(participant, 'second');
   await setOwnScale(participant);
 
   await armAndPauseDrop(host);
+  await expect(observer.getByText('Teacher is recording')).toBeVisible();
+  await getButton(observer, 'Watch live').click();
   await expect(getCaptureStatus(observer)).toHaveText('Tracking');
   await expect(observer.getByRole('group', { name: /^Speed 5[789]\.\d mm\/s$/ })).toBeVisible();
   await expect(participant.getByText('Your view is being added to the run.')).toBeVisible({

@@ -79,6 +79,7 @@ test('a first room', async ({ page, server, captureScene }) => {
   await getVisibleText(page, 'Reconnecting').waitFor();
   await captureScene('room-reconnecting');
   await getButton(page, 'Back').click();
+  await getVisibleText(page, 'Needs connection').waitFor();
   await captureScene('rooms-offline');
   await getButton(page, /Review queue/).click();
   await page.getByRole('heading', { name: 'Needs connection' }).waitFor();

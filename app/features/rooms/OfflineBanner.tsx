@@ -21,7 +21,7 @@ export function OfflineBanner(): ReactElement | null {
     <Banner
       tone="warning"
       icon="cloud-offline-outline"
-      title={isOnline ? t('notices.reconnecting.title') : t('common:states.needsConnection')}
+      title={t('common:states.needsConnection')}
       message={t('notices.outdated')}
     />
   );
