@@ -4,7 +4,7 @@ import {
   getHomeHeading,
   openTab,
   signIn,
-  useWithoutAccount,
+  continueWithoutAccount,
 } from './support/account';
 import { confirmDialog, getRunRows, returnToHome } from './support/archive';
 import { expect, test } from './support/fixtures';
@@ -46,7 +46,7 @@ test('a run recorded without an account is adopted, and opens on another phone w
   openPhone,
 }) => {
   const user = createTestUser();
-  await useWithoutAccount(page);
+  await continueWithoutAccount(page);
   await recordRun(page);
   const viscosity = await page.getByTestId('viscosity').innerText();
   await returnToHome(page);

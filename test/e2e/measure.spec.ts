@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { useWithoutAccount } from './support/account';
+import { continueWithoutAccount } from './support/account';
 import { expect, test } from './support/fixtures';
 import {
   armAndPauseDrop,
@@ -30,7 +30,7 @@ async function openCapture(page: Page) {
   await calibrateBase(page);
 }
 
-test.beforeEach(({ page }) => useWithoutAccount(page));
+test.beforeEach(({ page }) => continueWithoutAccount(page));
 
 test('a run goes from Home through calibration and capture to a viscosity from the pixels', async ({
   page,

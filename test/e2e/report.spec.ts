@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildDrops } from '@/test/fakes/series';
 import { writeBundle } from '@/utils/formats/jsonFiles';
 
-import { signIn, useWithoutAccount } from './support/account';
+import { signIn, continueWithoutAccount } from './support/account';
 import { expect, test } from './support/fixtures';
 import { chooseFile, createFallTable, exportFile, importRun } from './support/importing';
 import { chooseOption, getStat, setParameter } from './support/simulation';
@@ -14,7 +14,7 @@ async function importSeries(page: Page, drops: Parameters<typeof buildDrops>[0])
   await page.getByRole('button', { name: `Import ${drops.length} runs` }).click();
 }
 
-test.beforeEach(({ page }) => useWithoutAccount(page));
+test.beforeEach(({ page }) => continueWithoutAccount(page));
 
 test('the working shows the run’s numbers, and keeps edited instruments and the leading result', async ({
   page,

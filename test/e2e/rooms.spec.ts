@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { unwrap } from '@/app/services/api/client';
 import { createJoinLink } from '@/utils/formats/joinLink';
 
-import { createTestUser, fillSignIn, openTab, signIn, useWithoutAccount } from './support/account';
+import { createTestUser, fillSignIn, openTab, signIn, continueWithoutAccount } from './support/account';
 import { postAnchor, postDoubtfulRestore } from './support/anchors';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/measure';
@@ -76,7 +76,7 @@ test('a local-only user who signs in from the Rooms tab returns to it, and is on
   page,
 }) => {
   const { accounts } = await postClassroom(server);
-  await useWithoutAccount(page);
+  await continueWithoutAccount(page);
   await openTab(page, 'Rooms');
   await getButton(page, 'Sign in').click();
   await fillSignIn(page, server, accounts.participant);

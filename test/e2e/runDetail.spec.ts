@@ -1,4 +1,4 @@
-import { useWithoutAccount } from './support/account';
+import { continueWithoutAccount } from './support/account';
 import { expect, test } from './support/fixtures';
 import {
   calibrateBase,
@@ -15,7 +15,7 @@ import { setScenario } from './support/scenario';
 const EXPECTED_VISCOSITY_PA_S = 1.019;
 
 test('a mistyped liquid height, once corrected, gives the right viscosity', async ({ page }) => {
-  await useWithoutAccount(page);
+  await continueWithoutAccount(page);
   await recordRun(page, { 'Liquid height': '235' });
   expect(Math.abs((await readViscosity(page)) / EXPECTED_VISCOSITY_PA_S - 1)).toBeGreaterThan(0.04);
 
@@ -29,7 +29,7 @@ test('a mistyped liquid height, once corrected, gives the right viscosity', asyn
 
 test('a failed track is timed from the video and labelled manual', async ({ page }) => {
   await setScenario(page, { detector: 'noBall' });
-  await useWithoutAccount(page);
+  await continueWithoutAccount(page);
   await openSetup(page);
   await fillSetup(page);
   await calibrateBase(page);
@@ -44,7 +44,7 @@ test('a failed track is timed from the video and labelled manual', async ({ page
 });
 
 test('a dragged window is kept after a restart, until it is reset', async ({ page }) => {
-  await useWithoutAccount(page);
+  await continueWithoutAccount(page);
   await recordRun(page);
   const caption = page.getByText(/^Steady window/);
   const automaticCaption = await caption.innerText();
@@ -63,7 +63,7 @@ test('a dragged window is kept after a restart, until it is reset', async ({ pag
 });
 
 test('an accepted run can no longer be corrected', async ({ page }) => {
-  await useWithoutAccount(page);
+  await continueWithoutAccount(page);
   await recordRun(page);
 
   await getButton(page, 'Accept').click();

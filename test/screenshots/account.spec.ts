@@ -3,7 +3,7 @@ import {
   getHomeHeading,
   openTab,
   signIn,
-  useWithoutAccount,
+  continueWithoutAccount,
 } from '@/test/e2e/support/account';
 import { confirmDialog, getRunRows, returnToHome } from '@/test/e2e/support/archive';
 import { getButton } from '@/test/e2e/support/measure';
@@ -32,7 +32,7 @@ test('sign-in', async ({ page, server, captureScene }) => {
 });
 
 test('a local-only profile without runs', async ({ page, captureScene }) => {
-  await useWithoutAccount(page);
+  await continueWithoutAccount(page);
   await page.getByText('No experiments yet').waitFor();
   await captureScene('home-empty');
   await openTab(page, 'Archive');

@@ -1,4 +1,4 @@
-import { useWithoutAccount } from '@/test/e2e/support/account';
+import { continueWithoutAccount } from '@/test/e2e/support/account';
 import {
   armAndPauseDrop,
   calibrateBase,
@@ -17,7 +17,7 @@ import { setScenario } from '@/test/e2e/support/scenario';
 
 import { expect, test } from './support/fixtures';
 
-test.beforeEach(({ page }) => useWithoutAccount(page));
+test.beforeEach(({ page }) => continueWithoutAccount(page));
 
 test('guide and set-up', async ({ page, captureScene }) => {
   await getButton(page, 'New real run').click();

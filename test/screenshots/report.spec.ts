@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { useWithoutAccount } from '@/test/e2e/support/account';
+import { continueWithoutAccount } from '@/test/e2e/support/account';
 import { chooseFile, createFallTable } from '@/test/e2e/support/importing';
 import { chooseOption, getStat } from '@/test/e2e/support/simulation';
 import { buildDrops } from '@/test/fakes/series';
@@ -13,7 +13,7 @@ async function chooseBundle(page: Page, drops: Parameters<typeof buildDrops>[0])
   await chooseFile(page, { name: 'viscope-series.json', text: writeBundle(buildDrops(drops)) });
 }
 
-test.beforeEach(({ page }) => useWithoutAccount(page));
+test.beforeEach(({ page }) => continueWithoutAccount(page));
 
 test('import', async ({ page, captureScene }) => {
   await page.goto('/import');

@@ -1,6 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 
-import { createTestUser, openTab, signIn, useWithoutAccount } from '@/test/e2e/support/account';
+import { createTestUser, openTab, signIn, continueWithoutAccount } from '@/test/e2e/support/account';
 import { postAnchor, postDoubtfulRestore } from '@/test/e2e/support/anchors';
 import { getButton } from '@/test/e2e/support/measure';
 import {
@@ -32,7 +32,7 @@ function selectTab(page: Page, name: string) {
 }
 
 test('joining without an account', async ({ page, captureScene }) => {
-  await useWithoutAccount(page);
+  await continueWithoutAccount(page);
   await openTab(page, 'Rooms');
   await page.getByText('Rooms need an account').waitFor();
   await captureScene('rooms-signed-out');

@@ -1,4 +1,4 @@
-import { useWithoutAccount } from '@/test/e2e/support/account';
+import { continueWithoutAccount } from '@/test/e2e/support/account';
 import {
   calibrateBase,
   fillSetup,
@@ -13,7 +13,7 @@ import { setScenario } from '@/test/e2e/support/scenario';
 import { expect, test } from './support/fixtures';
 
 test('run detail', async ({ page, captureScene }) => {
-  await useWithoutAccount(page);
+  await continueWithoutAccount(page);
   await recordRun(page);
   await expect(page.getByText(/^Steady window/)).toBeVisible();
   await captureScene('run-velocity');
@@ -56,7 +56,7 @@ test('run detail', async ({ page, captureScene }) => {
 
 test('manual timing', async ({ page, captureScene }) => {
   await setScenario(page, { detector: 'noBall' });
-  await useWithoutAccount(page);
+  await continueWithoutAccount(page);
   await openSetup(page);
   await fillSetup(page);
   await calibrateBase(page);

@@ -1,10 +1,10 @@
-import { useWithoutAccount } from '../support/account';
+import { continueWithoutAccount } from '../support/account';
 import { expect, test } from '../support/fixtures';
 import { fillSetup, finishCalibration, getButton, openSetup, placeBase } from '../support/measure';
 import { setScenario } from '../support/scenario';
 
 test('04 Calibration gate: quality 0.4 disables Arm and shows "Recalibrate base"', async ({ page }) => {
-  await useWithoutAccount(page);
+  await continueWithoutAccount(page);
   await openSetup(page);
   await fillSetup(page);
   await placeBase(page);

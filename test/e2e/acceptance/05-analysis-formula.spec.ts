@@ -1,4 +1,4 @@
-import { useWithoutAccount } from '@/test/e2e/support/account';
+import { continueWithoutAccount } from '@/test/e2e/support/account';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { createFallTable, importRun } from '@/test/e2e/support/importing';
 import { getStat } from '@/test/e2e/support/simulation';
@@ -12,7 +12,7 @@ for (const { ballDensityKgM3, viscosity, reynolds } of CASES) {
   test(`05 Analysis formula: 0.05 m/s over 40 points gives ${viscosity} Pa·s for a ball of ${ballDensityKgM3} kg/m³`, async ({
     page,
   }) => {
-    await useWithoutAccount(page);
+    await continueWithoutAccount(page);
     await importRun(page, createFallTable({ velocity: 0.05, pointCount: 40 }), { ballDensityKgM3 });
 
     await expect(page.getByTestId('viscosity')).toHaveText(viscosity);

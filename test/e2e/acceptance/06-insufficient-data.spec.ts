@@ -1,9 +1,9 @@
-import { useWithoutAccount } from '@/test/e2e/support/account';
+import { continueWithoutAccount } from '@/test/e2e/support/account';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { createFallTable, importRun } from '@/test/e2e/support/importing';
 
 test('06 Insufficient data: a run with 6 points has no result and stays recorded', async ({ page }) => {
-  await useWithoutAccount(page);
+  await continueWithoutAccount(page);
   await importRun(page, createFallTable({ pointCount: 6 }));
 
   await expect(page.getByText('Insufficient steady data')).toBeVisible();

@@ -1,4 +1,4 @@
-import { useWithoutAccount } from '@/test/e2e/support/account';
+import { continueWithoutAccount } from '@/test/e2e/support/account';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { chooseFile, createFallTable, importRun } from '@/test/e2e/support/importing';
 
@@ -15,7 +15,7 @@ const REFERENCE = {
 test('12 Reference import: the table shows percentage differences and the run stays accepted', async ({
   page,
 }) => {
-  await useWithoutAccount(page);
+  await continueWithoutAccount(page);
   await importRun(page, createFallTable({ velocity: 0.05 }));
   await page.getByRole('button', { name: 'Accept' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Accept' }).click();

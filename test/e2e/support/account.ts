@@ -23,7 +23,7 @@ export async function openTab(page: Page, name: 'Home' | 'Archive' | 'Rooms' | '
 }
 
 /** Opens the app and continues in local-only mode, to Home. */
-export async function useWithoutAccount(page: Page) {
+export async function continueWithoutAccount(page: Page) {
   await page.goto('/');
   await page.getByRole('button', { name: 'Use without an account' }).click();
   await expect(getHomeHeading(page)).toBeVisible();

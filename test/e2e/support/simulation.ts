@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { useWithoutAccount } from './account';
+import { continueWithoutAccount } from './account';
 
 export async function openSimulation(page: Page) {
-  await useWithoutAccount(page);
+  await continueWithoutAccount(page);
   await page.getByRole('button', { name: 'New simulation' }).click();
 }
 

@@ -69,6 +69,8 @@ function renderBench(getLuma, azimuthRad, tubeYM = 0) {
   const pixels = Uint8Array.from({ length: SIZE.width * SIZE.height }, (_, index) => {
     const ray = unprojectPixel(view, { x: index % SIZE.width, y: Math.floor(index / SIZE.width) });
     if (hitsColumn(ray, tubeYM)) return 20;
+    const footPoint = intersectPlane(ray, { x: 0, y: 0, z: 0.01 }, UP);
+    if (footPoint && Math.hypot(footPoint.x, footPoint.y - tubeYM) < 0.04) return 90;
     const point = intersectPlane(ray, { x: 0, y: 0, z: 0 }, UP);
     return point ? getLuma(point.x, point.y) : 128;
   });
