@@ -1,3 +1,83 @@
 import type { ask as english } from '../en/ask';
 
-export const ask: typeof english = { title: '就你的实验提问' };
+export const ask: typeof english = {
+  introduction: { title: '就你的实验提问', message: '回答来自你档案中的实验，并会列出所依据的实验。' },
+  empty: {
+    title: '还没有可解释的内容',
+    message: '先测量一两次。同步之后，就可以问结果为什么不同。',
+    measure: '开始测量',
+  },
+  signedOut: {
+    title: '登录后即可提问',
+    message: '解释由学校的服务器根据你已同步的实验生成。',
+    signIn: '登录',
+  },
+  offline: '解释由服务器生成。连上服务器后即可继续提问。',
+  unsynced: { title: '服务器上没有这次实验', message: '请等它同步完成，或改为就全部实验提问。' },
+  question: { label: '你的问题', placeholder: '就你的实验提问', required: '请先输入问题', send: '发送问题' },
+  subject: { run: '关于实验 {{code}} · {{title}}', unknown: '关于一次实验', clear: '就全部实验提问' },
+  suggestions: {
+    title: '推荐问题',
+    archive: {
+      difference: '实验结果为什么不同？',
+      reliability: '哪次实验最不可靠？',
+      stokes: '斯托克斯定律成立吗？',
+      reference: '为什么偏离参考值？',
+      advice: '下次该改进什么？',
+      effect: '温度如何影响黏度？',
+    },
+    run: {
+      difference: '这次实验为什么不同？',
+      reliability: '这次实验可靠吗？',
+      stokes: '斯托克斯定律成立吗？',
+      reference: '它与参考值相符吗？',
+      advice: '下次该改进什么？',
+      effect: '小球大小如何影响速度？',
+    },
+  },
+  answer: {
+    label: '这是解释，不是测量',
+    pending: '正在查阅你的实验…',
+    authors: { engine: '由 Viscope 证据引擎撰写', model: '由语言模型撰写；其中的数字均见于你的实验' },
+  },
+  withheld: { title: '回答已不可查看', message: '它用到的某次实验已被删除，或你已无权查看。' },
+  evidence: {
+    title: '依据',
+    run: '实验 {{code}}',
+    citedFields: '用到：{{fields}}',
+    separator: '、',
+    fields: {
+      params: {
+        tempC: '温度',
+        ballDiameterMm: '小球直径',
+        ballDensityKgM3: '小球密度',
+        cylinderInnerDiameterMm: '量筒内径',
+        liquidHeightMm: '液柱高度',
+      },
+      analysis: {
+        viscosityPaS: '黏度',
+        dragCorrectedViscosityPaS: '精确修正值',
+        vTerminal: '收尾速度',
+        reynolds: '雷诺数',
+        uncertainty: '不确定度',
+        residualRmsM: '数据点离散',
+        pointCount: '数据点数',
+        warnings: '警告',
+      },
+      liquid: '液体',
+      events: '关键事件',
+      source: '计时方式',
+      references: '参考值',
+      notes: '备注',
+    },
+  },
+  history: {
+    title: '历史记录',
+    older: '显示更早的问题',
+    clear: '清空',
+    clearTitle: '删除全部问题？',
+    delete: '删除问题',
+    deleteTitle: '删除这个问题？',
+    deleteMessage: '此操作无法撤销。你的实验不受影响。',
+  },
+};

@@ -83,4 +83,6 @@ def build_search_condition(
         .where(func.to_tsvector("english", room_text).bool_op("@@")(query))
     ).all()
     in_document = Run.search_vector.bool_op("@@")(query)
-    return in_document | Run.room_id.in_(room_ids) if room_ids else in_document
+    # A word in the name of every room, such as "bench", tells no run from another.
+    is_selective = 0 < len(room_ids) < len(readable_room_ids) or len(room_ids) == 1
+    return in_document | Run.room_id.in_(room_ids) if is_selective else in_document

@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 from datetime import timedelta, timezone
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from viscope.ai.conditions import (
@@ -26,28 +26,35 @@ from viscope.runs.access import get_readable_run
 from viscope.runs.models import Run
 
 MAX_RUN_COUNT = 40
+MAX_SEARCH_MATCH_COUNT = 500
 
 
 @dataclass(frozen=True)
 class RunFinder:
-    """Every query of retrieval goes through `find_ids`, which applies the access rule."""
+    """Every query of retrieval starts from `select_runs`, which applies the access rule."""
 
     session: Session
     user_id: UUID
     readable_room_ids: list[UUID]
 
+    def select_runs(self, *conditions: Condition) -> Select[UUID]:
+        # With the room ids as values, the planner knows how much of the table the caller can read.
+        is_readable = (Run.owner_id == self.user_id) | Run.room_id.in_(self.readable_room_ids)
+        return select(Run.id).where(is_readable, Run.analysis.is_not(None), *conditions)
+
     def find_ids(
         self, *conditions: Condition, limit: int = MAX_RUN_COUNT + 1, oldest_first: bool = False
     ) -> list[UUID]:
-        # With the room ids as values, the planner knows how much of the table the caller can read.
-        is_readable = (Run.owner_id == self.user_id) | Run.room_id.in_(self.readable_room_ids)
-        statement = (
-            select(Run.id)
-            .where(is_readable, Run.analysis.is_not(None), *conditions)
-            .order_by(Run.started_at if oldest_first else Run.started_at.desc())
-            .limit(limit)
-        )
+        order = Run.started_at if oldest_first else Run.started_at.desc()
+        statement = self.select_runs(*conditions).order_by(order).limit(limit)
         return list(self.session.scalars(statement))
+
+    def search_ids(self, *conditions: Condition) -> list[UUID]:
+        """Sorts after matching. In date order, a rare word would cost a scan of every run."""
+        statement = self.select_runs(*conditions).add_columns(Run.started_at)
+        matches = statement.cte().prefix_with("MATERIALIZED")
+        latest = select(matches.c.id).order_by(matches.c.started_at.desc())
+        return list(self.session.scalars(latest.limit(MAX_SEARCH_MATCH_COUNT)))
 
     def find_own_ids_first(
         self, *conditions: Condition, limit: int, oldest_first: bool = False
@@ -121,8 +128,8 @@ def retrieve_evidence(session: Session, user_id: UUID, body: AiQuestion) -> Evid
     if question.search_terms:
         search_condition = build_search_condition(session, room_ids, question.search_terms)
         # Most unknown words are only phrasing, so they narrow the runs only if they match some.
-        if finder.find_ids(*conditions, search_condition, limit=1):
-            conditions.append(search_condition)
+        if matching_ids := finder.search_ids(*conditions, search_condition):
+            conditions.append(Run.id.in_(matching_ids))
             question = replace(question, is_about_lab=True)
 
     focus_ids, missing_codes = find_coded_runs(finder, question)

@@ -80,7 +80,7 @@ class Citation(Schema):
     fields: list[CitedField]
     params: RunParameters
     liquid: Liquid
-    viscosity_pa_s: float | None
+    viscosity_pa_s: float
     half_width_pa_s: float | None
     state: RunState
 

@@ -155,9 +155,9 @@ def add_bars(writer: AnswerWriter, comparison: Comparison) -> None:
     terms = {"temperature": comparison.temperature, "drag": comparison.wall_and_inertia}
     if not comparison.is_same_liquid:
         terms["liquid"] = comparison.liquid
+    terms["rest"] = comparison.rest
     for name, term in sorted(terms.items(), key=lambda item: -abs(item[1])):
         writer.add_change_bar(writer.translate(f"label.{name}"), term)
-    writer.add_change_bar(writer.translate("label.rest"), comparison.rest)
 
 
 def explain_difference(writer: AnswerWriter, evidence: Evidence) -> None:

@@ -7,10 +7,12 @@ from dataclasses import dataclass
 from statistics import linear_regression
 
 from viscope.ai.engine import formatting
+from viscope.ai.engine.comparison import compare_runs
 from viscope.ai.engine.diagnosis import find_deviation
 from viscope.ai.engine.formatting import format_change, format_number
 from viscope.ai.engine.writer import AnswerWriter
 from viscope.ai.evidence import Evidence, RunEvidence
+from viscope.ai.questions.parsing import Question
 from viscope.ai.questions.vocabulary import Parameter, Quantity
 from viscope.ai.schemas import CitedField
 
@@ -104,19 +106,28 @@ def describe_slope(
         exponent = linear_regression(list(map(math.log, values)), log_results).slope
         writer.add_sentence("trend.power", exponent=format_number(round(exponent, 1)))
     elif parameter != "liquid" and not any(run.is_outside_drag_table for run in series):
-        first, last = (math.log(run.corrected_viscosity_pa_s) for run in (series[0], series[-1]))
-        writer.add_sentence("trend.corrected", change=format_change(last - first))
+        rest = compare_runs(series[-1], series[0]).rest
+        writer.add_sentence("trend.corrected", change=format_change(rest))
         writer.cite_fields([series[0], series[-1]], "analysis.dragCorrectedViscosityPaS")
+
+
+def select_parameter(question: Question, runs: list[RunEvidence]) -> Parameter:
+    """For a question that names none, such as "What affects Re?", the first that `runs` vary."""
+    is_only_the_quantity = question.parameter == "liquid" and question.quantity == "viscosity"
+    if question.parameter and not is_only_the_quantity:
+        return question.parameter
+    varied = (name for name in PARAMETERS if find_series(runs, name, question.quantity or "speed"))
+    return next(varied, "temperature")
 
 
 def explain_effect(writer: AnswerWriter, evidence: Evidence) -> None:
     question = evidence.question
-    parameter = question.parameter or "temperature"
+    runs = [run for run in evidence.runs if find_deviation(run, evidence.runs) is None]
+    parameter = select_parameter(question, runs)
     quantity = question.quantity or ("viscosity" if parameter == "temperature" else "speed")
     writer.set_headline(f"effect.{parameter}.{quantity}")
     writer.add_sentence(f"law.{parameter}")
 
-    runs = [run for run in evidence.runs if find_deviation(run, evidence.runs) is None]
     series = find_series(runs, parameter, quantity)
     name = writer.translate(f"name.{parameter}")
     if not series:
@@ -138,7 +149,10 @@ def explain_effect(writer: AnswerWriter, evidence: Evidence) -> None:
         last_result=result.format_value(result.get_value(last)),
     )
     describe_slope(writer, series, parameter, quantity)
-    shown_runs = dict.fromkeys([first, series[len(series) // 2], last])
+    shown_runs = [first, last]
+    middle = series[len(series) // 2]
+    if variable.get_value(first) < variable.get_value(middle) < variable.get_value(last):
+        shown_runs.insert(1, middle)
     writer.cite_fields(shown_runs, variable.field, result.field)
     bars = {variable.format_value(variable.get_value(run)): run for run in shown_runs}
     for label, run in bars.items():

@@ -46,7 +46,8 @@ def format_density(density_kg_m3: float) -> str:
 
 
 def format_viscosity(viscosity_pa_s: float) -> str:
-    return f"{format_number(viscosity_pa_s)}\u00a0Pa·s"
+    # Trailing zeros are significant in a result.
+    return f"{viscosity_pa_s:#.3g}".rstrip(".") + "\u00a0Pa·s"
 
 
 def format_speed(speed_m_per_s: float) -> str:

@@ -21,7 +21,8 @@ def has_lab_subject(text: str) -> bool:
 def classify_topic(text: str, names_runs: bool) -> Topic:
     """The more specific wording wins: "differ from the reference" is about the reference."""
     has_parameter = find_parameter(text) is not None
-    if words.ADVICE.search(text) and not (has_parameter and words.EFFECT.search(text)):
+    quantity = find_quantity(text)
+    if words.ADVICE.search(text):
         return "advice"
     if words.STOKES.search(text):
         return "stokes"
@@ -29,15 +30,19 @@ def classify_topic(text: str, names_runs: bool) -> Topic:
         return "reference"
     if words.RELIABILITY.search(text):
         return "reliability"
-    if has_parameter and words.EFFECT.search(text):
+    if (has_parameter or quantity) and words.EFFECT.search(text):
         return "effect"
     if words.DIFFERENCE.search(text):
-        return "difference"
+        return "effect" if quantity == "reynolds" else "difference"
     if has_parameter and not names_runs and words.COMPARATIVE.search(text):
         return "effect"
+    if quantity == "reynolds":
+        return "stokes"
     if words.OFFSET.search(text):
         return "reference"
     if words.INEQUALITY.search(text):
         return "difference"
     is_about_runs = names_runs or words.LAB_WORDS.search(text) or words.OWN.search(text)
-    return "difference" if is_about_runs and words.EXPLANATION_REQUEST.search(text) else "other"
+    if is_about_runs and words.EXPLANATION_REQUEST.search(text):
+        return "difference"
+    return "other"

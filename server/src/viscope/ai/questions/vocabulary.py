@@ -18,8 +18,8 @@ REFERENCE = compile_terms(
     r"referenc\w*|tables?|tabulated|literature|(?:hand|text) ?books?|theor\w*|published|"
     r"data ?sheets?|nominal|simulat\w*|numerical|solver|cfd|manufacturer'?s?|"
     r"(?:accepted|true|known|real|standard|book|official|correct|actual) (?:value|viscosity)|"
-    r"expected|predicted|should be|supposed to",
-    "参考|理论|标准值|文献|手册|查表|表值|表中|表里|公认|真值|真实值|模拟|仿真|数值解|预期|标称|课本|教材",
+    r"expected|predict\w*|should be|supposed to|sim|benchmark|look-?up|on the (?:bottle|label)",
+    "参考值?|理论值?|标准值|文献|手册|查表|表值|表中|表里|公认|真值|真实值|模拟|仿真|数值解|预期|标称|课本|教材",
 )
 OFFSET = compile_terms(
     r"too (?:high|low|big|small|large)|(?:so|way|far) off|(?:over|under)estimat\w*",
@@ -27,35 +27,40 @@ OFFSET = compile_terms(
 )
 STOKES = compile_terms(
     r"stoke'?s?'?|laminar|creeping|turbulen\w*|assumptions?|regime|negligible|"
-    r"(?:formula|equation|law|model|approximation)\b.*\b(?:valid|hold|appl|work|ok|break)\w*|"
+    r"(?:formula|equation|law|model|approximation)\b.*\b"
+    r"(?:valid|hold|appl|work|ok|break|met|satisf|justif|right|true|fail)\w*|"
+    r"inertia\w*|(?:wall effects?|walls?)\b.*\b(?:large|big|small|problem|important|signif\w*)|"
     r"(?:reynolds|re)\b.*\b(?:enough|too \w+|ok|okay|fine|acceptable|below|above|under|limit)|"
     r"(?:fall\w*|ball\w*) (?:\w+ )?(?:too (?:fast|big|large)|(?:slow|small)\w* enough)",
-    "斯托克斯|层流|湍流|蠕动|假设|适用|成立|雷诺数.*(?:够|太|过|小于|大于|超)",
+    "斯托克斯|层流|湍流|蠕动|假设|适用|成立|公式|惯性|雷诺数.*(?:够|太|过|小于|大于|超)",
 )
 ADVICE = compile_terms(
     r"next (?:time|run|drop|lab|attempt|experiment|trial)|improv\w*|advi[cs]e|tips?|"
+    r"(?:should|could|would) (?:i|we|you) (?:use|try|choose|pick)|(?:be|made) better|better way|"
     r"recommend\w*|suggest\w*|differently|fix|optimi[sz]e|"
     r"(?:get|do|make|obtain|achieve)\b.*\b"
     r"(?:better|closer|more (?:accura|precis|reliab|consist)\w*)|"
-    r"(?:be|measure) more \w+|(?:reduc|minimi[sz]|cut|shrink|avoid)\w*|"
+    r"(?:be|measure) more \w+|reduce|minimi[sz]e|cut|shrink|avoid|"
     r"(?:should|can|could|do|to|must)(?: i| we)? (?:change|adjust)|what should (?:i|we)|"
     r"how (?:can|could|do|should) (?:i|we) (?:lower|decrease|increase)|"
     r"sources? of (?:error|uncertaint\w*)|error (?:sources?|budget)|uncertainty budget|"
     r"(?:limits?|dominates?) (?:\w+ )?(?:accuracy|precision|uncertainty|error)",
     "下次|下一次|改进|改善|建议|优化|(?:提高|提升).*(?:精|准|可靠|质量)|"
     "(?:减小|减少|降低).*(?:误差|不确定度|差异|偏差)|(?:怎么|怎样|如何).*更[准精好]|"
-    "该怎么[做办改]|误差.*来[源自]|注意什么",
+    "该[用选换]|该怎么[做办改]|误差.*来[源自]|注意什么",
 )
 RELIABILITY = compile_terms(
     r"(?:un)?reliab\w*|(?:un|dis)?trust\w*|worst|best|outliers?|suspic\w*|suspect|dubious|"
-    r"doubt\w*|questionable|dodgy|discard\w*|exclude|throw|reject|redo|re-?run|repeat|retake|"
+    r"doubt\w*|questionable|dodg\w*|discard\w*|exclude|throw|reject|redo|re-?run|repeat|retake|"
     r"nois\w*|weakest|poorest|bad|faulty|anomal\w*|odd one|stands? out|quality|believe|"
+    r"poor(?:ly)?|badly|flaw\w*|sketchy|shaky|usable|(?:can|could) (?:i|we) (?:use|keep|report)|"
+    r"(?:run|result|measurement|it|this)s? (?:is |are |look )?(?:ok|okay|fine|valid|accurate)|"
     r"credible|dependable|confiden\w*|ignore|leave out|good|rely|"
     r"(?:least|most|less) (?:in)?(?:accurate|precise|certain|uncertain)|"
     r"(?:largest|biggest|highest|smallest|lowest) (?:error|uncertaint)\w*|"
     r"which\b.*\b(?:wrong|remove|delete|problem\w*)",
     "可靠|可信|靠谱|最差|最好|最不?准|异常|离群|剔除|舍弃|排除|重做|重测|可疑|有问题|相信|"
-    "(?:误差|不确定度)最",
+    "(?:误差|不确定度)最|不太对|准不准|准吗|能用吗",
 )
 BEST = compile_terms(
     r"best|most (?:reliable|trust\w*|accurate|precise|credible|dependable)|trust (?:the )?most|"
@@ -67,7 +72,8 @@ EFFECT = compile_terms(
     r"affect\w*|effects?|influenc\w*|depend(?:s|ence|ent)?|impact\w*|relat\w*|trends?|matters?|"
     r"correlat\w*|role|sensitiv\w*|proportional|function of|what if|happens?|if (?:i|we|the)|"
     r"(?:chang|var|scal|grow|ris|increas|decreas|go up|go down|drop|fall)\w* (?:with|as|when)|"
-    r"do(?:es)? .+ (?:change|alter|do to|make|speed up|slow down|increase|decrease)|doubl\w*",
+    r"do(?:es)? .+ (?:change|alter|do to|make|speed up|slow down|increase|decrease)|"
+    r"doubl\w*|what does .+ do",
     "影响|关系|随|如果|假如|要是|越.+越|趋势|取决|作用|会怎",
 )
 COMPARATIVE = compile_terms(
@@ -85,8 +91,8 @@ DIFFERENCE = compile_terms(
 )
 INEQUALITY = compile_terms(
     r"(?:high|low|fast|slow|great|bigg|small|larg)er|more|less|chang\w*|off|wrong|weird|odd|"
-    r"strange|unusual|so (?:high|low|fast|slow)|went (?:up|down)|versus|vs",
-    "偏[高低大小]|更[高低快慢]|比|变[了化]|奇怪|这么[高低快慢]|不对",
+    r"going on|worse|strange|unusual|so (?:high|low|fast|slow)|went (?:up|down)|versus|vs",
+    "偏[高低大小离]|更[高低快慢]|比|变[了化]|奇怪|这么[高低快慢]|不对",
 )
 EXPLANATION_REQUEST = compile_terms(
     r"why|how come|explain\w*|caus\w*|reasons?|accounts? for", "为什么|为何|为啥|原因|解释|怎么回事"
@@ -126,9 +132,11 @@ LAB_WORDS = compile_terms(
     r"runs?|measur\w*|values?|numbers?|data|trials?|drops?|experiments?|readings?|attempts?|"
     r"tests?|labs?|errors?|uncertaint\w*|accura\w*|precis\w*|track\w*|answers?|figures?|"
     r"outcomes?|set-?up|technique|method|archive|stoke'?s?'?|flow|laminar|inertia\w*|referenc\w*|"
+    r"temperatures?|balls?|spheres?|diameters?|cylinders?|tubes?|liquids?|fluids?|walls?|"
+    r"densit\w*|formula|equation|calibrat\w*|videos?|"
     r"literature|(?:hand|text)book|tabulated|outliers?|fall\w*|recordings?|repeats|law",
     "实验|试验|测量|测得|测出|数据|数值|误差|不确定度|精度|准确|斯托克斯|定律|层流|惯性|参考|理论|文献|"
-    "跟踪|追踪|下落|记录|哪一?次|[这那每几两三]次",
+    "温度|小球|直径|量筒|液体|密度|公式|跟踪|追踪|下落|记录|哪一?次|[这那每几两三]次",
 )
 # Each is a prefix of built-in liquid ids. The first pattern that matches a word wins.
 LIQUIDS: dict[str, re.Pattern[str]] = {
@@ -165,6 +173,10 @@ FILLER = compile_terms(
     r"out|over|please|really|say\w*|seem\w*|should|show|so|some\w*|still|tell|than|that|the|"
     r"their|them|there|these|they|things?|this|those|three|times?|to|too|two|up|us|us(?:e|ed|ing)|"
     r"very|was|way|we|well|went|were|what|what'?s|when|where|will|with|would|you|your|notes?|"
+    r"significan\w*|due|tr(?:y|ied)|next|real\w*|actual\w*|exact\w*|huge|wide\w*|among|across|"
+    r"second|third|bars?|report|important|problems?|issues?|wonder\w*|understand|see|think|need|"
+    r"want|mean\w*|behind|into|several|few|many|always|sometimes|again|thanks?|like\w*|"
+    r"driv\w*|sources?|factors?|makes?|lead\w*|worr\w*|normal|observ\w*|seen|way|kind|"
     r"any\w*|valid|holds?|appl\w*|close|ok|okay|high|low|main\w*|quite|enough",
     "什么|怎么样?|怎样|如何|是否|是不是|可以|应该|需要|我们|它们|这些|那些|一下|请问|告诉|之间|"
     "这么|那么|备注|[我你它的了吗呢吧啊是在和与跟有会能要该请给这那个次不很都也还就把得多做时为]",

@@ -237,7 +237,7 @@ TEXTS = {
     ),
     "trend.perDegree": "That is {rate} per degree.",
     "trend.power": "That is a power law with exponent {exponent}.",
-    "trend.corrected": "With the exact correction the change is {change}.",
+    "trend.corrected": "After all corrections the change is {change}.",
     "trend.missing": (
         "Your archive can’t show this yet: it needs two runs that differ only in {parameter}."
     ),

@@ -192,7 +192,7 @@ TEXTS = {
     ),
     "trend.perDegree": "即每度 {rate}。",
     "trend.power": "即指数为 {exponent} 的幂律。",
-    "trend.corrected": "精确修正后的变化为 {change}。",
+    "trend.corrected": "全部修正后的变化为 {change}。",
     "trend.missing": "你的档案还无法显示这一趋势：需要两次只有{parameter}不同的实验。",
     # Advice
     "action.temperature": "保持温度稳定。",

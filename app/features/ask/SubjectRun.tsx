@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/app/components/Icon';
+import { IconButton } from '@/app/components/IconButton';
+import { Stack } from '@/app/components/Stack';
+import { Text } from '@/app/components/Text';
+import { useRun } from '@/app/features/library/hooks';
+import { useFormat } from '@/app/i18n/useFormat';
+import { useTheme } from '@/app/theme/ThemeProvider';
+import { radius, spacing } from '@/app/theme/tokens';
+
+/** Names the run that the user came from, which questions are about until it is cleared. */
+export function SubjectRun({ runId, onClear }: { runId: string; onClear(): void }): ReactElement {
+  const { t } = useTranslation('ask');
+  const { colors } = useTheme();
+  const format = useFormat();
+  const { data: run } = useRun(runId);
+  return (
+    <Stack direction="row" gap="sm" style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}>
+      <Icon name="flask-outline" size={18} color="primary" />
+      <Text variant="captionStrong" numberOfLines={2} style={styles.label}>
+        {run
+          ? t('subject.run', { code: run.displayCode, title: format.runTitle(run) })
+          : t('subject.unknown')}
+      </Text>
+      <IconButton icon="close" label={t('subject.clear')} onPress={onClear} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingLeft: spacing.md, borderRadius: radius.md },
+  label: { flex: 1 },
+});

@@ -1,0 +1,83 @@
+import { askQuestion, getAnswer, getCitation, openAskWithRuns } from './support/ask';
+import { expect, test } from './support/fixtures';
+import { getButton } from './support/measure';
+import { getDialogButton } from './support/rooms';
+import { chooseMenuItem } from './support/runDetail';
+
+test('"Ask AI" on a run makes it the subject until it is cleared', async ({ page, server }) => {
+  const { runs } = await openAskWithRuns(page, server);
+  await page.goto(`/runs/${runs[1].id}`);
+
+  await page.getByRole('button', { name: /^Ask AI/ }).click();
+  await getButton(page, 'Is this run reliable?').click();
+
+  await expect(page.getByText(/^About run 7B10/)).toBeVisible();
+  await expect(getAnswer(page)).toContainText('This run looks sound. Run 7B10');
+  await getButton(page, 'Ask about all runs').click();
+  await expect(getButton(page, 'Why do runs differ?')).toBeVisible();
+});
+
+test('history survives a restart, and can be cleared', async ({ page, server }) => {
+  await openAskWithRuns(page, server);
+  await askQuestion(page, 'Was the flow laminar?');
+  await expect(getAnswer(page)).toBeVisible();
+
+  await page.reload();
+  await page.getByRole('button', { name: /^Was the flow laminar/ }).click();
+
+  await expect(getAnswer(page)).toContainText('Yes, Stokes’ law holds.');
+  await getButton(page, 'History').click();
+  await getButton(page, 'Clear').click();
+  await getDialogButton(page, 'Delete').click();
+  await expect(page.getByRole('heading', { name: 'Ask about your runs' })).toBeVisible();
+});
+
+test('an answer is withheld once a run that it cites is deleted', async ({ page, server }) => {
+  const { runs } = await openAskWithRuns(page, server);
+  await askQuestion(page, 'Why do runs differ?');
+  await getCitation(page, '4F2A').click();
+  const deletion = page.waitForResponse(
+    (response) => response.url().includes(runs[2].id) && response.request().method() === 'DELETE',
+  );
+
+  await chooseMenuItem(page, 'Delete');
+  await getDialogButton(page, 'Delete').click();
+  await deletion;
+
+  await expect(page.getByText('Answer no longer available')).toBeVisible();
+  await expect(page.getByTestId('citation')).toHaveCount(0);
+});
+
+test('offline, it says "Needs connection" and keeps the typed question', async ({ page, server }) => {
+  await openAskWithRuns(page, server);
+  await page.getByRole('textbox', { name: 'Your question' }).fill('Why do runs differ?');
+
+  await page.context().setOffline(true);
+
+  await expect(page.getByText('Needs connection').filter({ visible: true })).toBeVisible();
+  await expect(getButton(page, 'Send question')).toBeDisabled();
+  await page.context().setOffline(false);
+  await getButton(page, 'Send question').click();
+  await expect(getAnswer(page)).toContainText('Mostly temperature.');
+});
+
+test('a question that failed can be sent again', async ({ page, server }) => {
+  await openAskWithRuns(page, server);
+  await page.route('**/ai/ask', (route) => route.abort(), { times: 1 });
+  await askQuestion(page, 'Why do runs differ?');
+
+  await getButton(page, 'Retry').click();
+
+  await expect(getAnswer(page)).toContainText('Mostly temperature.');
+});
+
+test('the answer is in the app’s language, whatever the question’s', async ({ page, server }) => {
+  await openAskWithRuns(page, server);
+  await page.addInitScript(() => Object.defineProperty(navigator, 'languages', { value: ['zh-CN'] }));
+  await page.reload();
+
+  await page.getByRole('textbox', { name: '你的问题' }).fill('Why do runs differ?');
+  await getButton(page, '发送问题').click();
+
+  await expect(getAnswer(page)).toContainText('主要是温度。');
+});

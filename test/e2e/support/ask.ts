@@ -1,0 +1,45 @@
+import type { Page } from '@playwright/test';
+
+import { createConditions } from '@/test/fakes/falls';
+import { buildTrack } from '@/test/fakes/runs';
+import { solveTerminalVelocity } from '@/utils/physics/dragBalance';
+import { BUILT_IN_LIQUIDS } from '@/utils/physics/liquids';
+import { getTabulatedViscosity } from '@/utils/physics/viscosityTable';
+
+import { openTab, signIn } from './account';
+import type { TestServer } from './fixtures';
+import { getButton } from './measure';
+import { createAccount, postRun } from './rooms';
+
+const RUNS = [
+  { displayCode: '9C31', tempC: 20, ballDiameterMm: 3 },
+  { displayCode: '7B10', tempC: 20.5, ballDiameterMm: 3 },
+  { displayCode: '4F2A', tempC: 24, ballDiameterMm: 4 },
+];
+
+/** Opens Ask for a new user with three falls in castor oil, of which 4F2A was the warmest. */
+export async function openAskWithRuns(page: Page, server: TestServer) {
+  const account = await createAccount(server, 'Student 1');
+  const runs = [];
+  for (const { displayCode, ...params } of RUNS) {
+    const conditions = createConditions({ liquidId: 'castor_oil', ...params }, BUILT_IN_LIQUIDS.castor_oil);
+    const velocity = solveTerminalVelocity(conditions, getTabulatedViscosity(conditions)!)!.vTerminal;
+    runs.push(await postRun(account, { displayCode, ...conditions }, buildTrack({ velocity })));
+  }
+  await signIn(page, server, account);
+  await openTab(page, 'Ask');
+  return { account, runs };
+}
+
+export async function askQuestion(page: Page, question: string) {
+  await page.getByRole('textbox', { name: 'Your question' }).fill(question);
+  await getButton(page, 'Send question').click();
+}
+
+export function getAnswer(page: Page) {
+  return page.getByTestId('answer');
+}
+
+export function getCitation(page: Page, displayCode: string) {
+  return page.getByTestId('citation').filter({ hasText: `Run ${displayCode}` });
+}
