@@ -1,4 +1,4 @@
-import { openTab, signIn, useWithoutAccount } from '@/test/e2e/support/account';
+import { openTab, signIn, continueWithoutAccount } from '@/test/e2e/support/account';
 import { askQuestion, getAnswer, openAskWithRuns } from '@/test/e2e/support/ask';
 import { getButton } from '@/test/e2e/support/measure';
 
@@ -18,10 +18,10 @@ test('ask', async ({ page, server, captureScene }) => {
   await page.reload();
   await page.route('**/ai/ask', (route) => route.abort(), { times: 1 });
   await askQuestion(page, 'Why do my runs differ?');
-  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScene('ask-failed');
 
-  await getButton(page, 'Retry').click();
+  await getButton(page, 'Try again').click();
   await expect(getAnswer(page)).toBeVisible();
   await captureScene('ask-answer');
   await askQuestion(page, 'Who won the football?');
@@ -41,8 +41,10 @@ test('ask', async ({ page, server, captureScene }) => {
     .getByRole('button', { name: /Answer no longer available/ })
     .first()
     .click();
+  await openTab(page, 'Settings');
   await page.context().setOffline(true);
-  await expect(page.getByText('Needs connection')).toBeVisible();
+  await openTab(page, 'Ask');
+  await expect(page.getByText('Needs connection').filter({ visible: true })).toBeVisible();
   await captureScene('ask-withheld-offline');
 });
 
@@ -51,15 +53,16 @@ test('ask without runs', async ({ page, server, captureScene }) => {
   await openTab(page, 'Ask');
   await expect(page.getByText('Nothing to explain yet')).toBeVisible();
   await captureScene('ask-empty');
+
+  await page.route('**/ai/queries?*', (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('Needs connection')).toBeVisible();
+  await captureScene('ask-needs-connection');
 });
 
 test('ask without an account', async ({ page, captureScene }) => {
-  await useWithoutAccount(page);
+  await continueWithoutAccount(page);
   await openTab(page, 'Ask');
   await expect(page.getByText('Sign in to ask')).toBeVisible();
   await captureScene('ask-signed-out');
-
-  await page.context().setOffline(true);
-  await expect(page.getByText('Needs connection')).toBeVisible();
-  await captureScene('ask-needs-connection');
 });

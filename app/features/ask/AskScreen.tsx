@@ -9,6 +9,7 @@ import { Screen } from '@/app/components/Screen';
 import { Stack } from '@/app/components/Stack';
 import { selectUserId } from '@/app/features/account/accountSlice';
 import { selectIsOnline } from '@/app/features/sync/syncSlice';
+import { toApiError } from '@/app/services/api/errors';
 import { useAppSelector } from '@/app/store/hooks';
 import { spacing } from '@/app/theme/tokens';
 
@@ -31,6 +32,8 @@ function AskContent(): ReactElement {
   const queries = history.data?.pages.flatMap(({ items }) => items) ?? [];
   const { exchange, isWaiting, askQuestion, openQuery, closeExchange } = useConversation(runId, queries);
   const canAsk = isOnline && !isWaiting;
+  // A phone can have a network that does not reach the server.
+  const isUnreachable = history.isError && toApiError(history.error).kind === 'offline';
 
   if (!history.data) {
     return (
@@ -55,12 +58,13 @@ function AskContent(): ReactElement {
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       >
-        {!isOnline && (
+        {(!isOnline || isUnreachable) && !exchange?.error && (
           <Banner
             tone="warning"
             icon="cloud-offline-outline"
             title={t('common:states.needsConnection')}
             message={t('offline')}
+            action={{ label: t('common:actions.retry'), onPress: history.refetch }}
           />
         )}
         {exchange ? (
