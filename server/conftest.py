@@ -1,15 +1,18 @@
 """Fixtures of tests/ and tests_infrastructure/."""
 
+import gc
 import logging
 import shutil
 from collections.abc import Iterator
 from pathlib import Path
 
 import hypothesis
+import psycopg
 import pytest
 import structlog
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
+from psycopg import sql
 from pydantic import SecretStr
 
 from tests.support.accounts import AccountFactory
@@ -17,15 +20,17 @@ from tests.support.classroom import Classroom, create_classroom
 from tests.support.mailer import FakeMailer
 from viscope.app import create_app
 from viscope.context import AppContext
-from viscope.database import JsonObject, create_database_engine
+from viscope.database import JsonObject
 from viscope.media.directory_store import DirectoryMediaStore
 from viscope.models import metadata
+from viscope.serve import GC_THRESHOLD
 from viscope.settings import Settings
 from viscope_dev.accounts import Account, insert_account
 from viscope_dev.api_client import ApiClient
-from viscope_dev.databases import open_migrated_database
+from viscope_dev.databases import convert_to_libpq_url, open_migrated_database
 from viscope_dev.payloads import build_run
 
+gc.set_threshold(GC_THRESHOLD)
 structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
 pytest.register_assert_rewrite("tests.media.contract")
 
@@ -49,14 +54,22 @@ def migrated_database_url() -> Iterator[str]:
         yield database_url
 
 
+@pytest.fixture(scope="session")
+def database_connection(migrated_database_url: str) -> Iterator[psycopg.Connection]:
+    libpq_url = convert_to_libpq_url(migrated_database_url)
+    with psycopg.connect(libpq_url, autocommit=True) as connection:
+        # The crash tests have a cluster of their own, so no commit here has to wait for the disk.
+        statement = sql.SQL("ALTER DATABASE {} SET synchronous_commit = off")
+        connection.execute(statement.format(sql.Identifier(connection.info.dbname)))
+        connection.execute("SET synchronous_commit = off")
+        yield connection
+
+
 @pytest.fixture
-def database_url(migrated_database_url: str) -> str:
+def database_url(migrated_database_url: str, database_connection: psycopg.Connection) -> str:
     """The session's database, emptied. DELETE is much faster than TRUNCATE on a few rows."""
-    engine = create_database_engine(migrated_database_url)
-    with engine.begin() as connection:
-        tables = reversed(metadata.sorted_tables)
-        connection.exec_driver_sql(";".join(f"DELETE FROM {table.name}" for table in tables))
-    engine.dispose()
+    tables = reversed(metadata.sorted_tables)
+    database_connection.execute(";".join(f"DELETE FROM {table.name}" for table in tables))
     return migrated_database_url
 
 

@@ -10,7 +10,10 @@ import pytest
 from httpx2 import Response
 
 from viscope.body_limit import MAX_BODY_BYTES
+from viscope.database import JsonObject
+from viscope.runs.attachments import MAX_ATTACHMENT_COUNT
 from viscope_dev.databases import open_empty_database, open_migrated_database
+from viscope_dev.payloads import build_reference
 from viscope_dev.processes import LOOPBACK, is_port_open, wait_until
 from viscope_dev.server_process import ServerProcess, build_server_environment
 from viscope_dev.services import RedisProcess
@@ -41,11 +44,16 @@ def sign_in(server: ServerProcess) -> tuple[str, Response]:
     return code, server.http.post("/auth/verify", json={"email": EMAIL, "code": code})
 
 
+def wait_for_log_event(server: ServerProcess, text: str) -> JsonObject:
+    wait_until(lambda: text in server.read_log(), f"{text} is logged")
+    [line] = [line for line in server.read_log().splitlines() if text in line]
+    event: JsonObject = json.loads(line)
+    return event
+
+
 def get_logged_address(server: ServerProcess, forwarded_for: str) -> str:
     server.http.request("TRACE", "/health", headers={"X-Forwarded-For": forwarded_for})
-    wait_until(lambda: '"TRACE"' in server.read_log(), "the request is logged")
-    [line] = [line for line in server.read_log().splitlines() if '"TRACE"' in line]
-    return str(json.loads(line)["client_address"])
+    return str(wait_for_log_event(server, '"TRACE"')["client_address"])
 
 
 @pytest.mark.parametrize(
@@ -110,7 +118,7 @@ def test_largest_malformed_bodies_use_bounded_memory(server: ServerProcess) -> N
     student = server.create_client()
     headers = student.account.headers | {"Content-Type": "application/json"}
     path = f"/runs/{uuid4()}/uploads/{uuid4()}/batches/0"
-    baseline_mb = server.read_memory_mb("VmRSS")
+    baseline_mb = server.reset_peak_memory()
 
     for item in (b"{}", b"[]", b"0", b'""'):
         items = b",".join([item] * (MAX_BODY_BYTES // (len(item) + 1) - 10))
@@ -118,6 +126,33 @@ def test_largest_malformed_bodies_use_bounded_memory(server: ServerProcess) -> N
         assert response.status_code == 422
 
     assert server.read_memory_mb("VmHWM") - baseline_mb < 300
+
+
+def test_attachments_are_converted_one_at_a_time(server: ServerProcess) -> None:
+    student = server.create_client()
+    path = f"/runs/{student.upload_run()['id']}"
+    trajectory = [{"tMs": index, "z": 0.5} for index in range(30_000)]
+    for _ in range(MAX_ATTACHMENT_COUNT):
+        reference = build_reference() | {"trajectory": trajectory}
+        student.call("PUT", f"{path}/references/{uuid4()}", reference)
+    baseline_mb = server.reset_peak_memory()
+
+    attachments = student.call("GET", f"{path}/attachments")
+
+    assert len(attachments["references"]) == MAX_ATTACHMENT_COUNT
+    assert server.read_memory_mb("VmHWM") - baseline_mb < 100
+
+
+def test_interrupted_batch_is_logged_as_a_client_error(server: ServerProcess) -> None:
+    head = (
+        f"PUT /pairing/replays/{uuid4()}/batches/0 HTTP/1.1\r\nHost: localhost\r\n"
+        "Expect: 100-continue\r\nContent-Length: 100\r\n\r\n"
+    )
+    with socket.create_connection((LOOPBACK, server.port), timeout=30) as connection:
+        connection.sendall(head.encode())
+        assert connection.recv(1000).startswith(b"HTTP/1.1 100")
+
+    assert wait_for_log_event(server, "/pairing/replays/")["status"] == 400
 
 
 def test_shutdown_lets_a_running_request_finish(database_url: str) -> None:

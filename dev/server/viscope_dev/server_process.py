@@ -81,6 +81,11 @@ class ServerProcess(ManagedProcess):
         status = Path(f"/proc/{self.pid}/status").read_text()
         return int(status.split(f"{field_name}:")[1].split()[0]) * 1024 / 1e6
 
+    def reset_peak_memory(self) -> float:
+        """Returns the current resident memory in MB, from which `VmHWM` starts again."""
+        Path(f"/proc/{self.pid}/clear_refs").write_text("5")
+        return self.read_memory_mb("VmRSS")
+
     def __exit__(self, *_: object) -> None:
         self.http.close()
         self._engine.dispose()

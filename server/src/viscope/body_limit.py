@@ -75,7 +75,10 @@ def decompress_body(receive: Receive) -> Receive:
         message = await receive()
         if "body" not in message:
             return message
-        # One byte beyond the limit is enough for `limit_body` to refuse the request.
-        return {**message, "body": decompressor.decompress(message["body"], MAX_BODY_BYTES + 1)}
+        try:
+            # One byte beyond the limit is enough for `limit_body` to refuse the request.
+            return {**message, "body": decompressor.decompress(message["body"], MAX_BODY_BYTES + 1)}
+        except zlib.error as error:
+            raise HTTPException(400, "body is not valid gzip") from error
 
     return receive_decompressed

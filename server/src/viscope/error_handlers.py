@@ -8,6 +8,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from viscope.body_limit import BodyTooLargeError
 from viscope.errors import (
@@ -52,6 +53,10 @@ def register_error_handlers(app: FastAPI) -> None:
         code = HTTPStatus(error.status_code).name.lower()
         body = ErrorBody(code=code, message=error.detail, field=None)
         return JSONResponse(body.model_dump(), error.status_code, error.headers)
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_disconnect(request: Request, _: ClientDisconnect) -> JSONResponse:
+        return await handle_http_error(request, HTTPException(400, "body is incomplete"))
 
     @app.exception_handler(exc.IntegrityError)
     async def handle_constraint_error(_: Request, error: exc.IntegrityError) -> JSONResponse:

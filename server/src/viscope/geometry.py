@@ -1,45 +1,50 @@
-"""Mirrors types/geometry.ts and types/camera.ts, which define the coordinate frames."""
+"""Mirrors types/geometry.ts and types/camera.ts, which define the coordinate frames.
+
+A track holds thousands of these values, and a `TypedDict` validates in half the time of a model.
+Each takes its configuration from the model that contains it.
+"""
 
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import Field, PositiveFloat
+from typing_extensions import TypedDict
 
 from viscope.schema import NumericSchema
 
 ImageLength = Annotated[int, Field(gt=0, le=65_536)]
 
 
-class Vector3(NumericSchema):
+class Vector3(TypedDict):
     x: float
     y: float
     z: float
 
 
-class Quaternion(NumericSchema):
+class Quaternion(TypedDict):
     x: float
     y: float
     z: float
     w: float
 
 
-class Pose(NumericSchema):
+class Pose(TypedDict):
     position: Vector3
     orientation: Quaternion
 
 
-class Pixel(NumericSchema):
+class Pixel(TypedDict):
     x: float
     y: float
 
 
-class Size(NumericSchema):
+class Size(TypedDict):
     width: ImageLength
     height: ImageLength
 
 
-class Intrinsics(NumericSchema):
-    fx: float = Field(gt=0)
-    fy: float = Field(gt=0)
+class Intrinsics(TypedDict):
+    fx: PositiveFloat
+    fy: PositiveFloat
     cx: float
     cy: float
 

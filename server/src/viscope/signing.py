@@ -1,5 +1,6 @@
-"""Everything that uses SECRET_KEY."""
+"""Signatures and hashes of tokens and codes. Nothing else uses SECRET_KEY."""
 
+import hashlib
 import hmac
 from datetime import datetime
 
@@ -9,6 +10,11 @@ from pydantic import SecretStr
 from viscope.errors import UnauthorizedError
 
 ALGORITHM = "HS256"
+
+
+def hash_token(token: str) -> str:
+    """For random tokens, which are too long to guess and so need no key."""
+    return hashlib.sha256(token.encode()).hexdigest()
 
 
 def compute_keyed_hash(secret_key: SecretStr, text: str) -> str:

@@ -66,6 +66,19 @@ def test_nan_in_a_batch_names_the_point(student: ApiClient) -> None:
     assert get_refusal(put_content(student, BATCH_PATH, content)) == (422, "points.2.z")
 
 
+@pytest.mark.parametrize(
+    ("path", "value"),
+    [("pose.position.x", math.nan), ("pixel.y", math.inf), ("intrinsics.fx", 0)],
+    ids=ascii,
+)
+def test_invalid_geometry_in_a_batch_names_the_field(
+    student: ApiClient, path: str, value: float
+) -> None:
+    content = json.dumps(replace_value(build_track(), ["observations", 1, *path.split(".")], value))
+
+    assert get_refusal(put_content(student, BATCH_PATH, content)) == (422, f"observations.1.{path}")
+
+
 def test_batch_is_limited_to_2000_points(student: ApiClient) -> None:
     batch = {**build_track(), "points": build_track(1)["points"] * 2_001}
 
@@ -92,8 +105,9 @@ def test_oversized_body_without_a_length_is_refused(student: ApiClient) -> None:
 
 
 @pytest.mark.parametrize("content", [b"{", b"\xff", b"[" * 100_000, b"9" * 10_000], ids=len)
-def test_unreadable_body_is_a_client_error(student: ApiClient, content: bytes) -> None:
-    response = put_content(student, RUN_PATH, content)
+@pytest.mark.parametrize("path", [RUN_PATH, BATCH_PATH], ids=["run", "batch"])
+def test_unreadable_body_is_a_client_error(student: ApiClient, path: str, content: bytes) -> None:
+    response = put_content(student, path, content)
 
     assert response.status_code in (400, 422)
     assert response.json().keys() == {"code", "message", "field"}
@@ -124,8 +138,9 @@ def test_limit_applies_to_the_decompressed_body(student: ApiClient) -> None:
     assert get_refusal(put_content(student, RUN_PATH, content, "gzip")) == (413, "body")
 
 
-def test_corrupt_compressed_body_is_a_client_error(student: ApiClient) -> None:
-    assert put_content(student, RUN_PATH, b"not gzip", "gzip").status_code == 400
+@pytest.mark.parametrize("path", [RUN_PATH, BATCH_PATH], ids=["run", "batch"])
+def test_corrupt_compressed_body_is_a_client_error(student: ApiClient, path: str) -> None:
+    assert put_content(student, path, b"not gzip", "gzip").status_code == 400
 
 
 def test_compressed_body_needs_an_account(client: TestClient) -> None:

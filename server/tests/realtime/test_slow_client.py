@@ -69,6 +69,15 @@ def test_a_client_too_far_behind_is_closed_instead_of_skipped() -> None:
     assert asyncio.run(overflow_outbox()) == CloseCode.TOO_SLOW
 
 
+def test_only_a_backlog_makes_the_throttle_busy() -> None:
+    socket_throttle = throttle.Throttle()
+
+    socket_throttle.compute_delay_s(500, now_s=1)
+
+    assert socket_throttle.is_busy(now_s=1)
+    assert not socket_throttle.is_busy(now_s=1 + 1 / 15)
+
+
 def test_a_flood_is_paced_and_a_normal_stream_is_not() -> None:
     normal, flooded = throttle.Throttle(), throttle.Throttle()
 

@@ -69,6 +69,15 @@ def test_acceptance_freezes_the_points(student: ApiClient, accepted_run: JsonObj
     assert get_error(student.put_run(accepted_run["id"], accepted_run, 1)) == (409, "run_accepted")
 
 
+def test_acceptance_freezes_the_calibration(student: ApiClient) -> None:
+    calibration_id = student.upload_calibration()
+    run = student.review_run(student.upload_run(build_run(calibrationId=calibration_id))).json()
+
+    response = student.put_run(run["id"], {**run, "calibrationId": student.upload_calibration()})
+
+    assert response.json()["run"]["calibrationId"] == calibration_id
+
+
 def test_accepted_run_takes_notes_and_attachments(
     student: ApiClient, accepted_run: JsonObject
 ) -> None:

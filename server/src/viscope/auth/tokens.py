@@ -1,6 +1,5 @@
 """Access tokens are short-lived JWTs; a refresh token renews them until sign-out."""
 
-import hashlib
 import secrets
 from dataclasses import dataclass
 from datetime import timedelta
@@ -13,7 +12,7 @@ from viscope.auth.models import AuthSession
 from viscope.database import get_current_time
 from viscope.errors import UnauthorizedError
 from viscope.settings import Settings
-from viscope.signing import sign_token, verify_token
+from viscope.signing import hash_token, sign_token, verify_token
 from viscope.users.models import User
 
 ACCESS_TOKEN_AUDIENCE = "account"
@@ -33,10 +32,6 @@ class TokenPair:
     refresh_token: str
 
 
-def hash_refresh_token(refresh_token: str) -> str:
-    return hashlib.sha256(refresh_token.encode()).hexdigest()
-
-
 def create_access_token(settings: Settings, auth_session: AuthSession) -> str:
     claims = {"sub": str(auth_session.user_id), "sid": str(auth_session.id)}
     expires_at = get_current_time() + ACCESS_TOKEN_LIFETIME
@@ -47,7 +42,7 @@ def start_session(session: Session, settings: Settings, user_id: UUID) -> TokenP
     refresh_token = secrets.token_urlsafe(32)
     auth_session = AuthSession(
         user_id=user_id,
-        refresh_token_hash=hash_refresh_token(refresh_token),
+        refresh_token_hash=hash_token(refresh_token),
         expires_at=get_current_time() + SESSION_IDLE_TIMEOUT,
     )
     session.add(auth_session)
@@ -59,7 +54,7 @@ def renew_access_token(session: Session, settings: Settings, refresh_token: str)
     # The refresh token does not rotate: a response lost on poor Wi-Fi would sign the user out.
     auth_session = session.scalar(
         select(AuthSession)
-        .where(AuthSession.refresh_token_hash == hash_refresh_token(refresh_token))
+        .where(AuthSession.refresh_token_hash == hash_token(refresh_token))
         .where(AuthSession.expires_at > get_current_time())
         .with_for_update()
     )
@@ -73,7 +68,7 @@ def revoke_session(session: Session, refresh_token: str) -> UUID | None:
     """Returns the id of the session's user, or None if it was already revoked."""
     return session.scalar(
         delete(AuthSession)
-        .where(AuthSession.refresh_token_hash == hash_refresh_token(refresh_token))
+        .where(AuthSession.refresh_token_hash == hash_token(refresh_token))
         .returning(AuthSession.user_id)
     )
 

@@ -15,9 +15,9 @@ class Broadcast:
 
     channel_id: UUID
     text: str
-    sender_connection_id: UUID | None = None
+    sender_connection_id: str | None = None
     # When set, only this connection receives the message.
-    recipient_connection_id: UUID | None = None
+    recipient_connection_id: str | None = None
     # When set, a newer message of the same stream and sender may replace this one.
     lossy_stream: LossyStream | None = None
     kind: Literal["broadcast"] = "broadcast"
@@ -45,7 +45,7 @@ class CatchUpRequest:
     """Asks the senders of a channel to repeat their current run for one connection."""
 
     channel_id: UUID
-    connection_id: UUID
+    connection_id: str
     user_id: UUID | None
     device_id: str
     kind: Literal["catchUpRequest"] = "catchUpRequest"

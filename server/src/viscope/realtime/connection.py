@@ -40,7 +40,8 @@ class Connection:
     """An authenticated client. It is used on the event loop only."""
 
     def __init__(self, sender: Sender, credential: AccountCredential | PairingCredential) -> None:
-        self.id = uuid4()
+        # A string, because comparing and hashing a `UUID` runs Python code for every message.
+        self.id = uuid4().hex
         self.sender = sender
         self.sender_json = sender.model_dump_json()
         self.credential = credential

@@ -115,7 +115,7 @@ class Hub:
                 connection.live_stream = None
 
     def _repeat_stream(
-        self, subscription: Subscription, recipient_connection_id: UUID | None
+        self, subscription: Subscription, recipient_connection_id: str | None
     ) -> None:
         connection, stream = subscription.connection, subscription.connection.live_stream
         if stream is None or stream.channel_id != subscription.channel_id:

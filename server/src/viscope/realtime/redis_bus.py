@@ -14,7 +14,7 @@ from viscope.realtime.bus_events import Broadcast, BusEvent, Resynchronization
 
 REDIS_CHANNEL = "viscope:events"
 RECONNECT_DELAY_S = 0.5
-MIN_BATCH_INTERVAL_S = 0.005
+MIN_BATCH_INTERVAL_S = 0.01
 KEEPALIVE_INTERVAL_S = 2.0
 TIMEOUT_S = 6.0
 

@@ -2,9 +2,7 @@
 
 from viscope.errors import ForbiddenError, NotFoundError
 from viscope.realtime.bus_events import Broadcast, LossyStream
-from viscope.realtime.client_messages import (
-    StreamMessage,
-)
+from viscope.realtime.client_messages import StreamMessage
 from viscope.realtime.connection import Connection
 from viscope.realtime.hub import Hub
 from viscope.realtime.live_stream import LiveStream

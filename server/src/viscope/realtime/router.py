@@ -99,8 +99,12 @@ async def _read_messages(websocket: WebSocket, hub: Hub, connection: Connection)
         while True:
             payload = await _receive_payload(websocket)
             connection.unanswered_ping_count = 0
+            now_s = loop.time()
+            is_backlogged = throttle.is_busy(now_s)
+            delay_s = throttle.compute_delay_s(len(payload), now_s)
             # Yields even without a delay: draining one backlog at a time would starve the bus.
-            await asyncio.sleep(throttle.compute_delay_s(len(payload), loop.time()))
+            if is_backlogged:
+                await asyncio.sleep(delay_s)
             await dispatch_message(hub, connection, payload)
     connection.close(CloseCode.NORMAL)
 

@@ -9,6 +9,10 @@ class Throttle:
     def __init__(self) -> None:
         self._busy_until_s = 0.0
 
+    def is_busy(self, now_s: float) -> bool:
+        """True while the earlier messages have not used up their share of time."""
+        return now_s < self._busy_until_s
+
     def compute_delay_s(self, character_count: int, now_s: float) -> float:
         """Accounts for one message, and returns the time to wait before handling it."""
         cost_s = 1 / MAX_MESSAGES_PER_S + character_count / MAX_CHARACTERS_PER_S

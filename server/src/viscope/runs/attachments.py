@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
@@ -9,25 +10,30 @@ from viscope.runs.access import is_host, lock_readable_run
 from viscope.runs.attachment_schemas import (
     ReferenceResult,
     ReferenceResultInput,
-    RunAttachments,
     RunViewDetail,
     RunViewInput,
 )
 from viscope.runs.models import Run, RunReference, RunView
 from viscope.runs.notifications import announce_change
+from viscope.schema import NumericSchema
 
 MAX_ATTACHMENT_COUNT = 10
 
 
-def get_attachments(session: Session, run_id: UUID) -> RunAttachments:
-    references = session.scalars(
-        select(RunReference).filter_by(run_id=run_id).order_by(RunReference.created_at)
-    )
-    views = session.scalars(select(RunView).filter_by(run_id=run_id).order_by(RunView.created_at))
-    return RunAttachments(
-        references=[ReferenceResult.model_validate(reference) for reference in references],
-        views=[RunViewDetail.model_validate(view) for view in views],
-    )
+def dump_attachments(session: Session, run_id: UUID) -> bytes:
+    """Returns `RunAttachments` as JSON."""
+    references = dump_rows(session, RunReference, ReferenceResult, run_id)
+    views = dump_rows(session, RunView, RunViewDetail, run_id)
+    return b'{"references":[%b],"views":[%b]}' % (references, views)
+
+
+def dump_rows(
+    session: Session, model: type[RunReference | RunView], schema: type[NumericSchema], run_id: UUID
+) -> bytes:
+    """Converts one row at a time, because its objects take far more memory than its JSON."""
+    query = select(model).filter_by(run_id=run_id).order_by(model.created_at)
+    rows = session.scalars(query.execution_options(yield_per=1))
+    return b",".join(to_json(schema.model_validate(row)) for row in rows)
 
 
 def lock_run_for_reference(session: Session, user_id: UUID, run_id: UUID) -> Run:

@@ -16,6 +16,10 @@ RunSource = Literal["tracked", "manual", "importedTable", "importedVideo"]
 LeadingResult = Literal["ladenburg", "dragCorrected"]
 
 VISCOSITY_SQL = "(analysis ->> 'viscosityPaS')::double precision"
+SEARCH_TEXT_SQL = (
+    "display_code || ' ' || notes || ' ' || coalesce(liquid ->> 'name', '') || ' ' || "
+    "coalesce(params ->> 'liquidId', '')"
+)
 SORT_COLUMN_NAMES = ["started_at", "ascending_viscosity", "descending_viscosity"]
 
 
@@ -30,6 +34,14 @@ class Run(Base):
         *(Index(f"ix_runs_{name}", text(sql)) for name, sql in INDEXED_SQL.items()),
         Index(None, "started_at"),
         Index(None, "search_vector", postgresql_using="gin"),
+        # A search scans this index once for each room, and each scan would read the pending list.
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+            postgresql_with={"fastupdate": "off"},
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -70,6 +82,9 @@ class Run(Base):
     )
     descending_viscosity: Mapped[float] = mapped_column(
         Computed(f"coalesce({VISCOSITY_SQL}, 0)", persisted=True)
+    )
+    search_text: Mapped[str] = mapped_column(
+        Computed(SEARCH_TEXT_SQL, persisted=True), deferred=True
     )
     search_vector: Mapped[str | None] = mapped_column(
         TSVECTOR, Computed(SEARCH_VECTOR_SQL, persisted=True), deferred=True

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from viscope.auth.dependencies import CurrentUser
 from viscope.dependencies import DatabaseSession
@@ -11,6 +11,7 @@ from viscope.runs.access import get_readable_run, lock_readable_run
 from viscope.runs.analysis_schemas import Analysis
 from viscope.runs.archive import RunQuery, search_runs
 from viscope.runs.attachment_schemas import ReferenceResultInput, RunAttachments, RunViewInput
+from viscope.runs.batch_body import BATCH_BODY_OPENAPI, BatchBody, validate_batch
 from viscope.runs.deletion import remove_run
 from viscope.runs.schemas import (
     BulkReview,
@@ -22,7 +23,7 @@ from viscope.runs.schemas import (
     RunUploadStatus,
 )
 from viscope.runs.serialization import serialize_run
-from viscope.runs.track_schemas import KeyEvent, RunTrackBatch, RunTrackPage, TrackPoint
+from viscope.runs.track_schemas import KeyEvent, RunTrackPage, TrackPoint
 
 router = APIRouter(tags=["runs"])
 
@@ -47,16 +48,20 @@ def put_run(
     return uploads.start_upload(session, user.id, run_id, body)
 
 
-@router.put("/runs/{runId}/uploads/{uploadId}/batches/{batchIndex}")
+@router.put(
+    "/runs/{runId}/uploads/{uploadId}/batches/{batchIndex}", openapi_extra=BATCH_BODY_OPENAPI
+)
 def put_track_batch(
+    body: BatchBody,
     session: DatabaseSession,
     user: CurrentUser,
     run_id: RunId,
     upload_id: UploadId,
     batch_index: BatchIndex,
-    body: RunTrackBatch,
 ) -> RunUploadStatus:
-    return uploads.store_batch(session, user.id, run_id, upload_id, batch_index, body)
+    return uploads.store_batch(
+        session, user.id, run_id, upload_id, batch_index, validate_batch(body)
+    )
 
 
 @router.delete("/runs/{runId}", status_code=204)
@@ -117,9 +122,10 @@ def submit_run(
     return serialize_run(session, user.id, review.submit_to_room(session, user.id, run_id, body))
 
 
-@router.get("/runs/{runId}/attachments")
-def get_attachments(session: DatabaseSession, user: CurrentUser, run_id: RunId) -> RunAttachments:
-    return attachments.get_attachments(session, get_readable_run(session, user.id, run_id).id)
+@router.get("/runs/{runId}/attachments", response_model=RunAttachments)
+def get_attachments(session: DatabaseSession, user: CurrentUser, run_id: RunId) -> Response:
+    run = get_readable_run(session, user.id, run_id)
+    return Response(attachments.dump_attachments(session, run.id), media_type="application/json")
 
 
 @router.put("/runs/{runId}/references/{referenceId}", status_code=204)

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from viscope.geometry import CameraSample, Pixel, Vector3
+from viscope.geometry import CameraSample, Pixel
 from viscope.schema import Fraction, NumericSchema
 
 MAX_POINT_COUNT = 100_000
@@ -13,7 +13,10 @@ BATCH_SIZE = 2_000
 MAX_BATCH_COUNT = MAX_POINT_COUNT // BATCH_SIZE
 
 
-class TrackPoint(Vector3):
+class TrackPoint(NumericSchema):
+    x: float
+    y: float
+    z: float
     t_ms: float
     confidence: Fraction
 

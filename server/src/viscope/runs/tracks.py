@@ -9,19 +9,15 @@ from viscope.runs.models import PendingUpload, Run, TrackBatch
 from viscope.runs.track_schemas import RunTrackBatch, RunTrackPage, TrackPoint
 
 
-def list_batch_contents(session: Session, run: Run) -> Sequence[str]:
-    return session.scalars(
-        select(TrackBatch.content)
-        .filter_by(run_id=run.id, track_id=run.track_id)
-        .order_by(TrackBatch.batch_index)
-    ).all()
-
-
-def read_batch(session: Session, run: Run, batch_index: int) -> RunTrackBatch:
+def read_batch_content(session: Session, run: Run, batch_index: int) -> str:
     batch = session.get(TrackBatch, (run.id, run.track_id, batch_index))
     if batch is None:
         raise ConflictError(f"Track {run.track_id} was replaced during the request; retry")
-    return RunTrackBatch.model_validate_json(batch.content)
+    return batch.content
+
+
+def read_batch(session: Session, run: Run, batch_index: int) -> RunTrackBatch:
+    return RunTrackBatch.model_validate_json(read_batch_content(session, run, batch_index))
 
 
 def read_track_page(session: Session, run: Run, batch_index: int) -> RunTrackPage:

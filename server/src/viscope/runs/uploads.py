@@ -10,11 +10,11 @@ from viscope.changes.service import check_not_deleted
 from viscope.database import acquire_lock, get_current_time
 from viscope.errors import ConflictError, InvalidInputError, NotFoundError
 from viscope.runs.access import lock_own_run
+from viscope.runs.batch_body import ValidatedBatch
 from viscope.runs.models import PendingUpload, Run, TrackBatch
 from viscope.runs.notifications import announce_change
 from viscope.runs.schemas import RunInput, RunUpload, RunUploadStatus
 from viscope.runs.serialization import serialize_run
-from viscope.runs.track_schemas import RunTrackBatch
 from viscope.runs.tracks import delete_pending_uploads
 from viscope.runs.versions import apply_version, check_version
 
@@ -66,7 +66,7 @@ def store_batch(
     run_id: UUID,
     upload_id: UUID,
     batch_index: int,
-    batch: RunTrackBatch,
+    batch: ValidatedBatch,
 ) -> RunUploadStatus:
     run = lock_upload_target(session, user_id, run_id)
     if run is not None and run.upload_id == upload_id:
@@ -83,8 +83,8 @@ def store_batch(
             run_id=run_id,
             track_id=upload_id,
             batch_index=batch_index,
-            point_count=len(batch.points),
-            content=batch.model_dump_json(exclude_unset=True),
+            point_count=batch.point_count,
+            content=batch.content,
         )
     )
     pending.updated_at = get_current_time()

@@ -81,7 +81,7 @@ def apply_version(session: Session, run: Run, version: RunInput) -> None:
     is_new = run.revision == 0
     if is_new:
         run.room_id = get_target_room_id(session, run.owner_id, None, version)
-    if run.calibration_id != version.calibration_id:
+    if run.state != "accepted" and run.calibration_id != version.calibration_id:
         run.calibration_id = get_target_calibration_id(session, run.owner_id, version)
     if run.state != version.state:
         run.review_comment = version.review_comment if version.state in REVIEWED_STATES else None

@@ -19,10 +19,10 @@ from viscope.media.schemas import FILE_EXTENSIONS
 from viscope.presets.models import Preset
 from viscope.presets.schemas import PresetDetail
 from viscope.rooms.account import export_memberships
-from viscope.runs.attachments import get_attachments
+from viscope.runs.attachments import dump_attachments
 from viscope.runs.models import Run
 from viscope.runs.serialization import serialize_run
-from viscope.runs.tracks import list_batch_contents
+from viscope.runs.tracks import read_batch_content
 from viscope.simulations.models import Simulation
 from viscope.simulations.schemas import SimulationDetail
 from viscope.users.models import User
@@ -69,9 +69,7 @@ def generate_entries(context: AppContext, user: User) -> Iterator[ArchiveEntry]:
         ).all()
     yield "account.json", [to_json(account, indent=2)]
     for run_id in run_ids:
-        with context.session_factory() as session:
-            entries = collect_run_entries(session, user.id, run_id)
-        yield from entries
+        yield from generate_run_entries(context, user.id, run_id)
     for media in files:
         name = f"media/{media.key}.{FILE_EXTENSIONS[media.content_type]}"
         yield name, read_byte_range(context.media_store, media.key, range(media.size_bytes))
@@ -92,14 +90,19 @@ def collect_account(session: Session, user: User) -> dict[str, object]:
     }
 
 
-def collect_run_entries(session: Session, user_id: UUID, run_id: UUID) -> list[ArchiveEntry]:
-    run = session.get(Run, run_id)
-    if run is None:
-        return []
-    contents = {
-        "run.json": to_json(serialize_run(session, user_id, run), indent=2),
-        "attachments.json": to_json(get_attachments(session, run.id)),
-    }
-    for batch_index, content in enumerate(list_batch_contents(session, run)):
-        contents[f"track-{batch_index:02d}.json"] = content.encode()
-    return [(f"runs/{run.id}/{name}", [content]) for name, content in contents.items()]
+def generate_run_entries(
+    context: AppContext, user_id: UUID, run_id: UUID
+) -> Iterator[ArchiveEntry]:
+    """Holds one batch at a time. A track that is replaced meanwhile fails the download."""
+    with context.session_factory() as session:
+        run = session.get(Run, run_id)
+        if run is None:
+            return
+        run_json = to_json(serialize_run(session, user_id, run), indent=2)
+        attachments_json = dump_attachments(session, run_id)
+    yield f"runs/{run_id}/run.json", [run_json]
+    yield f"runs/{run_id}/attachments.json", [attachments_json]
+    for batch_index in range(run.batch_count):
+        with context.session_factory() as session:
+            content = read_batch_content(session, run, batch_index)
+        yield f"runs/{run_id}/track-{batch_index:02d}.json", [content.encode()]

@@ -13,7 +13,7 @@ from viscope.media.schemas import ChunkBody, ChunkChecksum, MediaUploadStatus
 from viscope.media.service import find_media, get_upload_status, start_upload, store_chunk
 from viscope.path_parameters import BatchIndex, ChunkIndex
 from viscope.realtime.events import publish_channel_change
-from viscope.runs.track_schemas import RunTrackBatch
+from viscope.runs.batch_body import BATCH_BODY_OPENAPI, BatchBody, validate_batch
 from viscope.workstations import replays
 from viscope.workstations.details import build_pairing_status
 from viscope.workstations.models import Workstation
@@ -55,14 +55,17 @@ def create_replay(
     return ReplayReceipt(replay_id=replays.create_replay(session, workstation, content).id)
 
 
-@router.put("/replays/{replayId}/batches/{batchIndex}", status_code=204)
+@router.put(
+    "/replays/{replayId}/batches/{batchIndex}", status_code=204, openapi_extra=BATCH_BODY_OPENAPI
+)
 def put_replay_batch(
+    body: BatchBody,
     replay_id: ReplayId,
     batch_index: BatchIndex,
-    batch: RunTrackBatch,
     session: DatabaseSession,
     workstation: PairedWorkstation,
 ) -> None:
+    batch = validate_batch(body)
     acquire_lock(session, workstation.owner_id)
     replay = replays.get_replay(session, workstation, replay_id)
     replays.store_batch(session, replay, batch_index, batch)

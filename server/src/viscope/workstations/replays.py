@@ -11,6 +11,7 @@ from viscope.errors import InvalidInputError, NotFoundError
 from viscope.media.models import Media
 from viscope.media.service import delete_media
 from viscope.realtime.events import publish_channel_change
+from viscope.runs.batch_body import ValidatedBatch
 from viscope.runs.track_schemas import RunTrackBatch
 from viscope.workstations.models import Replay, ReplayBatch, Workstation
 from viscope.workstations.replay_schemas import ReplayContent
@@ -47,15 +48,13 @@ def create_replay(session: Session, workstation: Workstation, content: ReplayCon
     return replay
 
 
-def store_batch(session: Session, replay: Replay, batch_index: int, batch: RunTrackBatch) -> None:
+def store_batch(session: Session, replay: Replay, batch_index: int, batch: ValidatedBatch) -> None:
     """The last missing batch makes the replay visible to the workstation."""
     if batch_index >= replay.batch_count:
         raise InvalidInputError(
             f"batchIndex must be below {replay.batch_count}, got {batch_index}", "batchIndex"
         )
-    session.merge(
-        ReplayBatch(replay_id=replay.id, batch_index=batch_index, content=batch.model_dump_json())
-    )
+    session.merge(ReplayBatch(replay_id=replay.id, batch_index=batch_index, content=batch.content))
     stored_count = session.scalar(select(func.count()).where(ReplayBatch.replay_id == replay.id))
     if stored_count == replay.batch_count:
         replay.is_complete = True

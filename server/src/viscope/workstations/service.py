@@ -1,4 +1,3 @@
-import hashlib
 import secrets
 from collections.abc import Sequence
 from uuid import UUID
@@ -9,6 +8,7 @@ from sqlalchemy.orm import Session
 from viscope.database import acquire_lock, get_current_time
 from viscope.errors import ConflictError, NotFoundError, UnauthorizedError
 from viscope.realtime.events import publish_access_revocation, publish_channel_change
+from viscope.signing import hash_token
 from viscope.workstations.models import Workstation
 
 MAX_WORKSTATIONS_PER_USER = 20
@@ -19,12 +19,8 @@ class TooManyWorkstationsError(ConflictError):
     code = "too_many_workstations"
 
 
-def hash_pairing_token(pairing_token: str) -> str:
-    return hashlib.sha256(pairing_token.encode()).hexdigest()
-
-
 def authenticate_pairing_token(session: Session, pairing_token: str) -> Workstation:
-    token_hash = hash_pairing_token(pairing_token)
+    token_hash = hash_token(pairing_token)
     workstation = session.scalar(
         select(Workstation).where(Workstation.pairing_token_hash == token_hash)
     )
@@ -61,7 +57,7 @@ def create_workstation(session: Session, user_id: UUID, name: str) -> tuple[Work
 
 def issue_pairing_token(workstation: Workstation) -> str:
     pairing_token = secrets.token_urlsafe(PAIRING_TOKEN_BYTES)
-    workstation.pairing_token_hash = hash_pairing_token(pairing_token)
+    workstation.pairing_token_hash = hash_token(pairing_token)
     workstation.token_issued_at = get_current_time()
     return pairing_token
 
