@@ -9,6 +9,7 @@ from fastapi.staticfiles import StaticFiles
 from sqlalchemy.orm import sessionmaker
 
 from viscope import health
+from viscope.ai.language_model.completion import load_model_client
 from viscope.ai.router import router as ai_router
 from viscope.auth.mailer import Mailer
 from viscope.auth.router import router as auth_router
@@ -81,6 +82,7 @@ def create_api() -> FastAPI:
 
 
 def create_app(settings: Settings, mailer: Mailer, media_store: MediaStore) -> FastAPI:
+    load_model_client(settings)
     app = create_api()
     app.state.engine = create_database_engine(settings.database_url)
     session_factory = sessionmaker(app.state.engine, expire_on_commit=False)

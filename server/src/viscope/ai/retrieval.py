@@ -68,7 +68,9 @@ class RunFinder:
 def find_coded_runs(finder: RunFinder, question: Question) -> tuple[list[UUID], list[str]]:
     """Returns the runs that the question names by id or code, and the codes that name none."""
     conditions = {str(run_id): Run.id == run_id for run_id in question.run_ids}
-    conditions |= {code: code == DISPLAY_CODE for code in question.codes + question.possible_codes}
+    conditions |= {
+        code: DISPLAY_CODE.in_([code]) for code in question.codes + question.possible_codes
+    }
     run_ids, missing_codes = [], []
     for code, condition in conditions.items():
         matches = finder.find_own_ids_first(condition, limit=1)
@@ -102,7 +104,7 @@ def find_peers(finder: RunFinder, question: Question, run_id: UUID) -> list[UUID
     liquid_id, room_id = finder.session.execute(
         select(LIQUID_ID, Run.room_id).where(Run.id == run_id)
     ).one()
-    same_liquid = liquid_id == LIQUID_ID if liquid_id else LIQUID_ID.is_(None)
+    same_liquid: Condition = LIQUID_ID.in_([liquid_id]) if liquid_id else LIQUID_ID.is_(None)
     scopes = [[same_liquid], []]
     if room_id is not None:
         scopes.insert(0, [same_liquid, Run.room_id == room_id])

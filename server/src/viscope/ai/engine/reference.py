@@ -127,7 +127,10 @@ def explain_reference(writer: AnswerWriter, evidence: Evidence) -> None:
 
     sizes: dict[Cause, float] = {}
     if abs(gap.total) > gap.tolerance:
-        terms = {"temperature": gap.temperature, find_drag_cause(run): run.log_bias}
+        terms: dict[Cause, float] = {
+            "temperature": gap.temperature,
+            find_drag_cause(run): run.log_bias,
+        }
         min_size = min(gap.tolerance, abs(gap.total) / 3)
         sizes = {cause: abs(term) for cause, term in terms.items() if abs(term) >= min_size}
     if rest_cause := diagnose_gap_rest(gap, evidence.runs):

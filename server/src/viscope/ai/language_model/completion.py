@@ -1,5 +1,7 @@
 """The optional model, behind an OpenAI-compatible endpoint that the operator configures."""
 
+from importlib import import_module
+
 from anyio import fail_after
 
 from viscope.ai.evidence import Evidence
@@ -15,8 +17,13 @@ from viscope.logs import logger
 from viscope.settings import Settings
 
 
+def load_model_client(settings: Settings) -> None:
+    """The import takes about a second: only a server with a model spends it, and at start-up."""
+    if settings.ai_base_url:
+        import_module("openai.resources.chat")
+
+
 async def fetch_completion(settings: Settings, instructions: str, data_message: str) -> str:
-    # Importing the client takes about a second, which a server without a model need not spend.
     from openai import AsyncOpenAI
 
     # An explicit key keeps the client from sending OPENAI_API_KEY to this endpoint.
