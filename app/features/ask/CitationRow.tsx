@@ -36,7 +36,7 @@ export function CitationRow({ citation }: { citation: Citation }): ReactElement 
         <Stack flex gap="none">
           <Text variant="bodyStrong">{t('evidence.run', { code: displayCode })}</Text>
           <Text variant="caption" color="textMuted">
-            {format.runTitle(citation)} · {format.ball(params)}
+            {`${format.temperature(params.tempC)} · ${format.ball(params)}`}
           </Text>
         </Stack>
         <Stack gap="xs" align="flex-end" style={styles.result}>
@@ -47,7 +47,10 @@ export function CitationRow({ citation }: { citation: Citation }): ReactElement 
         </Stack>
       </Stack>
       <Text variant="caption" color="textMuted">
-        {t('evidence.citedFields', { fields: fieldNames.join(t('evidence.separator')) })}
+        {t('evidence.citedFields', {
+          liquid: format.liquidName(citation),
+          fields: fieldNames.join(t('evidence.separator')),
+        })}
       </Text>
     </Pressable>
   );

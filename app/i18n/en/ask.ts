@@ -31,7 +31,7 @@ export const ask = {
       difference: 'Why do runs differ?',
       reliability: 'Which run is least reliable?',
       stokes: 'Is Stokes’ law valid?',
-      reference: 'Why am I off the reference?',
+      reference: 'Do I match the table?',
       advice: 'What should I change next time?',
       effect: 'How does temperature affect viscosity?',
     },
@@ -48,7 +48,7 @@ export const ask = {
     label: 'Explanation, not a measurement',
     pending: 'Reading your runs…',
     authors: {
-      engine: 'Written by Viscope’s evidence engine',
+      engine: 'Written by the evidence engine',
       model: 'Written by a language model; its figures were found in your runs',
     },
   },
@@ -59,7 +59,7 @@ export const ask = {
   evidence: {
     title: 'Evidence',
     run: 'Run {{code}}',
-    citedFields: 'Used: {{fields}}',
+    citedFields: '{{liquid}} · Cited: {{fields}}',
     separator: ', ',
     fields: {
       params: {

@@ -38,13 +38,13 @@ export const ask: typeof english = {
   answer: {
     label: '这是解释，不是测量',
     pending: '正在查阅你的实验…',
-    authors: { engine: '由 Viscope 证据引擎撰写', model: '由语言模型撰写；其中的数字均见于你的实验' },
+    authors: { engine: '由证据引擎撰写', model: '由语言模型撰写；其中的数字均见于你的实验' },
   },
   withheld: { title: '回答已不可查看', message: '它用到的某次实验已被删除，或你已无权查看。' },
   evidence: {
     title: '依据',
     run: '实验 {{code}}',
-    citedFields: '用到：{{fields}}',
+    citedFields: '{{liquid}} · 引用：{{fields}}',
     separator: '、',
     fields: {
       params: {

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createConditions } from '@/test/fakes/falls';
 import { buildTrack } from '@/test/fakes/runs';
+import { BALL_DENSITIES_KG_M3 } from '@/utils/physics/balls';
 import { solveTerminalVelocity } from '@/utils/physics/dragBalance';
 import { BUILT_IN_LIQUIDS } from '@/utils/physics/liquids';
 import { getTabulatedViscosity } from '@/utils/physics/viscosityTable';
@@ -22,7 +23,10 @@ export async function openAskWithRuns(page: Page, server: TestServer) {
   const account = await createAccount(server, 'Student 1');
   const runs = [];
   for (const { displayCode, ...params } of RUNS) {
-    const conditions = createConditions({ liquidId: 'castor_oil', ...params }, BUILT_IN_LIQUIDS.castor_oil);
+    const conditions = createConditions(
+      { liquidId: 'castor_oil', ballDensityKgM3: BALL_DENSITIES_KG_M3.chromeSteel, ...params },
+      BUILT_IN_LIQUIDS.castor_oil,
+    );
     const velocity = solveTerminalVelocity(conditions, getTabulatedViscosity(conditions)!)!.vTerminal;
     runs.push(await postRun(account, { displayCode, ...conditions }, buildTrack({ velocity })));
   }
