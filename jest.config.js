@@ -17,6 +17,14 @@ const transformedPackages = [
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${transformedPackages.join('|')})/)`];
 
+const nativeProject = {
+  transform: { '\\.mjs$': 'babel-jest' },
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
+  moduleNameMapper,
+  transformIgnorePatterns,
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -31,14 +39,16 @@ module.exports = {
       transformIgnorePatterns,
     },
     {
+      ...nativeProject,
       displayName: 'app',
       preset: 'jest-expo',
-      transform: { '\\.mjs$': 'babel-jest' },
-      resolver: 'react-native-worklets/jest/resolver.js',
-      testMatch: ['<rootDir>/app/**/*.test.{ts,tsx}'],
-      setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
-      moduleNameMapper,
-      transformIgnorePatterns,
+      testMatch: ['<rootDir>/{app,test/device}/**/*.test.{ts,tsx}'],
+    },
+    {
+      ...nativeProject,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/test/device/**/*.test.{ts,tsx}'],
     },
   ],
 };

@@ -70,7 +70,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-/** Asks a yes-or-no question. Close any other Sheet first: iOS shows one at a time. */
+/** Asks a yes-or-no question. */
 export function useConfirm(): Confirm {
   const confirm = useContext(ConfirmContext);
   if (confirm === null) {

@@ -44,7 +44,7 @@ export function SelectRow<Value extends string>({
   );
   const picker = (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={value}
       onValueChange={(newValue) => onChange(newValue)}

@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -15,7 +14,9 @@ import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
 
 import { IconButton } from './IconButton';
+import { SheetWindow } from './SheetWindow';
 import { Text } from './Text';
+import { SheetToastHost } from './toast';
 
 export interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
@@ -27,10 +28,7 @@ export interface SheetProps extends PropsWithChildren {
 const MAX_WIDTH = 520;
 const CORNER_RADIUS = 24;
 
-/**
- * A modal panel: at the bottom of a phone, centred in a wide window.
- * It is not animated, because iOS drops a modal that is presented while another is still closing.
- */
+/** A modal panel: at the bottom of a phone, centred in a wide window. */
 export function Sheet({ isVisible, title, onClose, footer, children }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -40,13 +38,7 @@ export function Sheet({ isVisible, title, onClose, footer, children }: SheetProp
     return null;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetWindow label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -79,7 +71,8 @@ export function Sheet({ isVisible, title, onClose, footer, children }: SheetProp
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+      <SheetToastHost />
+    </SheetWindow>
   );
 }
 

@@ -19,7 +19,9 @@ export function Slider({ label, valueText, value, min, max, onChange }: SliderPr
   const { colors } = useTheme();
   return (
     <NativeSlider
-      aria-label={label}
+      // On a phone, only React Native's core components translate `aria-*` props.
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       aria-valuemin={Math.floor(min)}
       aria-valuemax={Math.ceil(max)}
       aria-valuenow={Math.round(value)}

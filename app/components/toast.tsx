@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastProps, type ToastShowParams } from 'react-native-toast-message';
 
 import type { ColorName } from '@/app/theme/colors';
 import { useTheme } from '@/app/theme/ThemeProvider';
@@ -39,9 +39,27 @@ const config: ToastConfig = {
   info: ({ text1, isVisible }) => isVisible && <ToastBody kind="info" message={text1} />,
 };
 
-export function ToastHost(): ReactElement {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 56} />;
-}
+/** The hosts are memoised, because the one that rendered last receives the toasts. */
+export const ToastHost = memo(function ToastHost(props: Pick<ToastProps, 'onShow' | 'onHide'>): ReactElement {
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + 56} {...props} />;
+});
+
+/** A sheet covers the app's host, so it has its own, and passes a visible toast back when it closes. */
+export const SheetToastHost = memo(function SheetToastHost(): ReactElement {
+  const visibleToast = useRef<ToastShowParams | null>(null);
+  useEffect(
+    () => () => {
+      if (visibleToast.current) Toast.show(visibleToast.current);
+    },
+    [],
+  );
+  return (
+    <ToastHost
+      onShow={(toast) => (visibleToast.current = toast)}
+      onHide={() => (visibleToast.current = null)}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   toast: {

@@ -14,6 +14,7 @@ import type { Conditions, RunParameters } from '@/types/parameters';
 import type { Units } from '@/types/preferences';
 import { findBallMaterial } from '@/utils/physics/balls';
 import { isBuiltInLiquidId } from '@/utils/physics/liquids';
+import { getLatinDigitLocale } from '@/utils/units/numberFormat';
 
 import { createQuantityFormat, type QuantityFormat } from './quantityFormat';
 import { useUnits } from './UnitsProvider';
@@ -33,8 +34,8 @@ const deviceLocale = getLocales()[0].languageTag;
 
 function createFormat(t: TFunction, language: string, units: Units): Format {
   const isChinese = language === 'zh';
-  const englishDateLocale = deviceLocale === 'en-US' ? enUS : enGB;
-  const quantities = createQuantityFormat(units, isChinese ? 'zh-CN' : `${deviceLocale}-u-nu-latn`);
+  const englishDateLocale = deviceLocale.startsWith('en-US') ? enUS : enGB;
+  const quantities = createQuantityFormat(units, isChinese ? 'zh-CN' : getLatinDigitLocale(deviceLocale));
 
   function formatIsoDate(isoDate: string, pattern: string): string {
     return formatDate(parseISO(isoDate), pattern, { locale: isChinese ? zhCN : englishDateLocale });

@@ -1,4 +1,10 @@
-import { formatFixed, formatQuantity, formatSignificant, joinQuantityParts } from './numberFormat';
+import {
+  formatFixed,
+  formatQuantity,
+  formatSignificant,
+  getLatinDigitLocale,
+  joinQuantityParts,
+} from './numberFormat';
 import { getUnitScales } from './scales';
 
 function formatViscosity(value, uncertainty, viscosityUnit) {
@@ -28,4 +34,12 @@ test('a negative value that rounds to zero has no sign', () => {
 
 test('the decimal separator follows the locale', () => {
   expect(formatFixed(1.25, 2, 'de')).toBe('1,25');
+});
+
+test.each([
+  ['de-DE', '1,5'],
+  ['de-DE-u-fw-mon-mu-celsius', '1,5'],
+  ['zh-Hans-CN-u-nu-hanidec', '1.5'],
+])('the device locale %s formats 1.5 as %s', (languageTag, expected) => {
+  expect(formatFixed(1.5, 1, getLatinDigitLocale(languageTag))).toBe(expected);
 });

@@ -25,6 +25,14 @@ function getFormatter(locale: string, minDecimalCount: number, maxDecimalCount: 
   return formatter;
 }
 
+/**
+ * Replaces the extensions of `languageTag`. Android appends the user's regional preferences as a `-u-`
+ * extension, and `Intl` throws for a tag that has two.
+ */
+export function getLatinDigitLocale(languageTag: string): string {
+  return `${languageTag.replace(/-\w-.*/, '')}-u-nu-latn`;
+}
+
 /** Decimals that show `digitCount` significant digits; negative when they end left of the units. */
 function getDecimalCount(value: number, digitCount: number): number {
   const exponent = Number(value.toExponential(digitCount - 1).split('e')[1] ?? 0);

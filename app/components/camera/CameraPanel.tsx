@@ -15,6 +15,7 @@ export function CameraPanel({ children }: PropsWithChildren): ReactElement {
     <View style={[styles.panel, { backgroundColor: colors.surface }]}>
       <ScrollView
         alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
       >
         {children}

@@ -2,7 +2,7 @@ import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { colorsByScheme } from '@/app/theme/colors';
@@ -28,8 +28,11 @@ export interface SyncedVideoProps {
   renderOverlay(mapping: ViewMapping, tMs: number): ReactNode;
 }
 
-/** Seeks land inside a frame's interval, where rounding cannot select the frame before it. */
-const SEEK_MARGIN_MS = 4;
+/**
+ * Keeps rounding from selecting a neighbouring frame. ExoPlayer shows the first frame at or after the
+ * position; other players show the last frame at or before it.
+ */
+const SEEK_MARGIN_MS = Platform.OS === 'android' ? -4 : 4;
 const MAX_DRIFT_S = 0.3;
 const TIME_UPDATE_INTERVAL_S = 0.03;
 
@@ -80,7 +83,8 @@ export function SyncedVideo({
   });
   const status = useEvent(player, 'statusChange')?.status;
   const reportedPositionS = useEvent(player, 'timeUpdate')?.currentTime ?? 0;
-  const isLoaded = useEvent(player, 'sourceLoad') !== null;
+  // A native player starts loading at once, so a local file can be loaded before the event has a listener.
+  const isLoaded = useEvent(player, 'sourceLoad') !== null || player.duration > 0;
   const positionS = Math.max(cursorMs - video.startMs + SEEK_MARGIN_MS, 0) / 1000;
 
   useEffect(() => followCursor(player, positionS, isPlaying), [player, positionS, isPlaying, isLoaded]);

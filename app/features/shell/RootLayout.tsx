@@ -24,6 +24,8 @@ export function RootLayout(): ReactElement {
       <Stack
         screenOptions={{
           headerShown: false,
+          // From iOS 26 a swipe anywhere goes back by default, which competes with sliders and drag handles.
+          fullScreenGestureEnabled: false,
           animation: isMotionReduced ? 'none' : 'default',
           contentStyle: { backgroundColor: colors.background },
         }}
