@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { createTestUser, openTab, signIn } from './support/account';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/measure';
+import { getButton, typeSetupValues } from './support/measure';
 import {
   createAccount,
   expectRoomScreen,
@@ -30,7 +30,7 @@ test('a first-time teacher goes from the room form to printed bench rooms, and s
   await page.getByRole('switch', { name: 'Set a due date' }).click();
   await page.getByLabel('Due date', { exact: true }).fill('2031-03-14');
   await page.getByRole('switch', { name: 'Prefill liquid and apparatus' }).click();
-  await page.getByRole('textbox', { name: 'Temperature', exact: true }).fill('24');
+  await typeSetupValues(page, { Temperature: '24' });
   await getButton(page, 'Create').click();
   await expectRoomScreen(page);
   const firstRoom = {

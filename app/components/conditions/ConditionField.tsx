@@ -13,6 +13,7 @@ interface ConditionFieldProps {
   name: FieldPath<Conditions>;
   label: string;
   unit?: string;
+  factor?: number;
   hint?: string;
 }
 

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 
-import { DEFAULT_CONDITIONS } from '@/app/features/setup/lastConditions';
+import { createConditions } from '@/test/fakes/falls';
 import { renderWithProviders } from '@/test/support/renderWithProviders';
+import { BUILT_IN_LIQUIDS } from '@/utils/physics/liquids';
 
 import { Button } from '../Button';
 import { ConditionsFields } from './ConditionsFields';
@@ -10,7 +11,7 @@ import { useConditionsForm } from './useConditionsForm';
 async function renderForm() {
   const onSubmit = jest.fn();
   function Form() {
-    const form = useConditionsForm(DEFAULT_CONDITIONS);
+    const form = useConditionsForm(createConditions({ liquidId: 'castor_oil' }, BUILT_IN_LIQUIDS.castor_oil));
     return (
       <>
         <ConditionsFields form={form} presets={[]} />

@@ -132,7 +132,7 @@ function OwnLiquidFields({ form, kind }: { form: ConditionsForm; kind: OwnLiquid
               form={form}
               name="liquid.viscosityPaS"
               label={t('liquid.viscosity')}
-              unit="Pa·s"
+              {...format.scales.viscosity}
             />
             <ConditionField form={form} name="liquid.refTempC" label={t('liquid.refTemp')} unit="°C" />
           </FieldPair>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { useReportFormat } from '@/app/i18n/useReportFormat';
 import type { ListedRun } from '@/types/series';
@@ -6,24 +6,19 @@ import { getLeadingViscosity } from '@/utils/analysis/leadingResult';
 import { isPoolable } from '@/utils/analysis/pooling';
 
 import { Badge } from '../Badge';
-import { Button } from '../Button';
-import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
+import { PagedListGroup } from '../PagedListGroup';
 import { SectionHeader } from '../SectionHeader';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { getOutlierRunIds } from './describeSeriesHeadline';
 import type { SeriesSelection } from './useSeriesSelection';
 
-const INITIAL_ROW_COUNT = 30;
-
 /** The runs of a series, each with a checkbox that leaves it out. */
 export function SeriesRunList({ selection }: { selection: SeriesSelection }): ReactElement {
   const { t, format } = useReportFormat();
-  const [showsAll, setShowsAll] = useState(false);
   const { runs, includedRunIds, outcome, toggleRun } = selection;
   const series = outcome.kind === 'refused' ? null : outcome;
-  const shownRuns = showsAll ? runs : runs.slice(0, INITIAL_ROW_COUNT);
 
   function renderRow(run: ListedRun): ReactElement {
     const title = [t('runCode', { code: run.displayCode }), run.serverDetails?.ownerName]
@@ -67,14 +62,7 @@ export function SeriesRunList({ selection }: { selection: SeriesSelection }): Re
   return (
     <>
       <SectionHeader title={t('series.runs')} />
-      <ListGroup>{shownRuns.map(renderRow)}</ListGroup>
-      {shownRuns.length < runs.length && (
-        <Button
-          variant="ghost"
-          label={t('series.showAll', { count: runs.length })}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
+      <PagedListGroup items={runs} renderRow={renderRow} />
     </>
   );
 }

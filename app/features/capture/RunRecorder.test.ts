@@ -1,7 +1,7 @@
 import { continueWithoutAccount } from '@/app/features/account/accountThunks';
 import { getRunVideoPath } from '@/app/features/library/paths';
 import { loadRun, loadRunTrack } from '@/app/features/library/runThunks';
-import { DEFAULT_CONDITIONS } from '@/app/features/setup/lastConditions';
+import { createConditions } from '@/test/fakes/falls';
 import { createFakeDetector, FAKE_CROP_REGION } from '@/test/fakes/detector';
 import { createFakeServices } from '@/test/fakes/services';
 import { createTestStore } from '@/test/support/testStore';
@@ -10,10 +10,10 @@ import { IDENTITY_POSE } from '@/utils/geometry/pose';
 import { getJournalPath, recoverDrop, saveDrop } from './dropThunks';
 import { DropTracker, UPDATE_INTERVAL_MS } from './DropTracker';
 import { type RunHeader, RunJournal } from './RunJournal';
-import { MIN_FREE_BYTES, RunRecorder, StorageFullError } from './RunRecorder';
+import { MAX_RECORDING_MS, MIN_FREE_BYTES, RunRecorder, StorageFullError } from './RunRecorder';
 
 const HEADER: RunHeader = {
-  ...DEFAULT_CONDITIONS,
+  ...createConditions(),
   id: '7c1f0a52-93b4-4e0e-8a55-1d2c3b4a5f60',
   roomId: null,
   calibrationId: null,
@@ -65,6 +65,18 @@ describe('recording', () => {
     expect(track.points).toHaveLength(40);
     expect(track.points[0].tMs).toBeCloseTo(4000 / 30);
     expect(video?.startMs).toBe(track.cameraPath[0].tMs);
+  });
+
+  test('a drop that is left armed ends at the time limit, with its video', async () => {
+    const { record, emitFrames } = createBench({ entryFrameCount: Infinity });
+    const outcome = record();
+    await emitFrames(10);
+    await jest.advanceTimersByTimeAsync(MAX_RECORDING_MS);
+
+    expect(await outcome).toMatchObject({
+      hasTimedOut: true,
+      drop: { events: [{ kind: 'stop' }], video: { key: null } },
+    });
   });
 
   test('the camera is locked only during the drop', async () => {

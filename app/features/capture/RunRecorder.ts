@@ -8,6 +8,9 @@ import type { RecordedDrop, RunHeader, RunJournal } from './RunJournal';
 /** About a minute of video. */
 export const MIN_FREE_BYTES = 30_000_000;
 
+/** At 60 fps this is 54,000 samples and about 450 MB of video, both within what the server accepts. */
+export const MAX_RECORDING_MS = 15 * 60_000;
+
 export class StorageFullError extends Error {
   constructor(freeBytes: number) {
     super(`freeBytes is ${freeBytes}; recording needs at least ${MIN_FREE_BYTES}.`);
@@ -17,6 +20,7 @@ export class StorageFullError extends Error {
 export interface RecordingOutcome {
   drop: RecordedDrop;
   wasInterrupted: boolean;
+  hasTimedOut: boolean;
   videoFailure: 'storageFull' | 'encoder' | null;
 }
 
@@ -52,7 +56,8 @@ export class RunRecorder {
 
   /**
    * Arms the tracker, and resolves when the drop has ended: at the bottom, on `tracker.stop()`, on an
-   * interruption, or when `signal` aborts. The journal remains until the caller has saved the drop.
+   * interruption, after `MAX_RECORDING_MS`, or when `signal` aborts. The journal remains until the caller
+   * has saved the drop.
    */
   async record(request: RecordingRequest, signal: AbortSignal): Promise<RecordingOutcome> {
     const { spatialSession, fileStore, tracker, journal } = this.dependencies;
@@ -60,7 +65,11 @@ export class RunRecorder {
     if (freeBytes < MIN_FREE_BYTES) throw new StorageFullError(freeBytes);
     await journal.begin(request.header);
 
-    const problems: Omit<RecordingOutcome, 'drop'> = { wasInterrupted: false, videoFailure: null };
+    const problems: Omit<RecordingOutcome, 'drop'> = {
+      wasInterrupted: false,
+      hasTimedOut: false,
+      videoFailure: null,
+    };
     const handleEvent = (event: SpatialSessionEvent): void => {
       if (event.kind === 'recordingFailed') problems.videoFailure = event.cause;
       if (event.kind === 'interrupted' || event.kind === 'failed') {
@@ -71,6 +80,10 @@ export class RunRecorder {
     const stopTracker = (): void => tracker.stop();
     const unsubscribeFromEvents = spatialSession.subscribeToEvents(handleEvent);
     signal.addEventListener('abort', stopTracker);
+    const timeout = setTimeout(() => {
+      problems.hasTimedOut = true;
+      tracker.stop();
+    }, MAX_RECORDING_MS);
 
     try {
       await spatialSession.setCameraLocked(true);
@@ -83,6 +96,7 @@ export class RunRecorder {
       await tracking;
       if (!(await this.finishVideo(request, originMs))) problems.videoFailure ??= 'encoder';
     } finally {
+      clearTimeout(timeout);
       unsubscribeFromEvents();
       signal.removeEventListener('abort', stopTracker);
       await spatialSession.setCameraLocked(false).catch(this.reportError);

@@ -16,7 +16,7 @@ import type { LeadingResult } from '@/types/run';
 import { discardDrop, getJournalPath, isDropEmpty, recoverDrop, saveDrop } from './dropThunks';
 import type { DropTracker } from './DropTracker';
 import { RunJournal } from './RunJournal';
-import { type RecordingOutcome, RunRecorder, StorageFullError } from './RunRecorder';
+import { MAX_RECORDING_MS, type RecordingOutcome, RunRecorder, StorageFullError } from './RunRecorder';
 
 export type RecordingState =
   | { kind: 'ready' | 'recording' | 'saving' | 'storageFull' | 'armFailed' }
@@ -74,7 +74,7 @@ export function useRunRecording(tracker: DropTracker, rules?: RecordingRules): R
   }
 
   async function saveOutcome(outcome: RecordingOutcome, signal: AbortSignal): Promise<void> {
-    const { drop, wasInterrupted, videoFailure } = outcome;
+    const { drop, wasInterrupted, hasTimedOut, videoFailure } = outcome;
     setState({ kind: 'saving' });
     try {
       await dispatch(saveDrop(drop, journal));
@@ -86,6 +86,7 @@ export function useRunRecording(tracker: DropTracker, rules?: RecordingRules): R
     dispatch(dropSaved());
     if (wasInterrupted || signal.aborted) showToast('info', t('notices.interrupted'));
     else if (videoFailure) showToast('error', t(`notices.${videoFailure}`));
+    else if (hasTimedOut) showToast('info', t('notices.timedOut', { minutes: MAX_RECORDING_MS / 60_000 }));
     if (!signal.aborted) router.replace({ pathname: '/runs/[runId]', params: { runId: drop.header.id } });
   }
 

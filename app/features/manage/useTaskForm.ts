@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { type ConditionsForm, useConditionsForm } from '@/app/components/conditions/useConditionsForm';
 import { nameSchema } from '@/app/features/rooms/nameSchema';
-import { DEFAULT_CONDITIONS } from '@/app/features/setup/lastConditions';
+import { FIRST_CONDITIONS } from '@/app/features/setup/lastConditions';
 import type { TaskFields } from '@/types/room';
 
 const schema = z.object({
@@ -34,7 +34,7 @@ export function useTaskForm({
     resolver: zodResolver(schema),
     defaultValues: { title, dueDate, leadingResult, hasConditions: conditions !== null },
   });
-  const conditionsForm = useConditionsForm(conditions ?? DEFAULT_CONDITIONS);
+  const conditionsForm = useConditionsForm(conditions ?? FIRST_CONDITIONS);
 
   async function readFields(): Promise<TaskFields | null> {
     let fields: TaskFields | null = null;

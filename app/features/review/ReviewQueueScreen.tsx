@@ -1,5 +1,5 @@
 import { groups } from 'd3-array';
-import { Fragment, type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/app/components/Banner';
@@ -34,10 +34,10 @@ export function ReviewQueueScreen(): ReactElement {
   const hasRuns = runs.length > 0;
   const isAllSelected = runs.every(isSelected);
 
-  function toggleRun(run: LibraryRun): void {
+  const toggleRun = useCallback((run: LibraryRun) => {
     const key = getSelectionKey(run);
-    setSelectedKeys(isSelected(run) ? selectedKeys.filter((entry) => entry !== key) : [...selectedKeys, key]);
-  }
+    setSelectedKeys((keys) => (keys.includes(key) ? keys.filter((entry) => entry !== key) : [...keys, key]));
+  }, []);
 
   function describeRoom({ roomId, serverDetails }: LibraryRun): string {
     const className = rooms?.find(({ id }) => id === roomId)?.task.schoolClass.name;
@@ -76,12 +76,7 @@ export function ReviewQueueScreen(): ReactElement {
           <SectionHeader title={describeRoom(roomRuns[0])} />
           <ListGroup>
             {roomRuns.map((run) => (
-              <ReviewRow
-                key={run.id}
-                run={run}
-                isSelected={isSelected(run)}
-                onToggle={() => toggleRun(run)}
-              />
+              <ReviewRow key={run.id} run={run} isSelected={isSelected(run)} onToggle={toggleRun} />
             ))}
           </ListGroup>
         </Fragment>

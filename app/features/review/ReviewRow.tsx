@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,16 +13,23 @@ import type { LibraryRun } from '@/types/library';
 interface ReviewRowProps {
   run: LibraryRun;
   isSelected: boolean;
-  onToggle(): void;
+  onToggle(run: LibraryRun): void;
 }
 
-/** Shows what a host should know before accepting a run without opening it. */
-export function ReviewRow({ run, isSelected, onToggle }: ReviewRowProps): ReactElement {
+/**
+ * Shows what a host should know before accepting a run without opening it. Memoised, so that one tick in a
+ * queue of 200 runs renders one row.
+ */
+export const ReviewRow = memo(function ReviewRow({
+  run,
+  isSelected,
+  onToggle,
+}: ReviewRowProps): ReactElement {
   const { t } = useTranslation(['rooms', 'common']);
   const editCount = run.parameterEdits.length;
   return (
     <View testID="review-row">
-      <RunRow run={run} showOwner isSelected={isSelected} onPress={onToggle} />
+      <RunRow run={run} showOwner isSelected={isSelected} onPress={() => onToggle(run)} />
       <Stack direction="row" gap="xs" style={styles.details}>
         <Stack flex direction="row" wrap gap="xs">
           {run.analysis?.warnings.map((warning) => (
@@ -49,7 +56,7 @@ export function ReviewRow({ run, isSelected, onToggle }: ReviewRowProps): ReactE
       </Stack>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   details: {

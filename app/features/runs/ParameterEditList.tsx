@@ -8,6 +8,7 @@ import type { common } from '@/app/i18n/en/common';
 import { useFormat } from '@/app/i18n/useFormat';
 import type { ParameterEdit } from '@/types/run';
 import { isBuiltInLiquidId } from '@/utils/physics/liquids';
+import type { UnitScale } from '@/utils/units/scales';
 
 /** The fields that are worth showing; a liquid's other properties change together with its id. */
 const FIELDS: Record<string, { quantity: keyof typeof common.quantities; unit: string }> = {
@@ -30,9 +31,15 @@ export function ParameterEditList({ edits }: { edits: ParameterEdit[] }): ReactE
     return null;
   }
 
+  function getScale(field: string): UnitScale {
+    return field === 'liquid.viscosityPaS'
+      ? format.scales.viscosity
+      : { unit: FIELDS[field].unit, factor: 1 };
+  }
+
   function formatValue(field: string, value: ParameterEdit['value']): string {
     if (typeof value === 'number') {
-      return format.trimmed(value, 4);
+      return format.trimmed(value * getScale(field).factor, 4);
     }
     if (field !== 'params.liquidId') {
       return '–';
@@ -49,7 +56,7 @@ export function ParameterEditList({ edits }: { edits: ParameterEdit[] }): ReactE
             key={`${editedAt} ${field}`}
             title={t(`common:quantities.${FIELDS[field].quantity}`)}
             subtitle={format.dateTime(editedAt)}
-            value={`${formatValue(field, previousValue)} → ${formatValue(field, value)} ${FIELDS[field].unit}`}
+            value={`${formatValue(field, previousValue)} → ${formatValue(field, value)} ${getScale(field).unit}`}
           />
         ))}
       </ListGroup>

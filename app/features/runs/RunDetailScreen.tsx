@@ -12,7 +12,6 @@ import { ExportButton } from '@/app/features/report/export/ExportButton';
 import { RunSyncStatus } from '@/app/features/sync/RunSyncStatus';
 import { useFormat } from '@/app/i18n/useFormat';
 import { useAppSelector } from '@/app/store/hooks';
-import { analyseRun } from '@/utils/analysis/analyseRun';
 import { completeAnalysis } from '@/utils/analysis/runUpdates';
 
 import { canTimeManually } from './manualTiming/canTimeManually';
@@ -42,7 +41,6 @@ function RunDetail({ run: storedRun, track, attachments }: LoadedRun): ReactElem
     () => ({ ...storedRun, ...completeAnalysis(storedRun, track, views) }),
     [storedRun, track, views],
   );
-  const recomputedAnalysis = useMemo(() => analyseRun(run, track, views).analysis, [run, track, views]);
   const { canEdit, canReview } = useRunPermissions(run);
   const isOwnDrop = useAppSelector(selectUserId) === run.ownerId && run.calibrationId !== null;
   const loadedRun = { run, track, attachments };
@@ -89,7 +87,7 @@ function RunDetail({ run: storedRun, track, attachments }: LoadedRun): ReactElem
       footer={pendingStep ?? renderDropAnother('primary')}
     >
       <ResultCard run={run} />
-      <RunNotices {...loadedRun} recomputedAnalysis={recomputedAnalysis} />
+      <RunNotices {...loadedRun} />
       <RunViewer {...loadedRun} />
       {pendingStep && renderDropAnother('secondary')}
       {isAwaitingReview && !canReview && <Banner tone="neutral" icon="time" message={t('review.waiting')} />}

@@ -4,26 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/app/components/Banner';
 import { useRunPermissions } from '@/app/features/library/hooks';
 import { useFormat } from '@/app/i18n/useFormat';
-import type { Analysis, AnalysisWarning } from '@/types/analysis';
+import { useAction } from '@/app/store/useAction';
+import type { AnalysisWarning } from '@/types/analysis';
 import { hasAnalysisChanged, reanalyseRun } from '@/utils/analysis/runUpdates';
 
 import type { LoadedRun } from './RunLoader';
 import { saveRunUpdate } from './saveRunUpdate';
-import { useAction } from '@/app/store/useAction';
+import { useRecomputedAnalysis } from './useRecomputedAnalysis';
 
 const MODEL_WARNINGS: AnalysisWarning[] = ['stokesAssumptionWeak', 'wallEffectLarge'];
 
-interface RunNoticesProps extends LoadedRun {
-  /** What this device gets from the raw observations. */
-  recomputedAnalysis: Analysis | null;
-}
-
 /** The host's comment, the analysis's warnings, and a stored result that does not recompute. */
-export function RunNotices({ run, track, attachments, recomputedAnalysis }: RunNoticesProps): ReactElement {
+export function RunNotices(loadedRun: LoadedRun): ReactElement {
+  const { run, track, attachments } = loadedRun;
   const { t } = useTranslation(['runs', 'common']);
   const format = useFormat();
   const { canEdit } = useRunPermissions(run);
   const { perform } = useAction();
+  const recomputedAnalysis = useRecomputedAnalysis(loadedRun);
   const { analysis } = run;
 
   function describeWarning(warning: AnalysisWarning): string {
@@ -50,7 +48,7 @@ export function RunNotices({ run, track, attachments, recomputedAnalysis }: RunN
           message={run.reviewComment}
         />
       ) : null}
-      {hasAnalysisChanged(analysis, recomputedAnalysis) && (
+      {recomputedAnalysis !== undefined && hasAnalysisChanged(analysis, recomputedAnalysis) && (
         <Banner
           tone="warning"
           title={t('result.differsTitle')}

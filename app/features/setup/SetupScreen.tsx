@@ -20,21 +20,13 @@ import { useRoom } from '@/app/features/rooms/roomHooks';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
 import { usePersistedRecord } from '@/app/store/usePersistedRecord';
 import type { Conditions } from '@/types/parameters';
-import { BALL_DENSITIES_KG_M3 } from '@/utils/physics/balls';
 import { conditionsSchema } from '@/utils/physics/conditionsSchema';
-import { BUILT_IN_LIQUIDS } from '@/utils/physics/liquids';
 
 import { isSameColumn, selectBench } from './benchSlice';
 import { FallForecast } from './FallForecast';
-import { confirmSetup, lastConditionsRecord } from './lastConditions';
+import { confirmSetup, FIRST_CONDITIONS, lastConditionsRecord } from './lastConditions';
 import { getRunStepHref, useRoomIdParam } from './runRoutes';
 import { useLocatedBase } from './useLocatedBase';
-
-/** Nothing that the user must measure is prefilled: an unnoticed default would scale the result. */
-const FIRST_CONDITIONS: DefaultValues<Conditions> = {
-  liquid: BUILT_IN_LIQUIDS.castor_oil,
-  params: { liquidId: 'castor_oil', ballDensityKgM3: BALL_DENSITIES_KG_M3.chromeSteel },
-};
 
 export function SetupScreen(): ReactElement {
   const { t } = useTranslation('setup');

@@ -1,3 +1,5 @@
+import type { DefaultValues } from 'react-hook-form';
+
 import { definePersistedRecord } from '@/app/store/persistedRecord';
 import type { AppThunk } from '@/app/store/types';
 import type { Conditions } from '@/types/parameters';
@@ -7,17 +9,10 @@ import { BUILT_IN_LIQUIDS } from '@/utils/physics/liquids';
 
 import { type RunSetup, setupConfirmed } from './benchSlice';
 
-/** A common teaching set-up, with a fall of about four seconds. */
-export const DEFAULT_CONDITIONS: Conditions = {
+/** Nothing that the user must measure is prefilled: an unnoticed default would scale the result. */
+export const FIRST_CONDITIONS: DefaultValues<Conditions> = {
   liquid: BUILT_IN_LIQUIDS.castor_oil,
-  params: {
-    liquidId: 'castor_oil',
-    tempC: 20,
-    ballDiameterMm: 4.5,
-    ballDensityKgM3: BALL_DENSITIES_KG_M3.chromeSteel,
-    cylinderInnerDiameterMm: 40,
-    liquidHeightMm: 250,
-  },
+  params: { liquidId: 'castor_oil', ballDensityKgM3: BALL_DENSITIES_KG_M3.chromeSteel },
 };
 
 export const lastConditionsRecord = definePersistedRecord<Conditions>({

@@ -8,7 +8,7 @@ import { useFormat } from '@/app/i18n/useFormat';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
 import { BUILT_IN_LIQUID_IDS, BUILT_IN_LIQUIDS, isBuiltInLiquidId } from '@/utils/physics/liquids';
 
-import { getPresetConditions, LIQUID_FIELDS, LIQUID_RANGES } from './parameterControls';
+import { getPresetConditions, LIQUID_FIELDS, LIQUID_RANGES, type LiquidField } from './parameterControls';
 import { conditionsReplaced, liquidCustomised, selectConditions } from './simulationSlice';
 
 const CUSTOM_OPTION = 'custom';
@@ -44,6 +44,23 @@ export function LiquidControls(): ReactElement {
     }
   }
 
+  function renderSlider(field: LiquidField): ReactElement {
+    const range = LIQUID_RANGES[field];
+    const { unit, factor } = field === 'viscosityPaS' ? format.scales.viscosity : { ...range, factor: 1 };
+    return (
+      <SliderField
+        key={field}
+        {...range}
+        label={t(`liquidFields.${field}`, { temperature: format.temperature(liquid.refTempC) })}
+        unit={unit}
+        min={range.min * factor}
+        max={range.max * factor}
+        value={(liquid[field] ?? range.min) * factor}
+        onChange={(value) => dispatch(liquidCustomised({ [field]: value / factor }))}
+      />
+    );
+  }
+
   return (
     <>
       <SelectRow
@@ -53,16 +70,7 @@ export function LiquidControls(): ReactElement {
         value={selectedValue}
         onChange={selectLiquid}
       />
-      {selectedValue === CUSTOM_OPTION &&
-        LIQUID_FIELDS.map((field) => (
-          <SliderField
-            key={field}
-            {...LIQUID_RANGES[field]}
-            label={t(`liquidFields.${field}`, { temperature: format.temperature(liquid.refTempC) })}
-            value={liquid[field] ?? LIQUID_RANGES[field].min}
-            onChange={(value) => dispatch(liquidCustomised({ [field]: value }))}
-          />
-        ))}
+      {selectedValue === CUSTOM_OPTION && LIQUID_FIELDS.map(renderSlider)}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Badge } from '@/app/components/Badge';
 import { Button } from '@/app/components/Button';
+import { useArSupport } from '@/app/components/camera/useArSupport';
 import { Card } from '@/app/components/Card';
 import { Screen } from '@/app/components/Screen';
 import { Stack } from '@/app/components/Stack';
@@ -38,6 +39,7 @@ export function SimulationEditor({ initialConditions }: { initialConditions?: Co
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const startRun = useStartRun();
+  const lacksAr = useArSupport() === false;
   const { archive, archiveIfDirty } = useArchiveSimulation();
   const invalidPath = useAppSelector((state) => selectValidationIssues(state).at(0)?.path);
   const invalidField = PARAMETER_FIELDS.find((field) => invalidPath === `params.${field}`);
@@ -69,6 +71,11 @@ export function SimulationEditor({ initialConditions }: { initialConditions?: Co
           {t('disabledReason', { quantity: t(`common:quantities.${PARAMETER_QUANTITIES[invalidField]}`) })}
         </Text>
       )}
+      {lacksAr && (
+        <Text variant="caption" color="textMuted" align="center">
+          {t('needsAr')}
+        </Text>
+      )}
       <Stack direction="row" align="stretch">
         <Button
           variant="secondary"
@@ -77,7 +84,12 @@ export function SimulationEditor({ initialConditions }: { initialConditions?: Co
           style={styles.action}
           onPress={namePreset}
         />
-        <Button label={t('useForRealRun')} disabled={!isValid} style={styles.action} onPress={startRealRun} />
+        <Button
+          label={t('useForRealRun')}
+          disabled={!isValid || lacksAr}
+          style={styles.action}
+          onPress={startRealRun}
+        />
       </Stack>
     </>
   );

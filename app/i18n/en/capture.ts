@@ -144,6 +144,7 @@ export const capture = {
     chartSummary: 'The ball’s height against time, live.',
   },
   notices: {
+    timedOut: 'The recording reached its limit of {{minutes}} minutes, and the run was saved.',
     recovered: 'A run that was cut short has been saved.',
     interrupted: 'The run was cut short. Everything up to then is saved.',
     storageFull: 'Storage ran out, so the run is saved without its video.',

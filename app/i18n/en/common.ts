@@ -15,6 +15,7 @@ export const common = {
     retry: 'Try again',
     save: 'Save',
     seeAll: 'See all',
+    showMore: 'Show more ({{remainingCount}} left)',
     share: 'Share',
   },
   states: {

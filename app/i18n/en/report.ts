@@ -73,7 +73,6 @@ export const report = {
     emptyMessage: 'A series needs runs with a result. Record a few, or pick them in the archive.',
     openArchive: 'Open the archive',
     runs: 'Runs',
-    showAll: 'Show all {{count}}',
     outlier: 'Outlier',
     outliers_one:
       'Run {{codes}} is an outlier by Grubbs’ test. It still counts; leave it out only if you know what went wrong.',
@@ -194,7 +193,7 @@ export const report = {
     thinned: 'Thinned evenly to',
     setup: 'Set-up of this drop',
     saveRun: 'Save as run',
-    checkSetup: 'Check the set-up values marked above.',
+    checkSetup: 'Complete the set-up values above.',
     note: 'Imported from {{name}}',
     statedViscosity: 'Viscosity that the reference used',
     statedViscosityHint:

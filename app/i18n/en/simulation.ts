@@ -6,6 +6,7 @@ export const simulation = {
   dropAgain: 'Drop again',
   viewInAr: 'View in AR',
   saveAsPreset: 'Save as preset',
+  needsAr: 'Real runs need a phone with AR.',
   useForRealRun: 'Use for real run',
   disabledReason: 'Change “{{quantity}}” to continue.',
   fallTime: 'Fall time',

@@ -116,6 +116,7 @@ export const capture: typeof english = {
     chartSummary: '小球高度随时间变化的实时曲线。',
   },
   notices: {
+    timedOut: '录制已达到 {{minutes}} 分钟上限，本次实验已保存。',
     recovered: '已保存一次被中断的实验。',
     interrupted: '实验被中断，此前的数据均已保存。',
     storageFull: '存储空间不足，实验已保存，但不含视频。',

@@ -17,6 +17,7 @@ export const common: typeof english = {
     retry: '重试',
     save: '保存',
     seeAll: '查看全部',
+    showMore: '显示更多（还有 {{remainingCount}} 项）',
     share: '分享',
   },
   states: {

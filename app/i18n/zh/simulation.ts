@@ -7,6 +7,7 @@ export const simulation: typeof english = {
   dropAgain: '再落一次',
   viewInAr: '在 AR 中查看',
   saveAsPreset: '存为预设',
+  needsAr: '真实实验需要支持 AR 的手机。',
   useForRealRun: '用于实测',
   disabledReason: '请先修改“{{quantity}}”。',
   fallTime: '下落时间',

@@ -100,6 +100,17 @@ def test_submission_clears_self_acceptance(participant: ApiClient, classroom: Cl
     assert (submitted_run["roomId"], submitted_run["state"]) == (classroom.id, "analysed")
 
 
+def test_submitted_run_leads_with_the_tasks_result(
+    participant: ApiClient, classroom: Classroom
+) -> None:
+    run = participant.upload_run(build_run(leadingResult="dragCorrected"))
+    submission = {"roomId": classroom.id, "revision": run["revision"]}
+
+    submitted_run = participant.call("POST", f"/runs/{run['id']}/submit", submission)
+
+    assert submitted_run["leadingResult"] == "ladenburg"
+
+
 def test_observer_cannot_submit_a_run(observer: ApiClient, classroom: Classroom) -> None:
     run = observer.upload_run()
     submission = {"roomId": classroom.id, "revision": run["revision"]}

@@ -4,6 +4,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { createFallPoints, type FallOptions } from '@/test/fakes/falls';
 
+import { typeSetupValues } from './measure';
 import { chooseOption, setParameter } from './simulation';
 
 export interface TestFile {
@@ -42,6 +43,7 @@ export async function importRun(
   await setParameter(page, 'Ball diameter', 5);
   await setParameter(page, 'Ball density', ballDensityKgM3);
   await setParameter(page, 'Cylinder inner diameter', 40);
+  await typeSetupValues(page);
   await page.getByRole('button', { name: 'Save as run' }).click();
   await expect(page).toHaveURL(/\/runs\/[\w-]+$/);
 }

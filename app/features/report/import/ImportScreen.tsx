@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '@/app/components/Screen';
 import { SkeletonList } from '@/app/components/Skeleton';
 import { RunLoader } from '@/app/features/runs/RunLoader';
-import { DEFAULT_CONDITIONS, lastConditionsRecord } from '@/app/features/setup/lastConditions';
+import { FIRST_CONDITIONS, lastConditionsRecord } from '@/app/features/setup/lastConditions';
 import { useReportFormat } from '@/app/i18n/useReportFormat';
 import { usePersistedRecord } from '@/app/store/usePersistedRecord';
 
@@ -42,5 +42,5 @@ export function ImportScreen(): ReactElement {
       </Screen>
     );
   }
-  return <RunImport initialConditions={lastConditions.value ?? DEFAULT_CONDITIONS} />;
+  return <RunImport initialConditions={lastConditions.value ?? FIRST_CONDITIONS} />;
 }

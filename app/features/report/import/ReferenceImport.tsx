@@ -81,7 +81,7 @@ export function ReferenceImport({
               control={control}
               name="viscosityPaS"
               label={t('import.statedViscosity')}
-              unit="Pa·s"
+              {...format.scales.viscosity}
               hint={t('import.statedViscosityHint')}
               translateError={getErrorText}
             />

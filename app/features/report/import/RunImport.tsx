@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type DefaultValues, useWatch } from 'react-hook-form';
 
 import { ConditionsFields } from '@/app/components/conditions/ConditionsFields';
 import { type ConditionsForm, useConditionsForm } from '@/app/components/conditions/useConditionsForm';
@@ -63,7 +63,11 @@ function TableRunImport({ source, table, form, onSaved }: TableRunImportProps): 
 }
 
 /** The form lives here, so that choosing another file keeps what the user has typed. */
-export function RunImport({ initialConditions }: { initialConditions: Conditions }): ReactElement {
+export function RunImport({
+  initialConditions,
+}: {
+  initialConditions: DefaultValues<Conditions>;
+}): ReactElement {
   const { t } = useReportFormat();
   const form = useConditionsForm(initialConditions);
   const markSaved = useDiscardGuard(form.formState.isDirty);

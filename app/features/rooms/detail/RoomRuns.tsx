@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/app/components/EmptyState';
-import { ListGroup } from '@/app/components/ListGroup';
+import { PagedListGroup } from '@/app/components/PagedListGroup';
 import { RunRow } from '@/app/components/runs/RunRow';
 import { useRuns } from '@/app/features/library/hooks';
 
@@ -27,10 +27,11 @@ export function RoomRuns({ roomId, view }: { roomId: string; view: 'runs' | 'res
   }
   if (view === 'results') return <RunResults runs={runs.data} scope={{ roomId }} />;
   return (
-    <ListGroup>
-      {runs.data.map((run) => (
+    <PagedListGroup
+      items={runs.data}
+      renderRow={(run) => (
         <RunRow key={run.id} run={run} showOwner onPress={() => router.push(`/runs/${run.id}`)} />
-      ))}
-    </ListGroup>
+      )}
+    />
   );
 }

@@ -4,6 +4,7 @@ from sqlalchemy.orm import Session
 
 from viscope.errors import ApiError, ForbiddenError, NotFoundError
 from viscope.rooms.access import list_co_author_ids, may_submit_run, select_readable_room_ids
+from viscope.rooms.models import Room
 from viscope.runs.access import (
     get_readable_run,
     is_host,
@@ -74,6 +75,7 @@ def submit_to_room(session: Session, user_id: UUID, run_id: UUID, submission: Ru
     check_revision(run, submission.revision)
 
     run.room_id = room_id
+    run.leading_result = session.get_one(Room, room_id).task.leading_result
     if run.analysis is not None:
         run.state = "analysed"
     run.review_comment = None
