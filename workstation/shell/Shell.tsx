@@ -12,16 +12,18 @@ import { useLiveConnection } from '../live/useLiveConnection';
 import { RecordingView } from '../replay/RecordingView';
 import { useWorkstationDispatch, useWorkstationSelector } from '../store/hooks';
 import { liveOpened, sheetChanged } from '../store/viewSlice';
+import { VideoAnalysisView } from '../videoAnalysis/VideoAnalysisView';
 import { ActiveSheet } from './ActiveSheet';
 import { toggleFullScreen } from './fullScreen';
 import { Header } from './Header';
 import { useKeyboardShortcuts } from './useKeyboardShortcuts';
 
-function ActiveView(): ReactElement {
+function ActiveView(): ReactElement | null {
   const { t } = useTranslation('workstation');
   const dispatch = useWorkstationDispatch();
   const { tab, source } = useWorkstationSelector((state) => state.view);
 
+  if (tab === 'video') return null;
   if (tab === 'classResults') return <ClassResultsView />;
   if (source) return <RecordingView source={source} />;
   if (tab === 'twin') return <LiveView />;
@@ -40,6 +42,7 @@ function ActiveView(): ReactElement {
 export function Shell(): ReactElement {
   const { colors } = useTheme();
   const dispatch = useWorkstationDispatch();
+  const isVideoShown = useWorkstationSelector((state) => state.view.tab === 'video');
   useLiveConnection();
   useKeyboardShortcuts({
     f: toggleFullScreen,
@@ -53,10 +56,14 @@ export function Shell(): ReactElement {
       <Header />
       <View role="main" style={styles.fill}>
         <ActiveView />
+        {/* It stays mounted, so that marks and typed values survive a look at another view. */}
+        <View style={isVideoShown ? styles.fill : styles.hidden}>
+          <VideoAnalysisView />
+        </View>
       </View>
       <ActiveSheet />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export const TABS = ['twin', 'compare', 'classResults'] as const;
+export const TABS = ['twin', 'compare', 'classResults', 'video'] as const;
 export type Tab = (typeof TABS)[number];
 
 /** A run of the server's archive, or one that a paired phone sent. */

@@ -8,16 +8,15 @@ import { SyncEngine } from '@/app/features/sync/SyncEngine';
 import { selectIsMetered, selectIsOnline, uploadProgressed } from '@/app/features/sync/syncSlice';
 import { baseApi } from '@/app/services/api/baseApi';
 import { createApiClient } from '@/app/services/api/client';
+import { getProfileKey } from '@/app/services/api/profileKey';
+import { TokenSession } from '@/app/services/api/tokenSession';
+import { TRANSFER_TIMEOUT_MS } from '@/app/services/api/uploadRequests';
 import { definePersistedRecord } from '@/app/store/persistedRecord';
 import type { AppThunk, Dependencies, SynchronousThunk } from '@/app/store/types';
 import type { Account, Profile } from '@/types/account';
 
 import { deviceIdLoaded, profileChanged, selectIsSessionExpired, sessionExpired } from './accountSlice';
 import type { AccountConnection } from './profileContext';
-import { getProfileKey } from '@/app/services/api/profileKey';
-import { TokenSession } from '@/app/services/api/tokenSession';
-
-const TRANSFER_TIMEOUT_MS = 120_000;
 
 export const profileRecord = definePersistedRecord<Profile>({
   name: 'profile',

@@ -7,11 +7,11 @@ import { useQualityText } from '@/app/features/calibration/QualityMeter';
 import { type CalibratedBase, type RunSetup, selectBench } from '@/app/features/setup/benchSlice';
 import { confirmSetup } from '@/app/features/setup/lastConditions';
 import { getRunStepHref } from '@/app/features/setup/runRoutes';
+import { WorkstationPill } from '@/app/features/streaming/WorkstationPill';
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
 
 import { CapturePanel, type CaptureProblem, PanelLink } from './CapturePanel';
-import { useRoomPublisher } from './room/useRoomPublisher';
 import type { ShutterButtonProps } from './ShutterButton';
 import { DropCounter } from './SpeedCard';
 import { TemperatureSheet } from './TemperatureSheet';
@@ -47,8 +47,13 @@ export function CaptureView({ setup, base, room }: CaptureViewProps): ReactEleme
   const { quality, problem: baseProblem } = useBaseProblem(base, conditions);
   const qualityText = useQualityText(quality);
   const getErrorMessage = useErrorMessage();
-  useRoomPublisher(roomId, recorder, { conditions, scaleMarks: base.scaleMarks, followedRunId: null });
-  useCaptureObservers(recorder);
+  const workstationStatus = useCaptureObservers(recorder, {
+    roomId,
+    conditions,
+    calibrationId: base.calibrationId,
+    scaleMarks: base.scaleMarks,
+    followedRunId: null,
+  });
 
   useEffect(() => {
     if (status === 'done') void notificationAsync(NotificationFeedbackType.Success);
@@ -87,7 +92,9 @@ export function CaptureView({ setup, base, room }: CaptureViewProps): ReactEleme
 
   return (
     <>
-      <TrackingLayers tracker={tracker} />
+      <TrackingLayers tracker={tracker}>
+        <WorkstationPill status={workstationStatus} />
+      </TrackingLayers>
       <CapturePanel
         conditions={conditions}
         hint={t(`hints.${status}`)}

@@ -1,6 +1,7 @@
 import { RequestError } from '@/app/services/api/errors';
 import type { NewRun } from '@/types/library';
 import type { Run, RunAttachments, RunTrack } from '@/types/run';
+import { completeRun } from '@/utils/formats/completeRun';
 
 import { getRunDirectory, getRunVideoPath } from './paths';
 import type { Library } from './storage/Library';
@@ -16,7 +17,6 @@ import { getAttachmentsPath } from './storage/RunRepository';
 
 const EMPTY_TRACK: RunTrack = { observations: [], points: [], cameraPath: [] };
 
-const DISPLAY_CODE_LENGTH = 4;
 const EDITABLE_GROUPS: FieldGroup[] = ['measurement', 'notes', 'leadingResult'];
 
 export interface RunDraft {
@@ -30,28 +30,6 @@ export async function writeTrackFile(library: Library, directory: string, track:
   const fileName = `track-${library.crypto.createUuid()}.json`;
   await library.storage.writeFile(`${directory}/${fileName}`, track);
   return fileName;
-}
-
-function completeRun(run: NewRun, id: string, ownerId: string | null): Run {
-  const defaults = {
-    displayCode: id.slice(0, DISPLAY_CODE_LENGTH).toUpperCase(),
-    roomId: null,
-    calibrationId: null,
-    endedAt: null,
-    notes: '',
-    scaleMarks: null,
-    events: [],
-    manualTiming: null,
-    window: null,
-    leadingResult: 'ladenburg',
-    analysis: null,
-    video: null,
-    parameterEdits: [],
-    reviewComment: null,
-  } satisfies Partial<Run>;
-  // The index compares instants as text, which needs one format.
-  const startedAt = new Date(run.startedAt ?? Date.now()).toISOString();
-  return { ...defaults, ...run, id, ownerId, startedAt, revision: 0 };
 }
 
 function listAttachmentChanges({ references, views }: RunAttachments, changeId: string): AttachmentChange[] {

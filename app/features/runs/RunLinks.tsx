@@ -6,6 +6,7 @@ import { ListGroup } from '@/app/components/ListGroup';
 import { ListRow } from '@/app/components/ListRow';
 import { useRunPermissions } from '@/app/features/library/hooks';
 import { SubmitToRoomRow } from '@/app/features/rooms/SubmitToRoomRow';
+import { SendToWorkstationRow } from '@/app/features/streaming/SendToWorkstationRow';
 
 import type { LoadedRun } from './RunLoader';
 
@@ -30,6 +31,7 @@ export function RunLinks({ run }: LoadedRun): ReactElement {
           onPress={() => router.push(`/runs/${run.id}/reference`)}
         />
       )}
+      <SendToWorkstationRow runId={run.id} />
       <ListRow
         icon="sparkles-outline"
         title={t('actions.askAi')}

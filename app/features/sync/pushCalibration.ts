@@ -2,8 +2,9 @@ import { getMeshPath, getReferenceImagePath } from '@/app/features/library/paths
 import type { CalibrationRecord } from '@/app/features/library/storage/Library';
 import { unwrap } from '@/app/services/api/client';
 import { hasErrorKind } from '@/app/services/api/errors';
+import type { ChunkControl } from '@/app/services/api/uploadRequests';
 
-import { type ChunkControl, pushMedia } from './pushMedia';
+import { pushMedia } from './pushMedia';
 import type { Remote } from './remote';
 
 /** Whether the calibration is another user's, such as a room's anchor that this phone saved. */

@@ -1,6 +1,6 @@
 import { getRunVideoPath } from '@/app/features/library/paths';
-import { unwrap } from '@/app/services/api/client';
 import { RequestError } from '@/app/services/api/errors';
+import { type ChunkControl, type ChunkSource, uploadMedia } from '@/app/services/api/uploadRequests';
 
 import type { Remote } from './remote';
 
@@ -9,12 +9,6 @@ interface MediaFile {
   /** The run of a video, or the calibration of an image or mesh. */
   parentId: string;
   path: string;
-}
-
-export interface ChunkControl {
-  /** Checked before each chunk. */
-  shouldPause(): boolean;
-  onChunkSent(fraction: number): void | Promise<void>;
 }
 
 const CONTENT_TYPES = {
@@ -34,32 +28,12 @@ export async function pushMedia(
   const sizeBytes = await fileStore.getSize(path);
   if (!sizeBytes) throw new RequestError('storage', `File "${path}" is missing or empty`);
 
-  const body = { purpose, parentId, sizeBytes, contentType: CONTENT_TYPES[purpose] };
-  let status = await unwrap(remote.client.POST('/media', { body }));
-  const { key, chunkSizeBytes } = status;
-  const chunkCount = Math.ceil(sizeBytes / chunkSizeBytes);
-  for (const chunkIndex of status.missingChunkIndexes) {
-    if (control.shouldPause()) return null;
-    const offset = chunkIndex * chunkSizeBytes;
-    const chunk = await fileStore.readBytes(path, {
-      offset,
-      length: Math.min(chunkSizeBytes, sizeBytes - offset),
-    });
-    const sha256 = await remote.library.crypto.computeSha256(chunk);
-    status = await unwrap(
-      remote.transferClient.PUT('/media/{key}/chunks/{chunkIndex}', {
-        params: { path: { key, chunkIndex }, query: { sha256 } },
-        headers: { 'Content-Type': 'application/octet-stream' },
-        // OpenAPI types a binary body as a string, so the serializer supplies the bytes.
-        body: '',
-        bodySerializer: () => chunk,
-      }),
-    );
-    await control.onChunkSent(1 - status.missingChunkIndexes.length / chunkCount);
-  }
-  if (!status.isComplete)
-    throw new RequestError('server', `Media "${key}" is incomplete after its last chunk`);
-  return key;
+  const source: ChunkSource = {
+    sizeBytes,
+    readBytes: (range) => fileStore.readBytes(path, range),
+    computeSha256: remote.library.crypto.computeSha256,
+  };
+  return uploadMedia(remote, { purpose, parentId, contentType: CONTENT_TYPES[purpose] }, source, control);
 }
 
 export async function pushRunVideo(remote: Remote, runId: string, control: ChunkControl): Promise<void> {

@@ -2,7 +2,8 @@ import type { AttachmentChange, PendingUpload, RunRecord } from '@/app/features/
 import { unwrap } from '@/app/services/api/client';
 import { compressBody } from '@/app/services/api/compressedBody';
 import { hasErrorKind, RequestError, toApiError } from '@/app/services/api/errors';
-import { countBatches, fetchRun, type ServerRun, sliceBatch } from '@/app/services/api/runRequests';
+import { fetchRun } from '@/app/services/api/runRequests';
+import { uploadRunVersion } from '@/app/services/api/uploadRequests';
 import type { Run, RunTrack } from '@/types/run';
 
 import { pushCalibration } from './pushCalibration';
@@ -11,33 +12,6 @@ import { rebaseRecord, takeServerCopy } from './serverCopy';
 
 /** Bounds the rounds in which edits on this phone or elsewhere keep overtaking the upload. */
 const MAX_ROUND_COUNT = 10;
-
-async function sendVersion(
-  remote: Remote,
-  version: { uploadId: string; run: Run; track: RunTrack | null },
-  onProgress: ProgressListener,
-): Promise<ServerRun> {
-  const { uploadId, run, track } = version;
-  const path = { runId: run.id, uploadId };
-  const batchCount = track && countBatches(track);
-  let status = await unwrap(
-    remote.client.PUT('/runs/{runId}', { params: { path }, body: { uploadId, run, batchCount } }),
-  );
-  if (track && batchCount) {
-    for (const batchIndex of status.missingBatchIndexes) {
-      onProgress(1 - status.missingBatchIndexes.length / batchCount);
-      status = await unwrap(
-        remote.transferClient.PUT('/runs/{runId}/uploads/{uploadId}/batches/{batchIndex}', {
-          params: { path: { ...path, batchIndex } },
-          ...(await compressBody(sliceBatch(track, batchIndex))),
-        }),
-      );
-    }
-  }
-  if (!status.run)
-    throw new RequestError('server', `Upload "${uploadId}" is incomplete after its last batch`);
-  return status.run;
-}
 
 async function pushVersion(
   remote: Remote,
@@ -60,7 +34,7 @@ async function pushVersion(
 
   try {
     const version = { uploadId: upload.id, run, track: upload.includesTrack ? track : null };
-    const serverRun = await sendVersion(remote, version, onProgress);
+    const serverRun = await uploadRunVersion(remote, version, onProgress);
     await runs.update(run.id, (record) =>
       record.upload?.id === upload.id
         ? takeServerCopy(record, serverRun)

@@ -1,7 +1,7 @@
 export const workstation = {
   title: 'Viscope workstation',
   views: 'Views',
-  tabs: { twin: 'Twin', compare: 'Compare', classResults: 'Class results' },
+  tabs: { twin: 'Twin', compare: 'Compare', classResults: 'Class results', video: 'Video file' },
   openRun: 'Open a run',
   fullScreen: 'Full screen',
   menu: 'Menu',

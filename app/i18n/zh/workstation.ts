@@ -3,7 +3,7 @@ import type { workstation as english } from '../en/workstation';
 export const workstation: typeof english = {
   title: 'Viscope 工作站',
   views: '视图',
-  tabs: { twin: '数字孪生', compare: '对比', classResults: '班级结果' },
+  tabs: { twin: '数字孪生', compare: '对比', classResults: '班级结果', video: '视频文件' },
   openRun: '打开实验',
   fullScreen: '全屏',
   menu: '菜单',

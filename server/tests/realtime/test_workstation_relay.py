@@ -51,6 +51,14 @@ def test_a_phone_without_an_account_streams_to_the_workstation(
         assert screen.wait_for(message["type"]) == message | {"sender": sender}
 
 
+def test_a_frame_is_acknowledged_to_its_sender(
+    workstation: PairedWorkstation, phone: Socket
+) -> None:
+    phone.send(build_frame(workstation.id))
+
+    assert phone.wait_for("frame:received")["channelId"] == workstation.id
+
+
 def test_the_phone_learns_that_the_workstation_has_gone(
     workstation: PairedWorkstation, phone: Socket, screen: Socket
 ) -> None:

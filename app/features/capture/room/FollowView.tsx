@@ -8,6 +8,7 @@ import { showToast } from '@/app/components/toast';
 import { useConnectionStatus } from '@/app/features/rooms/RealtimeProvider';
 import type { CalibratedBase } from '@/app/features/setup/benchSlice';
 import { getRestoreHref } from '@/app/features/setup/runRoutes';
+import { WorkstationPill } from '@/app/features/streaming/WorkstationPill';
 import { useServices } from '@/app/services/ServicesProvider';
 import { useAppDispatch } from '@/app/store/hooks';
 import type { Conditions } from '@/types/parameters';
@@ -18,11 +19,12 @@ import { CapturePanel, type CaptureProblem } from '../CapturePanel';
 import { DropCounter } from '../SpeedCard';
 import { TrackingLayers } from '../TrackingLayers';
 import { useBaseProblem } from '../useBaseProblem';
+import { useCaptureObservers } from '../useCaptureObservers';
 import { useCaptureStatus, useDropTracker } from '../useDropTracker';
+import type { DropSource } from '../useRunPublisher';
 import { followDrop } from './followDrop';
 import { queueView } from './pendingViews';
 import { useIsAligned } from './useRoomProblem';
-import { type DropSource, useRoomPublisher } from './useRoomPublisher';
 
 /** How long this phone keeps looking for the ball after the recording phone has finished. */
 const END_TIMEOUT_MS = 3000;
@@ -63,7 +65,13 @@ export function FollowView({ room, base, conditions, run, onFinish }: FollowView
     }),
     [tracker, viewId],
   );
-  useRoomPublisher(room.myRole && room.id, source, { conditions, scaleMarks, followedRunId: runId });
+  const workstationStatus = useCaptureObservers(source, {
+    roomId: room.myRole && room.id,
+    calibrationId: base.calibrationId,
+    conditions,
+    scaleMarks,
+    followedRunId: runId,
+  });
 
   const followRun = useEffectEvent(async (followedRunId: string) => {
     try {
@@ -97,6 +105,7 @@ export function FollowView({ room, base, conditions, run, onFinish }: FollowView
     <>
       <TrackingLayers tracker={tracker}>
         <CameraPill icon="eye-outline" label={t('follow.pill')} />
+        <WorkstationPill status={workstationStatus} />
       </TrackingLayers>
       <CapturePanel
         conditions={conditions}

@@ -6,6 +6,7 @@ from viscope.realtime.client_messages import StreamMessage
 from viscope.realtime.connection import Connection
 from viscope.realtime.hub import Hub
 from viscope.realtime.live_stream import LiveStream
+from viscope.realtime.server_messages import FrameReceivedEvent
 from viscope.rooms.recording import (
     require_aligned_device,
     require_recording_role,
@@ -31,8 +32,11 @@ async def relay_message(hub: Hub, connection: Connection, message: StreamMessage
     text = f'{message.model_dump_json()[:-1]},"sender":{connection.sender_json}}}'
     lossy_stream: LossyStream | None = None
     match message.type:
-        case "pose" | "frame":
+        case "pose":
             lossy_stream = message.type
+        case "frame":
+            lossy_stream = message.type
+            connection.send(FrameReceivedEvent(channel_id=message.channel_id))
         case "mesh":
             lossy_stream = message.type
             _open_stream(connection, message).mesh_text = text

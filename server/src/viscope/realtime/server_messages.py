@@ -89,6 +89,12 @@ class FrameEvent(FrameMessage):
     sender: Sender
 
 
+class FrameReceivedEvent(ChannelEvent):
+    """Acknowledges one `frame` to its sender, which paces its frames by these."""
+
+    type: Literal["frame:received"] = "frame:received"
+
+
 class MeshEvent(MeshMessage):
     sender: Sender
 
@@ -131,6 +137,7 @@ ServerMessage = Annotated[
     | RunChangedEvent
     | PoseEvent
     | FrameEvent
+    | FrameReceivedEvent
     | MeshEvent
     | RunStateEvent
     | RunPointsEvent

@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useCamera } from '@/app/components/camera/CameraProvider';
-import { useRealtimeClient } from '@/app/features/rooms/RealtimeProvider';
+import type { RealtimeClient } from '@/app/services/realtime/RealtimeClient';
 import { RunPublisher } from '@/app/services/realtime/RunPublisher';
 import type { RunStatePayload } from '@/types/realtime';
 import type { KeyEvent } from '@/types/run';
 import type { Unsubscribe } from '@/types/spatialSession';
 
-import type { DropUpdate } from '../DropTracker';
+import type { DropUpdate } from './DropTracker';
 
 type IdentifiedUpdate = DropUpdate & { run: { id: string } | null };
 
@@ -15,21 +15,21 @@ export interface DropSource {
   subscribeToUpdates(listener: (update: IdentifiedUpdate) => void): Unsubscribe;
 }
 
-type DropDescription = Pick<RunStatePayload, 'conditions' | 'scaleMarks' | 'followedRunId'>;
+export type DropDescription = Pick<RunStatePayload, 'conditions' | 'scaleMarks' | 'followedRunId'>;
 
-/** Sends this phone's pose, run state and points to the room. A null `roomId` sends nothing. */
-export function useRoomPublisher(
-  roomId: string | null,
+/** Sends this phone's pose, run state and points. A null `client` or `channelId` sends nothing. */
+export function useRunPublisher(
+  client: RealtimeClient | null,
+  channelId: string | null,
   source: DropSource,
   description: DropDescription,
 ): void {
-  const client = useRealtimeClient();
   const camera = useCamera();
   const getDescription = useEffectEvent(() => description);
 
   useEffect(() => {
-    if (!client || roomId === null) return;
-    const publisher = new RunPublisher(client, roomId);
+    if (!client || channelId === null) return;
+    const publisher = new RunPublisher(client, channelId);
     let events: KeyEvent[] = [];
     const unsubscribe = source.subscribeToUpdates((update) => {
       const { status, run, points } = update;
@@ -43,5 +43,5 @@ export function useRoomPublisher(
       unsubscribe();
       publisher.close();
     };
-  }, [client, roomId, source, camera]);
+  }, [client, channelId, source, camera]);
 }

@@ -1,0 +1,1 @@
+export { WorkstationScreen as default } from '@/app/features/streaming/WorkstationScreen';
