@@ -37,6 +37,8 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
     await provide(async () => {
       const context = await browser.newContext();
       contexts.push(context);
+      // NetInfo prefers this API, whose events the headless shell omits; without it, it follows `online`.
+      await context.addInitScript('delete Navigator.prototype.connection');
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
       await setScenario(page, { serverUrl: server.url });
