@@ -120,6 +120,13 @@ export function RunArchive({
             onPress={() => changeCriteria({ includesRoomRuns: !criteria.includesRoomRuns })}
           />
         )}
+        {selectedIds && runs && runs.length > 0 && (
+          <Chip
+            icon="checkmark-done"
+            label={t('selection.all', { runCount: runs.length })}
+            onPress={() => onSelectionChange([...new Set([...selectedIds, ...runs.map(({ id }) => id)])])}
+          />
+        )}
       </View>
       {serverError ? (
         <Banner

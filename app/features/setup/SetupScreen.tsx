@@ -15,6 +15,7 @@ import { Screen } from '@/app/components/Screen';
 import { SkeletonList } from '@/app/components/Skeleton';
 import { Text } from '@/app/components/Text';
 import { useDiscardGuard } from '@/app/components/useDiscardGuard';
+import { GuideBanner } from '@/app/features/guide/GuideBanner';
 import { usePresets } from '@/app/features/library/hooks';
 import { useRoom } from '@/app/features/rooms/roomHooks';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
@@ -113,6 +114,7 @@ function SetupForm({ initialConditions }: { initialConditions: DefaultValues<Con
         <IconButton icon="help-circle-outline" label={t('openGuide')} onPress={() => router.push('/guide')} />
       }
     >
+      <GuideBanner />
       <ConditionsFields form={form} presets={presets} />
       {conditions && <FallForecast conditions={conditions} />}
     </Screen>

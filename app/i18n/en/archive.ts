@@ -33,6 +33,7 @@ export const archive = {
   },
   selection: {
     start: 'Select',
+    all: 'Select all {{runCount}}',
     hint: 'Select at least 2 runs: repeats, ball sizes or temperatures.',
     analyse: 'Analyse as a series',
     analyseCount: 'Analyse {{runCount}} runs as a series',

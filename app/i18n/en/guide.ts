@@ -1,6 +1,7 @@
 export const guide = {
   title: 'Set up your bench',
   subtitle: 'Five habits that make a good measurement',
+  offer: { title: 'First time at the bench?', action: 'Read the guide' },
   start: 'Set up the run',
   distanceLabel: '30–40 cm',
   topics: {

@@ -29,6 +29,7 @@ export const archive: typeof english = {
   },
   selection: {
     start: '选择',
+    all: '全选（{{runCount}}）',
     hint: '请至少选择 2 次实验：重复测量、不同球径或不同温度。',
     analyse: '作为系列分析',
     analyseCount: '将 {{runCount}} 次实验作为系列分析',

@@ -3,6 +3,7 @@ import type { guide as english } from '../en/guide';
 export const guide: typeof english = {
   title: '布置实验台',
   subtitle: '做好测量的五个要点',
+  offer: { title: '第一次做这个实验？', action: '查看指南' },
   start: '开始设置',
   distanceLabel: '30–40 厘米',
   topics: {
