@@ -23,6 +23,7 @@ jest.mock('expo', () => {
       name === 'SpatialSession' ? mockNativeSession : expo.requireNativeModule(name),
   };
 });
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
   Camera: { getCameraPermissionsAsync: async () => ({ granted: true }) },
