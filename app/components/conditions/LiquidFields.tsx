@@ -102,6 +102,7 @@ export function LiquidFields({ form, presets }: LiquidFieldsProps): ReactElement
 
 function OwnLiquidFields({ form, kind }: { form: ConditionsForm; kind: OwnLiquidKind }): ReactElement {
   const { t } = useTranslation(['setup', 'common']);
+  const format = useFormat();
   const getErrorText = useConditionsErrorText();
   return (
     <>
