@@ -99,8 +99,7 @@ export function SeriesSelectionView({
       />
       {outcome.kind === 'refused' ? (
         <Banner
-          tone="warning"
-          title={t('series.refused')}
+          {...(outcome.refusal !== 'tooFewRuns' && { tone: 'warning', title: t('series.refused') })}
           message={t(`series.refusals.${outcome.refusal}`)}
         />
       ) : (

@@ -110,7 +110,7 @@ export const report = {
     },
     refused: 'These runs cannot be pooled',
     refusals: {
-      tooFewRuns: 'Choose at least two runs that have a result.',
+      tooFewRuns: 'A series needs at least two runs with a result.',
       differentLiquids: 'They use different liquids. Untick runs until one liquid is left.',
       differentTemperatures:
         'Their temperatures differ by more than 1 °C. Untick the odd ones, or choose Temperatures.',

@@ -6,7 +6,6 @@ import { capture } from './capture';
 import { common } from './common';
 import { guide } from './guide';
 import { home } from './home';
-import { library } from './library';
 import { manage } from './manage';
 import { report } from './report';
 import { restore } from './restore';
@@ -29,7 +28,6 @@ export const en = {
   common,
   guide,
   home,
-  library,
   manage,
   report,
   restore,

@@ -104,7 +104,7 @@ export const report: typeof english = {
     },
     refused: '这些实验不能合并',
     refusals: {
-      tooFewRuns: '请至少选择两次已有结果的实验。',
+      tooFewRuns: '系列分析至少需要两次已有结果的实验。',
       differentLiquids: '它们使用了不同的液体。请取消勾选，只保留一种液体。',
       differentTemperatures: '它们的温度相差超过 1 °C。请取消勾选不同的实验，或选择“不同温度”。',
       differentBalls: '它们使用了不同的小球或量筒。请取消勾选不同的实验，或选择“不同直径”。',
