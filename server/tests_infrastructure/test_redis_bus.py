@@ -1,10 +1,13 @@
 """Two server processes that share a room through a private Redis."""
 
+import asyncio
 from collections.abc import Iterator
 from contextlib import ExitStack
 from dataclasses import dataclass
+from uuid import uuid4
 
 import pytest
+from anyio import create_task_group
 from redis import Redis
 from sqlalchemy import update
 from websockets.sync.client import connect
@@ -13,11 +16,12 @@ from tests.support.classroom import Classroom, create_classroom
 from tests.support.sockets import Socket
 from tests.support.workstations import create_workstation
 from viscope.database import get_current_time
+from viscope.realtime.bus_events import Broadcast, BusEvent
 from viscope.realtime.connection import CloseCode
 from viscope.realtime.models import Presence
-from viscope.realtime.redis_bus import REDIS_CHANNEL
+from viscope.realtime.redis_bus import REDIS_CHANNEL, RedisBus
 from viscope_dev.databases import open_migrated_database
-from viscope_dev.processes import wait_until
+from viscope_dev.processes import WAIT_TIMEOUT_SECONDS, wait_until
 from viscope_dev.realtime_payloads import (
     build_frame,
     build_pairing,
@@ -161,6 +165,37 @@ def test_what_happened_during_a_redis_outage_arrives_after_it(
         message = observer.receive()
         pending.discard((message["type"], message.get("startIndex")))
     assert classroom.get_detail()["onlineCount"] == 2
+
+
+def test_a_burst_beyond_the_output_limit_of_redis_arrives_whole() -> None:
+    """Redis disconnects a subscriber for which more than 32 MB are queued."""
+    broadcasts = [Broadcast(uuid4(), "x" * 100_000) for _ in range(400)]
+
+    async def exchange_burst(redis_url: str) -> list[BusEvent]:
+        sent: asyncio.Queue[BusEvent] = asyncio.Queue()
+        received: asyncio.Queue[BusEvent] = asyncio.Queue()
+        sender, receiver = (
+            RedisBus(redis_url, sent.put_nowait),
+            RedisBus(redis_url, received.put_nowait),
+        )
+        async with create_task_group() as tasks:
+            tasks.start_soon(receiver.run)
+            await received.get()  # Its own resynchronization.
+            tasks.start_soon(sender.run)
+            await received.get()  # The sender's.
+            for broadcast in broadcasts:
+                sender.publish(broadcast)
+            events = [await received.get()]
+            while isinstance(events[-1], Broadcast) and len(events) < len(broadcasts):
+                events.append(await received.get())
+            tasks.cancel_scope.cancel()
+        return events
+
+    with RedisProcess() as redis:
+        events = asyncio.run(asyncio.wait_for(exchange_burst(redis.url), WAIT_TIMEOUT_SECONDS))
+
+    assert len(events) == len(broadcasts)
+    assert events == broadcasts
 
 
 def test_the_clients_of_a_killed_process_go_offline(

@@ -1,4 +1,5 @@
 import asyncio
+from collections import deque
 from collections.abc import Hashable
 from uuid import uuid4
 
@@ -15,6 +16,8 @@ from viscope.realtime.bus_events import Broadcast, BusEvent, Resynchronization
 REDIS_CHANNEL = "viscope:events"
 RECONNECT_DELAY_S = 0.5
 MIN_BATCH_INTERVAL_S = 0.01
+# Redis disconnects a subscriber for which more than 32 MB are queued.
+MAX_BATCH_CHARACTERS = 1024 * 1024
 KEEPALIVE_INTERVAL_S = 2.0
 TIMEOUT_S = 6.0
 
@@ -34,9 +37,10 @@ class RedisBus:
         self._handle_event = handle_event
         self._origin_prefix = uuid4().bytes
         self._is_connected = False
-        self._pending_events: list[BusEvent] = []
+        self._pending_events: deque[BusEvent] = deque()
         self._latest_events: dict[Hashable, Broadcast] = {}
         self._has_pending_events = asyncio.Event()
+        self._has_echo = asyncio.Event()
 
     def publish(self, event: BusEvent) -> None:
         if self._is_connected:
@@ -55,13 +59,22 @@ class RedisBus:
             except* Exception as errors:
                 logger.warning("redis_bus_interrupted", error=repr(errors.exceptions[0]))
             self._is_connected = False
-            self._take_batch()
+            self._pending_events.clear()
+            self._latest_events.clear()
             await asyncio.sleep(RECONNECT_DELAY_S)
 
     def _take_batch(self) -> list[BusEvent]:
-        batch = [*self._pending_events, *self._latest_events.values()]
-        self._pending_events.clear()
+        batch: list[BusEvent] = []
+        character_count = 0
+        while self._pending_events and character_count < MAX_BATCH_CHARACTERS:
+            event = self._pending_events.popleft()
+            batch.append(event)
+            if isinstance(event, Broadcast):
+                character_count += len(event.text)
+        batch.extend(self._latest_events.values())
         self._latest_events.clear()
+        if not self._pending_events:
+            self._has_pending_events.clear()
         return batch
 
     async def _exchange_events(self) -> None:
@@ -83,22 +96,28 @@ class RedisBus:
                 tasks.create_task(self._receive_batches(subscription))
 
     async def _send_batches(self, client: Redis) -> None:
-        """Sends all that accumulated since the previous batch as one Redis message."""
+        """Sends a batch once the previous one has come back through the subscription.
+
+        A busy process thus sends no faster than it reads, and drops poses instead of queueing them.
+        """
         loop = asyncio.get_running_loop()
         while True:
             # An idle process sends empty batches, whose echo proves that its subscription works.
             keepalive = loop.call_later(KEEPALIVE_INTERVAL_S, self._has_pending_events.set)
             await self._has_pending_events.wait()
             keepalive.cancel()
-            self._has_pending_events.clear()
+            self._has_echo.clear()
             payload = self._origin_prefix + batch_adapter.dump_json(self._take_batch())
             await client.publish(REDIS_CHANNEL, payload)
             await asyncio.sleep(MIN_BATCH_INTERVAL_S)
+            await self._has_echo.wait()
 
     async def _receive_batches(self, subscription: PubSub) -> None:
         while True:
             payload = await self._receive_message(subscription)
-            if not payload.startswith(self._origin_prefix):
+            if payload.startswith(self._origin_prefix):
+                self._has_echo.set()
+            else:
                 for event in batch_adapter.validate_json(payload[len(self._origin_prefix) :]):
                     self._handle_event(event)
 
