@@ -13,6 +13,8 @@ const TILE_ROW_COUNT = 24;
 const MIN_GRADIENT = 8;
 /** A shift must lower the cost to this fraction of the unshifted one, so that noise does not slide along a wall. */
 const MAX_COST_RATIO = 0.9;
+/** Below this mean cost in both orientations the edges are in place, and the search is skipped. */
+const MAX_UNSHIFTED_COST = 0.3;
 /** Above this mean cost of an edge nothing matches, so the scene has left the search range. */
 const MAX_MATCH_COST = 0.75;
 const CHECK_INTERVAL_MS = 100;
@@ -39,6 +41,7 @@ interface Edge {
 export class CameraMotionMonitor {
   private readonly columnPx: number;
   private readonly stepPx: number;
+  private readonly edgesByOrientation: Edge[][];
   private readonly edges: Edge[];
   private readonly shifts: { tMs: number; shiftPx: number }[] = [];
 
@@ -46,7 +49,8 @@ export class CameraMotionMonitor {
   constructor(reference: LumaImage, { topPixel, bottomPixel }: ScaleHandles) {
     this.columnPx = Math.hypot(topPixel.x - bottomPixel.x, topPixel.y - bottomPixel.y);
     this.stepPx = Math.max(1, Math.round(STEP_FRACTION * this.columnPx));
-    this.edges = [true, false].flatMap((isVertical) => this.findEdges(reference, isVertical));
+    this.edgesByOrientation = [true, false].map((isVertical) => this.findEdges(reference, isVertical));
+    this.edges = this.edgesByOrientation.flat();
   }
 
   addFrame(tMs: number, luma: LumaImage): void {
@@ -92,9 +96,9 @@ export class CameraMotionMonitor {
   }
 
   /** Each edge adds at most 1, so that the ball, a hand or a reflection cannot outweigh the rest. */
-  private getCost(luma: LumaImage, shiftX: number, shiftY: number, maxCost: number): number {
+  private getCost(luma: LumaImage, edges: Edge[], shiftX: number, shiftY: number, maxCost: number): number {
     let cost = 0;
-    for (const { x, y, isVertical, gradient } of this.edges) {
+    for (const { x, y, isVertical, gradient } of edges) {
       cost += Math.min(
         1,
         Math.abs(this.getGradient(luma, x + shiftX, y + shiftY, isVertical) / gradient - 1),
@@ -105,12 +109,17 @@ export class CameraMotionMonitor {
   }
 
   private measureShiftPx(luma: LumaImage): number {
+    const isUnshifted = this.edgesByOrientation.every(
+      (edges) => this.getCost(luma, edges, 0, 0, Infinity) <= MAX_UNSHIFTED_COST * edges.length,
+    );
+    if (isUnshifted) return 0;
+
     const radiusPx = SEARCH_RADIUS_STEPS * this.stepPx;
-    let bestCost = MAX_COST_RATIO * this.getCost(luma, 0, 0, Infinity);
+    let bestCost = MAX_COST_RATIO * this.getCost(luma, this.edges, 0, 0, Infinity);
     let shiftPx = 0;
     for (let shiftY = -radiusPx; shiftY <= radiusPx; shiftY += this.stepPx) {
       for (let shiftX = -radiusPx; shiftX <= radiusPx; shiftX += this.stepPx) {
-        const cost = this.getCost(luma, shiftX, shiftY, bestCost);
+        const cost = this.getCost(luma, this.edges, shiftX, shiftY, bestCost);
         if (cost >= bestCost) continue;
         bestCost = cost;
         shiftPx = Math.hypot(shiftX, shiftY);

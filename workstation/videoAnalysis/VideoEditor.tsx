@@ -70,6 +70,7 @@ export function VideoEditor({ file, details, onClose }: VideoEditorProps): React
   });
   // A result belongs to the marks and values that it was computed from.
   const importedRun = JSON.stringify(latestRun?.plan) === JSON.stringify(plan) ? latestRun : null;
+  const positionText = `${format.number(positionMs / 1000, 2)} s`;
   const observations = sampleEvenly(importedRun?.track.observations ?? [], MAX_DRAWN_POINT_COUNT);
 
   function analyseVideo(): void {
@@ -107,11 +108,11 @@ export function VideoEditor({ file, details, onClose }: VideoEditorProps): React
           trackPixels={observations.map(({ pixel }) => pixel)}
         />
         <Text variant="caption" color="textMuted">
-          {`${t('position')} · ${format.duration(positionMs)}`}
+          {`${t('position')} · ${positionText}`}
         </Text>
         <Slider
           label={t('position')}
-          valueText={format.duration(positionMs)}
+          valueText={positionText}
           value={positionMs}
           min={0}
           max={durationMs}

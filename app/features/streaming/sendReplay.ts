@@ -4,7 +4,6 @@ import { loadCalibrationMesh } from '@/app/features/library/calibrationThunks';
 import { getRunVideoPath } from '@/app/features/library/paths';
 import { loadRun, loadRunAttachments, loadRunTrack } from '@/app/features/library/runThunks';
 import { type ApiClient, unwrap } from '@/app/services/api/client';
-import { compressBody } from '@/app/services/api/compressedBody';
 import { countBatches, sliceBatch } from '@/app/services/api/runRequests';
 import { sendMissingChunks, TRANSFER_TIMEOUT_MS } from '@/app/services/api/uploadRequests';
 import type { AppThunk } from '@/app/store/types';
@@ -23,7 +22,7 @@ interface SendControl {
   onProgress(progress: SendProgress): void;
 }
 
-/** Resolves to the replay's id. */
+/** Resolves to the replay's id. Bodies are not compressed, because the server takes gzip only from an account. */
 function sendTrack(client: ApiClient, runId: string, { signal, onProgress }: SendControl): AppThunk<string> {
   return async (dispatch, getState) => {
     const { syncState, syncProblem, syncNotice, hasPendingVideo, serverDetails, ...run } = await dispatch(
@@ -41,13 +40,13 @@ function sendTrack(client: ApiClient, runId: string, { signal, onProgress }: Sen
         : null,
       senderName: selectAccount(getState())?.displayName ?? '',
     };
-    const { replayId } = await unwrap(client.POST('/pairing/replays', { ...(await compressBody(content)) }));
+    const { replayId } = await unwrap(client.POST('/pairing/replays', { body: content }));
     for (let batchIndex = 0; batchIndex < batchCount && !signal.aborted; batchIndex++) {
       onProgress({ stage: 'track', fraction: (batchIndex + 1) / (batchCount + 1) });
       await unwrap(
         client.PUT('/pairing/replays/{replayId}/batches/{batchIndex}', {
           params: { path: { replayId, batchIndex } },
-          ...(await compressBody(sliceBatch(track, batchIndex))),
+          body: sliceBatch(track, batchIndex),
         }),
       );
     }

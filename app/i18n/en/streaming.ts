@@ -135,7 +135,7 @@ export const streaming = {
     cameraMoved: {
       title: 'The camera moved',
       message:
-        'The tube shifts by {{shift}} pixels in this video, so the speed cannot be measured. Film again from a tripod, or record in the app, which follows the phone’s movement.',
+        'The tube shifts by {{shift}} pixels or more in this video, so the speed cannot be measured. Film again from a tripod, or record in the app, which follows the phone’s movement.',
     },
     cameraDrifted: {
       title: 'The camera moved slightly',

@@ -106,7 +106,7 @@ export const streaming: typeof english = {
     cameraMoved: {
       title: '相机发生了移动',
       message:
-        '量筒在视频中偏移了 {{shift}} 像素，因此无法测量速度。请用三脚架重新拍摄，或在应用中录制，应用会跟踪手机的移动。',
+        '量筒在视频中至少偏移了 {{shift}} 像素，因此无法测量速度。请用三脚架重新拍摄，或在应用中录制，应用会跟踪手机的移动。',
     },
     cameraDrifted: {
       title: '相机有轻微移动',

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { openTab, useWithoutAccount as continueWithoutAccount } from './account';
+import { openTab, continueWithoutAccount } from './account';
 import type { TestServer } from './fixtures';
 import { getButton } from './measure';
 import { readPairingAddress, signInToWorkstation } from './workstation';

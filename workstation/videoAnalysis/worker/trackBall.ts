@@ -11,8 +11,7 @@ import { type TaskRequest, type TrackedVideo, VideoError } from '../videoTasks';
 import { LumaReader } from './LumaReader';
 import { openVideo } from './readVideo';
 
-/** In playback time. */
-const PROGRESS_INTERVAL_S = 0.1;
+const PROGRESS_INTERVAL_MS = 250;
 
 /** The part of the image that the detector reads, which a fixed camera never changes. */
 function getCropRegion(setup: DetectorSetup): Rectangle {
@@ -40,7 +39,7 @@ export async function trackBall(
   const detector = createVideoDetector(setup);
   const track: RunTrack = { observations: [], points: [], cameraPath: [] };
   const events: KeyEvent[] = [];
-  let reportedS = startS;
+  let reportedAtMs = performance.now();
   detector.arm();
   for await (const sample of sink.samples(startS)) {
     const { timestamp } = sample;
@@ -53,8 +52,8 @@ export async function trackBall(
     track.cameraPath.push({ tMs, pose: scaleMarks.pose, intrinsics: scaleMarks.intrinsics });
     events.push(...result.events);
     if (result.status === 'done') break;
-    if (timestamp - reportedS >= PROGRESS_INTERVAL_S) {
-      reportedS = timestamp;
+    if (performance.now() - reportedAtMs >= PROGRESS_INTERVAL_MS) {
+      reportedAtMs = performance.now();
       onProgress((timestamp - startS) / (endS - startS));
     }
   }

@@ -8,6 +8,7 @@ import { z } from 'zod';
 
 import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
+import { CodeScanner } from '@/app/components/camera/CodeScanner';
 import { useConfirm } from '@/app/components/ConfirmProvider';
 import { FormTextField } from '@/app/components/FormFields';
 import { ListGroup } from '@/app/components/ListGroup';
@@ -23,7 +24,6 @@ import { parseJoinCode, parseJoinLink } from '@/utils/formats/joinLink';
 
 import { roomsApi } from '../roomsApi';
 import { useSubmission } from '../useSubmission';
-import { CodeScanner } from './CodeScanner';
 import { planJoin } from './joinPlan';
 
 const ROLES: GuestRole[] = ['participant', 'observer'];
@@ -89,7 +89,11 @@ function JoinForm({ link }: { link: z.infer<typeof linkSchema> }): ReactElement 
         />
       }
     >
-      <CodeScanner onScan={applyTarget} />
+      <CodeScanner
+        parseCode={parseJoinLink}
+        otherCodeMessage={t('join.scanner.otherCode')}
+        onScan={applyTarget}
+      />
       <FormTextField
         control={control}
         name="code"
