@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   tabHeader: {
+    minHeight: 64,
     paddingLeft: spacing.lg,
     paddingRight: spacing.lg,
     paddingTop: spacing.md,

@@ -17,23 +17,23 @@ async function waitForPaint(page: Page) {
 /** A browser has no system text size, so this enlarges each text element; a `scale` of 1 restores them. */
 async function scaleText(page: Page, scale: number) {
   await page.evaluate((scale) => {
-    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
-    for (const element of elements.filter(
-      (element) => !/ionicons/i.test(getComputedStyle(element).fontFamily),
-    )) {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      element
-        .getAnimations()
-        .find(({ id }) => id === 'largeText')
-        ?.cancel();
-      if (scale !== 1) {
-        const factor = parseFloat(fontSize) >= 30 ? 1.3 : scale;
-        const keyframe = {
-          fontSize: `${parseFloat(fontSize) * factor}px`,
-          lineHeight: lineHeight === 'normal' ? lineHeight : `${parseFloat(lineHeight) * factor}px`,
-        };
-        element.animate([keyframe], { id: 'largeText', fill: 'forwards' });
-      }
+    for (const animation of document.getAnimations().filter(({ id }) => id === 'largeText'))
+      animation.cancel();
+    if (scale === 1) return;
+    const texts = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea')].map(
+      (element) => {
+        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+        return { element, fontFamily, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+      },
+    );
+    for (const { element, fontFamily, fontSize, lineHeight } of texts) {
+      if (/ionicons/i.test(fontFamily)) continue;
+      const factor = fontSize >= 30 ? 1.3 : scale;
+      const keyframe = {
+        fontSize: `${fontSize * factor}px`,
+        lineHeight: lineHeight ? `${lineHeight * factor}px` : 'normal',
+      };
+      element.animate([keyframe], { id: 'largeText', fill: 'forwards' });
     }
   }, scale);
 }
