@@ -55,7 +55,7 @@ test('long names, a wrong code and no connection', async ({ page, server, captur
   await captureScene('home-long-names');
   await page.context().setOffline(true);
   await openTab(page, 'Archive');
-  await getButton(page, 'Everyone’s').click();
+  await page.getByRole('checkbox', { name: 'Everyone’s' }).click();
   await getVisibleText(page, 'Needs connection').waitFor();
   await captureScene('archive-offline');
   await openTab(page, 'Settings');
