@@ -1,9 +1,14 @@
 import type { Vector3 } from './geometry';
 import type { TrackPoint } from './run';
 
+/** How a view's track fits the run's own; `unknown` when they share too few heights to tell. */
+export type ViewMatch = 'sameDrop' | 'mismatch' | 'unknown';
+
 export interface ViewResult {
   /** Null for the run's own view. */
   viewId: string | null;
+  /** Only `sameDrop` is triangulated, and `mismatch` is left out of the mean and the spread too. */
+  match: ViewMatch;
   /** From the run's own camera, around the tube. */
   angleDeg: number;
   /** Corrected for the triangulated offset when there is one; null means "Insufficient steady data". */

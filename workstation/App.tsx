@@ -1,17 +1,13 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { useColorScheme } from 'react-native';
 import { Provider } from 'react-redux';
-
-import { UiProviders } from '@/app/components/UiProviders';
-import { DEFAULT_UNITS } from '@/utils/units/scales';
 
 import { createSession, loadAccount } from './session/session';
 import { SignInPage } from './session/SignInPage';
+import { DisplayProviders } from './shell/DisplayPreferences';
 import { Shell } from './shell/Shell';
 import { createStore } from './store/store';
 
 export function App(): ReactElement {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [account, setAccount] = useState(loadAccount);
   // A store lasts for one sign-in, so the next user of a shared PC sees nothing of it.
   const store = useMemo(
@@ -20,7 +16,7 @@ export function App(): ReactElement {
   );
 
   return (
-    <UiProviders scheme={scheme} units={DEFAULT_UNITS}>
+    <DisplayProviders>
       {store ? (
         <Provider store={store}>
           <Shell />
@@ -28,6 +24,6 @@ export function App(): ReactElement {
       ) : (
         <SignInPage onSignedIn={setAccount} />
       )}
-    </UiProviders>
+    </DisplayProviders>
   );
 }

@@ -1,10 +1,10 @@
 import type { Analysis } from '@/types/analysis';
 import type { Run, RunTrack, RunView, TrackPoint } from '@/types/run';
 import { locateObservations } from '@/utils/geometry/locate';
-import { triangulateAxisOffset } from '@/utils/geometry/triangulation';
 
 import { analyseFit, analysePoints, type AnalysisOptions } from './analysePoints';
 import { fitManualTiming } from './manualFit';
+import { triangulateMatchingViews } from './matchViews';
 
 export type AnalysableRun = Pick<
   Run,
@@ -37,7 +37,7 @@ export function analyseRun(
   const conditions = { params, liquid };
   const axisOffset =
     scaleMarks &&
-    triangulateAxisOffset([{ scaleMarks, observations: track.observations }, ...views], conditions);
+    triangulateMatchingViews({ scaleMarks, observations: track.observations }, views, conditions);
   const viewing = scaleMarks && {
     scaleMarks,
     hasSecondView: axisOffset !== null,

@@ -74,3 +74,38 @@ test("corrects the run's velocity and warns of the offset that one view cannot s
   expect(triangulated.vTerminal / SPEED).toBeCloseTo(1, 3);
   expect(triangulated.warnings).toContain('ballOffAxis');
 });
+
+describe('a view of another drop', () => {
+  function createSlowedView(timeScale: number): RunView {
+    const view = createView(90);
+    return {
+      ...view,
+      observations: view.observations.map((item) => ({ ...item, tMs: item.tMs * timeScale })),
+    };
+  }
+
+  test.each([0.5, 0.92, 1.08, 2])(
+    'leaves the result unchanged when it takes %d times as long',
+    (timeScale) => {
+      expect(analyseRun(RUN, TRACK, [createSlowedView(timeScale)])).toEqual(analyseRun(RUN, TRACK));
+    },
+  );
+
+  test('is listed with its velocity, outside the agreement of the other views', () => {
+    const comparison = compareViews(RUN, TRACK, [createSlowedView(2), createView(-70)])!;
+    expect(comparison.views.map(({ match }) => match)).toEqual(['sameDrop', 'mismatch', 'sameDrop']);
+    expect(comparison.views[1].vTerminal).toBeCloseTo(SPEED / 2, 3);
+    expect(comparison).toMatchObject({ isOffAxis: true, relativeSpread: expect.closeTo(0, 3) });
+  });
+
+  test('is not confused with a scale that is 2 % off', () => {
+    expect(compareViews(RUN, TRACK, [createSlowedView(1.02)])!.axisOffset).not.toBeNull();
+  });
+});
+
+test('does not triangulate a view that shares no heights with the run', () => {
+  const view = createView(90);
+  const track = { observations: TRACK.observations.slice(0, 25) };
+  const comparison = compareViews(RUN, track, [{ ...view, observations: view.observations.slice(30) }])!;
+  expect(comparison).toMatchObject({ axisOffset: null, views: [{}, { match: 'unknown' }] });
+});

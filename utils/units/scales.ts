@@ -8,6 +8,8 @@ export interface UnitScale {
 
 export type UnitScales = Record<'viscosity' | 'length' | 'speed', UnitScale>;
 
+export const VISCOSITY_UNITS = ['Pa·s', 'mPa·s', 'cP'] as const;
+export const LENGTH_UNITS = ['mm', 'cm', 'm'] as const;
 export const DEFAULT_UNITS: Units = { viscosityUnit: 'Pa·s', lengthUnit: 'mm' };
 
 export const UNITS_PER_PASCAL_SECOND: Record<ViscosityUnit, number> = { 'Pa·s': 1, 'mPa·s': 1000, cP: 1000 };

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,6 +21,7 @@ import { TwinScene } from '../twin/TwinScene';
 import { VideoPanel } from '../twin/VideoPanel';
 import { estimateRunningResult, measureSpeed } from './liveResult';
 import { phoneChosen, type PhoneStream, selectOnlineStreams } from './liveSlice';
+import { useLiveReference } from './useLiveReference';
 
 const NO_CAMERA_PATH: CameraSample[] = [];
 const STATUS_TONES: Record<CaptureStatus, Tone> = {
@@ -66,6 +67,9 @@ export function LiveTwin({ stream, run }: LiveTwinProps): ReactElement {
   const format = useFormat();
   const dispatch = useWorkstationDispatch();
   const onlineStreams = useWorkstationSelector(selectOnlineStreams);
+  const reference = useLiveReference(run);
+  const [isReferenceVisible, setIsReferenceVisible] = useState(true);
+  const overlay = isReferenceVisible ? reference : undefined;
   const { mesh, jpegBase64 } = stream;
   const { points } = run;
   const isOnline = onlineStreams.includes(stream);
@@ -90,6 +94,14 @@ export function LiveTwin({ stream, run }: LiveTwinProps): ReactElement {
       <Stack flex>
         <Text color="textMuted">{t('live.pointCount', { count: points.length })}</Text>
       </Stack>
+      {reference && (
+        <Chip
+          icon="git-compare-outline"
+          label={reference.label}
+          isSelected={isReferenceVisible}
+          onPress={() => setIsReferenceVisible(!isReferenceVisible)}
+        />
+      )}
       {isChoiceOffered &&
         onlineStreams.map((phone, index) => (
           <Chip
@@ -123,14 +135,14 @@ export function LiveTwin({ stream, run }: LiveTwinProps): ReactElement {
     <TwinLayout
       scene={
         <TwinScene
-          {...{ points, mesh, cursorMs, phones }}
+          {...{ points, mesh, cursorMs, overlay, phones }}
           run={{ ...run.conditions, scaleMarks: run.scaleMarks }}
           cameraPath={NO_CAMERA_PATH}
         />
       }
       controls={controls}
       summary={summary}
-      chart={{ points, events: run.events, originMs: startMs }}
+      chart={{ points, events: run.events, originMs: startMs, overlay }}
     />
   );
 }

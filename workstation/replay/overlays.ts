@@ -1,14 +1,12 @@
 import type { ReferenceValues } from '@/types/analysis';
-import type { TrackPoint } from '@/types/run';
+import type { KeyEvent, TrackPoint } from '@/types/run';
 import { alignAtEntry, getMeasuredTrajectory } from '@/utils/analysis/comparison';
 import { MIN_CONFIDENCE } from '@/utils/analysis/samples';
 
 import type { Recording } from './fetchRecording';
 
-type Fall = Pick<Recording, 'run'> & { track: Pick<Recording['track'], 'points'> };
-
 /** A run in the form of a reference; null for a run without a result. */
-export function convertRunToReference({ run, track }: Fall): ReferenceValues | null {
+export function convertRunToReference({ run, track }: Recording): ReferenceValues | null {
   if (!run.analysis) return null;
   const { vTerminal, viscosityPaS, reynolds } = run.analysis;
   return { vTerminal, viscosityPaS, reynolds, trajectory: getMeasuredTrajectory(track.points, run.events) };
@@ -17,10 +15,11 @@ export function convertRunToReference({ run, track }: Fall): ReferenceValues | n
 /** `trajectory` on the tube's axis and on the run's clock, so that both balls start together. */
 export function createOverlayPoints(
   trajectory: ReferenceValues['trajectory'],
-  { run, track }: Fall,
+  points: TrackPoint[],
+  events: KeyEvent[],
 ): TrackPoint[] {
-  const measured = getMeasuredTrajectory(track.points, run.events);
-  const lastPoint = track.points.findLast(({ confidence }) => confidence >= MIN_CONFIDENCE);
+  const measured = getMeasuredTrajectory(points, events);
+  const lastPoint = points.findLast(({ confidence }) => confidence >= MIN_CONFIDENCE);
   const lastMeasured = measured.at(-1);
   if (!lastPoint || !lastMeasured) return [];
   const entryMs = lastPoint.tMs - lastMeasured.tMs;

@@ -34,11 +34,13 @@ export function useOverlay(recording: Recording): OverlayChoice {
   const { currentData: secondRecording, error } = serverApi.useGetRecordingQuery(secondSource ?? skipToken);
 
   const overlays = useMemo(() => {
+    const alignTrajectory = (trajectory: ReferenceValues['trajectory']): TrackPoint[] =>
+      createOverlayPoints(trajectory, recording.track.points, recording.run.events);
     const createOverlay = (id: string, label: string, values: ReferenceValues): Overlay => ({
       id,
       label,
       values,
-      points: createOverlayPoints(values.trajectory, recording),
+      points: alignTrajectory(values.trajectory),
     });
     const candidates = recording.references
       .filter(({ kind }) => kind === 'imported')
@@ -53,7 +55,7 @@ export function useOverlay(recording: Recording): OverlayChoice {
         id: 'secondRun',
         label: t('runName', { code: run.displayCode }),
         values: convertRunToReference(secondRecording),
-        points: createOverlayPoints(getMeasuredTrajectory(track.points, run.events), recording),
+        points: alignTrajectory(getMeasuredTrajectory(track.points, run.events)),
       });
     }
     return candidates;

@@ -13,15 +13,19 @@ import { toApiError } from '@/app/services/api/errors';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
 import type { Account } from '@/types/account';
+import { isSafeForTokens } from '@/utils/formats/privateNetwork';
 
 import { requestSignInCode, SERVER_URL, verifySignInCode } from './session';
 
 /** In `operatorCode` the server cannot send mail, so its operator issues the code. */
 type Step = 'email' | 'mailedCode' | 'operatorCode';
 
-export function SignInPage({ onSignedIn }: { onSignedIn(account: Account): void }): ReactElement {
+interface SignInProps {
+  onSignedIn(account: Account): void;
+}
+
+function SignInSteps({ onSignedIn }: SignInProps): ReactElement {
   const { t, i18n } = useTranslation(['workstation', 'account', 'common']);
-  const { colors } = useTheme();
   const [email, setEmail] = useState('');
   const [step, setStep] = useState<Step>('email');
 
@@ -37,6 +41,49 @@ export function SignInPage({ onSignedIn }: { onSignedIn(account: Account): void 
   }
 
   return (
+    <>
+      {step === 'email' && <Text color="textMuted">{t('signIn.tagline')}</Text>}
+      {step === 'mailedCode' && <Text color="textMuted">{t('account:code.message', { email })}</Text>}
+      {step === 'operatorCode' && (
+        <Banner
+          tone="warning"
+          title={t('signIn.noMailTitle')}
+          message={t('signIn.noMailMessage', { email })}
+        />
+      )}
+      {!window.isSecureContext && (
+        <Banner tone="warning" title={t('signIn.insecureTitle')} message={t('signIn.insecureMessage')} />
+      )}
+      {step === 'email' ? (
+        <EmailForm
+          initialTarget={{ email, serverUrl: SERVER_URL }}
+          onSubmit={(target) => sendCode(target.email)}
+        />
+      ) : (
+        <>
+          <CodeForm
+            onVerify={async (code) => onSignedIn(await verifySignInCode(email, code))}
+            onResend={() => sendCode(email)}
+          />
+          <Button
+            isCompact
+            variant="ghost"
+            label={t('common:actions.back')}
+            onPress={() => setStep('email')}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+export function SignInPage({ onSignedIn }: SignInProps): ReactElement {
+  const { t } = useTranslation('workstation');
+  const { colors } = useTheme();
+  // The page counts as much as the API: a script that was altered in transit could read the tokens.
+  const isAllowed = [window.location.href, SERVER_URL].every(isSafeForTokens);
+
+  return (
     <ScrollView
       role="main"
       style={{ backgroundColor: colors.background }}
@@ -47,36 +94,10 @@ export function SignInPage({ onSignedIn }: { onSignedIn(account: Account): void 
         <Text role="heading" variant="largeTitle">
           {t('title')}
         </Text>
-        {step === 'email' && <Text color="textMuted">{t('signIn.tagline')}</Text>}
-        {step === 'mailedCode' && <Text color="textMuted">{t('account:code.message', { email })}</Text>}
-        {step === 'operatorCode' && (
-          <Banner
-            tone="warning"
-            title={t('signIn.noMailTitle')}
-            message={t('signIn.noMailMessage', { email })}
-          />
-        )}
-        {!window.isSecureContext && (
-          <Banner tone="warning" title={t('signIn.insecureTitle')} message={t('signIn.insecureMessage')} />
-        )}
-        {step === 'email' ? (
-          <EmailForm
-            initialTarget={{ email, serverUrl: SERVER_URL }}
-            onSubmit={(target) => sendCode(target.email)}
-          />
+        {isAllowed ? (
+          <SignInSteps onSignedIn={onSignedIn} />
         ) : (
-          <>
-            <CodeForm
-              onVerify={async (code) => onSignedIn(await verifySignInCode(email, code))}
-              onResend={() => sendCode(email)}
-            />
-            <Button
-              isCompact
-              variant="ghost"
-              label={t('common:actions.back')}
-              onPress={() => setStep('email')}
-            />
-          </>
+          <Banner tone="danger" title={t('signIn.refusedTitle')} message={t('signIn.refusedMessage')} />
         )}
       </Card>
     </ScrollView>

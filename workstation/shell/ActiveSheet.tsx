@@ -11,10 +11,11 @@ import { signOut } from '../pairing/pairingRequests';
 import { RunPickerSheet } from '../replay/RunPickerSheet';
 import { useSession, useWorkstationDispatch, useWorkstationSelector } from '../store/hooks';
 import { recordingOpened, secondRunChosen, sheetChanged } from '../store/viewSlice';
+import { DisplaySheet } from './DisplayPreferences';
 import { ShortcutsSheet } from './ShortcutsSheet';
 
 function AccountMenu({ onClose }: { onClose(): void }): ReactElement {
-  const { t, i18n } = useTranslation('workstation');
+  const { t } = useTranslation(['workstation', 'settings']);
   const dispatch = useWorkstationDispatch();
   const confirm = useConfirm();
   const { email } = useSession().account;
@@ -41,9 +42,9 @@ function AccountMenu({ onClose }: { onClose(): void }): ReactElement {
           onPress: () => dispatch(sheetChanged('shortcuts')),
         },
         {
-          label: t('otherLanguage'),
+          label: t('settings:display.title'),
           icon: 'language-outline',
-          onPress: () => i18n.changeLanguage(i18n.language === 'zh' ? 'en' : 'zh'),
+          onPress: () => dispatch(sheetChanged('display')),
         },
         { label: t('signOut.action'), icon: 'log-out-outline', isDestructive: true, onPress: confirmSignOut },
       ]}
@@ -84,6 +85,8 @@ export function ActiveSheet(): ReactElement | null {
       return <FollowRoomSheet onClose={close} />;
     case 'menu':
       return <AccountMenu onClose={close} />;
+    case 'display':
+      return <DisplaySheet onClose={close} />;
     case 'shortcuts':
       return <ShortcutsSheet onClose={close} />;
     case null:

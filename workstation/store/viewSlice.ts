@@ -7,7 +7,8 @@ export type Tab = (typeof TABS)[number];
 export type RecordingSource =
   { kind: 'archive'; runId: string } | { kind: 'sent'; workstationId: string; replayId: string };
 
-export type SheetName = 'openRun' | 'overlayRun' | 'pairing' | 'followRoom' | 'menu' | 'shortcuts';
+export type SheetName =
+  'openRun' | 'overlayRun' | 'pairing' | 'followRoom' | 'menu' | 'display' | 'shortcuts';
 
 interface ViewState {
   tab: Tab;

@@ -7,8 +7,8 @@ import { useQualityText } from '@/app/features/calibration/QualityMeter';
 import { useFormat } from '@/app/i18n/useFormat';
 import type { RestoreOutcome } from '@/types/restore';
 import { MIN_EXACT_CONFIDENCE } from '@/utils/vision/restore/restoreCalibration';
+import { BENCH_REASONS } from '@/utils/vision/restore/restoreReasons';
 
-const BENCH_REASONS = ['benchFeatureless', 'benchDiffers', 'matchAmbiguous'] as const;
 /** Within this factor the light has changed in direction rather than in strength. */
 const NOTICEABLE_BRIGHTNESS_RATIO = 1.15;
 

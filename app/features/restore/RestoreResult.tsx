@@ -19,6 +19,7 @@ import { roomsApi } from '@/app/features/rooms/roomsApi';
 import { getWatchHref } from '@/app/features/setup/runRoutes';
 import { useErrorToast } from '@/app/services/api/useErrorMessage';
 import type { RoomDetail, SharedAnchor } from '@/types/room';
+import { isHeadingKnown } from '@/utils/vision/restore/restoreReasons';
 
 import { AnchoredImage } from './AnchoredImage';
 import { RestoreChecks } from './RestoreChecks';
@@ -55,19 +56,20 @@ export function RestoreResult(props: RestoreResultProps): ReactElement {
   const isExact = outcome.result === 'exact';
   const isAligned = isExact || restoreState?.resolution === 'hostConfirmed';
   const isHost = room.myRole === 'host';
+  const isConfirmable = isHeadingKnown(outcome.reasons);
   const alignment = isExact ? 'exact' : 'confirmed';
 
   const footer = isAligned ? (
     <Button label={t('setScale')} onPress={onContinue} />
   ) : (
     <>
-      {!isHost && (
+      {!(isHost && isConfirmable) && (
         <Text variant="caption" color="textMuted" align="center">
-          {t('waitingForHost')}
+          {t(isConfirmable ? 'waitingForHost' : 'headingUnknown')}
         </Text>
       )}
       <ButtonRow>
-        {isHost && restoreState && (
+        {isHost && isConfirmable && restoreState && (
           <Button
             variant="secondary"
             label={t('confirmAsHost')}

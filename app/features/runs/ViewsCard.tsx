@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/app/components/Banner';
 import { Card } from '@/app/components/Card';
 import { LabelledValues } from '@/app/components/LabelledValues';
 import { SectionHeader } from '@/app/components/SectionHeader';
@@ -26,6 +27,7 @@ export function ViewsCard({ run, track, attachments }: LoadedRun): ReactElement 
         : `${t('views.otherPhone', { number: index + 1 })} · ${format.number(angleDeg, 0)}°`,
     value: vTerminal === null ? t('common:results.insufficientData') : format.speed(vTerminal),
   }));
+  const mismatchedNumbers = views.flatMap(({ match }, index) => (match === 'mismatch' ? index + 1 : []));
   if (relativeSpread !== null)
     items.push({ label: t('views.agreement'), value: format.percent(relativeSpread) });
   if (axisOffset)
@@ -36,7 +38,10 @@ export function ViewsCard({ run, track, attachments }: LoadedRun): ReactElement 
       <SectionHeader title={t('views.title')} />
       <Card>
         <LabelledValues items={items} />
-        {axisOffset === null && (
+        {mismatchedNumbers.map((number) => (
+          <Banner key={number} tone="warning" message={t('views.mismatch', { number })} />
+        ))}
+        {axisOffset === null && mismatchedNumbers.length === 0 && (
           <Text variant="caption" color="textMuted">
             {t('views.tooClose')}
           </Text>

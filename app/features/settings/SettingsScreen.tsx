@@ -10,19 +10,14 @@ import { SelectRow } from '@/app/components/SelectRow';
 import { selectAccount } from '@/app/features/account/accountSlice';
 import { SessionExpiredBanner } from '@/app/features/account/SessionExpiredBanner';
 import { PendingUploadsButton } from '@/app/features/sync/PendingUploadsButton';
+import { LANGUAGES } from '@/app/i18n/languages';
 import { useErrorToast } from '@/app/services/api/useErrorMessage';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
+import { LENGTH_UNITS, VISCOSITY_UNITS } from '@/utils/units/scales';
 
 import { AccountActions } from './AccountActions';
 import { AccountSection } from './AccountSection';
-import {
-  LANGUAGES,
-  LENGTH_UNITS,
-  selectSettings,
-  type Settings,
-  THEMES,
-  VISCOSITY_UNITS,
-} from './settingsSlice';
+import { selectSettings, type Settings, THEMES } from './settingsSlice';
 import { StorageSection } from './StorageSection';
 import { updateSettings } from './updateSettings';
 

@@ -1,10 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { LANGUAGES } from '@/app/i18n/languages';
+import { LENGTH_UNITS, VISCOSITY_UNITS } from '@/utils/units/scales';
+
 export const THEMES = ['system', 'light', 'dark'] as const;
-export const LANGUAGES = ['system', 'en', 'zh'] as const;
-export const VISCOSITY_UNITS = ['Pa·s', 'mPa·s', 'cP'] as const;
-export const LENGTH_UNITS = ['mm', 'cm', 'm'] as const;
 export const VIDEO_UPLOAD_POLICIES = ['always', 'wifi', 'manual'] as const;
 
 /** Each field has its own default, so a field that a release adds leaves the stored ones intact. */

@@ -49,6 +49,7 @@ export const restore = {
   recalibrate: 'Re-calibrate',
   confirmAsHost: 'Confirm as host',
   setScale: 'Set the scale',
+  headingUnknown: 'This phone could not find the room’s direction. Re-calibrate it by hand.',
   waitingForHost: 'Re-calibrate by hand, or wait here for the host to confirm.',
   options: {
     retry: 'Check again',

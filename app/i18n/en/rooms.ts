@@ -168,6 +168,7 @@ export const rooms = {
     message: 'Confidence {{confidence}}. Confirm only if the cylinder stands where it did.',
     saved: 'Saved',
     now: 'Now',
+    headingUnknown: 'Their phone has no direction for you to confirm. Ask them to tap “Re-calibrate”.',
     confirm: 'Confirm restore',
     reasons: {
       benchFeatureless: 'The bench has too little pattern.',

@@ -81,6 +81,8 @@ export const runs = {
     otherPhone: 'View {{number}}',
     agreement: 'The views agree within',
     offset: 'Offset from the axis',
+    mismatch:
+      'View {{number}} does not match this drop, so the result leaves it out. It shows another drop, or one of the phones has the wrong scale.',
     tooClose: 'Views at least 30° apart also locate the ball in depth.',
   },
   edit: { intro: 'The ball’s positions and the result are worked out again from the raw observations.' },

@@ -5,7 +5,6 @@ export const workstation = {
   openRun: 'Open a run',
   fullScreen: 'Full screen',
   menu: 'Menu',
-  otherLanguage: '简体中文',
   runName: 'Run {{code}}',
   phoneNumber: 'Phone {{number}}',
   playbackSpeed: 'Playback speed',
@@ -15,6 +14,9 @@ export const workstation = {
     noMailTitle: 'This server could not send the email',
     noMailMessage:
       'Ask its operator to run “python -m viscope issue-code {{email}}”, then enter the code here.',
+    refusedTitle: 'Signing in here needs HTTPS',
+    refusedMessage:
+      'This connection is not encrypted, and its address is not on a private network. Open this page over HTTPS, or by the server’s address on the lab’s network, such as 192.168.1.20.',
     insecureTitle: 'This connection is not encrypted',
     insecureMessage:
       'Others on this network could read your sign-in. Open this page over HTTPS, or as localhost on the server’s own PC.',

@@ -51,6 +51,7 @@ export const restore: typeof english = {
   recalibrate: '重新标定',
   confirmAsHost: '以主持人身份确认',
   setScale: '设定标尺',
+  headingUnknown: '这部手机未能确定房间的方向，请手动重新标定。',
   waitingForHost: '请手动重新标定，或在此等待主持人确认。',
   options: {
     retry: '重新检查',

@@ -157,6 +157,7 @@ export const rooms: typeof english = {
     message: '置信度 {{confidence}}。请仅在量筒位置未变时确认。',
     saved: '已保存',
     now: '现在',
+    headingUnknown: '对方的手机没有可供确认的方向，请让对方点按“重新标定”。',
     confirm: '确认恢复',
     reasons: {
       benchFeatureless: '台面纹理太少。',

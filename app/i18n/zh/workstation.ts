@@ -7,7 +7,6 @@ export const workstation: typeof english = {
   openRun: '打开实验',
   fullScreen: '全屏',
   menu: '菜单',
-  otherLanguage: 'English',
   runName: '实验 {{code}}',
   phoneNumber: '手机 {{number}}',
   playbackSpeed: '播放速度',
@@ -16,6 +15,9 @@ export const workstation: typeof english = {
     tagline: '以三维方式实时观看落球、回放，并审核全班的结果。',
     noMailTitle: '服务器未能发送邮件',
     noMailMessage: '请让服务器管理员运行“python -m viscope issue-code {{email}}”，然后在此输入验证码。',
+    refusedTitle: '在此登录需要 HTTPS',
+    refusedMessage:
+      '当前连接未加密，且地址不属于专用网络。请通过 HTTPS 打开本页，或使用服务器在实验室网络中的地址，例如 192.168.1.20。',
     insecureTitle: '当前连接未加密',
     insecureMessage:
       '同一网络中的其他人可能读取你的登录信息。请通过 HTTPS 打开本页，或在服务器所在的电脑上用 localhost 打开。',

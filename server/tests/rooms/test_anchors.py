@@ -1,6 +1,8 @@
 from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
+import pytest
+
 from tests.support.classroom import Classroom, Json, read_json, upload_calibration
 from viscope_dev.payloads import build_conditions
 from viscope_dev.realtime_payloads import DEVICE_ID, JPEG_BASE64
@@ -117,6 +119,15 @@ def test_a_failed_restore_cannot_be_confirmed(classroom: Classroom) -> None:
     path = report_doubt(classroom, result="failed")
 
     assert classroom.request(classroom.host, "POST", f"{path}/confirmation").status_code == 409
+
+
+@pytest.mark.parametrize("reason", ["benchFeatureless", "benchDiffers", "matchAmbiguous"])
+def test_an_unrecognised_bench_cannot_be_confirmed(classroom: Classroom, reason: str) -> None:
+    classroom.submit_anchor(classroom.host)
+    path = report_doubt(classroom, reasons=[reason, "lightingChanged"])
+
+    assert classroom.request(classroom.host, "POST", f"{path}/confirmation").status_code == 409
+    assert classroom.arm(classroom.participant).json()["code"] == "not_aligned"
 
 
 def test_the_host_sees_what_the_device_saw(classroom: Classroom) -> None:

@@ -6,6 +6,7 @@ import { useReferenceImageUri } from '@/app/features/library/hooks';
 import { useFormat } from '@/app/i18n/useFormat';
 import type { RestoreReason } from '@/types/restore';
 import type { DeviceRestoreState, RoomDetail, SharedAnchor } from '@/types/room';
+import { BENCH_REASONS, isHeadingKnown } from '@/utils/vision/restore/restoreReasons';
 
 import { roomsApi } from '../roomsApi';
 import { useRequest } from '../useRequest';
@@ -13,13 +14,7 @@ import { ApprovalCard } from './ApprovalCard';
 
 const { approveAnchorProposal, discardAnchorProposal, confirmRestore } = roomsApi.endpoints;
 
-const RESTORE_REASONS: RestoreReason[] = [
-  'benchFeatureless',
-  'benchDiffers',
-  'matchAmbiguous',
-  'cylinderMoved',
-  'lightingChanged',
-];
+const RESTORE_REASONS: RestoreReason[] = [...BENCH_REASONS, 'cylinderMoved', 'lightingChanged'];
 
 interface ApprovalProps {
   roomId: string;
@@ -71,12 +66,15 @@ function RestoreConfirmationCard({
   const target = { roomId, stateId: state.id };
   const jpegBase64 = roomsApi.useGetRestoreImageQuery(target).currentData?.jpegBase64;
   const reasons = RESTORE_REASONS.filter((reason) => state.reasons.includes(reason));
+  const isConfirmable = isHeadingKnown(reasons);
   return (
     <ApprovalCard
       title={t('approval.title', { name: state.user.displayName || t('members.unnamed') })}
       message={[
         ...reasons.map((reason) => t(`approval.reasons.${reason}`)),
-        t('approval.message', { confidence: format.number(state.confidence, 2) }),
+        isConfirmable
+          ? t('approval.message', { confidence: format.number(state.confidence, 2) })
+          : t('approval.headingUnknown'),
       ].join(' ')}
       images={[
         { label: t('approval.saved'), uri: savedImageUri },
@@ -85,6 +83,7 @@ function RestoreConfirmationCard({
     >
       <Button
         label={t('approval.confirm')}
+        disabled={!isConfirmable}
         isLoading={isPending}
         onPress={() => send(confirmRestore.initiate(target))}
       />

@@ -10,6 +10,8 @@ from viscope.rooms.schemas import RestoreReport
 from viscope.rooms.service import lock_joined_room
 
 MAX_DEVICES_PER_MEMBER = 5
+# The bench was not recognised, so the device's placement has an arbitrary heading.
+BENCH_REASONS = frozenset({"benchFeatureless", "benchDiffers", "matchAmbiguous"})
 
 
 def report_restore(session: Session, user_id: UUID, room_id: UUID, report: RestoreReport) -> None:
@@ -60,4 +62,9 @@ def confirm_restore(state: RestoreState) -> None:
         return
     if state.result == "failed":
         raise ConflictError(f"Restore state {state.id} failed and has no placement to confirm")
+    if not BENCH_REASONS.isdisjoint(state.reasons):
+        raise ConflictError(
+            f"Restore state {state.id} has no heading to confirm (reasons {state.reasons}); "
+            "the device must be aligned by hand"
+        )
     state.resolution = "hostConfirmed"

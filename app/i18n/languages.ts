@@ -1,0 +1,1 @@
+export const LANGUAGES = ['system', 'en', 'zh'] as const;
