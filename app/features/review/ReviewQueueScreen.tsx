@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
 import { EmptyState } from '@/app/components/EmptyState';
-import { ListGroup } from '@/app/components/ListGroup';
+import { PagedListGroup } from '@/app/components/PagedListGroup';
 import { Screen } from '@/app/components/Screen';
 import { SectionHeader } from '@/app/components/SectionHeader';
 import { LoadState } from '@/app/features/rooms/LoadState';
@@ -29,15 +29,19 @@ export function ReviewQueueScreen(): ReactElement {
   const queue = toLoadable(reviewApi.useGetReviewQueueQuery(undefined, { refetchOnMountOrArgChange: true }));
   const rooms = roomsApi.useListRoomsQuery().currentData;
   const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
+  const toggleRun = useCallback(
+    (run: LibraryRun) => {
+      const key = getSelectionKey(run);
+      setSelectedKeys((keys) =>
+        keys.includes(key) ? keys.filter((entry) => entry !== key) : [...keys, key],
+      );
+    },
+    [setSelectedKeys],
+  );
   const runs = queue.data?.runs ?? [];
   const isSelected = (run: LibraryRun): boolean => selectedKeys.includes(getSelectionKey(run));
   const hasRuns = runs.length > 0;
   const isAllSelected = runs.every(isSelected);
-
-  const toggleRun = useCallback((run: LibraryRun) => {
-    const key = getSelectionKey(run);
-    setSelectedKeys((keys) => (keys.includes(key) ? keys.filter((entry) => entry !== key) : [...keys, key]));
-  }, []);
 
   function describeRoom({ roomId, serverDetails }: LibraryRun): string {
     const className = rooms?.find(({ id }) => id === roomId)?.task.schoolClass.name;
@@ -74,11 +78,12 @@ export function ReviewQueueScreen(): ReactElement {
       {groups(runs, ({ roomId }) => roomId).map(([roomId, roomRuns]) => (
         <Fragment key={roomId}>
           <SectionHeader title={describeRoom(roomRuns[0])} />
-          <ListGroup>
-            {roomRuns.map((run) => (
+          <PagedListGroup
+            items={roomRuns}
+            renderRow={(run) => (
               <ReviewRow key={run.id} run={run} isSelected={isSelected(run)} onToggle={toggleRun} />
-            ))}
-          </ListGroup>
+            )}
+          />
         </Fragment>
       ))}
       {queue.data?.hasMore && <Banner message={t('review.hasMore')} />}

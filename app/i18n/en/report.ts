@@ -193,7 +193,7 @@ export const report = {
     thinned: 'Thinned evenly to',
     setup: 'Set-up of this drop',
     saveRun: 'Save as run',
-    checkSetup: 'Complete the set-up values above.',
+    checkSetup: 'Complete the set-up values under the chart.',
     note: 'Imported from {{name}}',
     statedViscosity: 'Viscosity that the reference used',
     statedViscosityHint:

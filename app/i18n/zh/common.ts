@@ -95,7 +95,7 @@ export const common: typeof english = {
     refractiveIndex: '折射率',
     viscosity: '黏度',
     terminalSpeed: '收尾速度',
-    speed: '速率',
+    speed: '速度',
     velocity: '速度',
     height: '高度',
     time: '时间',

@@ -85,8 +85,8 @@ export const manage: typeof english = {
     empty: { title: '还没有学生', message: '学生加入房间或被你添加到班级后，会显示在这里。' },
     progress: '{{submitted}}/{{total}} 人已提交',
     noRoom: '未加入房间',
-    runCount_one: '{{count}} 个实验',
-    runCount_other: '{{count}} 个实验',
+    runCount_one: '{{count}} 次实验',
+    runCount_other: '{{count}} 次实验',
     statuses: {
       notSubmitted: '未提交（{{count}}）',
       rejected: '已驳回（{{count}}）',

@@ -180,7 +180,7 @@ export const report: typeof english = {
     thinned: '均匀抽取为',
     setup: '本次下落的装置',
     saveRun: '保存为实验',
-    checkSetup: '请填写并检查上方的装置数值。',
+    checkSetup: '请填写并检查图表下方的实验条件。',
     note: '导入自 {{name}}',
     statedViscosity: '参考结果所用的黏度',
     statedViscosityHint: '选填。留空时，取使你的小球以参考速度下落的黏度。',
@@ -222,7 +222,7 @@ export const report: typeof english = {
   },
   pdf: {
     title: '落球法测定液体黏度',
-    setup: '实验装置',
+    setup: '实验条件',
     record: '实验记录',
     charts: '下落过程',
     window: '阴影：用于计算收尾速度的区间。',

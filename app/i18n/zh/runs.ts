@@ -37,9 +37,9 @@ export const runs: typeof english = {
   },
   timeline: { position: '时间', play: '播放', pause: '暂停', previousFrame: '上一帧', nextFrame: '下一帧' },
   actions: {
-    dropAnother: '再落一球',
+    dropAnother: '再投一球',
     working: '计算过程与不确定度',
-    compare: '与参考值比较',
+    compare: '与参考结果比较',
     askAi: '询问 AI',
     correct: '更正参数',
     frozen: '已通过的实验不能更改。',

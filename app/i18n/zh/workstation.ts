@@ -71,7 +71,7 @@ export const workstation: typeof english = {
     video: '手机的实时画面',
     waitingForVideo: '等待画面',
     phoneGone: '手机已断开',
-    statuses: { idle: '空闲', armed: '已就绪', tracking: '跟踪中', lost: '已丢失', done: '已完成' },
+    statuses: { idle: '待机', armed: '已就绪', tracking: '跟踪中', lost: '已丢失', done: '已完成' },
   },
   result: { soFar: '当前黏度', secondPhone: '与第二部手机相差' },
   picker: {
