@@ -13,6 +13,9 @@ import { setScenario } from './support/scenario';
 import { getStreamingPill, openWorkstationSettings, pairPhone, revokeAddress } from './support/streaming';
 import { getTwin, readBallHeightMm } from './support/workstation';
 
+// Replays then open paused. expo-video leaves the rejection of an interrupted play() unhandled.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 test('the workstation shows a fall live while a phone captures', async ({ page, workstation, server }) => {
   await pairPhone(page, workstation, server);
   await openSetup(page);

@@ -11,6 +11,9 @@ import { getTwin, signInToWorkstation } from './support/workstation';
 
 const TRIPOD_VIDEO_PATH = 'dev/clips/castor-second-view.mp4';
 
+// Replays then open paused. expo-video leaves the rejection of an interrupted play() unhandled.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 test('a tripod video becomes an imported run in the archive', async ({ workstation, server }) => {
   const teacher = await createAccount(server, 'Teacher');
   await signInToWorkstation(workstation, server, teacher);

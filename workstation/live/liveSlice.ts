@@ -1,4 +1,10 @@
-import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  original,
+  type PayloadAction,
+  prepareAutoBatched,
+} from '@reduxjs/toolkit';
 
 import { reduceLiveRuns } from '@/app/services/realtime/liveRuns';
 import type { components } from '@/types/api';
@@ -90,28 +96,32 @@ export const liveSlice = createSlice({
       if (!pairedIds.includes(state.shownDeviceId ?? ''))
         state.shownDeviceId = state.streams.at(0)?.deviceId ?? null;
     },
-    messageReceived(state, { payload: message }: PayloadAction<ServerMessage>) {
-      switch (message.type) {
-        case 'workstation:state':
-          state.workstation = message.workstation;
-          break;
-        case 'room:state':
-          state.room = message.room;
-          break;
-        case 'run:state':
-        case 'run:points':
-          applyRunMessage(state, message);
-          break;
-        case 'pose':
-          getOrCreateStream(state, message.sender).camera = message;
-          break;
-        case 'frame':
-          getOrCreateStream(state, message.sender).jpegBase64 = message.jpegBase64;
-          break;
-        case 'mesh':
-          getOrCreateStream(state, message.sender).mesh = message.mesh;
-          break;
-      }
+    // Batched to one render for each animation frame. A render for each message falls behind on a slow PC.
+    messageReceived: {
+      prepare: prepareAutoBatched<ServerMessage>(),
+      reducer(state, { payload: message }: PayloadAction<ServerMessage>) {
+        switch (message.type) {
+          case 'workstation:state':
+            state.workstation = message.workstation;
+            break;
+          case 'room:state':
+            state.room = message.room;
+            break;
+          case 'run:state':
+          case 'run:points':
+            applyRunMessage(state, message);
+            break;
+          case 'pose':
+            getOrCreateStream(state, message.sender).camera = message;
+            break;
+          case 'frame':
+            getOrCreateStream(state, message.sender).jpegBase64 = message.jpegBase64;
+            break;
+          case 'mesh':
+            getOrCreateStream(state, message.sender).mesh = message.mesh;
+            break;
+        }
+      },
     },
   },
   selectors: {

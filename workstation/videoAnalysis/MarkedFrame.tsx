@@ -90,7 +90,7 @@ export function MarkedFrame({ uri, imageSize, marks, trackPixels }: MarkedFrameP
         )}
         <svg
           aria-hidden
-          style={FILL_STYLE}
+          style={OVERLAY_STYLE}
           fill={colors.warning}
           stroke={colors.background}
           strokeWidth={0.5}
@@ -113,7 +113,7 @@ export function MarkedFrame({ uri, imageSize, marks, trackPixels }: MarkedFrameP
               onFocus={({ target }) => target.matches(':focus-visible') && marks.selectMark(name)}
               onKeyDown={(event) => nudgeMark(name, event)}
             >
-              <svg aria-hidden viewBox="-22 -22 44 44" style={{ ...FILL_STYLE, pointerEvents: 'none' }}>
+              <svg aria-hidden viewBox="-22 -22 44 44" style={OVERLAY_STYLE}>
                 <g fill="none" strokeDasharray={isPlaced ? undefined : '3 3'}>
                   <path d={CROSSHAIR_PATH} stroke={colors.background} strokeWidth={4} />
                   <path d={CROSSHAIR_PATH} stroke={color} strokeWidth={2} />
@@ -140,6 +140,7 @@ export function MarkedFrame({ uri, imageSize, marks, trackPixels }: MarkedFrameP
 
 const CROSSHAIR_PATH = 'M-10 0a10 10 0 1 0 20 0a10 10 0 1 0-20 0M-16 0h12M4 0h12M0-16v12M0 4v12';
 const FILL_STYLE: CSSProperties = { position: 'absolute', inset: 0, width: '100%', height: '100%' };
+const OVERLAY_STYLE: CSSProperties = { ...FILL_STYLE, pointerEvents: 'none' };
 const HANDLE_STYLE: CSSProperties = {
   position: 'absolute',
   width: MIN_TOUCH_SIZE,
