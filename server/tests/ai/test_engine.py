@@ -133,12 +133,63 @@ def test_imported_reference_at_another_temperature_is_recognised(student: ApiCli
     assert "fits the liquid at 20 °C, but the run was at 25 °C" in text
 
 
-def test_offset_that_all_runs_share_is_put_down_to_the_liquid(student: ApiClient) -> None:
+def test_offset_that_all_runs_share_is_attributed_to_the_liquid(student: ApiClient) -> None:
     upload_runs(student, [simulate_run(f"{d}A1A", diameter_mm=d, speed_error=0.2) for d in (2, 4)])
 
     query = ask_question(student, "Why is my viscosity too low?")
 
     assert query["explanation"]["cause"] == "liquidOffTable"
+
+
+def test_thin_glycerol_is_attributed_to_water_before_the_diameter(student: ApiClient) -> None:
+    upload_runs(student, [simulate_run(code, speed_error=0.5) for code in ("1A1A", "2B2B")])
+
+    for question in ("Does it match the table?", "What should I change next time?"):
+        assert ask_question(student, question)["explanation"]["cause"] == "liquidOffTable"
+
+
+def test_extrapolated_liquid_data_are_flagged(student: ApiClient) -> None:
+    upload_runs(student, [simulate_run("1A1A", temp_c=5)])
+
+    assert "extrapolated" in get_text(ask_question(student, "Does it match the table?"))
+
+
+def test_large_bias_without_a_warning_qualifies_stokes_law(student: ApiClient) -> None:
+    upload_runs(student, [simulate_run("1A1A", diameter_mm=1, temp_c=27, liquid_id="glycerol_85")])
+
+    text = get_text(ask_question(student, "Does Stokes' law hold?"))
+
+    assert text.startswith("Only roughly")
+
+
+def test_stored_result_of_the_last_run_is_reported(student: ApiClient) -> None:
+    upload_runs(student, [simulate_run("1A1A", temp_c=25), simulate_run("2B2B")])
+
+    query = ask_question(student, "What did I get in my last run?")
+
+    assert get_text(query) == (
+        "The viscosity was 1.41 Pa·s. Run 2B2B gave 1.41 Pa·s ± 2.0 % at 20 °C with the 2 mm ball. "
+        "The ball fell at 9.02 mm/s, and Re was 0.0161."
+    )
+    assert list_cited_codes(query) == ["2B2B"]
+
+
+def test_stored_result_of_a_biased_run_has_a_caution(student: ApiClient) -> None:
+    upload_runs(student, PLANTED_ARCHIVES["wall"])
+
+    text = get_text(ask_question(student, "How fast was C0DE?"))
+
+    assert text.startswith("The terminal speed was 159 mm/s.")
+    assert "39 % too high" in text
+
+
+def test_lookup_with_conditions_ignores_the_origin_run(student: ApiClient) -> None:
+    oil_runs = [simulate_run(code, liquid_id="castor_oil") for code in ("2B2B", "3D3D")]
+    ids = upload_runs(student, [simulate_run("1A1A"), *oil_runs])
+
+    query = ask_question(student, "What did we get for castor oil?", runId=ids["1A1A"])
+
+    assert get_bars(query) == {"3D3D": "0.976 Pa·s", "2B2B": "0.976 Pa·s"}
 
 
 def test_empty_archive_says_so_and_lists_what_can_be_answered(student: ApiClient) -> None:

@@ -48,14 +48,14 @@ def build_named_conditions(
         [Run.owner_id.in_(names.owner_ids)] if names.owner_ids else [],
     ]
     # In "What if I heat it to 40 °C?" the value is a proposal, not a description of stored runs.
-    if question.topic != "effect" or question.parameter != "temperature":
+    if question.intent != "effect" or question.parameter != "temperature":
         alternatives.append(
             [
                 TEMPERATURE_C.between(t - TEMPERATURE_TOLERANCE_C, t + TEMPERATURE_TOLERANCE_C)
                 for t in question.temperatures_c
             ]
         )
-    if question.topic != "effect" or question.parameter == "temperature":
+    if question.intent != "effect" or question.parameter == "temperature":
         alternatives.append(
             [
                 column.between(d * (1 - DIAMETER_TOLERANCE), d * (1 + DIAMETER_TOLERANCE))

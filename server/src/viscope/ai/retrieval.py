@@ -124,15 +124,19 @@ def retrieve_evidence(session: Session, user_id: UUID, body: AiQuestion) -> Evid
         names.remaining_text,
         today=get_current_time().astimezone(time_zone).date(),
         has_names=bool(names.room_ids or names.owner_ids),
+        has_origin=origin is not None,
     )
 
     conditions = build_named_conditions(question, names, time_zone)
+    if question.intent == "result" and conditions and not question.refers_to_origin:
+        # "What did I get for castor oil?" is not about the run that the user came from.
+        origin = None
     if question.search_terms:
         search_condition = build_search_condition(session, room_ids, question.search_terms)
         # Most unknown words are only phrasing, so they narrow the runs only if they match some.
         if matching_ids := finder.search_ids(*conditions, search_condition):
             conditions.append(Run.id.in_(matching_ids))
-            question = replace(question, is_about_lab=True)
+            question = replace(question, is_in_scope=True)
 
     focus_ids, missing_codes = find_coded_runs(finder, question)
     if origin is None or question.names_position:

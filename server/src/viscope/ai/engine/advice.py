@@ -1,8 +1,14 @@
 """What to change next time, in the order of what each change would gain."""
 
-from viscope.ai.engine.comparison import compare_runs, compute_half_width
+from viscope.ai.engine.comparison import compare_runs, compute_half_width, rank_causes
 from viscope.ai.engine.drag import find_drag_cause
 from viscope.ai.engine.formatting import format_percent, format_size_of_change, format_temperature
+from viscope.ai.engine.reference import (
+    describe_gap_cause,
+    describe_gap_total,
+    diagnose_gap_residual,
+    measure_gap,
+)
 from viscope.ai.engine.reliability import Assessment, assess_run, describe_problem
 from viscope.ai.engine.writer import AnswerWriter
 from viscope.ai.evidence import Evidence, RunEvidence
@@ -57,7 +63,16 @@ def find_largest_problems(assessments: list[Assessment]) -> dict[Cause, Assessme
     return largest
 
 
-def give_advice(writer: AnswerWriter, evidence: Evidence) -> None:
+def describe_shared_offset(writer: AnswerWriter, run: RunEvidence, runs: list[RunEvidence]) -> None:
+    """Runs that agree with each other can still all miss the reference."""
+    gap = measure_gap(run)
+    if gap and (cause := diagnose_gap_residual(gap, runs)):
+        writer.set_headline(f"action.{cause}", cause)
+        describe_gap_total(writer, gap)
+        describe_gap_cause(writer, gap, cause, runs)
+
+
+def write_advice(writer: AnswerWriter, evidence: Evidence) -> None:
     runs = evidence.focus_runs or evidence.runs
     subject = runs[0]
     largest = find_largest_problems([assess_run(run, evidence.runs) for run in runs])
@@ -69,7 +84,7 @@ def give_advice(writer: AnswerWriter, evidence: Evidence) -> None:
     if not evidence.focus_runs and temperature_size > compute_half_width(subject):
         sizes["temperature"] = temperature_size
 
-    causes = sorted(sizes, key=lambda cause: -sizes[cause])[:MAX_ACTION_COUNT]
+    causes = rank_causes(sizes)[:MAX_ACTION_COUNT]
     first_cause = causes[0] if causes else "none"
     writer.set_headline(f"action.{first_cause}", first_cause)
     for cause in causes:
@@ -81,6 +96,8 @@ def give_advice(writer: AnswerWriter, evidence: Evidence) -> None:
             describe_problem(writer, largest[cause], cause)
         if cause == "tracking":
             writer.add_sentence("advice.tracking")
+    if not causes:
+        describe_shared_offset(writer, subject, evidence.runs)
     describe_budget(writer, subject)
     if len(peers) < MIN_REPEAT_COUNT:
         writer.add_sentence("advice.repeat")

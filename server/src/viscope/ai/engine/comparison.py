@@ -1,10 +1,12 @@
 """Splits the ratio of two results into its causes. Terms are logarithms, so they add up."""
 
 import math
+from collections.abc import Mapping
 from dataclasses import dataclass
 from statistics import NormalDist
 
 from viscope.ai.evidence import RunEvidence
+from viscope.ai.schemas import Cause
 from viscope.parameters import Liquid
 
 ZERO_CELSIUS_K = 273.15
@@ -22,7 +24,7 @@ def compute_temperature_term(liquid: Liquid, temp_c: float, base_temp_c: float) 
     return (liquid.temp_coeff or 0) * inverse_offset
 
 
-def compute_thinning_per_degree(run: RunEvidence) -> float:
+def compute_temperature_sensitivity(run: RunEvidence) -> float:
     return (run.liquid.temp_coeff or 0) / (run.params.temp_c + ZERO_CELSIUS_K) ** 2
 
 
@@ -40,7 +42,7 @@ def compute_offset(run: RunEvidence) -> float:
 
 
 def compute_thermometer_half_width(run: RunEvidence) -> float:
-    return COVERAGE_FACTOR * compute_thinning_per_degree(run) * run.thermometer_uncertainty_c
+    return COVERAGE_FACTOR * compute_temperature_sensitivity(run) * run.thermometer_uncertainty_c
 
 
 def compute_half_width(run: RunEvidence) -> float:
@@ -48,9 +50,24 @@ def compute_half_width(run: RunEvidence) -> float:
     return math.hypot(run.relative_half_width, compute_thermometer_half_width(run))
 
 
-def compute_widening(comparison_count: int) -> float:
+def compute_bonferroni_factor(comparison_count: int) -> float:
     """Bonferroni's factor: the worst of many comparisons exceeds a 95 % interval by chance."""
     return NormalDist().inv_cdf(1 - 0.025 / max(comparison_count, 1)) / COVERAGE_FACTOR
+
+
+def select_notable_terms(
+    terms: Mapping[Cause, float], total: float, tolerance: float
+) -> dict[Cause, float]:
+    """The size of each term worth naming; none when `total` is within `tolerance`."""
+    if abs(total) <= tolerance:
+        return {}
+    min_size = min(tolerance, abs(total) / 3)
+    return {cause: abs(term) for cause, term in terms.items() if abs(term) >= min_size}
+
+
+def rank_causes(sizes: Mapping[Cause, float]) -> list[Cause]:
+    """By absolute size, largest first."""
+    return sorted(sizes, key=lambda cause: -abs(sizes[cause]))
 
 
 @dataclass(frozen=True)
@@ -61,8 +78,8 @@ class Comparison:
     temperature: float
     wall_and_inertia: float
     liquid: float
-    rest: float
-    # The 95 % limit of `rest`.
+    residual: float
+    # The 95 % limit of `residual`.
     tolerance: float
     # The smallest difference that a cause on record is named for: the limit of two runs as precise
     # as the better one, at exactly known temperatures.
@@ -81,20 +98,20 @@ def compare_runs(run: RunEvidence, base: RunEvidence, comparison_count: int = 1)
     total = compute_log_ratio(run.viscosity_pa_s, base.viscosity_pa_s)
     temperature = compute_temperature_term(run.liquid, run.params.temp_c, base.params.temp_c)
     wall_and_inertia = run.log_bias - base.log_bias
-    rest = total - temperature - wall_and_inertia
+    residual = total - temperature - wall_and_inertia
 
     liquid = 0.0
     if run.liquid_key != base.liquid_key:
         expected, base_expected = (
             compute_expected_log_viscosity(each.liquid, base.params.temp_c) for each in (run, base)
         )
-        liquid = rest if expected is None or base_expected is None else expected - base_expected
+        liquid = residual if expected is None or base_expected is None else expected - base_expected
 
     half_widths = [run.relative_half_width, base.relative_half_width]
     # Counted once, because a thermometer's calibration error is common to both readings.
     thermometer = max(map(compute_thermometer_half_width, (run, base)))
     model_error = ARRHENIUS_ERROR * temperature
-    widening = compute_widening(comparison_count)
+    bonferroni_factor = compute_bonferroni_factor(comparison_count)
     return Comparison(
         run=run,
         base=base,
@@ -102,7 +119,9 @@ def compare_runs(run: RunEvidence, base: RunEvidence, comparison_count: int = 1)
         temperature=temperature,
         wall_and_inertia=wall_and_inertia,
         liquid=liquid,
-        rest=rest - liquid,
-        tolerance=math.hypot(widening * math.hypot(*half_widths), thermometer, model_error),
-        best_tolerance=math.hypot(widening * math.sqrt(2) * min(half_widths), model_error),
+        residual=residual - liquid,
+        tolerance=math.hypot(
+            bonferroni_factor * math.hypot(*half_widths), thermometer, model_error
+        ),
+        best_tolerance=math.hypot(bonferroni_factor * math.sqrt(2) * min(half_widths), model_error),
     )

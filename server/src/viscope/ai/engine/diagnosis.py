@@ -8,7 +8,7 @@ from viscope.ai.engine.comparison import (
     compare_runs,
     compute_log_ratio,
     compute_offset,
-    compute_thinning_per_degree,
+    compute_temperature_sensitivity,
 )
 from viscope.ai.engine.drag import describe_drag, find_drag_cause
 from viscope.ai.engine.formatting import (
@@ -30,7 +30,7 @@ MIN_GROSS_DEVIATION = 0.15
 MAX_TRACKING_DEVIATION = 0.4
 MIN_TEMPERATURE_STEP_C = 1
 # No common liquid thins faster.
-MAX_THINNING_PER_DEGREE = 0.12
+MAX_TEMPERATURE_SENSITIVITY = 0.12
 
 
 @dataclass(frozen=True)
@@ -51,10 +51,10 @@ def find_typical_run(runs: list[RunEvidence]) -> RunEvidence:
 
 def compute_implied_diameter_mm(run: RunEvidence, log_excess: float) -> float:
     """The diameter that removes `log_excess` from a result that grows as d²/k, k linear in d."""
-    wall_share = 1 - 1 / run.analysis.wall_correction
+    wall_fraction = 1 - 1 / run.analysis.wall_correction
     factor = compute_factor(-log_excess)
-    linear_term = factor * wall_share / 2
-    scale = linear_term + math.sqrt(linear_term**2 + factor * (1 - wall_share))
+    linear_term = factor * wall_fraction / 2
+    scale = linear_term + math.sqrt(linear_term**2 + factor * (1 - wall_fraction))
     return scale * run.params.ball_diameter_mm
 
 
@@ -68,7 +68,7 @@ def compute_buoyancy_term(run: RunEvidence, base: RunEvidence) -> float:
 
 def has_diameter_of_base(comparison: Comparison) -> bool:
     run, base_mm = comparison.run, comparison.base.params.ball_diameter_mm
-    implied_mm = compute_implied_diameter_mm(run, comparison.rest + comparison.wall_and_inertia)
+    implied_mm = compute_implied_diameter_mm(run, comparison.residual + comparison.wall_and_inertia)
     is_typed_differently = abs(run.params.ball_diameter_mm - base_mm) > DIAMETER_MATCH * base_mm
     return is_typed_differently and abs(implied_mm - base_mm) < DIAMETER_MATCH * base_mm
 
@@ -77,33 +77,35 @@ def may_be_temperature(comparison: Comparison) -> bool:
     """For a liquid without a temperature coefficient: the warmer run is plausibly thinner."""
     step_c = comparison.temperature_step_c
     is_unquantified = not comparison.run.liquid.temp_coeff and abs(step_c) >= MIN_TEMPERATURE_STEP_C
-    return is_unquantified and 0 < -comparison.rest / step_c < MAX_THINNING_PER_DEGREE
+    return is_unquantified and 0 < -comparison.residual / step_c < MAX_TEMPERATURE_SENSITIVITY
 
 
-def diagnose_rest(comparison: Comparison) -> Cause | None:
-    """None when the rest is within the uncertainty."""
-    run, rest, tolerance = comparison.run, comparison.rest, comparison.tolerance
+def diagnose_residual(comparison: Comparison) -> Cause | None:
+    """None when the residual is within the uncertainty."""
+    run, residual, tolerance = comparison.run, comparison.residual, comparison.tolerance
     # A poorly tracked run widens the tolerance, which must not excuse its own deviation.
     is_poorly_tracked = bool(list_tracking_problems(run))
-    if abs(rest) <= (comparison.best_tolerance if is_poorly_tracked else tolerance):
+    if abs(residual) <= (comparison.best_tolerance if is_poorly_tracked else tolerance):
         return None
-    if abs(rest) > tolerance and has_diameter_of_base(comparison):
+    if abs(residual) > tolerance and has_diameter_of_base(comparison):
         return "mistypedDiameter"
-    if run.is_outside_drag_table and rest > 0:
+    if run.is_outside_drag_table and residual > 0:
         return find_drag_cause(run)
     if may_be_temperature(comparison):
         return "temperature"
-    if is_poorly_tracked and abs(rest) < max(MAX_TRACKING_DEVIATION, 2 * tolerance):
+    if is_poorly_tracked and abs(residual) < max(MAX_TRACKING_DEVIATION, 2 * tolerance):
         return "tracking"
-    if abs(rest + comparison.temperature) < min(tolerance, abs(rest) / 3):
+    if abs(residual + comparison.temperature) < min(tolerance, abs(residual) / 3):
         return "mistypedTemperature"
-    if abs(rest - compute_buoyancy_term(run, comparison.base)) < min(tolerance, abs(rest) / 3):
+    if abs(residual - compute_buoyancy_term(run, comparison.base)) < min(
+        tolerance, abs(residual) / 3
+    ):
         return "mistypedDensity"
-    return "mistypedDiameter" if abs(rest) > MIN_GROSS_DEVIATION else "unexplained"
+    return "mistypedDiameter" if abs(residual) > MIN_GROSS_DEVIATION else "unexplained"
 
 
 def diagnose_comparison(comparison: Comparison) -> Finding | None:
-    cause = diagnose_rest(comparison)
+    cause = diagnose_residual(comparison)
     return Finding(cause, comparison) if cause else None
 
 
@@ -117,14 +119,14 @@ def find_deviation(run: RunEvidence, runs: list[RunEvidence]) -> Finding | None:
 
 def describe_finding(writer: AnswerWriter, finding: Finding) -> None:
     comparison = finding.comparison
-    run, base, rest = comparison.run, comparison.base, comparison.rest
+    run, base, residual = comparison.run, comparison.base, comparison.residual
     if finding.cause == "tracking":
         describe_tracking(writer, run)
     elif finding.cause in ("wall", "inertia"):
         describe_drag(writer, run)
     elif finding.cause == "mistypedDiameter":
         is_same_ball = has_diameter_of_base(comparison)
-        describe_implied_diameter(writer, run, rest + comparison.wall_and_inertia)
+        describe_implied_diameter(writer, run, residual + comparison.wall_and_inertia)
         if not is_same_ball:
             writer.add_sentence("mistyped.alternatives")
     elif finding.cause == "mistypedTemperature":
@@ -136,10 +138,10 @@ def describe_finding(writer: AnswerWriter, finding: Finding) -> None:
         writer.add_sentence("mistyped.density", run=run, typed=typed, implied=implied)
         writer.cite_fields([run, base], "params.ballDensityKgM3")
     elif finding.cause == "temperature":
-        writer.add_sentence("temperature.unquantified", rest=format_size_of_change(rest))
+        writer.add_sentence("temperature.unquantified", residual=format_size_of_change(residual))
     else:
         writer.add_sentence("unexplained")
-        describe_equivalent_temperature(writer, run, rest)
+        describe_equivalent_temperature(writer, run, residual)
 
 
 def describe_implied_diameter(writer: AnswerWriter, run: RunEvidence, log_excess: float) -> None:
@@ -149,8 +151,10 @@ def describe_implied_diameter(writer: AnswerWriter, run: RunEvidence, log_excess
     writer.cite_fields([run], "params.ballDiameterMm", "analysis.vTerminal")
 
 
-def describe_equivalent_temperature(writer: AnswerWriter, run: RunEvidence, rest: float) -> None:
-    thinning_per_degree = compute_thinning_per_degree(run)
-    if abs(rest) < 5 * thinning_per_degree:
-        step = format_temperature(abs(rest) / thinning_per_degree)
+def describe_equivalent_temperature(
+    writer: AnswerWriter, run: RunEvidence, residual: float
+) -> None:
+    temperature_sensitivity = compute_temperature_sensitivity(run)
+    if abs(residual) < 5 * temperature_sensitivity:
+        step = format_temperature(abs(residual) / temperature_sensitivity)
         writer.add_sentence("temperature.equivalent", step=step)

@@ -8,6 +8,8 @@ from viscope.ai.engine.comparison import (
     Comparison,
     compare_runs,
     compute_offset,
+    rank_causes,
+    select_notable_terms,
 )
 from viscope.ai.engine.diagnosis import (
     Finding,
@@ -35,7 +37,7 @@ MAX_FULLY_CITED_RUN_COUNT = 4
 
 
 @dataclass(frozen=True)
-class Verdict:
+class Attribution:
     comparison: Comparison
     # Largest first; empty when there is no real difference.
     causes: list[Cause]
@@ -46,49 +48,52 @@ def get_biased_run(comparison: Comparison) -> RunEvidence:
     return max(comparison.run, comparison.base, key=lambda run: run.log_bias)
 
 
-def judge_pair(run: RunEvidence, base: RunEvidence, runs: list[RunEvidence]) -> Verdict:
+def attribute_difference(
+    run: RunEvidence, base: RunEvidence, runs: list[RunEvidence]
+) -> Attribution:
     pair_count = comb(len(runs), 2)
     comparison = compare_runs(run, base, pair_count)
     typical_offset = compute_offset(find_typical_run(runs))
-    is_base_at_fault = abs(compute_offset(base) - typical_offset) > abs(
+    is_base_outlier = abs(compute_offset(base) - typical_offset) > abs(
         compute_offset(run) - typical_offset
     )
     finding = diagnose_comparison(
-        compare_runs(base, run, pair_count) if is_base_at_fault else comparison
+        compare_runs(base, run, pair_count) if is_base_outlier else comparison
     )
 
-    sizes: dict[Cause, float] = {}
-    if abs(comparison.total) > comparison.best_tolerance:
-        terms: dict[Cause, float] = {
-            "temperature": comparison.temperature,
-            find_drag_cause(get_biased_run(comparison)): comparison.wall_and_inertia,
-            "liquid": comparison.liquid,
-        }
-        # A wrong diameter also changes the wall correction that was computed from it.
-        if finding and finding.cause == "mistypedDiameter":
-            terms = {"temperature": comparison.temperature, "liquid": comparison.liquid}
-        min_size = min(comparison.best_tolerance, abs(comparison.total) / 3)
-        sizes = {cause: abs(term) for cause, term in terms.items() if abs(term) >= min_size}
+    drag_cause = find_drag_cause(get_biased_run(comparison))
+    terms: dict[Cause, float] = {
+        "temperature": comparison.temperature,
+        drag_cause: comparison.wall_and_inertia,
+        "liquid": comparison.liquid,
+    }
+    # A wrong diameter also changes the wall correction that was computed from it.
+    if finding and finding.cause == "mistypedDiameter":
+        del terms[drag_cause]
+    # A wrong temperature cancels its own term, which is then no cause.
+    if finding and finding.cause == "mistypedTemperature":
+        del terms["temperature"]
+    sizes = select_notable_terms(terms, comparison.total, comparison.best_tolerance)
     if finding:
-        sizes[finding.cause] = max(abs(comparison.rest), sizes.get(finding.cause, 0))
-    return Verdict(comparison, sorted(sizes, key=lambda cause: -sizes[cause]), finding)
+        sizes[finding.cause] = max(abs(comparison.residual), sizes.get(finding.cause, 0))
+    return Attribution(comparison, rank_causes(sizes), finding)
 
 
-def judge_extremes(runs: list[RunEvidence]) -> Verdict:
+def attribute_extremes(runs: list[RunEvidence]) -> Attribution:
     ordered = sorted(runs, key=lambda run: run.viscosity_pa_s)
     lowest, highest = ordered[0], ordered[-1]
     middle_pa_s = ordered[len(runs) // 2].viscosity_pa_s
-    is_highest_apart = highest.viscosity_pa_s / middle_pa_s > middle_pa_s / lowest.viscosity_pa_s
-    run, base = (highest, lowest) if is_highest_apart else (lowest, highest)
-    return judge_pair(run, base, runs)
+    is_highest_outlier = highest.viscosity_pa_s / middle_pa_s > middle_pa_s / lowest.viscosity_pa_s
+    run, base = (highest, lowest) if is_highest_outlier else (lowest, highest)
+    return attribute_difference(run, base, runs)
 
 
-def judge_against_peers(run: RunEvidence, runs: list[RunEvidence]) -> Verdict:
+def attribute_against_peers(run: RunEvidence, runs: list[RunEvidence]) -> Attribution:
     """Against the median peer, or else the farthest."""
     peers = sorted((peer for peer in runs if peer is not run), key=lambda p: p.viscosity_pa_s)
-    verdict = judge_pair(run, peers[len(peers) // 2], runs)
+    attribution = attribute_difference(run, peers[len(peers) // 2], runs)
     farthest = max(peers, key=lambda peer: abs(compare_runs(run, peer).total))
-    return verdict if verdict.causes else judge_pair(run, farthest, runs)
+    return attribution if attribution.causes else attribute_difference(run, farthest, runs)
 
 
 def group_by_liquid(runs: list[RunEvidence]) -> list[list[RunEvidence]]:
@@ -98,22 +103,22 @@ def group_by_liquid(runs: list[RunEvidence]) -> list[list[RunEvidence]]:
     return [list(group) for _, group in groupby(ordered, key=lambda run: run.liquid_key)]
 
 
-def select_verdict(evidence: Evidence) -> tuple[Verdict, list[RunEvidence]]:
-    """Returns the verdict and the runs that it covers. Runs in one liquid say the most."""
+def select_attribution(evidence: Evidence) -> tuple[Attribution, list[RunEvidence]]:
+    """Returns the attribution and the runs that it covers. Runs in one liquid say the most."""
     focus_runs, runs = evidence.focus_runs, evidence.runs
     if len(focus_runs) == 2:
-        return judge_pair(focus_runs[0], focus_runs[1], focus_runs), focus_runs
+        return attribute_difference(focus_runs[0], focus_runs[1], focus_runs), focus_runs
     if len(focus_runs) > 2:
-        return judge_extremes(focus_runs), focus_runs
+        return attribute_extremes(focus_runs), focus_runs
     groups = [group for group in group_by_liquid(runs) if len(group) > 1]
     if focus_runs:
         peers = next((group for group in groups if focus_runs[0] in group), runs)
-        return judge_against_peers(focus_runs[0], peers), peers
+        return attribute_against_peers(focus_runs[0], peers), peers
     if len(evidence.question.liquid_id_prefixes) < 2:
         for group in groups:
-            if (verdict := judge_extremes(group)).causes:
-                return verdict, group
-    return judge_extremes(runs), runs
+            if (attribution := attribute_extremes(group)).causes:
+                return attribution, group
+    return attribute_extremes(runs), runs
 
 
 def describe_temperature(writer: AnswerWriter, comparison: Comparison) -> None:
@@ -127,8 +132,8 @@ def describe_temperature(writer: AnswerWriter, comparison: Comparison) -> None:
     writer.cite_fields([comparison.run, comparison.base], "params.tempC", "liquid")
 
 
-def describe_cause(writer: AnswerWriter, verdict: Verdict, cause: Cause) -> None:
-    comparison, finding = verdict.comparison, verdict.finding
+def describe_cause(writer: AnswerWriter, attribution: Attribution, cause: Cause) -> None:
+    comparison, finding = attribution.comparison, attribution.finding
     if finding and cause == finding.cause:
         describe_finding(writer, finding)
     elif cause == "temperature":
@@ -155,7 +160,7 @@ def add_bars(writer: AnswerWriter, comparison: Comparison) -> None:
     terms = {"temperature": comparison.temperature, "drag": comparison.wall_and_inertia}
     if not comparison.is_same_liquid:
         terms["liquid"] = comparison.liquid
-    terms["rest"] = comparison.rest
+    terms["residual"] = comparison.residual
     for name, term in sorted(terms.items(), key=lambda item: -abs(item[1])):
         writer.add_change_bar(writer.translate(f"label.{name}"), term)
 
@@ -169,27 +174,27 @@ def explain_difference(writer: AnswerWriter, evidence: Evidence) -> None:
         explain_speed_difference(writer, evidence)
         return
 
-    verdict, runs = select_verdict(evidence)
-    comparison = verdict.comparison
+    attribution, runs = select_attribution(evidence)
+    comparison = attribution.comparison
     others = [run for run in runs if run not in (comparison.run, comparison.base)]
     deviations = [finding for run in others if (finding := find_deviation(run, runs))]
-    deviation = max(deviations, key=lambda found: abs(found.comparison.rest), default=None)
-    if deviation and not verdict.causes:
-        verdict = Verdict(deviation.comparison, [deviation.cause], deviation)
+    deviation = max(deviations, key=lambda found: abs(found.comparison.residual), default=None)
+    if deviation and not attribution.causes:
+        attribution = Attribution(deviation.comparison, [deviation.cause], deviation)
         comparison, deviation = deviation.comparison, None
 
-    cause = verdict.causes[0] if verdict.causes else "none"
+    cause = attribution.causes[0] if attribution.causes else "none"
     writer.set_headline(f"headline.{cause}", cause)
     describe_total(writer, comparison)
-    for each_cause in verdict.causes:
-        describe_cause(writer, verdict, each_cause)
-    if verdict.finding is None:
-        key = "withinUncertainty.rest" if verdict.causes else "withinUncertainty.total"
+    for each_cause in attribution.causes:
+        describe_cause(writer, attribution, each_cause)
+    if attribution.finding is None:
+        key = "withinUncertainty.residual" if attribution.causes else "withinUncertainty.total"
         writer.add_sentence(key, tolerance=format_percent(comparison.tolerance))
         writer.cite_fields([comparison.run, comparison.base], "analysis.uncertainty")
     if deviation:
-        rest = format_change(deviation.comparison.rest)
-        writer.add_sentence("alsoCheck", run=deviation.comparison.run, rest=rest)
+        residual = format_change(deviation.comparison.residual)
+        writer.add_sentence("alsoCheck", run=deviation.comparison.run, residual=residual)
     if len(runs) < len(evidence.runs) and not evidence.focus_runs:
         writer.add_sentence("otherLiquidsLeftOut")
     if len(runs) <= MAX_FULLY_CITED_RUN_COUNT:

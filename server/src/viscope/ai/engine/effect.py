@@ -18,6 +18,8 @@ from viscope.ai.schemas import CitedField
 
 # Runs within one bin count as having the same temperature.
 TEMPERATURE_BIN_C = 1
+# Speed and Re follow no power of the ball's density, or of the cylinder's diameter or height.
+POWER_LAW_PARAMETERS = ("ballDiameter", "liquid")
 
 
 @dataclass(frozen=True)
@@ -99,15 +101,16 @@ def describe_slope(
 ) -> None:
     values = [PARAMETERS[parameter].get_value(run) for run in series]
     log_results = [math.log(QUANTITIES[quantity].get_value(run)) for run in series]
+    is_correctable = not any(run.is_outside_drag_table for run in series)
     if parameter == "temperature":
         rate = format_change(linear_regression(values, log_results).slope)
         writer.add_sentence("trend.perDegree", rate=rate)
-    elif quantity != "viscosity" and values[0] < values[-1]:
+    elif quantity != "viscosity" and parameter in POWER_LAW_PARAMETERS and values[0] < values[-1]:
         exponent = linear_regression(list(map(math.log, values)), log_results).slope
         writer.add_sentence("trend.power", exponent=format_number(round(exponent, 1)))
-    elif parameter != "liquid" and not any(run.is_outside_drag_table for run in series):
-        rest = compare_runs(series[-1], series[0]).rest
-        writer.add_sentence("trend.corrected", change=format_change(rest))
+    elif quantity == "viscosity" and parameter != "liquid" and is_correctable:
+        residual = compare_runs(series[-1], series[0]).residual
+        writer.add_sentence("trend.corrected", change=format_change(residual))
         writer.cite_fields([series[0], series[-1]], "analysis.dragCorrectedViscosityPaS")
 
 

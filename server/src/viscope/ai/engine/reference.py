@@ -9,6 +9,8 @@ from viscope.ai.engine.comparison import (
     compute_half_width,
     compute_log_ratio,
     compute_temperature_term,
+    rank_causes,
+    select_notable_terms,
 )
 from viscope.ai.engine.diagnosis import (
     MAX_TRACKING_DEVIATION,
@@ -32,8 +34,13 @@ from viscope.ai.schemas import Cause
 
 # An imported viscosity this close to the liquid's nominal one was computed at that temperature.
 NOMINAL_MATCH = 0.03
-# Absorbed water lowers the viscosity of glycerol by tens of percent, but rarely by more than this.
+# The largest log ratio that is attributed to a liquid's grade or an unrecorded temperature.
 MAX_LIQUID_DEVIATION = 0.35
+# Glycerol absorbs water from the air: 1 % lowers its viscosity by 20 %, and 5 % by this log ratio.
+MAX_DILUTION_DEVIATION = 1.0
+# The range over which the built-in liquids' Arrhenius coefficients were fitted.
+MIN_FITTED_TEMP_C = 10
+MAX_FITTED_TEMP_C = 40
 
 
 @dataclass(frozen=True)
@@ -45,7 +52,7 @@ class ReferenceGap:
     tolerance: float
 
     @property
-    def rest(self) -> float:
+    def residual(self) -> float:
         return self.total - self.temperature - self.run.log_bias
 
 
@@ -74,21 +81,24 @@ def measure_gap(run: RunEvidence) -> ReferenceGap | None:
     return ReferenceGap(run, reference_pa_s, total, temperature, tolerance)
 
 
-def diagnose_gap_rest(gap: ReferenceGap, runs: list[RunEvidence]) -> Cause | None:
+def diagnose_gap_residual(gap: ReferenceGap, runs: list[RunEvidence]) -> Cause | None:
     run = gap.run
     if deviation := find_deviation(run, runs):
-        is_apparent = abs(gap.rest) > deviation.comparison.best_tolerance
+        is_apparent = abs(gap.residual) > deviation.comparison.best_tolerance
         return deviation.cause if is_apparent else None
-    if abs(gap.rest) <= gap.tolerance:
+    if abs(gap.residual) <= gap.tolerance:
         return None
-    if run.is_outside_drag_table and gap.rest > 0:
+    if run.is_outside_drag_table and gap.residual > 0:
         return find_drag_cause(run)
-    if list_tracking_problems(run) and abs(gap.rest) < MAX_TRACKING_DEVIATION:
+    if list_tracking_problems(run) and abs(gap.residual) < MAX_TRACKING_DEVIATION:
         return "tracking"
     # Balls of another size that agree with this one rule its diameter out.
     diameters = {peer.params.ball_diameter_mm for peer in runs if peer.liquid_key == run.liquid_key}
-    is_gross = abs(gap.rest) > MAX_LIQUID_DEVIATION
-    return "mistypedDiameter" if is_gross and len(diameters) == 1 else "liquidOffTable"
+    may_be_diluted = gap.residual < 0 and (run.params.liquid_id or "").startswith("glycerol")
+    is_gross_error = abs(gap.residual) > (
+        MAX_DILUTION_DEVIATION if may_be_diluted else MAX_LIQUID_DEVIATION
+    )
+    return "mistypedDiameter" if is_gross_error and len(diameters) == 1 else "liquidOffTable"
 
 
 def describe_gap_cause(
@@ -104,14 +114,32 @@ def describe_gap_cause(
     elif cause == "tracking":
         describe_tracking(writer, run)
     elif cause == "mistypedDiameter":
-        describe_implied_diameter(writer, run, gap.rest)
+        describe_implied_diameter(writer, run, gap.residual)
         writer.add_sentence("mistyped.alternatives")
     elif cause == "liquidOffTable":
-        key = "reference.thinner" if gap.rest < 0 else "reference.thicker"
-        writer.add_sentence(key, rest=format_change(gap.rest))
-        describe_equivalent_temperature(writer, run, gap.rest)
+        key = "reference.thinner" if gap.residual < 0 else "reference.thicker"
+        writer.add_sentence(key, residual=format_change(gap.residual))
+        describe_equivalent_temperature(writer, run, gap.residual)
+        if abs(gap.residual) > MAX_LIQUID_DEVIATION:
+            writer.add_sentence("reference.checkDiameter")
     else:
         describe_drag(writer, run)
+
+
+def describe_gap_total(writer: AnswerWriter, gap: ReferenceGap) -> None:
+    run = gap.run
+    writer.add_sentence(
+        "reference.attached" if run.reference else "reference.liquidData",
+        run=run,
+        value=format_viscosity(run.viscosity_pa_s),
+        reference=format_viscosity(gap.reference_pa_s),
+        temperature=format_temperature(run.params.temp_c),
+        change=format_change(gap.total),
+    )
+    writer.cite_fields([run], "analysis.viscosityPaS", "references" if run.reference else "liquid")
+    writer.cite_fields([run], "params.tempC")
+    if run.reference is None and not MIN_FITTED_TEMP_C <= run.params.temp_c <= MAX_FITTED_TEMP_C:
+        writer.add_sentence("reference.extrapolated")
 
 
 def explain_reference(writer: AnswerWriter, evidence: Evidence) -> None:
@@ -125,38 +153,23 @@ def explain_reference(writer: AnswerWriter, evidence: Evidence) -> None:
     gap = max(gaps, key=lambda each: (each.run.reference is not None, abs(each.total)))
     run = gap.run
 
-    sizes: dict[Cause, float] = {}
-    if abs(gap.total) > gap.tolerance:
-        terms: dict[Cause, float] = {
-            "temperature": gap.temperature,
-            find_drag_cause(run): run.log_bias,
-        }
-        min_size = min(gap.tolerance, abs(gap.total) / 3)
-        sizes = {cause: abs(term) for cause, term in terms.items() if abs(term) >= min_size}
-    if rest_cause := diagnose_gap_rest(gap, evidence.runs):
-        if rest_cause == "mistypedDiameter":
+    terms: dict[Cause, float] = {"temperature": gap.temperature, find_drag_cause(run): run.log_bias}
+    sizes = select_notable_terms(terms, gap.total, gap.tolerance)
+    if residual_cause := diagnose_gap_residual(gap, evidence.runs):
+        if residual_cause == "mistypedDiameter":
             sizes.pop(find_drag_cause(run), None)
-        sizes[rest_cause] = max(abs(gap.rest), sizes.get(rest_cause, 0))
-    causes = sorted(sizes, key=lambda cause: -sizes[cause])
+        sizes[residual_cause] = max(abs(gap.residual), sizes.get(residual_cause, 0))
+    causes = rank_causes(sizes)
 
     if causes:
         writer.set_headline(f"headline.{causes[0]}", causes[0])
     else:
         writer.set_headline("headline.agrees", "none")
-    writer.add_sentence(
-        "reference.attached" if run.reference else "reference.liquidData",
-        run=run,
-        value=format_viscosity(run.viscosity_pa_s),
-        reference=format_viscosity(gap.reference_pa_s),
-        temperature=format_temperature(run.params.temp_c),
-        change=format_change(gap.total),
-    )
-    writer.cite_fields([run], "analysis.viscosityPaS", "references" if run.reference else "liquid")
-    writer.cite_fields([run], "params.tempC")
+    describe_gap_total(writer, gap)
     for cause in causes:
         describe_gap_cause(writer, gap, cause, evidence.runs)
-    if rest_cause is None:
-        key = "withinUncertainty.rest" if causes else "withinUncertainty.total"
+    if residual_cause is None:
+        key = "withinUncertainty.residual" if causes else "withinUncertainty.total"
         writer.add_sentence(key, tolerance=format_percent(gap.tolerance))
     if run.reference:
         speed_term = compute_log_ratio(run.analysis.v_terminal, run.reference.v_terminal)
@@ -167,4 +180,4 @@ def explain_reference(writer: AnswerWriter, evidence: Evidence) -> None:
     if gap.temperature:
         writer.add_change_bar(writer.translate("label.temperature"), gap.temperature)
     writer.add_change_bar(writer.translate("label.drag"), run.log_bias)
-    writer.add_change_bar(writer.translate("label.rest"), gap.rest)
+    writer.add_change_bar(writer.translate("label.residual"), gap.residual)

@@ -4,9 +4,10 @@ import math
 from dataclasses import dataclass
 from statistics import median
 
+from viscope.ai.engine.comparison import rank_causes
 from viscope.ai.engine.diagnosis import Finding, describe_finding, find_deviation
 from viscope.ai.engine.drag import describe_drag, find_drag_cause, has_drag_warning
-from viscope.ai.engine.formatting import format_change, format_percent
+from viscope.ai.engine.formatting import format_percent, format_size_of_change
 from viscope.ai.engine.tracking import describe_tracking, list_tracking_problems
 from viscope.ai.engine.writer import AnswerWriter
 from viscope.ai.evidence import Evidence, RunEvidence
@@ -52,7 +53,7 @@ def assess_run(run: RunEvidence, runs: list[RunEvidence]) -> Assessment:
     ):
         problems["uncertainty"] = run.relative_half_width
     if deviation:
-        size = abs(deviation.comparison.rest)
+        size = abs(deviation.comparison.residual)
         if deviation.cause == "mistypedDiameter":
             size += problems.pop(find_drag_cause(run), 0)
         problems[deviation.cause] = max(size, problems.get(deviation.cause, 0))
@@ -62,8 +63,9 @@ def assess_run(run: RunEvidence, runs: list[RunEvidence]) -> Assessment:
 def describe_problem(writer: AnswerWriter, assessment: Assessment, cause: Cause) -> None:
     run, deviation = assessment.run, assessment.deviation
     if deviation and cause == deviation.cause:
-        rest = format_change(deviation.comparison.rest)
-        writer.add_sentence("deviation", run=run, base=deviation.comparison.base, rest=rest)
+        base, residual = deviation.comparison.base, deviation.comparison.residual
+        key = "deviation.above" if residual > 0 else "deviation.below"
+        writer.add_sentence(key, run=run, base=base, size=format_size_of_change(residual))
         writer.cite_fields([run], "analysis.viscosityPaS")
         describe_finding(writer, deviation)
     elif cause == "tracking":
@@ -92,12 +94,15 @@ def explain_reliability(writer: AnswerWriter, evidence: Evidence) -> None:
         writer.set_headline("headline.sound" if is_single else "headline.allSound", cause)
         key = "reliability.sound" if is_single else "reliability.allSound"
         writer.add_sentence(key, run=run, count=len(candidates))
+        if is_single:
+            has_peers = sum(peer.liquid_key == run.liquid_key for peer in evidence.runs) > 1
+            writer.add_sentence("reliability.agrees" if has_peers else "reliability.noPeers")
     else:
         writer.set_headline(f"problem.{cause}", cause)
         key = "reliability.doubtful" if is_single else "reliability.worst"
         writer.add_sentence(key, run=run, count=len(candidates))
 
-    for each_cause in sorted(assessment.problems, key=lambda name: -assessment.problems[name]):
+    for each_cause in rank_causes(assessment.problems):
         describe_problem(writer, assessment, each_cause)
     if run.analysis.uncertainty is not None:
         if not assessment.problems:
@@ -107,5 +112,5 @@ def explain_reliability(writer: AnswerWriter, evidence: Evidence) -> None:
     if not run.is_outside_drag_table:
         writer.add_change_bar(writer.translate("label.drag"), run.log_bias)
     if assessment.deviation:
-        rest = assessment.deviation.comparison.rest
-        writer.add_change_bar(writer.translate("label.deviation"), rest)
+        residual = assessment.deviation.comparison.residual
+        writer.add_change_bar(writer.translate("label.deviation"), residual)

@@ -1,6 +1,11 @@
 """Why one ball fell faster: speed grows with d² and buoyant weight, and falls with K and η."""
 
-from viscope.ai.engine.comparison import compare_runs, compute_log_ratio
+from viscope.ai.engine.comparison import (
+    compare_runs,
+    compute_log_ratio,
+    rank_causes,
+    select_notable_terms,
+)
 from viscope.ai.engine.diagnosis import compute_buoyancy_term, describe_finding, diagnose_comparison
 from viscope.ai.engine.formatting import format_change, format_percent, format_speed
 from viscope.ai.engine.writer import AnswerWriter
@@ -44,31 +49,28 @@ def explain_speed_difference(writer: AnswerWriter, evidence: Evidence) -> None:
         "temperature": -comparison.temperature,
         "liquid": -comparison.liquid,
     }
-    causes = sorted(terms, key=lambda cause: -abs(terms[cause]))
+    total = compare_speeds(run, base)
     finding = diagnose_comparison(comparison)
 
     speed, base_speed = (format_speed(each.analysis.v_terminal) for each in (run, base))
     writer.add_sentence("speed.total", run=run, base=base, speed=speed, base_speed=base_speed)
     writer.cite_fields([run, base], "analysis.vTerminal")
-    largest_term = terms[causes[0]]
-    is_explained = abs(largest_term) > comparison.best_tolerance
-    if is_explained:
-        writer.set_headline(f"headline.{causes[0]}", causes[0])
-        writer.add_sentence(f"speed.{causes[0]}", change=format_change(largest_term))
-        writer.cite_fields([run, base], FIELDS[causes[0]])
-    else:
-        writer.set_headline("headline.none", "none")
+    sizes = select_notable_terms(terms, total, comparison.best_tolerance)
+    for cause in rank_causes(sizes):
+        writer.add_sentence(f"speed.{cause}", change=format_change(terms[cause]))
+        writer.cite_fields([run, base], FIELDS[cause])
     if finding is None:
-        key = "withinUncertainty.rest" if is_explained else "withinUncertainty.total"
+        key = "withinUncertainty.residual" if sizes else "withinUncertainty.total"
         writer.add_sentence(key, tolerance=format_percent(comparison.tolerance))
     else:
         describe_finding(writer, finding)
-        if not is_explained or abs(comparison.rest) > abs(largest_term):
-            writer.set_headline(f"headline.{finding.cause}", finding.cause)
+        sizes[finding.cause] = abs(comparison.residual)
+    main_cause = rank_causes(sizes)[0] if sizes else "none"
+    writer.set_headline(f"headline.{main_cause}", main_cause)
 
-    for cause in causes:
+    for cause in rank_causes(terms):
         if abs(terms[cause]) >= MIN_SHOWN_TERM:
             label = writer.translate("label.drag" if cause == "wall" else f"label.{cause}")
             writer.add_change_bar(label, terms[cause])
-    rest = compare_speeds(run, base) - sum(terms.values())
-    writer.add_change_bar(writer.translate("label.rest"), rest)
+    residual = total - sum(terms.values())
+    writer.add_change_bar(writer.translate("label.residual"), residual)

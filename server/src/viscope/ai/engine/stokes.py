@@ -3,6 +3,7 @@
 from viscope.ai.engine.comparison import compute_log_ratio
 from viscope.ai.engine.drag import describe_drag, find_drag_cause, has_drag_warning
 from viscope.ai.engine.formatting import format_change, format_number, format_percent
+from viscope.ai.engine.reliability import MIN_NOTABLE_BIAS
 from viscope.ai.engine.writer import AnswerWriter
 from viscope.ai.evidence import Evidence, RunEvidence
 
@@ -32,7 +33,11 @@ def explain_stokes_validity(writer: AnswerWriter, evidence: Evidence) -> None:
             valid_count = len(runs) - warned_count
             writer.add_sentence("stokes.count", valid_count=valid_count, count=len(runs))
     else:
-        writer.set_headline("stokes.holds", "none")
+        # Just inside the warnings' limits, the bias reaches 14 %.
+        if compute_ladenburg_bias(worst_run) > MIN_NOTABLE_BIAS:
+            writer.set_headline("stokes.roughly", find_drag_cause(worst_run))
+        else:
+            writer.set_headline("stokes.holds", "none")
         writer.add_sentence(
             "stokes.withinLimits" if len(runs) > 1 else "stokes.runWithinLimits",
             reynolds=format_number(max(run.analysis.reynolds for run in runs), 2),

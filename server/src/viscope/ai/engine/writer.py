@@ -49,8 +49,8 @@ class AnswerWriter:
                 values[name] = mark_run(value)
         return TEXTS[self._language][key].format(**values)
 
-    def set_headline(self, key: str, cause: Cause | None = None) -> None:
-        self._headline = self.translate(key)
+    def set_headline(self, key: str, cause: Cause | None = None, **values: object) -> None:
+        self._headline = self.translate(key, **values)
         self._cause = cause
 
     def add_sentence(self, key: str, **values: object) -> None:

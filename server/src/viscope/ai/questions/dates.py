@@ -83,13 +83,13 @@ READERS: list[tuple[re.Pattern[str], Callable[[re.Match[str], date], Period]]] =
         compile_terms("day before yesterday", "前天"),
         lambda _, today: get_day(today - 2 * DAY),
     ),
-    (compile_terms("yesterday", "昨天"), lambda _, today: get_day(today - DAY)),
+    (compile_terms("yesterdays?", "昨[天日晚]"), lambda _, today: get_day(today - DAY)),
     (
-        compile_terms("today|this (?:morning|afternoon|evening)", "今天"),
+        compile_terms("todays?|this (?:morning|afternoon|evening)", "今[天日早]"),
         lambda _, today: get_day(today),
     ),
-    (compile_terms("this week", "本周|这周|这个?星期"), lambda _, today: get_week(today)),
-    (compile_terms("last week", "上周|上个?星期"), lambda _, today: get_week(today - WEEK)),
+    (compile_terms("this weeks?", "本周|这周|这个?星期"), lambda _, today: get_week(today)),
+    (compile_terms("last weeks?", "上周|上个?星期"), lambda _, today: get_week(today - WEEK)),
     (compile_terms("this month", "本月|这个月"), lambda _, today: get_month(today)),
     (
         compile_terms("last month", "上个?月"),

@@ -3,7 +3,7 @@ TEXTS = {
     "label.temperature": "Temperature",
     "label.drag": "Wall and inertia",
     "label.liquid": "Liquid",
-    "label.rest": "Unexplained",
+    "label.residual": "Unexplained",
     "label.ballSize": "Ball size",
     "label.ballDensity": "Density",
     "label.uncertainty": "Uncertainty",
@@ -12,9 +12,9 @@ TEXTS = {
     # Missing evidence
     "headline.outOfScope": "That is outside what I can explain.",
     "scope": (
-        "I can tell you why runs differ, how a parameter affects speed, viscosity or Re, which "
-        "run is least reliable, whether Stokes’ law holds, why a run differs from its reference, "
-        "and what to change next time."
+        "I can give a run’s stored result, and tell you why runs differ, how a parameter affects "
+        "speed, viscosity or Re, which run is least reliable, whether Stokes’ law holds, why a run "
+        "differs from its reference, and what to change next time."
     ),
     "headline.missingRun": "I can’t find a result for that run.",
     "missingRun": (
@@ -32,6 +32,19 @@ TEXTS = {
     ),
     "truncated": "I looked at the latest {count} matching runs.",
     "filtered": "I looked at the {count} runs that match your question.",
+    # Stored results
+    "result.headline.viscosity": "The viscosity was {value}.",
+    "result.headline.speed": "The terminal speed was {value}.",
+    "result.headline.reynolds": "The Reynolds number was {value}.",
+    "result.headline.several": "The stored results.",
+    "result.withUncertainty": (
+        "Run {run} gave {value} ±\u00a0{half_width} at {temperature} with the {diameter} ball."
+    ),
+    "result.withoutUncertainty": (
+        "Run {run} gave {value} at {temperature} with the {diameter} ball."
+    ),
+    "result.flow": "The ball fell at {speed}, and Re was {reynolds}.",
+    "result.truncated": "Only the first {count} are listed.",
     # Differences
     "headline.temperature": "Mostly temperature.",
     "headline.wall": "Mostly the wall effect.",
@@ -57,17 +70,19 @@ TEXTS = {
     ),
     "temperature.unquantified": (
         "The warmer run is the thinner one, as expected, but this liquid has no temperature data "
-        "with which to check the {rest}."
+        "with which to check the {residual}."
     ),
     "temperature.equivalent": "A temperature error of {step} would be enough.",
     "liquid": "They used different liquids, which accounts for {change}.",
-    "withinUncertainty.rest": "What is left is within the uncertainty of ±{tolerance}.",
+    "withinUncertainty.residual": "What is left is within the uncertainty of ±{tolerance}.",
     "withinUncertainty.total": "That is within the uncertainty of ±{tolerance}.",
     "unexplained": (
         "More than the uncertainty is left after temperature, wall and inertia. Check the "
         "thermometer, the scale marks and bubbles on the ball."
     ),
-    "alsoCheck": "Check run {run} too: it is {rest} off the others after all corrections.",
+    "alsoCheck": (
+        "Check run {run} too: after all corrections it differs from the others by {residual}."
+    ),
     "otherLiquidsLeftOut": "I left out the runs in other liquids.",
     "mistyped.diameter": (
         "Run {run} lists a {typed} ball but fell like one of about {implied}, and the result "
@@ -81,12 +96,12 @@ TEXTS = {
     ),
     "mistyped.density": "Run {run} lists {typed}, but its ball fell like one of {implied}.",
     "drag.wall": (
-        "In run {run} the {diameter} ball spans {ratio} of the cylinder, and the wall slows it "
-        "more than the usual correction allows for."
+        "In run {run} the {diameter} ball spans {ratio} of the cylinder’s width, and the wall "
+        "slows it more than the usual correction allows for."
     ),
     "drag.inertia": (
-        "Run {run} reached a Reynolds number of {reynolds}, where inertia adds drag that Stokes’ "
-        "law counts as viscosity."
+        "Run {run} lists a Reynolds number of {reynolds}, where inertia adds drag that Stokes’ law "
+        "counts as viscosity."
     ),
     "drag.bias": "That makes the result {bias} too high; the exact correction gives {corrected}.",
     "drag.alreadyCorrected": "The result shown already has the exact correction for this.",
@@ -94,7 +109,7 @@ TEXTS = {
         "This is beyond the range of the exact correction, so the result is too high by an "
         "unknown amount."
     ),
-    "tracking": "In run {run}, {problems}.",
+    "tracking": "The speed in run {run} is doubtful: {problems}.",
     "tracking.windowNotSteady": "the speed was not steady in the chosen window",
     "tracking.speedDrift": "the speed drifted during the fall",
     "tracking.ballOffAxis": "the ball fell far from the axis",
@@ -105,13 +120,17 @@ TEXTS = {
     "tracking.fewPoints": "only {value} points were fitted",
     "tracking.looseFit": "the fitted speed is uncertain by {value}",
     "speed.total": "The ball fell at {speed} in run {run} and at {base_speed} in run {base}.",
-    "speed.ballSize": "Speed grows with the diameter squared, which accounts for {change}.",
-    "speed.ballDensity": (
-        "Speed grows with how much denser the ball is than the liquid, which accounts for {change}."
+    "speed.ballSize": (
+        "The ball’s size changes the speed by {change}, as speed grows with the diameter squared."
     ),
-    "speed.wall": "A nearer wall adds drag, which accounts for {change}.",
-    "speed.temperature": "A warmer liquid is thinner, which accounts for {change}.",
-    "speed.liquid": "The liquids differ in viscosity, which accounts for {change}.",
+    "speed.ballDensity": (
+        "The density difference between ball and liquid changes the speed by {change}."
+    ),
+    "speed.wall": "Drag from the wall and inertia changes the speed by {change}.",
+    "speed.temperature": (
+        "A warmer liquid is thinner, so the temperature changes the speed by {change}."
+    ),
+    "speed.liquid": "The liquids differ in viscosity, which changes the speed by {change}.",
     # Reliability
     "problem.wall": "The ball is too large for the cylinder.",
     "problem.inertia": "The Reynolds number is too high.",
@@ -124,20 +143,26 @@ TEXTS = {
     "headline.best": "The smallest errors.",
     "headline.sound": "This run looks sound.",
     "headline.allSound": "No run stands out.",
-    "reliability.best": "Run {run} is the most reliable of {count}.",
-    "reliability.worst": "Run {run} is the least reliable of {count}.",
+    "reliability.best": "Of {count} runs, run {run} is the most reliable.",
+    "reliability.worst": "Of {count} runs, run {run} is the least reliable.",
     "reliability.doubtful": "Treat run {run} with care.",
-    "reliability.sound": (
-        "Run {run} shows no tracking problem, large bias or deviation from other runs."
-    ),
+    "reliability.sound": "Run {run} shows no tracking problem or large bias.",
+    "reliability.agrees": "It agrees with the other runs in this liquid.",
+    "reliability.noPeers": "There is no other run in this liquid to check it against.",
     "reliability.allSound": (
-        "None of the {count} runs shows a tracking problem, large bias or deviation from the "
-        "others. Run {run} has the largest errors."
+        "Of {count} runs, none shows a tracking problem, large bias or deviation from the others. "
+        "Run {run} ranks last on uncertainty and bias together."
     ),
-    "deviation": "After all corrections, run {run} is {rest} off run {base}, a typical one.",
-    "halfWidth": "Its uncertainty is ±{half_width}.",
+    "deviation.above": (
+        "After all corrections, run {run} is {size} above run {base}, a typical one."
+    ),
+    "deviation.below": (
+        "After all corrections, run {run} is {size} below run {base}, a typical one."
+    ),
+    "halfWidth": "Its uncertainty is ±{half_width} at 95 % confidence.",
     # Stokes' law
     "stokes.holds": "Yes, Stokes’ law holds.",
+    "stokes.roughly": "Only roughly: within the limits, but with a clear bias.",
     "stokes.all.wall": "No: the ball is too large for the cylinder.",
     "stokes.all.inertia": "No: the Reynolds number is too high.",
     "stokes.some.wall": "Not in every run: a ball is too large for the cylinder.",
@@ -147,14 +172,15 @@ TEXTS = {
     ),
     "stokes.withinLimits": (
         "The Reynolds number is at most {reynolds} (the limit is 1), and the ball spans at most "
-        "{ratio} of the cylinder (the limit is 20 %)."
+        "{ratio} of the cylinder’s width (the limit is 20 %)."
     ),
     "stokes.runWithinLimits": (
         "The Reynolds number is {reynolds} (the limit is 1), and the ball spans {ratio} of the "
-        "cylinder (the limit is 20 %)."
+        "cylinder’s width (the limit is 20 %)."
     ),
     "stokes.remainingBias": (
-        "Wall and inertia still shift run {run} by {bias}, which the exact correction removes."
+        "The usual wall correction leaves a bias of {bias} in run {run}, which the exact "
+        "correction removes."
     ),
     # References
     "headline.noReference": "There is no reference to compare with.",
@@ -171,13 +197,17 @@ TEXTS = {
         "The reference fits the liquid at {nominal}, but the run was at {actual}."
     ),
     "reference.thinner": (
-        "After the exact correction {rest} is left. The liquid may be warmer than recorded, or "
+        "After the exact correction {residual} is left. The liquid may be warmer than recorded, or "
         "diluted, as glycerol is by water from the air."
     ),
     "reference.thicker": (
-        "After the exact correction {rest} is left. The liquid may be colder than recorded or of "
-        "another grade, or a bubble slowed the ball."
+        "After the exact correction {residual} is left. The liquid may be colder than recorded or "
+        "of another grade, or a bubble slowed the ball."
     ),
+    "reference.extrapolated": (
+        "Outside 10 to 40 °C the liquid’s data are extrapolated, and can be tens of percent off."
+    ),
+    "reference.checkDiameter": "Check the ball’s diameter too.",
     "reference.speed": "Its speed differs from the reference’s by {change}.",
     "reference.farthest": "Of {count} runs, this one is the farthest off.",
     # Effects
@@ -202,15 +232,15 @@ TEXTS = {
     "effect.liquid.viscosity": "Each liquid has its own viscosity.",
     "effect.liquid.reynolds": "Thicker liquid, much lower Re.",
     "law.temperature": (
-        "Viscosity falls roughly exponentially with temperature. Speed is inversely proportional "
-        "to it, and Re to its square."
+        "Viscosity falls roughly exponentially as a liquid warms. Speed is inversely proportional "
+        "to the viscosity, and Re to the viscosity squared."
     ),
     "law.ballDiameter": (
-        "Speed grows with the diameter squared and Re with its cube, a little less near a wall. "
-        "The usual wall correction falls short for large balls."
+        "Speed grows with the diameter squared and Re with the diameter cubed, less so near a wall "
+        "or at high Re. The usual wall correction falls short for large balls."
     ),
     "law.ballDensity": (
-        "Speed and Re are proportional to how much denser the ball is than the liquid. Above Re "
+        "Speed and Re are proportional to the ball’s density minus the liquid’s. As Re approaches "
         "1, inertia makes the result too high."
     ),
     "law.cylinderDiameter": (
@@ -221,7 +251,9 @@ TEXTS = {
         "A taller column only gives a longer steady stretch to measure. The height sets the "
         "video’s scale, so an error in it passes straight into the result."
     ),
-    "law.liquid": "Speed is inversely proportional to the viscosity, and Re to its square.",
+    "law.liquid": (
+        "Speed is inversely proportional to the viscosity, and Re to the viscosity squared."
+    ),
     "name.temperature": "temperature",
     "name.ballDiameter": "ball diameter",
     "name.ballDensity": "ball density",
@@ -249,16 +281,19 @@ TEXTS = {
     "action.mistypedDiameter": "Measure the ball’s diameter again.",
     "action.mistypedTemperature": "Read the temperature again.",
     "action.mistypedDensity": "Check the ball’s density.",
+    "action.liquidOffTable": "Check the liquid and its temperature.",
     "action.unexplained": "Repeat the run that stands out.",
-    "action.none": "Your method is sound; only the uncertainty is left.",
+    "action.none": "Your method looks sound; only the uncertainty is left.",
     "advice.temperatureSpread": (
-        "Run {run} was {step} warmer than run {base}, which alone lowers the viscosity by {size}."
+        "Run {run} was {step} warmer than run {base}, which alone lowers the viscosity by {size}. "
+        "Unless you varied it on purpose, let the liquid settle and read its temperature at every "
+        "drop."
     ),
     "advice.tracking": (
         "Use even light, a plain background and a drop guide, and hold the phone still."
     ),
     "advice.budget": (
-        "To shrink the largest term in the uncertainty of run {run} ({size}), {action}."
+        "To shrink the largest term in the standard uncertainty of run {run} ({size}), {action}."
     ),
     "advice.noBudget": "Open run {run} to compute its uncertainty budget.",
     "advice.repeat": "Drop at least three balls, so that the scatter can be checked.",
