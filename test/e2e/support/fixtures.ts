@@ -9,6 +9,9 @@ import { setScenario } from './scenario';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
+/** In a browser, expo-video leaves the promise of `play()` unhandled, and a quick pause rejects it. */
+const INTERRUPTED_PLAYBACK = 'The play() request was interrupted';
+
 interface TestFixtures {
   /** Opens another phone with its own storage; it has not loaded the app yet. */
   openPhone(): Promise<Page>;
@@ -45,7 +48,7 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
-    expect(pageErrors).toEqual([]);
+    expect(pageErrors.filter((text) => !text.includes(INTERRUPTED_PLAYBACK))).toEqual([]);
   },
 
   workstation: async ({ openPhone, server }, provide) => {
