@@ -50,7 +50,7 @@ class LabSession:
         while not self.is_ending.is_set():
             run_id = str(uuid4())
             run = build_run(roomId=self.room["id"])
-            self._retry(
+            self._retry_action(
                 partial(
                     ApiClient.upload_run,
                     run=run,
@@ -60,10 +60,12 @@ class LabSession:
                 )
             )
             self.acknowledged_run_ids.append(run_id)
-            key = self._retry(partial(ApiClient.upload_media, parent_id=run_id, content=VIDEO))
+            key = self._retry_action(
+                partial(ApiClient.upload_media, parent_id=run_id, content=VIDEO)
+            )
             self.acknowledged_video_keys.append(str(key))
 
-    def _retry(self, action: Callable[[ApiClient], object]) -> object:
+    def _retry_action(self, action: Callable[[ApiClient], object]) -> object:
         """Moves to the next server after each failure, as a load balancer would."""
         deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
         servers = cycle(self.servers)

@@ -8,9 +8,13 @@ from uuid import uuid4
 
 import pytest
 from httpx2 import Response
+from websockets.sync.client import connect
 
+from tests.support.sockets import Socket
 from viscope.body_limit import MAX_BODY_BYTES
 from viscope.database import JsonObject
+from viscope.realtime.client_messages import MAX_MESSAGE_LENGTH
+from viscope.realtime.connection import CloseCode
 from viscope.runs.attachments import MAX_ATTACHMENT_COUNT
 from viscope_dev.databases import open_empty_database, open_migrated_database
 from viscope_dev.payloads import build_reference
@@ -124,6 +128,17 @@ def test_largest_malformed_bodies_use_bounded_memory(server: ServerProcess) -> N
         items = b",".join([item] * (MAX_BODY_BYTES // (len(item) + 1) - 10))
         response = server.http.put(path, content=b'{"points":[' + items + b"]}", headers=headers)
         assert response.status_code == 422
+
+    assert server.read_memory_mb("VmHWM") - baseline_mb < 300
+
+
+def test_largest_malformed_message_uses_bounded_memory(server: ServerProcess) -> None:
+    items = ",".join(["{}"] * (MAX_MESSAGE_LENGTH // 3 - 20))
+    baseline_mb = server.reset_peak_memory()
+
+    with connect(f"ws://{LOOPBACK}:{server.port}/realtime", proxy=None) as connection:
+        connection.send(f'{{"type":"auth","token":[{items}]}}')
+        assert Socket(connection).wait_for_close() == CloseCode.UNAUTHORIZED
 
     assert server.read_memory_mb("VmHWM") - baseline_mb < 300
 

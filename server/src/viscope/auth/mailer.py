@@ -60,14 +60,14 @@ class SmtpMailer:
         settings = self._settings
         if settings.smtp_host is None:
             raise MailFailedError("This server sends no mail; ask its operator for a code")
-        with self._connect(settings.smtp_host) as client:
+        with self._open_connection(settings.smtp_host) as client:
             if settings.smtp_security == "starttls":
                 client.starttls(context=ssl.create_default_context())
             if settings.smtp_username is not None:
                 client.login(settings.smtp_username, settings.smtp_password.get_secret_value())
             client.send_message(message)
 
-    def _connect(self, host: str) -> smtplib.SMTP:
+    def _open_connection(self, host: str) -> smtplib.SMTP:
         port = self._settings.smtp_port
         if self._settings.smtp_security == "tls":
             context = ssl.create_default_context()

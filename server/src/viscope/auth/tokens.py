@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from viscope.auth.models import AuthSession
@@ -79,10 +79,6 @@ def authenticate_token(session: Session, settings: Settings, token: str) -> Iden
     if user is None:
         raise UnauthorizedError("The token is revoked")
     return Identity(user, session_id)
-
-
-def is_session_active(session: Session, session_id: UUID) -> bool:
-    return session.scalars(select(exists().where(AuthSession.id == session_id))).one()
 
 
 def purge_expired_sessions(session: Session) -> None:

@@ -42,16 +42,16 @@ class Channel:
             connection_id = subscription.connection.id
             is_recipient = recipient_id is None or recipient_id == connection_id
             if is_recipient and connection_id != broadcast.sender_connection_id:
-                subscription.deliver(broadcast)
+                subscription.deliver_broadcast(broadcast)
 
-    def invalidate(self) -> None:
+    def invalidate_states(self) -> None:
         self._version += 1
         if self._reload_task is None or self._reload_task.done():
-            self._reload_task = asyncio.create_task(self._reload())
+            self._reload_task = asyncio.create_task(self._reload_states())
 
     def request_verification(self, subscription: Subscription) -> None:
         """Suspends `subscription` until a load that starts after this call admits it."""
-        self.invalidate()
+        self.invalidate_states()
         subscription.is_verified = False
         subscription.required_version = self._version
 
@@ -60,7 +60,7 @@ class Channel:
         async with self._loaded:
             await self._loaded.wait_for(lambda: self._loaded_version >= version)
 
-    async def _reload(self) -> None:
+    async def _reload_states(self) -> None:
         while self._loaded_version < self._version:
             version, subscriptions = self._version, list(self.subscriptions)
             try:

@@ -81,7 +81,7 @@ class Subscription:
     required_version: int = 0
     needs_snapshot: bool = True
 
-    def deliver(self, broadcast: Broadcast) -> None:
+    def deliver_broadcast(self, broadcast: Broadcast) -> None:
         stream = broadcast.lossy_stream
         if not self.is_verified or self.kind == "pairing":
             return

@@ -1,6 +1,7 @@
 """Branches on `message.type`, since `isinstance` on a model costs more than parsing a pose."""
 
 from pydantic import ValidationError
+from pydantic_core import from_json
 
 from viscope.errors import ApiError, ForbiddenError, InvalidInputError, PayloadTooLargeError
 from viscope.realtime.client_messages import (
@@ -19,6 +20,8 @@ from viscope.realtime.server_messages import MessageErrorEvent, RoleErrorEvent
 
 MAX_SUBSCRIPTIONS_PER_CONNECTION = 200
 MAX_ERROR_LENGTH = 300
+# `validate_json` is faster, but takes up to 200 times the length of its input in memory.
+MAX_DIRECT_VALIDATION_LENGTH = 64 * 1024
 
 SubscriptionMessage = RoomJoinMessage | RoomLeaveMessage | WorkstationJoinMessage
 
@@ -29,11 +32,15 @@ def parse_message(payload: str | bytes) -> ClientMessage:
             f"A message has at most {MAX_MESSAGE_LENGTH} characters, got {len(payload)}"
         )
     try:
-        return client_message_adapter.validate_json(payload)
+        if len(payload) <= MAX_DIRECT_VALIDATION_LENGTH:
+            return client_message_adapter.validate_json(payload)
+        return client_message_adapter.validate_python(from_json(payload))
     except ValidationError as error:
         detail = error.errors(include_input=False)[0]
         field = ".".join(map(str, detail["loc"])) or "message"
         raise InvalidInputError(f"{field}: {detail['msg']}"[:MAX_ERROR_LENGTH]) from error
+    except ValueError as error:
+        raise InvalidInputError(f"message: invalid JSON, {error}") from error
 
 
 async def dispatch_message(hub: Hub, connection: Connection, payload: str | bytes) -> None:

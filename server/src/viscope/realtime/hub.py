@@ -83,13 +83,13 @@ class Hub:
         if isinstance(event, SignOut):
             self.registry.request_synchronization()
         elif isinstance(event, Resynchronization):
-            self._resynchronize()
+            self._resynchronize_channels()
         elif channel := self._channels.get(event.channel_id):
             match event:
                 case Broadcast():
                     channel.broadcast(event)
                 case ChannelChange():
-                    channel.invalidate()
+                    channel.invalidate_states()
                 case AccessRevocation():
                     for subscription in channel.subscriptions:
                         if subscription.connection.sender.user_id == event.user_id:
@@ -97,10 +97,10 @@ class Hub:
                 case CatchUpRequest():
                     self._answer_catch_up(channel, event)
 
-    def _resynchronize(self) -> None:
+    def _resynchronize_channels(self) -> None:
         self.registry.request_synchronization()
         for channel in self._channels.values():
-            channel.invalidate()
+            channel.invalidate_states()
             for subscription in channel.subscriptions:
                 subscription.needs_snapshot = True
                 self._repeat_stream(subscription, recipient_connection_id=None)
@@ -129,7 +129,7 @@ class Hub:
 
     def _handle_state(self, subscription: Subscription, state: ChannelState | None) -> None:
         if state is None:
-            self._refuse(subscription)
+            self._refuse_subscription(subscription)
             return
         connection, channel_id = subscription.connection, subscription.channel_id
         previous_state, subscription.state = subscription.state, state
@@ -148,7 +148,7 @@ class Hub:
                 CatchUpRequest(channel_id, connection.id, sender.user_id, sender.device_id)
             )
 
-    def _refuse(self, subscription: Subscription) -> None:
+    def _refuse_subscription(self, subscription: Subscription) -> None:
         connection, channel_id = subscription.connection, subscription.channel_id
         self.unsubscribe(connection, channel_id)
         if subscription.kind == "pairing":

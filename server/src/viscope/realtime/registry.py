@@ -55,12 +55,12 @@ class ConnectionRegistry:
                 await asyncio.wait_for(self._is_outdated.wait(), SYNCHRONIZATION_INTERVAL_S)
             self._is_outdated.clear()
             try:
-                await self._synchronize()
+                await self._synchronize_connections()
             except Exception:
                 logger.exception("connection_synchronization_failed")
             await asyncio.sleep(MIN_SYNCHRONIZATION_GAP_S)
 
-    async def _synchronize(self) -> None:
+    async def _synchronize_connections(self) -> None:
         session_ids = {
             connection: connection.credential.session_id
             for connection in self.connections
@@ -73,13 +73,13 @@ class ConnectionRegistry:
             if subscription.state is not None
         ]
         active_session_ids = await self._database.run(
-            partial(self._store, entries=entries, session_ids=session_ids.values())
+            partial(self._store_state, entries=entries, session_ids=session_ids.values())
         )
         for connection, session_id in session_ids.items():
             if session_id not in active_session_ids:
                 connection.close(CloseCode.UNAUTHORIZED)
 
-    def _store(
+    def _store_state(
         self, session: Session, entries: Sequence[PresenceEntry], session_ids: Collection[UUID]
     ) -> Collection[UUID]:
         """Returns those of `session_ids` that are still signed in."""

@@ -31,7 +31,7 @@ async def serve_socket(websocket: WebSocket, context: Context) -> None:
     hub: Hub = websocket.app.state.hub
     with suppress(WebSocketDisconnect):
         await websocket.accept()
-        connection = await _authenticate(websocket, hub, context.settings)
+        connection = await _authenticate_socket(websocket, hub, context.settings)
         if isinstance(connection, Connection):
             close_code = await _serve_connection(websocket, hub, connection, context.settings)
         else:
@@ -41,7 +41,7 @@ async def serve_socket(websocket: WebSocket, context: Context) -> None:
                 await websocket.close(close_code, close_code.name.lower())
 
 
-async def _authenticate(
+async def _authenticate_socket(
     websocket: WebSocket, hub: Hub, settings: Settings
 ) -> Connection | CloseCode:
     try:

@@ -1,7 +1,7 @@
-"""Validates a track batch straight from its bytes, and keeps the text as it arrived.
+"""Validates a track batch off the event loop, and keeps the text as it arrived.
 
-A batch as an ordinary body parameter is parsed into dictionaries on the event loop, validated, and
-serialised again for storage. That takes over three times as long, during which no pose is relayed.
+A batch as an ordinary body parameter is parsed by the slower `json` module, validated, and
+serialised again for storage. That takes over twice as long, during which no pose is relayed.
 """
 
 from dataclasses import dataclass
@@ -10,7 +10,9 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
+from pydantic_core import from_json
 
+from viscope.errors import InvalidInputError
 from viscope.runs.track_schemas import RunTrackBatch
 
 BATCH_BODY_OPENAPI = {
@@ -35,10 +37,18 @@ async def read_body(request: Request) -> bytes:
 BatchBody = Annotated[bytes, Depends(read_body)]
 
 
+def parse_batch(content: str | bytes) -> RunTrackBatch:
+    # `model_validate_json` takes 1.5 GB for 8 MiB of empty objects.
+    return RunTrackBatch.model_validate(from_json(content))
+
+
 def validate_batch(body: bytes) -> ValidatedBatch:
     try:
-        batch = RunTrackBatch.model_validate_json(body)
+        point_count = len(parse_batch(body).points)
+        return ValidatedBatch(body.decode(), point_count)
     except ValidationError as error:
         detail = error.errors(include_input=False)[0]
-        raise RequestValidationError([{**detail, "loc": ("body", *detail["loc"])}]) from error
-    return ValidatedBatch(body.decode(), len(batch.points))
+    except ValueError as error:
+        raise InvalidInputError(f"body: invalid JSON, {error}", "body") from error
+    # Outside the handler, so that the parsed input is freed now and not by a garbage collection.
+    raise RequestValidationError([{**detail, "loc": ("body", *detail["loc"])}])

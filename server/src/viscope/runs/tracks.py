@@ -5,6 +5,7 @@ from sqlalchemy import ColumnElement, Select, delete, select, tuple_
 from sqlalchemy.orm import Session
 
 from viscope.errors import ConflictError, InvalidInputError
+from viscope.runs.batch_body import parse_batch
 from viscope.runs.models import PendingUpload, Run, TrackBatch
 from viscope.runs.track_schemas import RunTrackBatch, RunTrackPage, TrackPoint
 
@@ -17,7 +18,7 @@ def read_batch_content(session: Session, run: Run, batch_index: int) -> str:
 
 
 def read_batch(session: Session, run: Run, batch_index: int) -> RunTrackBatch:
-    return RunTrackBatch.model_validate_json(read_batch_content(session, run, batch_index))
+    return parse_batch(read_batch_content(session, run, batch_index))
 
 
 def read_track_page(session: Session, run: Run, batch_index: int) -> RunTrackPage:

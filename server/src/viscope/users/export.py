@@ -43,7 +43,7 @@ class StreamBuffer(io.RawIOBase):
         self._parts.append(content)
         return len(content)
 
-    def drain(self) -> bytes:
+    def take_content(self) -> bytes:
         content = b"".join(self._parts)
         self._parts.clear()
         return content
@@ -56,8 +56,8 @@ def stream_account_export(context: AppContext, user: User) -> Iterator[bytes]:
             with archive.open(name, "w") as entry:
                 for part in parts:
                     entry.write(part)
-                    yield buffer.drain()
-    yield buffer.drain()
+                    yield buffer.take_content()
+    yield buffer.take_content()
 
 
 def generate_entries(context: AppContext, user: User) -> Iterator[ArchiveEntry]:

@@ -11,7 +11,7 @@ from viscope.errors import InvalidInputError, NotFoundError
 from viscope.media.models import Media
 from viscope.media.service import delete_media
 from viscope.realtime.events import publish_channel_change
-from viscope.runs.batch_body import ValidatedBatch
+from viscope.runs.batch_body import ValidatedBatch, parse_batch
 from viscope.runs.track_schemas import RunTrackBatch
 from viscope.workstations.models import Replay, ReplayBatch, Workstation
 from viscope.workstations.replay_schemas import ReplayContent
@@ -65,7 +65,7 @@ def get_batch(session: Session, replay: Replay, batch_index: int) -> RunTrackBat
     batch = session.get(ReplayBatch, (replay.id, batch_index))
     if batch is None:
         raise NotFoundError(f"Replay {replay.id} has no batch {batch_index}")
-    return RunTrackBatch.model_validate_json(batch.content)
+    return parse_batch(batch.content)
 
 
 def delete_replays(session: Session, condition: ColumnElement[bool]) -> None:
