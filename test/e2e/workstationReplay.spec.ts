@@ -54,3 +54,14 @@ test('Compare overlays the built-in reference, and then a second run', async ({ 
   await expect(workstation.getByRole('row', { name: /speed/i })).toContainText('+25.0 %');
   await expect(getTwin(workstation)).toContainText('Run B0B0');
 });
+
+// The fixture fails a test on any uncaught page error.
+test('pausing before the video has started raises no page error', async ({ workstation }) => {
+  for (let attemptIndex = 0; attemptIndex < 4; attemptIndex += 1) {
+    for (const key of ['Home', 'Space', 'Space']) await workstation.keyboard.press(key);
+  }
+
+  await expect
+    .poll(() => workstation.locator('video').evaluate((video: HTMLVideoElement) => video.paused))
+    .toBe(true);
+});
