@@ -1,5 +1,4 @@
 export type ColorScheme = 'light' | 'dark';
-export type ThemePreference = 'system' | ColorScheme;
 
 export type Language = 'en' | 'zh';
 export type LanguagePreference = 'system' | Language;

@@ -11,7 +11,6 @@ export type RoomRole = RoomMember['role'];
 export type GuestRole = Schemas['RoomJoin']['role'];
 export type SharedAnchor = Schemas['SharedAnchor'];
 export type DeviceRestoreState = Schemas['DeviceRestoreState'];
-export type UserReference = Schemas['UserReference'];
 
 export type OrganizationSummary = Schemas['OrganizationSummary'];
 export type OrganizationDetail = Schemas['OrganizationDetail'];

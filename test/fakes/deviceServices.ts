@@ -71,10 +71,6 @@ export interface FakeDocumentExchange extends DocumentExchange {
   printedPages: string[];
 }
 
-export function createFakePickedFile(name: string, text: string): PickedFile {
-  return { name, sizeBytes: Buffer.byteLength(text), readText: async () => text };
-}
-
 export function createFakeDocumentExchange(): FakeDocumentExchange {
   const exchange: FakeDocumentExchange = {
     pickedFile: null,

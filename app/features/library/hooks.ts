@@ -5,7 +5,6 @@ import { toApiError } from '@/app/services/api/errors';
 import type { RunScope } from '@/app/services/api/runRequests';
 import { useAppSelector } from '@/app/store/hooks';
 import type { ApiError } from '@/types/apiError';
-import type { Calibration } from '@/types/calibration';
 import type { TriangleMesh } from '@/types/geometry';
 import type { LibraryRun, RunPermissions } from '@/types/library';
 import type { Preset, Simulation } from '@/types/parameters';
@@ -95,11 +94,6 @@ export function useRuns(source: RunScope | { runIds: string[] } | null): Loadabl
   const mayBeIncomplete = runs?.length === 0 || (isListed && runs?.length !== source.runIds.length);
   const isPulled = pull.currentData !== undefined && !stored.isFetching;
   return toLoadable(mayBeIncomplete && !isPulled ? undefined : runs, stored, pull);
-}
-
-export function useCalibration(calibrationId: Id): Loadable<Calibration> {
-  const query = serverQueries.useLoadCalibrationQuery(calibrationId ?? skipToken, ON_MOUNT);
-  return toLoadable(query.currentData, query);
 }
 
 export function useCalibrationMesh(calibrationId: Id): Loadable<TriangleMesh | null> {

@@ -5,11 +5,10 @@ import { unwrap } from '@/app/services/api/client';
 import { hasErrorKind } from '@/app/services/api/errors';
 import type { RunScope } from '@/app/services/api/runRequests';
 import { fromThunk, type QueryFunction } from '@/app/store/fromThunk';
-import type { Calibration } from '@/types/calibration';
 import type { TriangleMesh } from '@/types/geometry';
 import type { RunTrack } from '@/types/run';
 
-import { loadCalibration, loadCalibrationMesh, loadReferenceImage } from './calibrationThunks';
+import { loadCalibrationMesh, loadReferenceImage } from './calibrationThunks';
 import { loadRun, loadRunTrack } from './runThunks';
 
 function fromPull<Argument>(
@@ -63,7 +62,6 @@ export const serverQueries = baseApi.injectEndpoints({
       }),
       keepUnusedDataFor: 0,
     }),
-    loadCalibration: build.query<Calibration, string>({ queryFn: fromThunk(loadCalibration) }),
     loadCalibrationMesh: build.query<TriangleMesh | null, string>({
       queryFn: fromThunk(loadCalibrationMesh),
       structuralSharing: false,

@@ -8,42 +8,30 @@ import { EmptyState } from '@/app/components/EmptyState';
 import { ErrorState } from '@/app/components/ErrorState';
 import { Screen } from '@/app/components/Screen';
 import { SkeletonList } from '@/app/components/Skeleton';
-import { usePresets, useSimulations } from '@/app/features/library/hooks';
+import { useSimulations } from '@/app/features/library/hooks';
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
-import { useAppStore } from '@/app/store/hooks';
 import type { Conditions } from '@/types/parameters';
 
-import { getPresetConditions } from './parameterControls';
 import { SimulationEditor } from './SimulationEditor';
-import { selectConditions } from './simulationSlice';
 
-/** Opens the saved simulation or the preset that the link names, or else a new simulation. */
+/** Opens the saved simulation that the link names, or else a new one. */
 export function SimulationScreen(): ReactElement {
   const { t } = useTranslation('simulation');
-  const { simulationId, presetId } = useLocalSearchParams<{ simulationId?: string; presetId?: string }>();
+  const { simulationId } = useLocalSearchParams<{ simulationId?: string }>();
   const getErrorMessage = useErrorMessage();
-  const store = useAppStore();
-  const simulations = useSimulations();
-  const presets = usePresets();
+  const { data: simulations, isLoading, error, refetch } = useSimulations();
   const [openedLink, setOpenedLink] = useState<{ id: string; conditions: Conditions } | null>(null);
-  const linkedId = simulationId ?? presetId;
 
-  function findLinkedConditions(): Conditions | undefined {
-    const simulation = simulations.data?.find(({ id }) => id === simulationId);
-    if (simulation) return { params: simulation.params, liquid: simulation.liquid };
-    const preset = presets.data?.find(({ id }) => id === presetId);
-    return preset && getPresetConditions(preset, selectConditions(store.getState()).params);
+  if (simulationId === undefined) return <SimulationEditor />;
+  // Kept in state, so that the editor stays open when another device deletes the simulation.
+  if (openedLink?.id === simulationId) {
+    return <SimulationEditor key={simulationId} initialConditions={openedLink.conditions} />;
+  }
+  const simulation = simulations?.find(({ id }) => id === simulationId);
+  if (simulation) {
+    setOpenedLink({ id: simulationId, conditions: { params: simulation.params, liquid: simulation.liquid } });
   }
 
-  if (linkedId === undefined) return <SimulationEditor />;
-  // Kept in state, so that the editor stays open when its preset is renamed or deleted.
-  if (openedLink?.id === linkedId) {
-    return <SimulationEditor key={linkedId} initialConditions={openedLink.conditions} />;
-  }
-  const conditions = findLinkedConditions();
-  if (conditions) setOpenedLink({ id: linkedId, conditions });
-
-  const { isLoading, error, refetch } = simulationId ? simulations : presets;
   return (
     <Screen title={t('title')} headerActions={<Badge tone="warning" label={t('trendOnly')} />}>
       {isLoading && <SkeletonList rowCount={5} />}
