@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Badge } from '@/app/components/Badge';
 import { Chip } from '@/app/components/Chip';
+import { RenderQualityContext } from '@/app/components/scene/ProjectedCanvas';
 import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { useFormat } from '@/app/i18n/useFormat';
@@ -21,6 +22,7 @@ import { TwinScene } from '../twin/TwinScene';
 import { VideoPanel } from '../twin/VideoPanel';
 import { estimateRunningResult, measureSpeed } from './liveResult';
 import { phoneChosen, type PhoneStream, selectOnlineStreams } from './liveSlice';
+import { getLiveRenderQuality } from './renderQuality';
 import { useLiveReference } from './useLiveReference';
 
 const NO_CAMERA_PATH: CameraSample[] = [];
@@ -134,11 +136,13 @@ export function LiveTwin({ stream, run }: LiveTwinProps): ReactElement {
   return (
     <TwinLayout
       scene={
-        <TwinScene
-          {...{ points, mesh, cursorMs, overlay, phones }}
-          run={{ ...run.conditions, scaleMarks: run.scaleMarks }}
-          cameraPath={NO_CAMERA_PATH}
-        />
+        <RenderQualityContext value={getLiveRenderQuality(run.status)}>
+          <TwinScene
+            {...{ points, mesh, cursorMs, overlay, phones }}
+            run={{ ...run.conditions, scaleMarks: run.scaleMarks }}
+            cameraPath={NO_CAMERA_PATH}
+          />
+        </RenderQualityContext>
       }
       controls={controls}
       summary={summary}

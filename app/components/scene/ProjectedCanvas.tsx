@@ -1,9 +1,21 @@
-import { Canvas, useThree } from '@react-three/fiber';
-import { type PropsWithChildren, type ReactElement, useLayoutEffect, useState } from 'react';
+import { Canvas, type CanvasProps, useThree } from '@react-three/fiber';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useContext,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PerspectiveCamera } from 'three';
 
 import { applySceneCamera, type SceneCamera } from './sceneCamera';
+
+export type RenderQuality = Pick<CanvasProps, 'dpr' | 'gl'>;
+
+/** Lets a page trade sharpness for speed. `gl` applies only when the canvas is created. */
+export const RenderQualityContext = createContext<RenderQuality>({});
 
 function CameraRig({ target, camera }: { target: PerspectiveCamera; camera: SceneCamera }): null {
   const invalidate = useThree((state) => state.invalidate);
@@ -21,10 +33,11 @@ export function ProjectedCanvas({
 }: PropsWithChildren<{ camera: SceneCamera }>): ReactElement {
   // `manual` stops React Three Fiber from replacing the projection when the canvas is resized.
   const [target] = useState(() => Object.assign(new PerspectiveCamera(), { manual: true }));
+  const quality = useContext(RenderQualityContext);
 
   return (
     <View style={styles.canvas} aria-hidden>
-      <Canvas frameloop="demand" camera={target} flat>
+      <Canvas frameloop="demand" camera={target} flat {...quality}>
         <CameraRig target={target} camera={camera} />
         {children}
       </Canvas>
