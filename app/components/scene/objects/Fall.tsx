@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useTheme } from '@/app/theme/ThemeProvider';
+import { ZERO_VECTOR } from '@/utils/geometry/vector';
 
 import { STEEL_COLOR } from '../sceneColors';
 import type { SceneModel } from '../sceneModel';
@@ -29,8 +30,15 @@ export function Fall({ model }: { model: SceneModel }): ReactElement {
         <Ball key={index} position={position} radiusM={radiusM} color={colors.onLiquid} alpha={0.4} />
       ))}
       {ball && <Ball position={ball} radiusM={radiusM} color={STEEL_COLOR} />}
-      {ball && haloRadiusM > radiusM && (
-        <Ball position={ball} radiusM={haloRadiusM} color={colors.onCamera} alpha={0.6} isHollow />
+      {/* Drawn transparent until there is a ball, so that its shader is compiled before a live drop starts. */}
+      {haloRadiusM > radiusM && (
+        <Ball
+          position={ball ?? ZERO_VECTOR}
+          radiusM={haloRadiusM}
+          color={colors.onCamera}
+          alpha={ball ? 0.6 : 0}
+          isHollow
+        />
       )}
       {overlay && (
         <Ball
