@@ -75,7 +75,7 @@ export function SliderField({
       : undefined;
 
   return (
-    <View>
+    <View style={(rangeError ?? error) !== undefined && styles.invalid}>
       <View style={styles.header}>
         <Text style={styles.label}>{label}</Text>
         <TextInput
@@ -115,6 +115,7 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.sm,
     zIndex: 1,
   },
+  invalid: { marginBottom: spacing.md },
   label: { flex: 1 },
   input: {
     width: 84,

@@ -36,5 +36,12 @@ export function CameraPill({ label, icon, iconColor = 'onCamera', ...props }: Ca
 
 const styles = StyleSheet.create({
   card: { maxWidth: '100%', padding: spacing.md, gap: 6, borderRadius: radius.lg },
-  pill: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6, borderRadius: radius.md },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 6,
+    borderRadius: radius.md,
+  },
 });

@@ -94,7 +94,7 @@ export function RunViewer(loadedRun: LoadedRun): ReactElement | null {
           cameraPath={track.cameraPath}
           mesh={mesh}
           cursorMs={playback.cursorMs}
-          style={{ height, borderRadius: radius.md }}
+          style={styles.scene}
         />
       )}
       {!isChart && <Timeline playback={playback} {...timeline} />}
@@ -102,4 +102,8 @@ export function RunViewer(loadedRun: LoadedRun): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: spacing.md, gap: spacing.sm } });
+const styles = StyleSheet.create({
+  // Tall enough for the column of orbit buttons above the layer toggles.
+  scene: { height: 350, borderRadius: radius.md },
+  card: { padding: spacing.md, gap: spacing.sm },
+});
