@@ -103,7 +103,7 @@ export function RunViewer(loadedRun: LoadedRun): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  // Tall enough for the column of orbit buttons above the layer toggles.
-  scene: { height: 350, borderRadius: radius.md },
+  // Tall enough for the column of orbit buttons above two rows of layer toggles.
+  scene: { height: 396, borderRadius: radius.md },
   card: { padding: spacing.md, gap: spacing.sm },
 });
