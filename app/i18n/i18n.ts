@@ -1,8 +1,8 @@
-import { getLocales } from 'expo-localization';
+import { getLocales, type Locale } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import type { Language, LanguagePreference } from '@/types/preferences';
+import type { Language } from '@/types/preferences';
 
 import { en } from './en/resources';
 import { zh } from './zh/resources';
@@ -14,18 +14,15 @@ declare module 'i18next' {
   }
 }
 
-export function resolveLanguage(preference: LanguagePreference): Language {
-  if (preference !== 'system') {
-    return preference;
-  }
-  return getLocales()[0].languageCode === 'zh' ? 'zh' : 'en';
+export function getSupportedLanguage({ languageCode }: Locale): Language {
+  return languageCode === 'zh' ? 'zh' : 'en';
 }
 
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources: { en, zh },
-  lng: resolveLanguage('system'),
+  lng: getSupportedLanguage(getLocales()[0]),
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,

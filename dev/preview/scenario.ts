@@ -15,6 +15,8 @@ export interface Scenario {
   /** The replayed drop waits at this frame, so that a test can act in mid-fall. */
   pausedFrameIndex: number | null;
   detector: 'real' | 'exactPoints' | 'sixPoints' | 'noBall';
+  /** The system's text size, as `useWindowDimensions` reports it. */
+  fontScale: number;
   /** Replaces the address of the development server. */
   serverUrl: string | null;
 }
@@ -32,6 +34,7 @@ const DEFAULT_SCENARIO: Scenario = {
   viewpoint: 'first',
   pausedFrameIndex: null,
   detector: 'real',
+  fontScale: 1,
   serverUrl: null,
 };
 

@@ -31,9 +31,10 @@ jest.mock('expo-camera', () => ({
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-gl', () => ({ GLView: jest.requireActual('@/test/fakes/glView').FakeGLView }));
 // Android 14 appends the user's regional preferences to the tag.
-jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageCode: 'en', languageTag: 'en-US-u-fw-mon-mu-celsius' }],
-}));
+jest.mock('expo-localization', () => {
+  const getLocales = () => [{ languageCode: 'en', languageTag: 'en-US-u-fw-mon-mu-celsius' }];
+  return { getLocales, useLocales: getLocales };
+});
 jest.mock('expo-secure-store', () => {
   const items = new Map<string, string>();
   return {

@@ -14,8 +14,8 @@ import { ListGroup } from '@/app/components/ListGroup';
 import { SelectRow } from '@/app/components/SelectRow';
 import { Sheet } from '@/app/components/Sheet';
 import { UiProviders } from '@/app/components/UiProviders';
-import { i18n, resolveLanguage } from '@/app/i18n/i18n';
 import { LANGUAGES } from '@/app/i18n/languages';
+import { useLanguage } from '@/app/i18n/useLanguage';
 import { DEFAULT_UNITS, LENGTH_UNITS, VISCOSITY_UNITS } from '@/utils/units/scales';
 
 import { readRecord, writeRecord } from '../session/browserStorage';
@@ -40,12 +40,11 @@ function loadPreferences(): Preferences {
 export function DisplayProviders({ children }: PropsWithChildren): ReactElement {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [preferences, setPreferences] = useState(loadPreferences);
+  const language = useLanguage(preferences.language);
 
   useLayoutEffect(() => {
-    const language = resolveLanguage(preferences.language);
     document.documentElement.lang = language;
-    void i18n.changeLanguage(language);
-  }, [preferences.language]);
+  }, [language]);
 
   function changePreferences(changes: Partial<Preferences>): void {
     const changed = { ...preferences, ...changes };

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { Provider } from 'react-redux';
 
@@ -6,7 +6,7 @@ import { CameraProvider } from '@/app/components/camera/CameraProvider';
 import { UiProviders } from '@/app/components/UiProviders';
 import { RealtimeProvider } from '@/app/features/rooms/RealtimeProvider';
 import { selectSettings } from '@/app/features/settings/settingsSlice';
-import { i18n, resolveLanguage } from '@/app/i18n/i18n';
+import { useLanguage } from '@/app/i18n/useLanguage';
 import { ServicesProvider } from '@/app/services/ServicesProvider';
 import { useAppSelector } from '@/app/store/hooks';
 import { createStore } from '@/app/store/store';
@@ -39,10 +39,7 @@ function PreferredUi({ children }: PropsWithChildren): ReactElement {
   const { theme, language, viscosityUnit, lengthUnit } = useAppSelector(selectSettings);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const units = useMemo(() => ({ viscosityUnit, lengthUnit }), [viscosityUnit, lengthUnit]);
-
-  useEffect(() => {
-    void i18n.changeLanguage(resolveLanguage(language));
-  }, [language]);
+  useLanguage(language);
 
   return (
     <UiProviders scheme={theme === 'system' ? systemScheme : theme} units={units}>

@@ -1,41 +1,69 @@
 import type { Page } from '@playwright/test';
 
+import { setFontScale, setSystemLanguage, waitForPaint } from './deviceSettings';
+import { findTextDefects } from './textDefects';
+
 const OUTPUT_DIRECTORY = 'screenshots';
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const MAX_PHONE_WIDTH = 500;
-const LARGE_TEXT_SCALE = 1.5;
+const MAX_FULL_LENGTH_HEIGHT = 2400;
 
-/** Lets a theme or size change pass through React, layout and paint. */
-async function waitForPaint(page: Page) {
-  await page.evaluate(async () => {
-    for (let frameIndex = 0; frameIndex < 8; frameIndex += 1) {
-      await new Promise(requestAnimationFrame);
-    }
+interface Variant {
+  name: string;
+  colorScheme: 'light' | 'dark';
+  viewport?: { width: number; height: number };
+  fontScale?: number;
+  languageTag?: string;
+  hasFullLengthImage?: boolean;
+}
+
+const LIGHT: Variant = { name: 'light', colorScheme: 'light' };
+const DARK: Variant = { name: 'dark', colorScheme: 'dark' };
+const CHINESE: Variant = { ...LIGHT, name: 'chinese', languageTag: 'zh-CN', hasFullLengthImage: true };
+const DESKTOP_VARIANTS = [LIGHT, DARK, { ...CHINESE, hasFullLengthImage: false }];
+const PHONE_VARIANTS: Variant[] = [
+  LIGHT,
+  DARK,
+  { ...DARK, name: 'small-dark', viewport: SMALL_VIEWPORT },
+  { ...LIGHT, name: 'small-light', viewport: SMALL_VIEWPORT, hasFullLengthImage: true },
+  { ...LIGHT, name: 'large-text', fontScale: 2, hasFullLengthImage: true },
+  CHINESE,
+];
+
+/** Applies the variant while `capture` runs. */
+async function captureInVariant(page: Page, variant: Variant, capture: () => Promise<void>) {
+  const viewport = page.viewportSize();
+  await page.emulateMedia({ colorScheme: variant.colorScheme });
+  if (variant.viewport) await page.setViewportSize(variant.viewport);
+  if (variant.fontScale) await setFontScale(page, variant.fontScale);
+  if (variant.languageTag) await setSystemLanguage(page, variant.languageTag);
+  await waitForPaint(page);
+  await capture();
+  await page.setViewportSize(viewport);
+  if (variant.fontScale) await setFontScale(page, 1);
+  if (variant.languageTag) await setSystemLanguage(page, await page.evaluate(() => navigator.language));
+}
+
+/** The height of the content that the frontmost scroll view hides. */
+function measureScrollOverflow(page: Page) {
+  return page.evaluate(() => {
+    const root = [...document.querySelectorAll('[aria-modal="true"]')].at(-1) ?? document.body;
+    const overflows = [...root.querySelectorAll('div:not([aria-hidden="true"] *)')]
+      .filter((element) => getComputedStyle(element).overflowY === 'auto')
+      .map((element) => element.scrollHeight - element.clientHeight);
+    return Math.max(0, ...overflows);
   });
 }
 
-/** A browser has no system text size, so this enlarges each text element; a `scale` of 1 restores them. */
-async function scaleText(page: Page, scale: number) {
-  await page.evaluate((scale) => {
-    for (const animation of document.getAnimations().filter(({ id }) => id === 'largeText'))
-      animation.cancel();
-    if (scale === 1) return;
-    const texts = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea')].map(
-      (element) => {
-        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-        return { element, fontFamily, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
-      },
-    );
-    for (const { element, fontFamily, fontSize, lineHeight } of texts) {
-      if (/ionicons/i.test(fontFamily)) continue;
-      const factor = fontSize >= 30 ? 1.3 : scale;
-      const keyframe = {
-        fontSize: `${fontSize * factor}px`,
-        lineHeight: lineHeight ? `${lineHeight * factor}px` : 'normal',
-      };
-      element.animate([keyframe], { id: 'largeText', fill: 'forwards' });
-    }
-  }, scale);
+/** Returns null when the screen does not scroll. */
+async function captureFullLength(page: Page, { fontScale }: Variant) {
+  const overflow = await measureScrollOverflow(page);
+  if (overflow === 0) return null;
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width, height: Math.min(height + overflow, MAX_FULL_LENGTH_HEIGHT) });
+  if (fontScale) await setFontScale(page, fontScale);
+  await waitForPaint(page);
+  return page.screenshot();
 }
 
 async function saveStrip(page: Page, name: string, images: Buffer[]) {
@@ -48,29 +76,20 @@ async function saveStrip(page: Page, name: string, images: Buffer[]) {
   await stripPage.close();
 }
 
-/** Saves each variant of the scene, and a strip that shows them side by side. */
+/** Saves each variant of the scene, a strip of them, and a strip of the whole length of a scrolling screen. */
 export async function saveScreenshots(page: Page, name: string) {
-  const viewport = page.viewportSize();
   const images: Buffer[] = [];
-  async function saveVariant(variant: string) {
-    await waitForPaint(page);
-    images.push(await page.screenshot({ path: `${OUTPUT_DIRECTORY}/variants/${name}.${variant}.png` }));
+  const fullLengthImages: Buffer[] = [];
+  for (const variant of page.viewportSize().width <= MAX_PHONE_WIDTH ? PHONE_VARIANTS : DESKTOP_VARIANTS) {
+    await captureInVariant(page, variant, async () => {
+      const imageName = `${name}.${variant.name}`;
+      images.push(await page.screenshot({ path: `${OUTPUT_DIRECTORY}/variants/${imageName}.png` }));
+      for (const defect of await findTextDefects(page)) console.warn(`${imageName}: ${defect}`);
+      const fullLengthImage = variant.hasFullLengthImage && (await captureFullLength(page, variant));
+      if (fullLengthImage) fullLengthImages.push(fullLengthImage);
+    });
   }
-
-  await saveVariant('light');
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await saveVariant('dark');
-  if (viewport.width <= MAX_PHONE_WIDTH) {
-    await page.setViewportSize(SMALL_VIEWPORT);
-    await saveVariant('small-dark');
-    await page.emulateMedia({ colorScheme: 'light' });
-    await saveVariant('small-light');
-    await page.setViewportSize(viewport);
-    await scaleText(page, LARGE_TEXT_SCALE);
-    await saveVariant('large-text');
-    await scaleText(page, 1);
-  }
-  await page.emulateMedia({ colorScheme: 'light' });
   await saveStrip(page, name, images);
+  if (fullLengthImages.length > 0) await saveStrip(page, `${name}.full`, fullLengthImages);
   await waitForPaint(page);
 }
