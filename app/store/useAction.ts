@@ -6,7 +6,7 @@ import type { AppThunk } from './types';
 
 interface Action {
   /** Resolves to false, after showing the cause, when `thunk` fails. */
-  perform(thunk: AppThunk<unknown>): Promise<boolean>;
+  runThunk(thunk: AppThunk<unknown>): Promise<boolean>;
   isPending: boolean;
 }
 
@@ -16,7 +16,7 @@ export function useAction(): Action {
   const showError = useErrorToast();
   const [isPending, setIsPending] = useState(false);
 
-  async function perform(thunk: AppThunk<unknown>): Promise<boolean> {
+  async function runThunk(thunk: AppThunk<unknown>): Promise<boolean> {
     setIsPending(true);
     try {
       await dispatch(thunk);
@@ -29,5 +29,5 @@ export function useAction(): Action {
     }
   }
 
-  return { perform, isPending };
+  return { runThunk, isPending };
 }

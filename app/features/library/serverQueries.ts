@@ -4,17 +4,17 @@ import { baseApi } from '@/app/services/api/baseApi';
 import { unwrap } from '@/app/services/api/client';
 import { hasErrorKind } from '@/app/services/api/errors';
 import type { RunScope } from '@/app/services/api/runRequests';
-import { fromThunk, type QueryFunction } from '@/app/store/fromThunk';
+import { createQueryFunction, type QueryFunction } from '@/app/store/createQueryFunction';
 import type { TriangleMesh } from '@/types/geometry';
 import type { RunTrack } from '@/types/run';
 
 import { loadCalibrationMesh, loadReferenceImage } from './calibrationThunks';
 import { loadRun, loadRunTrack } from './runThunks';
 
-function fromPull<Argument>(
+function createPullFunction<Argument>(
   pull: (connection: AccountConnection, argument: Argument) => Promise<void>,
 ): QueryFunction<Argument, null> {
-  return fromThunk((argument: Argument) => async (_dispatch, _getState, { profileContext }) => {
+  return createQueryFunction((argument: Argument) => async (_dispatch, _getState, { profileContext }) => {
     if (profileContext?.connection) await pull(profileContext.connection, argument);
     return null;
   });
@@ -33,7 +33,7 @@ async function pullListedRuns(connection: AccountConnection, runIds: string[]): 
 export const serverQueries = baseApi.injectEndpoints({
   endpoints: (build) => ({
     pullRun: build.query<null, string>({
-      queryFn: fromThunk((runId: string) => async (dispatch, _getState, { profileContext }) => {
+      queryFn: createQueryFunction((runId: string) => async (dispatch, _getState, { profileContext }) => {
         const connection = profileContext?.connection;
         if (connection) await pullRun(connection, runId, connection.userId);
         await dispatch(loadRun(runId));
@@ -41,20 +41,20 @@ export const serverQueries = baseApi.injectEndpoints({
       }),
     }),
     pullRuns: build.query<null, RunScope | { runIds: string[] }>({
-      queryFn: fromPull((connection, source: RunScope | { runIds: string[] }) =>
+      queryFn: createPullFunction((connection, source: RunScope | { runIds: string[] }) =>
         'runIds' in source
           ? pullListedRuns(connection, source.runIds)
           : pullRuns(connection, source, connection.userId),
       ),
     }),
-    pullAttachments: build.query<null, string>({ queryFn: fromPull(pullAttachments) }),
+    pullAttachments: build.query<null, string>({ queryFn: createPullFunction(pullAttachments) }),
     pullTrack: build.query<RunTrack, string>({
-      queryFn: fromThunk(loadRunTrack),
+      queryFn: createQueryFunction(loadRunTrack),
       keepUnusedDataFor: 0,
       structuralSharing: false,
     }),
     createMediaUrl: build.query<string, string>({
-      queryFn: fromThunk((key: string) => async (_dispatch, _getState, dependencies) => {
+      queryFn: createQueryFunction((key: string) => async (_dispatch, _getState, dependencies) => {
         const { client, serverUrl } = requireConnection(dependencies);
         return (
           serverUrl + (await unwrap(client.POST('/media/{key}/url', { params: { path: { key } } }))).path
@@ -63,11 +63,11 @@ export const serverQueries = baseApi.injectEndpoints({
       keepUnusedDataFor: 0,
     }),
     loadCalibrationMesh: build.query<TriangleMesh | null, string>({
-      queryFn: fromThunk(loadCalibrationMesh),
+      queryFn: createQueryFunction(loadCalibrationMesh),
       structuralSharing: false,
     }),
     loadReferenceImageUri: build.query<string, string>({
-      queryFn: fromThunk(
+      queryFn: createQueryFunction(
         (calibrationId: string) =>
           async (dispatch, _getState, { fileStore }) =>
             fileStore.getUri(await dispatch(loadReferenceImage(calibrationId))),

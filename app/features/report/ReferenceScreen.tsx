@@ -40,7 +40,7 @@ function Comparison({ run, track, attachments: { references } }: LoadedAnalysedR
   const reportFormat = useReportFormat();
   const { t, format } = reportFormat;
   const confirm = useConfirm();
-  const { perform } = useAction();
+  const { runThunk } = useAction();
   const { canAttach } = useRunPermissions(run);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   // Until the user chooses, the latest import is shown.
@@ -60,7 +60,7 @@ function Comparison({ run, track, attachments: { references } }: LoadedAnalysedR
       confirmLabel: t('reference.removeConfirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await perform(removeReference({ runId: run.id, referenceId: id }));
+    if (isConfirmed) await runThunk(removeReference({ runId: run.id, referenceId: id }));
   }
 
   function openImport(): void {

@@ -15,7 +15,7 @@ import { reviewApi } from './reviewApi';
 export function ReviewActions({ runs, onReviewed }: { runs: Run[]; onReviewed(): void }): ReactElement {
   const { t } = useTranslation('rooms', { keyPrefix: 'review' });
   const confirm = useConfirm();
-  const { perform, isPending } = useAction();
+  const { runThunk, isPending } = useAction();
   const [isRejecting, setIsRejecting] = useState(false);
   const count = runs.length;
 
@@ -25,7 +25,7 @@ export function ReviewActions({ runs, onReviewed }: { runs: Run[]; onReviewed():
       comment: comment || null,
       runs: runs.map(({ id, revision }) => ({ id, revision })),
     };
-    return perform(async (dispatch) => {
+    return runThunk(async (dispatch) => {
       const { reviewedCount, skippedCount } = await dispatch(
         reviewApi.endpoints.reviewRuns.initiate(review),
       ).unwrap();

@@ -2,7 +2,7 @@ import { requireConnection } from '@/app/features/account/profileContext';
 import { classroomApi } from '@/app/features/rooms/roomsApi';
 import { storeServerRuns } from '@/app/features/sync/serverCopy';
 import { unwrap } from '@/app/services/api/client';
-import { fromThunk } from '@/app/store/fromThunk';
+import { createQueryFunction } from '@/app/store/createQueryFunction';
 import type { AppThunk } from '@/app/store/types';
 import type { components } from '@/types/api';
 import type { LibraryRun } from '@/types/library';
@@ -49,11 +49,11 @@ function sendReviews(body: BulkReview): AppThunk<ReviewOutcome> {
 export const reviewApi = classroomApi.injectEndpoints({
   endpoints: (build) => ({
     getReviewQueue: build.query<ReviewQueue, void>({
-      queryFn: fromThunk(fetchReviewQueue),
+      queryFn: createQueryFunction(fetchReviewQueue),
       providesTags: ['ReviewQueue'],
     }),
     reviewRuns: build.mutation<ReviewOutcome, BulkReview>({
-      queryFn: fromThunk(sendReviews),
+      queryFn: createQueryFunction(sendReviews),
       invalidatesTags: ['ReviewQueue', 'RoomList', 'Task'],
     }),
   }),

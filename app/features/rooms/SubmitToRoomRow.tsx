@@ -54,7 +54,7 @@ function RoomChoices({ onChoose }: { onChoose(room: RoomSummary): void }): React
 export function SubmitToRoomRow({ run }: { run: Run }): ReactElement {
   const { t } = useTranslation('rooms');
   const confirm = useConfirm();
-  const { perform, isPending } = useAction();
+  const { runThunk, isPending } = useAction();
   const [isChoosing, setIsChoosing] = useState(false);
 
   async function submitRun({ id: roomId, name }: RoomSummary): Promise<void> {
@@ -64,7 +64,7 @@ export function SubmitToRoomRow({ run }: { run: Run }): ReactElement {
       message: t(run.state === 'accepted' ? 'submit.acceptedMessage' : 'submit.message'),
       confirmLabel: t('submit.confirm'),
     });
-    if (isConfirmed && (await perform(submitRunToRoom({ runId: run.id, roomId })))) {
+    if (isConfirmed && (await runThunk(submitRunToRoom({ runId: run.id, roomId })))) {
       showToast('success', t('submit.done', { name }));
     }
   }

@@ -16,11 +16,11 @@ interface RequestSender {
 /** Sends the result of an endpoint's `initiate`. */
 export function useRequest(): RequestSender {
   const confirm = useConfirm();
-  const { perform, isPending } = useAction();
+  const { runThunk, isPending } = useAction();
 
   async function send(request: Request, question?: Question): Promise<boolean> {
     if (question && !(await confirm(question))) return false;
-    return perform((dispatch) => dispatch(request).unwrap());
+    return runThunk((dispatch) => dispatch(request).unwrap());
   }
 
   return { send, isPending };

@@ -25,14 +25,14 @@ export function EditRunScreen(): ReactElement {
 function EditRunForm({ run, track, attachments }: LoadedRun): ReactElement {
   const { t } = useTranslation(['runs', 'common']);
   const { canEdit } = useRunPermissions(run);
-  const { perform, isPending } = useAction();
+  const { runThunk, isPending } = useAction();
   const presets = usePresets().data ?? [];
   const form = useConditionsForm({ params: run.params, liquid: run.liquid });
   const markSaved = useDiscardGuard(form.formState.isDirty);
 
   async function saveConditions(conditions: Conditions): Promise<void> {
     const update = applyConditions(run, track, attachments.views, conditions, new Date().toISOString());
-    if (await perform(saveRunUpdate(update))) {
+    if (await runThunk(saveRunUpdate(update))) {
       markSaved();
       navigateBack();
     }

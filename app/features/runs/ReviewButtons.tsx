@@ -13,7 +13,7 @@ import { useAction } from '@/app/store/useAction';
 export function ReviewButtons({ run }: { run: Run }): ReactElement {
   const { t } = useTranslation('runs');
   const confirm = useConfirm();
-  const { perform, isPending } = useAction();
+  const { runThunk, isPending } = useAction();
   const [isRejecting, setIsRejecting] = useState(false);
 
   async function acceptRun(): Promise<void> {
@@ -23,7 +23,7 @@ export function ReviewButtons({ run }: { run: Run }): ReactElement {
       confirmLabel: t('review.accept'),
     });
     if (isConfirmed) {
-      await perform(reviewRun({ run, decision: 'accepted' }));
+      await runThunk(reviewRun({ run, decision: 'accepted' }));
     }
   }
 
@@ -40,7 +40,7 @@ export function ReviewButtons({ run }: { run: Run }): ReactElement {
       </ButtonRow>
       <RejectSheet
         isVisible={isRejecting}
-        onSubmit={(comment) => perform(reviewRun({ run, decision: 'rejected', comment }))}
+        onSubmit={(comment) => runThunk(reviewRun({ run, decision: 'rejected', comment }))}
         onClose={() => setIsRejecting(false)}
       />
     </>

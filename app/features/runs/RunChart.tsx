@@ -28,7 +28,7 @@ interface RunChartProps extends LoadedRun {
 export function RunChart({ run, track, attachments, ...chartProps }: RunChartProps): ReactElement {
   const { t } = useTranslation(['runs', 'common']);
   const format = useFormat();
-  const { perform } = useAction();
+  const { runThunk } = useAction();
   const { analysis } = run;
   const isManual = run.source === 'manual';
   const isAdjustable = useRunPermissions(run).canEdit && !isManual;
@@ -38,7 +38,7 @@ export function RunChart({ run, track, attachments, ...chartProps }: RunChartPro
     if (window !== null && changes.analysis === null) {
       showToast('info', t('viewer.windowTooShort'));
     } else {
-      await perform(updateRun({ runId: run.id, changes }));
+      await runThunk(updateRun({ runId: run.id, changes }));
     }
   }
 

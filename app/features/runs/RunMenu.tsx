@@ -17,7 +17,7 @@ import { useAction } from '@/app/store/useAction';
 export function RunMenu({ run, track }: LoadedRun): ReactElement {
   const { t } = useTranslation(['runs', 'common']);
   const confirm = useConfirm();
-  const { perform } = useAction();
+  const { runThunk } = useAction();
   const { canEdit, canDelete } = useRunPermissions(run);
   const [isVisible, setIsVisible] = useState(false);
   const editRestriction = canEdit
@@ -31,7 +31,7 @@ export function RunMenu({ run, track }: LoadedRun): ReactElement {
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,
     });
-    if (isConfirmed && (await perform(deleteRun(run.id)))) {
+    if (isConfirmed && (await runThunk(deleteRun(run.id)))) {
       navigateBack();
       showToast('success', t('actions.deleted'));
     }

@@ -19,7 +19,7 @@ const MAX_NOTES_LENGTH = 2000;
 /** The owner's notes, which stay editable after acceptance. */
 export function RunNotes({ run }: { run: Run }): ReactElement {
   const { t } = useTranslation(['runs', 'common']);
-  const { perform } = useAction();
+  const { runThunk } = useAction();
   const isOwner = useAppSelector(selectUserId) === run.ownerId;
   const [isEditing, setIsEditing] = useState(false);
   const editAction = { label: t('facts.editNotes'), onPress: () => setIsEditing(true) };
@@ -45,7 +45,7 @@ export function RunNotes({ run }: { run: Run }): ReactElement {
         field={{ label: t('facts.notes'), multiline: true, maxLength: MAX_NOTES_LENGTH }}
         initialText={run.notes}
         action={{ label: t('common:actions.save') }}
-        onSubmit={(notes) => perform(updateRun({ runId: run.id, changes: { notes } }))}
+        onSubmit={(notes) => runThunk(updateRun({ runId: run.id, changes: { notes } }))}
         onClose={() => setIsEditing(false)}
       />
     </>

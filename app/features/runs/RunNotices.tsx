@@ -20,7 +20,7 @@ export function RunNotices(loadedRun: LoadedRun): ReactElement {
   const { t } = useTranslation(['runs', 'common']);
   const format = useFormat();
   const { canEdit } = useRunPermissions(run);
-  const { perform } = useAction();
+  const { runThunk } = useAction();
   const recomputedAnalysis = useRecomputedAnalysis(loadedRun);
   const { analysis } = run;
 
@@ -35,7 +35,7 @@ export function RunNotices(loadedRun: LoadedRun): ReactElement {
 
   const recomputeAction = {
     label: t('result.useRecomputed'),
-    onPress: () => void perform(saveRunUpdate(reanalyseRun(run, track, attachments.views))),
+    onPress: () => void runThunk(saveRunUpdate(reanalyseRun(run, track, attachments.views))),
   };
 
   return (

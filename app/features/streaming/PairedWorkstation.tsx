@@ -16,7 +16,7 @@ import { WorkstationStatusBanner } from './WorkstationStatusBanner';
 export function PairedWorkstation({ address }: { address: PairingAddress }): ReactElement {
   const { t } = useTranslation('streaming', { keyPrefix: 'pairing' });
   const confirm = useConfirm();
-  const { perform } = useAction();
+  const { runThunk } = useAction();
   // Null while a test is in progress.
   const [status, setStatus] = useState<WorkstationStatus | null>(null);
   const isTesting = status === null;
@@ -32,7 +32,7 @@ export function PairedWorkstation({ address }: { address: PairingAddress }): Rea
       confirmLabel: t('remove.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await perform(updateSettings({ workstationAddress: null }));
+    if (isConfirmed) await runThunk(updateSettings({ workstationAddress: null }));
   }
 
   return (

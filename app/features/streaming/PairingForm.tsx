@@ -23,7 +23,7 @@ const formSchema = z.object({ address: workstationAddressSchema });
 /** Takes a scanned or typed address, and stores it once its server has accepted the token. */
 export function PairingForm(): ReactElement {
   const { t } = useTranslation('streaming', { keyPrefix: 'pairing' });
-  const { perform } = useAction();
+  const { runThunk } = useAction();
   const { control, formState, handleSubmit, reset, setError, setValue } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { address: '' },
@@ -33,7 +33,7 @@ export function PairingForm(): ReactElement {
   const submitAddress = handleSubmit(async ({ address }) => {
     const status = await fetchWorkstationStatus(address);
     if (status === 'unreachable' || status === 'revoked') return setError('address', { message: status });
-    if (await perform(updateSettings({ workstationAddress: formatPairingAddress(address) }))) reset();
+    if (await runThunk(updateSettings({ workstationAddress: formatPairingAddress(address) }))) reset();
   });
 
   return (

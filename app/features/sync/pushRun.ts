@@ -8,7 +8,7 @@ import type { Run, RunTrack } from '@/types/run';
 
 import { pushCalibration } from './pushCalibration';
 import type { ProgressListener, Remote } from './remote';
-import { rebaseRecord, takeServerCopy } from './serverCopy';
+import { rebaseRecord, applyServerCopy } from './serverCopy';
 
 /** Bounds the rounds in which edits on this phone or elsewhere keep overtaking the upload. */
 const MAX_ROUND_COUNT = 10;
@@ -37,7 +37,7 @@ async function pushVersion(
     const serverRun = await uploadRunVersion(remote, version, onProgress);
     await runs.update(run.id, (record) =>
       record.upload?.id === upload.id
-        ? takeServerCopy(record, serverRun)
+        ? applyServerCopy(record, serverRun)
         : rebaseRecord(record, serverRun, crypto.createUuid()),
     );
   } catch (error) {

@@ -26,7 +26,7 @@ function hasSameTrack(record: RunRecord, serverRun: ServerRun): boolean {
 }
 
 /** Replaces the record's run with the server's, and drops its pending upload. */
-export function takeServerCopy(record: RunRecord, serverRun: ServerRun): RunRecord {
+export function applyServerCopy(record: RunRecord, serverRun: ServerRun): RunRecord {
   const { run, serverDetails } = splitServerRun(serverRun);
   return {
     ...record,
@@ -77,7 +77,7 @@ function selectReplayedGroups(
 /** Replays the record's unacknowledged changes on top of a newer server copy, as version `uploadId`. */
 export function rebaseRecord(record: RunRecord, serverRun: ServerRun, uploadId: string): RunRecord {
   const { upload } = record;
-  const copy = takeServerCopy(record, serverRun);
+  const copy = applyServerCopy(record, serverRun);
   if (!upload) return copy;
 
   const { groups, notice } = selectReplayedGroups(record, upload, serverRun);
@@ -126,7 +126,7 @@ export function storeServerRuns(library: Library, serverRuns: ServerRun[]): Prom
       const serverRun = serverRuns[index];
       if (!record) return createDownloadedRecord(library, serverRun);
       const isOutdated = serverRun.revision < record.run.revision;
-      return record.upload || record.isDeleted || isOutdated ? null : takeServerCopy(record, serverRun);
+      return record.upload || record.isDeleted || isOutdated ? null : applyServerCopy(record, serverRun);
     },
   );
 }

@@ -13,12 +13,12 @@ export function usePullToRefresh(): { isRefreshing: boolean; onRefresh(): void }
   const dispatch = useAppDispatch();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  function onRefresh(): void {
+  function handleRefresh(): void {
     setIsRefreshing(true);
     dispatch(baseApi.internalActions.onFocus());
     const timeout = new Promise((resolve) => setTimeout(resolve, MAX_SPINNER_DURATION_MS));
     void Promise.race([dispatch(synchronize()), timeout]).then(() => setIsRefreshing(false));
   }
 
-  return { isRefreshing, onRefresh };
+  return { isRefreshing, onRefresh: handleRefresh };
 }

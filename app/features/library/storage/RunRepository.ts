@@ -88,19 +88,19 @@ export class RunRepository {
   }
 
   query(filter: RunFilter, sort: RunSort = 'newest', limit = Infinity): Promise<RunSummary[]> {
-    return this.withIndex(() => this.index.query(filter, sort, limit));
+    return this.runWithIndex(() => this.index.query(filter, sort, limit));
   }
 
   listAll(): Promise<RunSummary[]> {
-    return this.withIndex(() => this.index.listAll());
+    return this.runWithIndex(() => this.index.listAll());
   }
 
   listPending(): Promise<RunSummary[]> {
-    return this.withIndex(() => this.index.listPending());
+    return this.runWithIndex(() => this.index.listPending());
   }
 
   countPending(): Promise<number> {
-    return this.withIndex(() => this.index.countPending());
+    return this.runWithIndex(() => this.index.countPending());
   }
 
   /** The record with its track, read under the lock so that the two belong together. */
@@ -148,7 +148,7 @@ export class RunRepository {
 
   /** `update` runs under the lock, and may write files before it returns the record that names them. */
   updateMany(runIds: string[], update: RunUpdate): Promise<void> {
-    return this.withIndex(async () => {
+    return this.runWithIndex(async () => {
       const records = await this.readRecords(runIds);
       const tombstones = await this.storage.readMany(runIds.map(getTombstoneKey));
       const writes: [RunChangeEvent, RunWrite][] = [];
@@ -216,7 +216,7 @@ export class RunRepository {
     this.isIndexConsistent = true;
   }
 
-  private withIndex<Result>(operation: () => Promise<Result>): Promise<Result> {
+  private runWithIndex<Result>(operation: () => Promise<Result>): Promise<Result> {
     return this.storage.runExclusive(async () => {
       if (!this.isIndexConsistent)
         await this.replayJournal((await this.storage.read<JournalEntry[]>(JOURNAL_KEY)) ?? []);

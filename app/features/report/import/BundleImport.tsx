@@ -25,14 +25,14 @@ export function BundleImport({
   entries: BundleEntry[];
 }): ReactElement {
   const { t, format } = useReportFormat();
-  const { perform, isPending } = useAction();
+  const { runThunk, isPending } = useAction();
   // Fixed for this file, so that a retry after a failure does not duplicate the runs already stored.
   const [runIds] = useState(() => entries.map(() => randomUUID()));
   const [savedCount, setSavedCount] = useState(0);
   const count = entries.length;
 
   async function saveRuns(): Promise<void> {
-    const isSaved = await perform(async (dispatch) => {
+    const isSaved = await runThunk(async (dispatch) => {
       for (const [index, entry] of entries.entries()) {
         await dispatch(importBundleEntry(runIds[index], entry));
         setSavedCount(index + 1);

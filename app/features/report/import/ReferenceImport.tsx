@@ -41,7 +41,7 @@ export function ReferenceImport({
 }: ReferenceImportProps): ReactElement {
   const { t, format } = useReportFormat();
   const getErrorText = useConditionsErrorText();
-  const { perform, isPending } = useAction();
+  const { runThunk, isPending } = useAction();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(statedViscositySchema),
     defaultValues: { viscosityPaS: null },
@@ -54,7 +54,7 @@ export function ReferenceImport({
   );
 
   async function saveReference(): Promise<void> {
-    if (reference && (await perform(importReference(run.id, source.fileName, reference)))) navigateBack();
+    if (reference && (await runThunk(importReference(run.id, source.fileName, reference)))) navigateBack();
   }
 
   return (

@@ -31,7 +31,7 @@ interface TableRunImportProps {
 function TableRunImport({ source, table, form, onSaved }: TableRunImportProps): ReactElement {
   const reportFormat = useReportFormat();
   const { t, format } = reportFormat;
-  const { perform, isPending } = useAction();
+  const { runThunk, isPending } = useAction();
   const presets = usePresets().data ?? [];
   const tableTrack = useTableTrack(table);
   const { outcome } = tableTrack;
@@ -40,7 +40,7 @@ function TableRunImport({ source, table, form, onSaved }: TableRunImportProps): 
   async function saveRun(conditions: Conditions): Promise<void> {
     if (outcome.status !== 'extracted') return;
     const notes = t('import.note', { name: source.fileName });
-    await perform(async (dispatch) =>
+    await runThunk(async (dispatch) =>
       onSaved(await dispatch(importTableRun(conditions, outcome.track.points, notes))),
     );
   }

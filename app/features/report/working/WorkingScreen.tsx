@@ -48,14 +48,14 @@ export function WorkingScreen(): ReactElement {
 
 function LeadingResultChoice({ run }: { run: AnalysedRun }): ReactElement {
   const { t } = useReportFormat();
-  const { perform } = useAction();
+  const { runThunk } = useAction();
   return (
     <>
       <SegmentedControl
         label={t('working.leading')}
         options={LEADING_RESULTS.map((value) => ({ value, label: t(`working.${value}`) }))}
         value={run.leadingResult}
-        onChange={(leadingResult) => void perform(updateRun({ runId: run.id, changes: { leadingResult } }))}
+        onChange={(leadingResult) => void runThunk(updateRun({ runId: run.id, changes: { leadingResult } }))}
       />
       <Text variant="caption" color="textMuted">
         {t('working.leadingHint')}
@@ -87,7 +87,7 @@ function Working({ run, track, attachments }: LoadedAnalysedRun): ReactElement {
   const { t, format } = reportFormat;
   const { canEdit } = useRunPermissions(run);
   const isOwner = useAppSelector(selectUserId) === run.ownerId;
-  const { perform, isPending } = useAction();
+  const { runThunk, isPending } = useAction();
   const { control, handleSubmit, reset, formState } = useForm<InstrumentUncertainties>({
     resolver: zodResolver(instrumentUncertaintiesSchema),
     defaultValues: run.instrumentUncertainties,
@@ -99,7 +99,9 @@ function Working({ run, track, attachments }: LoadedAnalysedRun): ReactElement {
 
   async function saveUncertainties(uncertainties: InstrumentUncertainties): Promise<void> {
     if (
-      await perform(saveRunUpdate(applyInstrumentUncertainties(run, track, attachments.views, uncertainties)))
+      await runThunk(
+        saveRunUpdate(applyInstrumentUncertainties(run, track, attachments.views, uncertainties)),
+      )
     ) {
       reset(uncertainties);
       showToast('success', t('instruments.saved'));

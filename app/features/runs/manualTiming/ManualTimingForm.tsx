@@ -44,7 +44,7 @@ export function ManualTimingForm({
 }: LoadedRun & { tube: Tube }): ReactElement {
   const { t } = useTranslation(['runs', 'common']);
   const format = useFormat();
-  const { perform, isPending } = useAction();
+  const { runThunk, isPending } = useAction();
   const videoHeight = useWindowDimensions().height * 0.27;
   const { liquidHeightMm } = run.params;
   const { cameraPath } = track;
@@ -83,7 +83,7 @@ export function ManualTimingForm({
   }
 
   async function saveTiming(): Promise<void> {
-    if (update && (await perform(saveRunUpdate(update)))) {
+    if (update && (await runThunk(saveRunUpdate(update)))) {
       markSaved();
       navigateBack();
     }

@@ -9,7 +9,7 @@ export type QueryFunction<Argument, Result> = (
 ) => Promise<{ data: Result } | { error: ApiError }>;
 
 /** Makes a thunk the `queryFn` of an RTK Query endpoint. */
-export function fromThunk<Argument, Result>(
+export function createQueryFunction<Argument, Result>(
   createThunk: (argument: Argument) => AppThunk<Result>,
 ): QueryFunction<Argument, Result> {
   return (argument, { dispatch }) =>
