@@ -17,19 +17,23 @@ export interface ComparisonRow {
   difference: number;
 }
 
-export function compareWithReference(analysis: Analysis, reference: ReferenceValues): ComparisonRow[] {
+/** A reference has one true viscosity. A second run has one for each method, so that like is compared with like. */
+export type ComparedValues = ReferenceValues & Partial<Pick<Analysis, 'dragCorrectedViscosityPaS'>>;
+
+export function compareWithReference(analysis: Analysis, reference: ComparedValues): ComparisonRow[] {
+  const { dragCorrectedViscosityPaS = reference.viscosityPaS } = reference;
   const createRow = (
     quantity: ComparisonRow['quantity'],
     measured: number | null,
-    referenceValue: number,
+    referenceValue: number | null,
   ): ComparisonRow[] =>
-    measured === null
+    measured === null || referenceValue === null
       ? []
       : [{ quantity, measured, reference: referenceValue, difference: measured / referenceValue - 1 }];
   return [
     ...createRow('speed', analysis.vTerminal, reference.vTerminal),
     ...createRow('viscosity', analysis.viscosityPaS, reference.viscosityPaS),
-    ...createRow('dragCorrectedViscosity', analysis.dragCorrectedViscosityPaS, reference.viscosityPaS),
+    ...createRow('dragCorrectedViscosity', analysis.dragCorrectedViscosityPaS, dragCorrectedViscosityPaS),
     ...createRow('reynolds', analysis.reynolds, reference.reynolds),
   ];
 }

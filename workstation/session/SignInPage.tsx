@@ -13,7 +13,7 @@ import { toApiError } from '@/app/services/api/errors';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
 import type { Account } from '@/types/account';
-import { isSafeForTokens } from '@/utils/formats/privateNetwork';
+import { isSafeForAccountToken } from '@/utils/formats/privateNetwork';
 
 import { requestSignInCode, SERVER_URL, verifySignInCode } from './session';
 
@@ -81,7 +81,7 @@ export function SignInPage({ onSignedIn }: SignInProps): ReactElement {
   const { t } = useTranslation('workstation');
   const { colors } = useTheme();
   // The page counts as much as the API: a script that was altered in transit could read the tokens.
-  const isAllowed = [window.location.href, SERVER_URL].every(isSafeForTokens);
+  const isAllowed = [window.location.href, SERVER_URL].every(isSafeForAccountToken);
 
   return (
     <ScrollView

@@ -22,7 +22,7 @@ interface AnalysisOutcomeProps {
 
 /** The result with its Save button, or the reason why there is none. */
 export function AnalysisOutcome({ file, importedRun, onSaved }: AnalysisOutcomeProps): ReactElement {
-  const { t } = useTranslation('streaming', { keyPrefix: 'video' });
+  const { t } = useTranslation('videoAnalysis');
   const session = useSession();
   const dispatch = useWorkstationDispatch();
   const task = useVideoTask();

@@ -22,7 +22,7 @@ interface CameraCardProps {
 }
 
 export function CameraCard({ form: { control, setValue }, frameRateHz }: CameraCardProps): ReactElement {
-  const { t } = useTranslation('streaming', { keyPrefix: 'video.camera' });
+  const { t } = useTranslation('videoAnalysis', { keyPrefix: 'camera' });
   const format = useFormat();
   const speed = useWatch({ control, name: 'speed' });
 

@@ -35,7 +35,7 @@ interface MarkedFrameProps {
 
 /** A video frame with its four marks. Pressing elsewhere than on a mark moves the selected one there. */
 export function MarkedFrame({ uri, imageSize, marks, trackPixels }: MarkedFrameProps): ReactElement {
-  const { t } = useTranslation('streaming', { keyPrefix: 'video' });
+  const { t } = useTranslation('videoAnalysis');
   const [viewSize, setViewSize] = useState(imageSize);
   // `offset` leads from the pointer to the mark, so that grabbing a mark does not make it jump.
   const [drag, setDrag] = useState<{ name: MarkName; offset: Pixel } | null>(null);

@@ -22,7 +22,7 @@ interface FrameProps {
 }
 
 function Loupe({ uri, imageSize, centre }: FrameProps & { centre: Pixel }): ReactElement {
-  const { t } = useTranslation('streaming');
+  const { t } = useTranslation('videoAnalysis');
   const { colors } = useTheme();
   const scale = LOUPE_SIZE / (LOUPE_FIELD_OF_VIEW * imageSize.height);
   const half = LOUPE_SIZE / 2;
@@ -30,7 +30,7 @@ function Loupe({ uri, imageSize, centre }: FrameProps & { centre: Pixel }): Reac
   return (
     <svg
       role="img"
-      aria-label={t('video.marks.loupe')}
+      aria-label={t('marks.loupe')}
       viewBox={`${-half} ${-half} ${LOUPE_SIZE} ${LOUPE_SIZE}`}
       style={{ width: LOUPE_SIZE, flexShrink: 0, borderRadius: radius.md, background: colors.surfaceVariant }}
     >
@@ -49,7 +49,7 @@ function Loupe({ uri, imageSize, centre }: FrameProps & { centre: Pixel }): Reac
 
 /** Selects a mark, magnifies it, and takes its position as numbers. */
 export function MarksCard({ marks, ...frame }: FrameProps & { marks: Marks }): ReactElement {
-  const { t } = useTranslation('streaming', { keyPrefix: 'video.marks' });
+  const { t } = useTranslation('videoAnalysis', { keyPrefix: 'marks' });
   const { selectedName, placedNames } = marks;
   const pixel = marks.pixels[selectedName];
   return (

@@ -12,7 +12,7 @@ import { VideoError } from './videoTasks';
 
 /** Names the cause of a decoding failure or of a failed request. A null `error` shows nothing. */
 export function TaskErrorBanner({ error }: { error: unknown }): ReactElement {
-  const { t } = useTranslation('streaming', { keyPrefix: 'video.problems' });
+  const { t } = useTranslation('videoAnalysis', { keyPrefix: 'problems' });
   if (!(error instanceof VideoError)) return <ErrorBanner error={error} />;
   const { problem, codec } = error;
   return <Banner tone="danger" title={t(`${problem}.title`, { codec })} message={t(`${problem}.message`)} />;

@@ -22,7 +22,7 @@ interface ChosenVideo {
 }
 
 function VideoPicker({ onChoose }: { onChoose(video: ChosenVideo): void }): ReactElement {
-  const { t } = useTranslation('streaming', { keyPrefix: 'video' });
+  const { t } = useTranslation('videoAnalysis');
   const { colors } = useTheme();
   const format = useFormat();
   const task = useVideoTask();

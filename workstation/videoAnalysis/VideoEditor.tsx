@@ -48,7 +48,7 @@ interface VideoEditorProps {
 
 /** One video, from marking it to saving its run. */
 export function VideoEditor({ file, details, onClose }: VideoEditorProps): ReactElement {
-  const { t } = useTranslation('streaming', { keyPrefix: 'video' });
+  const { t } = useTranslation('videoAnalysis');
   const format = useFormat();
   const { userId } = useSession().account;
   const { imageSize, frameRateHz, durationMs } = details;

@@ -18,7 +18,7 @@ interface VideoHeadingProps {
 
 /** Names the open video. Closing it, or leaving the page, asks first. */
 export function VideoHeading({ fileName, details, onClose }: VideoHeadingProps): ReactElement {
-  const { t } = useTranslation('streaming', { keyPrefix: 'video' });
+  const { t } = useTranslation('videoAnalysis');
   const format = useFormat();
   const confirm = useConfirm();
 

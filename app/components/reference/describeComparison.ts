@@ -6,6 +6,7 @@ import type { TrackPoint } from '@/types/run';
 import type { AnalysedRun } from '@/types/series';
 import {
   alignAtEntry,
+  type ComparedValues,
   compareWithReference,
   type ComparisonRow,
   getMeasuredTrajectory,
@@ -21,7 +22,7 @@ const REFERENCE_DURATION_FACTOR = 1.04;
 export function describeComparisonTable(
   { t, format }: ReportFormat,
   analysis: Analysis,
-  reference: ReferenceValues,
+  reference: ComparedValues,
 ): TableModel {
   const { speed, viscosity } = format.scales;
   const formatters: Record<ComparisonRow['quantity'], { unit: string; formatValue(value: number): string }> =

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { parseServerUrl, type ServerUrlProblem } from '@/app/services/api/serverUrl';
 import { type PairingAddress, parsePairingAddress } from '@/utils/formats/pairingAddress';
-import { isSafeForTokens } from '@/utils/formats/privateNetwork';
+import { isSafeForPairingToken } from '@/utils/formats/privateNetwork';
 
 export function parseWorkstationAddress(text: string): PairingAddress | { problem: ServerUrlProblem } {
   const address = parsePairingAddress(text);
@@ -10,7 +10,7 @@ export function parseWorkstationAddress(text: string): PairingAddress | { proble
   const server = parseServerUrl(address.serverUrl, true);
   if ('problem' in server) return server;
 
-  return isSafeForTokens(server.url) ? { ...address, serverUrl: server.url } : { problem: 'insecure' };
+  return isSafeForPairingToken(server.url) ? { ...address, serverUrl: server.url } : { problem: 'insecure' };
 }
 
 /** The messages are codes of `ServerUrlProblem`. */

@@ -17,6 +17,7 @@ import { setup } from './setup';
 import { simulation } from './simulation';
 import { streaming } from './streaming';
 import { sync } from './sync';
+import { videoAnalysis } from './videoAnalysis';
 import { workstation } from './workstation';
 
 export const zh = {
@@ -39,5 +40,6 @@ export const zh = {
   simulation,
   streaming,
   sync,
+  videoAnalysis,
   workstation,
 };
