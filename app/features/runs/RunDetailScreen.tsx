@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
+import { ParameterEditList } from '@/app/components/runs/ParameterEditList';
 import { Screen } from '@/app/components/Screen';
 import { selectUserId } from '@/app/features/account/accountSlice';
 import { useDropAnother } from '@/app/features/capture/useDropAnother';
@@ -15,7 +16,6 @@ import { useAppSelector } from '@/app/store/hooks';
 import { completeAnalysis } from '@/utils/analysis/runUpdates';
 
 import { canTimeManually } from './manualTiming/canTimeManually';
-import { ParameterEditList } from './ParameterEditList';
 import { ResultCard } from './ResultCard';
 import { ReviewButtons } from './ReviewButtons';
 import { RunFacts } from './RunFacts';
