@@ -19,7 +19,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
   const { foreground, background } = toneColors[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      {icon && <Icon name={icon} size={14} color={foreground} />}
+      {icon && <Icon name={icon} size={14} isInline color={foreground} />}
       <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={1.4} style={styles.label}>
         {label}
       </Text>

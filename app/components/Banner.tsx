@@ -35,7 +35,7 @@ export function Banner({ tone = 'primary', title, message, icon, action }: Banne
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
-      <Icon name={icon ?? TONE_ICONS[tone]} size={20} color={foreground} />
+      <Icon name={icon ?? TONE_ICONS[tone]} size={20} isInline color={foreground} />
       <View style={styles.content}>
         {title ? (
           <Text variant="bodyStrong" color={foreground}>

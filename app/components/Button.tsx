@@ -21,6 +21,9 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Buttons are often pinned under the content, whose space they would otherwise take. */
+const MAX_LABEL_SCALE = 1.6;
+
 const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background: ColorName | null }> = {
   primary: { foreground: 'onPrimary', background: 'primary' },
   secondary: { foreground: 'primary', background: 'primaryTint' },
@@ -57,8 +60,14 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[contentColor]} aria-hidden />}
-      {!isLoading && icon && <Icon name={icon} color={contentColor} size={isCompact ? 18 : 20} />}
-      <Text variant="bodyStrong" color={contentColor} align="center" style={!isCompact && styles.label}>
+      {!isLoading && icon && <Icon name={icon} color={contentColor} size={isCompact ? 18 : 20} isInline />}
+      <Text
+        variant="bodyStrong"
+        color={contentColor}
+        align="center"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={!isCompact && styles.label}
+      >
         {label}
       </Text>
     </Pressable>

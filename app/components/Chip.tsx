@@ -28,7 +28,7 @@ export function Chip({ label, onPress, isSelected, icon, disabled }: ChipProps):
       style={({ pressed }) => [styles.touchArea, (pressed || disabled) && styles.dimmed]}
     >
       <View style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.primaryTint }]}>
-        {icon && <Icon name={icon} size={15} color={contentColor} />}
+        {icon && <Icon name={icon} size={15} isInline color={contentColor} />}
         <Text variant="captionStrong" color={contentColor}>
           {label}
         </Text>

@@ -3,16 +3,41 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 import type { TableModel } from '@/types/report';
 
+import { Divider } from './Divider';
+import { LabelledValues } from './LabelledValues';
+import { Stack } from './Stack';
 import { Text } from './Text';
 
 /** Four columns of figures share a phone's width, so they grow less than running text. */
-const MAX_FONT_SCALE = 1.2;
+const MAX_GRID_FONT_SCALE = 1.15;
 const NO_BREAK_SPACE = '\u00a0';
 
 /** The first column names each row, and the last holds its conclusion. */
-export function DataTable({ label, header, rows }: TableModel): ReactElement {
+export function DataTable(table: TableModel): ReactElement {
+  return useIsLargeText() ? <StackedTable {...table} /> : <GridTable {...table} />;
+}
+
+function StackedTable({ label, header, rows }: TableModel): ReactElement {
+  return (
+    <Stack role="list" aria-label={label}>
+      {rows.map(({ name, unit, figures }, rowIndex) => (
+        <Stack key={name} role="listitem" gap="sm">
+          {rowIndex > 0 && <Divider />}
+          <Text variant="bodyStrong">
+            {name}
+            <Text variant="caption" color="textMuted">{` ${unit}`}</Text>
+          </Text>
+          <LabelledValues items={figures.map((value, column) => ({ label: header[column + 1], value }))} />
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
+
+function GridTable({ label, header, rows }: TableModel): ReactElement {
   const { colors } = useTheme();
   return (
     <View role="table" aria-label={label}>
@@ -23,7 +48,7 @@ export function DataTable({ label, header, rows }: TableModel): ReactElement {
             role="columnheader"
             variant="caption"
             color="textMuted"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
             style={column === 0 ? styles.nameCell : styles.figureCell}
           >
             {cell}
@@ -37,12 +62,12 @@ export function DataTable({ label, header, rows }: TableModel): ReactElement {
           accessible
           style={[styles.row, styles.body, { borderColor: colors.border }]}
         >
-          <Text role="rowheader" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.nameCell}>
+          <Text role="rowheader" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={styles.nameCell}>
             {name}
             <Text
               variant="caption"
               color="textMuted"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
             >{` ${unit}`}</Text>
           </Text>
           {figures.map((figure, column) => (
@@ -50,7 +75,7 @@ export function DataTable({ label, header, rows }: TableModel): ReactElement {
               key={column}
               role="cell"
               variant={column === figures.length - 1 ? 'bodyStrong' : 'body'}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
               style={styles.figureCell}
             >
               {figure.replace(' ', NO_BREAK_SPACE)}

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
 import { toneColors, type Tone } from '@/app/theme/tones';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -70,16 +71,19 @@ function RowContent({
   tone = 'primary',
   disabled,
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const enabledTitleColor = tone === 'danger' ? 'danger' : 'text';
   return (
     <>
       {leading}
-      {icon && <Icon name={icon} size={22} color={disabled ? 'textMuted' : toneColors[tone].foreground} />}
+      {icon && !isLargeText && (
+        <Icon name={icon} size={22} color={disabled ? 'textMuted' : toneColors[tone].foreground} />
+      )}
       <View style={styles.titles}>
         <Text
           variant={leading ? 'bodyStrong' : 'body'}
           color={disabled ? 'textMuted' : enabledTitleColor}
-          numberOfLines={3}
+          numberOfLines={isLargeText ? 5 : 3}
         >
           {title}
         </Text>
@@ -88,8 +92,9 @@ function RowContent({
             {subtitle}
           </Text>
         ) : null}
+        {value !== undefined && isLargeText && <Text color="textMuted">{value}</Text>}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isLargeText && (
         <Text color="textMuted" align="right" style={styles.value}>
           {value}
         </Text>

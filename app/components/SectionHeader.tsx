@@ -25,9 +25,11 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    gap: spacing.md,
     marginTop: spacing.md,
   },
-  action: { marginVertical: -spacing.md, paddingRight: 0 },
+  action: { marginVertical: -spacing.md, paddingHorizontal: 0 },
 });

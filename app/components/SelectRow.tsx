@@ -5,6 +5,7 @@ import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { PRESSED_OPACITY, spacing } from '@/app/theme/tokens';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -30,16 +31,24 @@ export function SelectRow<Value extends string>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isLargeText = useIsLargeText();
   const isWheel = Platform.OS === 'ios';
 
   const row = (
     <View aria-hidden={!isWheel} style={[styles.row, isFlush && styles.flush]}>
-      {icon && <Icon name={icon} size={22} color="primary" />}
-      <Text style={styles.label}>{label}</Text>
-      <Text variant="bodyStrong" color="primary" align="right" numberOfLines={2} style={styles.value}>
-        {options.find((option) => option.value === value)?.label}
-      </Text>
-      <Icon name="chevron-down" size={16} color="primary" />
+      {icon && !isLargeText && <Icon name={icon} size={22} color="primary" />}
+      <View style={[styles.texts, !isLargeText && styles.inlineTexts]}>
+        <Text>{label}</Text>
+        <Text
+          variant="bodyStrong"
+          color="primary"
+          numberOfLines={2}
+          style={!isLargeText && styles.inlineValue}
+        >
+          {options.find((option) => option.value === value)?.label}
+        </Text>
+      </View>
+      <Icon name="chevron-down" size={16} color="primary" isInline />
     </View>
   );
   const picker = (
@@ -97,8 +106,14 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   flush: { minHeight: 44, paddingHorizontal: 0 },
-  label: { flexGrow: 1 },
-  value: { maxWidth: '60%', marginRight: -spacing.xs },
+  texts: { flex: 1, marginRight: -spacing.xs },
+  inlineTexts: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  inlineValue: { maxWidth: '62%', textAlign: 'right' },
   transparent: { opacity: 0 },
   pressed: { opacity: PRESSED_OPACITY },
 });

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -8,6 +8,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/app/theme/ThemeProvider';
@@ -27,36 +28,50 @@ export interface SheetProps extends PropsWithChildren {
 
 const MAX_WIDTH = 520;
 const CORNER_RADIUS = 24;
+const ENTRY_OFFSET = 64;
+const ENTRY_TIMING = { duration: 200, easing: Easing.out(Easing.cubic) };
 
 /** A modal panel: at the bottom of a phone, centred in a wide window. */
-export function Sheet({ isVisible, title, onClose, footer, children }: SheetProps): ReactElement | null {
+export function Sheet({ isVisible, ...props }: SheetProps): ReactElement | null {
+  return isVisible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, onClose, footer, children }: Omit<SheetProps, 'isVisible'>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isCentred = useWindowDimensions().width > MAX_WIDTH;
-  if (!isVisible) {
-    return null;
-  }
+  const progress = useSharedValue(0);
+  useEffect(() => progress.set(withTiming(1, ENTRY_TIMING)), [progress]);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const panelStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * ENTRY_OFFSET }],
+  }));
+
   return (
     <SheetWindow label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[
-          styles.backdrop,
-          isCentred && styles.centred,
-          { backgroundColor: colors.scrim, paddingTop: insets.top + spacing.xl },
-        ]}
+        style={[styles.backdrop, isCentred && styles.centred, { paddingTop: insets.top + spacing.xl }]}
       >
+        <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]} />
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
+        <Animated.View
           style={[
             styles.panel,
+            panelStyle,
             isCentred && styles.centredPanel,
             { backgroundColor: colors.background, paddingBottom: Math.max(insets.bottom, spacing.lg) },
           ]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
@@ -69,7 +84,7 @@ export function Sheet({ isVisible, title, onClose, footer, children }: SheetProp
             {children}
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
       <SheetToastHost />
     </SheetWindow>

@@ -5,11 +5,12 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useFormat } from '@/app/i18n/useFormat';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { fonts, MIN_TOUCH_SIZE, spacing } from '@/app/theme/tokens';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 import { parseDecimal } from '@/utils/units/parseDecimal';
 
 import { FieldMessage } from './FieldMessage';
 import { Slider } from './Slider';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 
 interface SliderFieldProps {
   label: string;
@@ -43,6 +44,7 @@ export function SliderField({
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const [typedText, setTypedText] = useState<string | null>(null);
   const valueText =
     Number(value.toFixed(decimals)) === value ? format.number(value, decimals) : format.trimmed(value, 6);
@@ -76,19 +78,24 @@ export function SliderField({
 
   return (
     <View style={(rangeError ?? error) !== undefined && styles.invalid}>
+      {isLargeText && <Text style={styles.stackedLabel}>{label}</Text>}
       <View style={styles.header}>
-        <Text style={styles.label}>{label}</Text>
+        {!isLargeText && <Text style={styles.label}>{label}</Text>}
         <TextInput
           aria-label={label}
           inputMode="decimal"
           selectTextOnFocus
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={typedText ?? valueText}
           onChangeText={handleTextChange}
           onFocus={() => setTypedText(valueText)}
           onBlur={() => setTypedText(null)}
-          style={[styles.input, { color: typedText === null ? colors.text : colors.primary }]}
+          style={[
+            styles.input,
+            isLargeText && styles.stackedInput,
+            { color: typedText === null ? colors.text : colors.primary },
+          ]}
         />
         <Text variant="bodyStrong" style={styles.unit}>
           {unit}
@@ -117,6 +124,8 @@ const styles = StyleSheet.create({
   },
   invalid: { marginBottom: spacing.md },
   label: { flex: 1 },
+  stackedLabel: { marginVertical: spacing.xs },
+  stackedInput: { flex: 1, marginRight: spacing.xs },
   input: {
     width: 84,
     minHeight: MIN_TOUCH_SIZE,

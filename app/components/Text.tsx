@@ -12,14 +12,19 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Display sizes grow less with the system's text size, as the platforms' own titles do. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { result: 1.3, largeTitle: 1.4, title: 1.6 };
-const DEFAULT_MAX_FONT_SCALE = 2;
+const DISPLAY_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  result: 1.3,
+  largeTitle: 1.4,
+  title: 1.6,
+  heading: 1.8,
+};
+export const MAX_FONT_SCALE = 2;
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={DISPLAY_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         styles.text,

@@ -6,7 +6,7 @@ import { CONTROL_HEIGHT, fonts, radius, spacing } from '@/app/theme/tokens';
 
 import { FieldMessage } from './FieldMessage';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -47,13 +47,13 @@ export function TextField({
           { backgroundColor: colors.surface, borderColor: error ? colors.danger : validBorderColor },
         ]}
       >
-        {icon && <Icon name={icon} color="textMuted" />}
+        {icon && <Icon name={icon} color="textMuted" isInline />}
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

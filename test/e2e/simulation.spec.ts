@@ -107,9 +107,10 @@ test('the 3D view renders only while something changes', async ({ page }) => {
   await setScenario(page, { arAvailability: 'unsupported' });
   await openSimulation(page);
   await chooseOption(page, 'Playback', 'Fast forward 10×');
-  await page.getByRole('button', { name: 'View in AR' }).click();
+  await page.getByRole('button', { name: 'View in 3D' }).click();
   const scene = page.getByRole('img', { name: /The ball is 2.5 mm above the bottom/ });
   await expect(scene.locator('canvas')).toBeVisible();
+  await page.getByRole('button', { name: 'Show view controls' }).click();
   const changes = [
     () => page.getByRole('button', { name: 'Drop again' }).click(),
     () => page.getByRole('button', { name: 'Zoom in' }).click(),

@@ -14,6 +14,8 @@ import { SceneLabels } from './SceneLabels';
 import type { SceneModel, ScenePhone } from './sceneModel';
 
 const RADIANS_PER_POINT = 0.008;
+/** In a narrower view the buttons would cover the cylinder. */
+const MIN_WIDTH_FOR_OPEN_CONTROLS = 500;
 
 export interface OrbitHandle {
   move(change: Partial<Orbit>): void;
@@ -87,7 +89,7 @@ export function OrbitScene({ model, style, children, ref }: OrbitSceneProps): Re
           )}
         </View>
       </GestureDetector>
-      <OrbitControls onChange={setOrbit} />
+      <OrbitControls isCollapsible={size.width < MIN_WIDTH_FOR_OPEN_CONTROLS} onChange={setOrbit} />
       {children}
     </View>
   );

@@ -45,9 +45,9 @@ function useLabels(model: SceneModel, camera: SceneCamera): Label[] {
     const { factor, unit } = format.scales.length;
     const heightsM = range(spacingM, apparatus.surfaceZ - apparatus.floorZ + spacingM / 100, spacingM);
     for (const heightM of heightsM) {
-      const value = Number((heightM * factor).toPrecision(6));
+      const value = format.trimmed(heightM * factor, 4);
       labels.push({
-        text: heightM === heightsM.at(-1) ? `${value} ${unit}` : `${value}`,
+        text: heightM === heightsM.at(-1) ? `${value} ${unit}` : value,
         anchor: { ...scaleVector(toRightWall, -1), z: apparatus.floorZ + heightM },
         color: colors.textMuted,
         align: 'right',
@@ -75,6 +75,7 @@ function useLabels(model: SceneModel, camera: SceneCamera): Label[] {
 
 /** Text that follows points of the scene. It is laid out by React Native, since expo-gl cannot draw text. */
 export function SceneLabels({ model, camera }: { model: SceneModel; camera: SceneCamera }): ReactElement {
+  const { colors } = useTheme();
   const labels = useLabels(model, camera);
   return (
     <View style={styles.layer} aria-hidden>
@@ -92,7 +93,7 @@ export function SceneLabels({ model, camera }: { model: SceneModel; camera: Scen
             align={align}
             numberOfLines={1}
             allowFontScaling={false}
-            style={[styles.label, { color, transform }]}
+            style={[styles.label, { color, textShadowColor: colors.background, transform }]}
           >
             {text}
           </Text>
@@ -104,5 +105,5 @@ export function SceneLabels({ model, camera }: { model: SceneModel; camera: Scen
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
-  label: { position: 'absolute', width: LABEL_SIZE.width, userSelect: 'none' },
+  label: { position: 'absolute', width: LABEL_SIZE.width, textShadowRadius: 3, userSelect: 'none' },
 });

@@ -19,6 +19,8 @@ const PHONE_MARGIN_M = 0.04;
 const DEFAULT_AZIMUTH_RAD = 0.6;
 /** Turns the view away from the first phone, which then appears beside the cylinder and behind it. */
 const PHONE_AZIMUTH_OFFSETS_RAD = { narrow: 2.65, wide: 2 };
+/** Where the cylinder stands across the view when every phone is on its left. */
+const OFF_CENTRE_AXIS_RATIO = 0.64;
 const DEFAULT_ELEVATION_RAD = 0.36;
 const ELEVATION_LIMITS_RAD = { min: 0.02, max: 1.45 };
 const ZOOM_LIMITS = { min: 0.3, max: 4 };
@@ -71,10 +73,19 @@ export function createOrbitCamera(
   const target = { x: 0, y: 0, z: apparatus.rimZ / 2 };
   const toCameraAxes = invertQuaternion(createOrientation(azimuthRad, DEFAULT_ELEVATION_RAD));
 
+  const getOffset = (point: Vector3): Vector3 => rotateVector(toCameraAxes, subtractVectors(point, target));
+  const arePhonesLeft = firstPhone && phonePositions.every((position) => getOffset(position).x < 0);
+  const cx = size.width * (arePhonesLeft ? OFF_CENTRE_AXIS_RATIO : 0.5);
+  const cy = size.height / 2;
+
   const getFittingDistanceM = (point: Vector3, marginXM: number, marginYM: number): number => {
-    const { x, y, z } = rotateVector(toCameraAxes, subtractVectors(point, target));
-    const extent = Math.max((Math.abs(x) + marginXM) / size.width, (Math.abs(y) + marginYM) / size.height);
-    return z + (2 * focalLength * extent) / FILL_RATIO;
+    const { x, y, z } = getOffset(point);
+    const extent = Math.max(
+      (marginXM - x) / cx,
+      (marginXM + x) / (size.width - cx),
+      (Math.abs(y) + marginYM) / cy,
+    );
+    return z + (focalLength * extent) / FILL_RATIO;
   };
   const distanceM = Math.max(
     getFittingDistanceM({ x: 0, y: 0, z: 0 }, apparatus.footRadiusM, apparatus.footRadiusM / 2),
@@ -86,7 +97,7 @@ export function createOrbitCamera(
   const offset = rotateVector(orientation, { x: 0, y: 0, z: distanceM / orbit.zoom });
   return {
     pose: { position: addVectors(target, offset), orientation },
-    intrinsics: { fx: focalLength, fy: focalLength, cx: size.width / 2, cy: size.height / 2 },
+    intrinsics: { fx: focalLength, fy: focalLength, cx, cy },
     size,
   };
 }

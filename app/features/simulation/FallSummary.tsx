@@ -66,7 +66,7 @@ export function FallSummary(): ReactElement {
   return (
     <Stack gap="sm">
       <Stack direction="row" gap="xs" aria-live="polite">
-        <Icon name={status.icon} size={16} color={status.color} />
+        <Icon name={status.icon} size={16} isInline color={status.color} />
         <Text variant="captionStrong" color={status.color}>
           {status.text}
         </Text>

@@ -7,6 +7,7 @@ import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { useFormat } from '@/app/i18n/useFormat';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 
 import {
   pinChanged,
@@ -25,11 +26,16 @@ export function PinControl(): ReactElement {
   const fall = useAppSelector(selectFall);
   const pinnedConditions = useAppSelector(selectPinnedConditions);
   const pinnedFall = useAppSelector(selectPinnedFall);
+  const isLargeText = useIsLargeText();
   const isPinned = pinnedConditions !== null && pinnedFall !== null;
 
   return (
-    <Stack direction="row">
-      <Text variant="caption" color={isPinned ? 'reference' : 'textMuted'} style={styles.caption}>
+    <Stack direction={isLargeText ? 'column' : 'row'} gap="sm">
+      <Text
+        variant="caption"
+        color={isPinned ? 'reference' : 'textMuted'}
+        style={!isLargeText && styles.caption}
+      >
         {isPinned
           ? t('pin.legend', {
               title: format.runTitle(pinnedConditions),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/app/components/Banner';
 import { useConfirm } from '@/app/components/ConfirmProvider';
+import { Icon } from '@/app/components/Icon';
 import { IconButton } from '@/app/components/IconButton';
 import { ListGroup } from '@/app/components/ListGroup';
 import { ListRow } from '@/app/components/ListRow';
@@ -14,7 +15,7 @@ import { usePresets } from '@/app/features/library/hooks';
 import { deletePreset } from '@/app/features/library/presetThunks';
 import { useFormat } from '@/app/i18n/useFormat';
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
-import { useAppDispatch, useAppStore } from '@/app/store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/app/store/hooks';
 import type { Preset } from '@/types/parameters';
 
 import { getPresetConditions } from './parameterControls';
@@ -29,6 +30,7 @@ export function PresetList({ onRename }: { onRename(preset: Preset): void }): Re
   const confirm = useConfirm();
   const getErrorMessage = useErrorMessage();
   const { data: presets = [], error, refetch } = usePresets();
+  const liquidId = useAppSelector((state) => selectConditions(state).params.liquidId);
   const [menuPreset, setMenuPreset] = useState<Preset | null>(null);
 
   function loadPreset(preset: Preset): void {
@@ -69,7 +71,7 @@ export function PresetList({ onRename }: { onRename(preset: Preset): void }): Re
               <ListRow
                 title={preset.name}
                 subtitle={describePreset(preset)}
-                trailing={null}
+                trailing={preset.id === liquidId && <Icon name="checkmark" color="primary" />}
                 onPress={() => loadPreset(preset)}
               />
             </Stack>

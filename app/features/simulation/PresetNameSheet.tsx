@@ -6,10 +6,10 @@ import { z } from 'zod';
 
 import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
-import { useConfirm } from '@/app/components/ConfirmProvider';
 import { FormTextField } from '@/app/components/FormFields';
 import { Sheet } from '@/app/components/Sheet';
 import { showToast } from '@/app/components/toast';
+import { useConfirmDiscard } from '@/app/components/useConfirmDiscard';
 import { savePreset } from '@/app/features/library/presetThunks';
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
 import { useAppDispatch } from '@/app/store/hooks';
@@ -30,7 +30,7 @@ interface PresetNameSheetProps {
 export function PresetNameSheet({ draft, onClose }: PresetNameSheetProps): ReactElement {
   const { t } = useTranslation(['simulation', 'common']);
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const getErrorMessage = useErrorMessage();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(presetNameSchema),
@@ -38,7 +38,7 @@ export function PresetNameSheet({ draft, onClose }: PresetNameSheetProps): React
   });
   const { errors, isDirty, isSubmitting } = formState;
 
-  const submit = handleSubmit(async ({ name }) => {
+  const submitName = handleSubmit(async ({ name }) => {
     try {
       await dispatch(
         savePreset({ id: draft.id, name, params: draft.params, liquid: { ...draft.liquid, name } }),
@@ -50,24 +50,16 @@ export function PresetNameSheet({ draft, onClose }: PresetNameSheetProps): React
     }
   });
 
-  async function close(): Promise<void> {
-    const mayClose =
-      !isDirty ||
-      (await confirm({
-        title: t('common:discard.title'),
-        message: t('common:discard.message'),
-        confirmLabel: t('common:discard.confirm'),
-        isDestructive: true,
-      }));
-    if (mayClose) onClose();
+  async function closeSheet(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   return (
     <Sheet
       isVisible
       title={t(draft.id ? 'presets.renameTitle' : 'saveAsPreset')}
-      onClose={close}
-      footer={<Button label={t('common:actions.save')} isLoading={isSubmitting} onPress={submit} />}
+      onClose={closeSheet}
+      footer={<Button label={t('common:actions.save')} isLoading={isSubmitting} onPress={submitName} />}
     >
       {errors.root && <Banner tone="danger" title={t('presets.saveFailed')} message={errors.root.message} />}
       <FormTextField
@@ -77,7 +69,7 @@ export function PresetNameSheet({ draft, onClose }: PresetNameSheetProps): React
         name="name"
         label={t('presets.name')}
         translateError={() => t('presets.nameError', { max: CONDITION_LIMITS.maxNameLength })}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitName}
       />
     </Sheet>
   );

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/app/components/Button';
 import { ButtonRow } from '@/app/components/ButtonRow';
+import { useArSupport } from '@/app/components/camera/useArSupport';
 import { Card } from '@/app/components/Card';
 import { Stack } from '@/app/components/Stack';
 import { useAppSelector } from '@/app/store/hooks';
@@ -23,6 +24,7 @@ export function PreviewCard(): ReactElement {
   const { t } = useTranslation('simulation');
   const { params } = useAppSelector(selectConditions);
   const fall = useAppSelector(selectFall);
+  const lacksAr = useArSupport() === false;
   const { elapsedMs, restart } = useFallClock(fall, useAppSelector(selectPlaybackRate));
 
   return (
@@ -41,13 +43,15 @@ export function PreviewCard(): ReactElement {
           icon="refresh"
           label={t('dropAgain')}
           disabled={!fall}
+          style={styles.action}
           onPress={restart}
         />
         <Button
           isCompact
           variant="secondary"
           icon="cube-outline"
-          label={t('viewInAr')}
+          label={t(lacksAr ? 'ar.showOrbit' : 'viewInAr')}
+          style={styles.action}
           onPress={() => router.push('/simulation/ar')}
         />
       </ButtonRow>
@@ -55,4 +59,7 @@ export function PreviewCard(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: spacing.md, gap: spacing.sm } });
+const styles = StyleSheet.create({
+  card: { padding: spacing.md, gap: spacing.sm },
+  action: { paddingHorizontal: spacing.xs },
+});

@@ -40,7 +40,7 @@ export function SimulationEditor({ initialConditions }: { initialConditions?: Co
   const store = useAppStore();
   const startRun = useStartRun();
   const lacksAr = useArSupport() === false;
-  const { archive, archiveIfDirty } = useArchiveSimulation();
+  const { saveToArchive, saveChangesToArchive } = useArchiveSimulation();
   const invalidPath = useAppSelector((state) => selectValidationIssues(state).at(0)?.path);
   const invalidField = PARAMETER_FIELDS.find((field) => invalidPath === `params.${field}`);
   const isValid = invalidPath === undefined;
@@ -54,13 +54,13 @@ export function SimulationEditor({ initialConditions }: { initialConditions?: Co
     if (initialConditions) dispatch(simulationOpened(initialConditions));
   }, [dispatch, initialConditions]);
 
-  function namePreset(): void {
+  function openPresetDraft(): void {
     const conditions = selectConditions(store.getState());
     setPresetDraft({ ...conditions, name: format.runTitle(conditions) });
   }
 
   function startRealRun(): void {
-    archiveIfDirty();
+    saveChangesToArchive();
     startRun({ conditions: selectConditions(store.getState()) });
   }
 
@@ -82,7 +82,7 @@ export function SimulationEditor({ initialConditions }: { initialConditions?: Co
           label={t('saveAsPreset')}
           disabled={!isValid}
           style={styles.action}
-          onPress={namePreset}
+          onPress={openPresetDraft}
         />
         <Button
           label={t('useForRealRun')}
@@ -124,7 +124,7 @@ export function SimulationEditor({ initialConditions }: { initialConditions?: Co
           icon="archive-outline"
           label={t('archive.save')}
           disabled={!hasResult}
-          onPress={archive}
+          onPress={saveToArchive}
         />
         <Text variant="caption" color="textMuted" align="center">
           {t('disclaimer')}

@@ -7,8 +7,8 @@ import { useAppDispatch } from '@/app/store/hooks';
 import { archiveSimulation, archiveSimulationIfDirty } from './archiveSimulation';
 
 interface ArchiveActions {
-  archive(): void;
-  archiveIfDirty(): void;
+  saveToArchive(): void;
+  saveChangesToArchive(): void;
 }
 
 /** Saves to the archive on request, and on unmount when there are unsaved changes; a toast gives the outcome. */
@@ -23,9 +23,9 @@ export function useArchiveSimulation(): ArchiveActions {
     );
   }
 
-  const archiveIfDirty = (): void => reportOutcome(dispatch(archiveSimulationIfDirty()));
-  const handleUnmount = useEffectEvent(archiveIfDirty);
+  const saveChangesToArchive = (): void => reportOutcome(dispatch(archiveSimulationIfDirty()));
+  const handleUnmount = useEffectEvent(saveChangesToArchive);
   useEffect(() => () => handleUnmount(), []);
 
-  return { archive: () => reportOutcome(dispatch(archiveSimulation())), archiveIfDirty };
+  return { saveToArchive: () => reportOutcome(dispatch(archiveSimulation())), saveChangesToArchive };
 }

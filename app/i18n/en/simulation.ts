@@ -67,7 +67,7 @@ export const simulation = {
   },
   missing: {
     title: 'Nothing to open',
-    message: 'This simulation or preset has been deleted.',
+    message: 'This simulation has been deleted.',
     action: 'New simulation',
   },
   ar: {

@@ -68,7 +68,7 @@ export const simulation: typeof english = {
   },
   missing: {
     title: '无法打开',
-    message: '这个模拟或预设已被删除。',
+    message: '这个模拟已被删除。',
     action: '新建模拟',
   },
   ar: {

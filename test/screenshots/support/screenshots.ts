@@ -6,6 +6,7 @@ import { findTextDefects } from './textDefects';
 const OUTPUT_DIRECTORY = 'screenshots';
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const MAX_PHONE_WIDTH = 500;
+const MAX_STRIP_WIDTH = 2900;
 const MAX_FULL_LENGTH_HEIGHT = 2400;
 
 interface Variant {
@@ -20,7 +21,13 @@ interface Variant {
 const LIGHT: Variant = { name: 'light', colorScheme: 'light' };
 const DARK: Variant = { name: 'dark', colorScheme: 'dark' };
 const CHINESE: Variant = { ...LIGHT, name: 'chinese', languageTag: 'zh-CN', hasFullLengthImage: true };
-const DESKTOP_VARIANTS = [LIGHT, DARK, { ...CHINESE, hasFullLengthImage: false }];
+const DESKTOP_VARIANTS: Variant[] = [
+  LIGHT,
+  DARK,
+  { ...DARK, name: 'small-dark', viewport: { width: 1024, height: 700 } },
+  { ...CHINESE, viewport: { width: 1024, height: 700 }, hasFullLengthImage: false },
+  { ...LIGHT, name: 'wide-light', viewport: { width: 1920, height: 1080 } },
+];
 const PHONE_VARIANTS: Variant[] = [
   LIGHT,
   DARK,
@@ -70,7 +77,7 @@ async function saveStrip(page: Page, name: string, images: Buffer[]) {
   const stripPage = await page.context().newPage();
   const tags = images.map((image) => `<img src="data:image/png;base64,${image.toString('base64')}">`);
   await stripPage.setContent(
-    `<main style="display:flex;gap:12px;align-items:start;width:max-content;background:#889">${tags.join('')}</main>`,
+    `<main style="display:flex;flex-wrap:wrap;gap:12px;align-items:start;width:max-content;max-width:${MAX_STRIP_WIDTH}px;background:#889">${tags.join('')}</main>`,
   );
   await stripPage.locator('main').screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png` });
   await stripPage.close();
@@ -80,6 +87,7 @@ async function saveStrip(page: Page, name: string, images: Buffer[]) {
 export async function saveScreenshots(page: Page, name: string) {
   const images: Buffer[] = [];
   const fullLengthImages: Buffer[] = [];
+  await waitForPaint(page);
   for (const variant of page.viewportSize().width <= MAX_PHONE_WIDTH ? PHONE_VARIANTS : DESKTOP_VARIANTS) {
     await captureInVariant(page, variant, async () => {
       const imageName = `${name}.${variant.name}`;

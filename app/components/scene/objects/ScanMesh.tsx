@@ -25,7 +25,7 @@ export const ScanMesh = memo(function ScanMesh({ mesh, origin }: ScanMeshProps):
 
   return (
     <mesh geometry={geometry} position={[origin.x, origin.y, origin.z]} renderOrder={RENDER_ORDER.scan}>
-      <meshBasicMaterial color={colors.primary} opacity={0.28} transparent depthWrite={false} wireframe />
+      <meshBasicMaterial color={colors.primary} opacity={0.14} transparent depthWrite={false} wireframe />
     </mesh>
   );
 });
