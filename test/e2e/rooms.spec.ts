@@ -4,7 +4,7 @@ import { unwrap } from '@/app/services/api/client';
 import { createJoinLink } from '@/utils/formats/joinLink';
 
 import { createTestUser, fillSignIn, openTab, signIn, continueWithoutAccount } from './support/account';
-import { postAnchor, postDoubtfulRestore } from './support/anchors';
+import { postAnchor, postRestoreForReview } from './support/anchors';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/measure';
 import {
@@ -236,7 +236,7 @@ test('the host confirms another phone’s doubtful restore and approves a propos
   const calibrationId = await postAnchor(accounts.host, room.id);
   await openMemberPhone(page, server, accounts.host);
 
-  await postDoubtfulRestore(accounts.participant, room.id, calibrationId);
+  await postRestoreForReview(accounts.participant, room.id, calibrationId);
   await expect(page.getByText('The lighting has changed.')).toBeVisible();
   await getButton(page, 'Confirm restore').click();
   await expect(getButton(page, 'Confirm restore')).toBeHidden();

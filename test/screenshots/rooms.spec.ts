@@ -1,7 +1,7 @@
 import type { Page, Route } from '@playwright/test';
 
 import { createTestUser, openTab, signIn, continueWithoutAccount } from '@/test/e2e/support/account';
-import { postAnchor, postDoubtfulRestore } from '@/test/e2e/support/anchors';
+import { postAnchor, postRestoreForReview } from '@/test/e2e/support/anchors';
 import { getButton } from '@/test/e2e/support/measure';
 import {
   createAccount,
@@ -125,7 +125,7 @@ test('a class under way', async ({ page, server, captureScene }) => {
   await selectTab(page, 'Results');
   await captureScene('room-results');
 
-  await postDoubtfulRestore(accounts.observer, room.id, calibrationId);
+  await postRestoreForReview(accounts.observer, room.id, calibrationId);
   await page.getByAltText('Now').scrollIntoViewIfNeeded();
   await captureScene('room-restore-confirmation');
   await getButton(page, 'Confirm restore').click();

@@ -4,21 +4,29 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/app/components/Screen';
 import { navigateBack } from '@/app/components/ScreenHeader';
-import { LoadState } from '@/app/features/rooms/LoadState';
+import { LoadState, UnavailableState } from '@/app/features/rooms/LoadState';
 import { toLoadable } from '@/app/features/rooms/toLoadable';
 
 import { manageApi } from './manageApi';
 import { TaskEditor } from './TaskEditor';
 
 export function EditTaskScreen(): ReactElement {
-  const { t } = useTranslation('manage');
+  const { t } = useTranslation(['manage', 'common']);
   const { taskId } = useLocalSearchParams<{ taskId: string }>();
   const task = toLoadable(manageApi.useGetTaskQuery({ taskId }));
   const [updateTask, { isLoading }] = manageApi.useUpdateTaskMutation();
-  if (!task.data) {
+  if (!task.data?.canManage) {
     return (
       <Screen title={t('task.edit')}>
-        <LoadState {...task} />
+        {task.data ? (
+          <UnavailableState
+            icon="lock-closed-outline"
+            title={t('common:states.needsPermission')}
+            message={t('task.adminOnly')}
+          />
+        ) : (
+          <LoadState {...task} />
+        )}
       </Screen>
     );
   }

@@ -1,18 +1,25 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/app/components/IconButton';
 import { type MenuItem, MenuSheet } from '@/app/components/MenuSheet';
-import { navigateBack } from '@/app/components/ScreenHeader';
 import { selectUserId } from '@/app/features/account/accountSlice';
 import { NameSheet } from '@/app/features/rooms/NameSheet';
 import { useRequest } from '@/app/features/rooms/useRequest';
 import { useAppSelector } from '@/app/store/hooks';
 import type { OrganizationDetail } from '@/types/room';
 
+import { isOnlyAdmin } from './isOnlyAdmin';
 import { manageApi } from './manageApi';
 
 const { deleteOrganization, removeOrganizationMember } = manageApi.endpoints;
+
+/** The previous screen may be a task or a school that the user can no longer read. */
+function openHub(): void {
+  router.dismissTo('/manage');
+}
 
 export function OrganizationMenu({
   organization,
@@ -20,22 +27,26 @@ export function OrganizationMenu({
   organization: OrganizationDetail;
 }): ReactElement | null {
   const { t } = useTranslation(['manage', 'common']);
-  const { send } = useRequest();
+  const { sendRequest } = useRequest();
   const userId = useAppSelector(selectUserId);
   const [renameOrganization] = manageApi.useRenameOrganizationMutation();
   const [sheet, setSheet] = useState<'menu' | 'name' | null>(null);
   const { id: organizationId, kind, name, canManage, isMember } = organization;
+  const tasks = manageApi.useListTasksQuery(
+    kind === 'class' ? { classId: organizationId } : skipToken,
+  ).currentData;
+  const isInUse = organization.classes.length > 0 || tasks?.some(({ roomCount }) => roomCount > 0);
   if (userId === null || !(canManage || isMember)) return null;
 
-  const leaveOrganization = (): Promise<boolean> =>
-    send(removeOrganizationMember.initiate({ organizationId, userId }), {
+  const confirmLeaving = (): Promise<boolean> =>
+    sendRequest(removeOrganizationMember.initiate({ organizationId, userId }), {
       title: t('leave.question', { name }),
       message: t('leave.message'),
       confirmLabel: t('leave.confirm'),
       isDestructive: true,
     });
   const confirmDeletion = (): Promise<boolean> =>
-    send(deleteOrganization.initiate({ organizationId }), {
+    sendRequest(deleteOrganization.initiate({ organizationId }), {
       title: t('deleteQuestion', { name }),
       message: t(`${kind}.deleteMessage`),
       confirmLabel: t('common:actions.delete'),
@@ -51,14 +62,15 @@ export function OrganizationMenu({
     isMember && {
       label: t(`${kind}.leave`),
       icon: 'exit-outline',
-      onPress: async () => (await leaveOrganization()) && navigateBack(),
+      disabledReason: isOnlyAdmin(organization, userId) ? t('members.onlyAdmin') : undefined,
+      onPress: async () => (await confirmLeaving()) && openHub(),
     },
     canManage && {
       label: t(`${kind}.delete`),
       icon: 'trash-outline',
       isDestructive: true,
-      disabledReason: organization.classes.length > 0 ? t('school.hasClasses') : undefined,
-      onPress: async () => (await confirmDeletion()) && navigateBack(),
+      disabledReason: isInUse ? t(`${kind}.inUse`) : undefined,
+      onPress: async () => (await confirmDeletion()) && openHub(),
     },
   ];
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/app/components/Avatar';
 import { Card } from '@/app/components/Card';
 import { EmptyState } from '@/app/components/EmptyState';
-import { ListGroup } from '@/app/components/ListGroup';
 import { ListRow } from '@/app/components/ListRow';
+import { PagedListGroup } from '@/app/components/PagedListGroup';
 import { ProgressBar } from '@/app/components/ProgressBar';
 import { SectionHeader } from '@/app/components/SectionHeader';
 import { Text } from '@/app/components/Text';
@@ -48,11 +48,10 @@ export function SubmissionList({ submissions }: { submissions: Submission[] }): 
           group.length > 0 && (
             <Fragment key={status}>
               <SectionHeader title={t(`statuses.${status}`, { count: group.length })} />
-              <ListGroup>
-                {group.map((submission) => (
-                  <SubmissionRow key={submission.userId} submission={submission} />
-                ))}
-              </ListGroup>
+              <PagedListGroup
+                items={group}
+                renderRow={(submission) => <SubmissionRow key={submission.userId} submission={submission} />}
+              />
             </Fragment>
           )
         );

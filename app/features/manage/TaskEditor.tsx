@@ -16,7 +16,7 @@ interface TaskEditorProps {
   title: string;
   initialFields?: TaskFields;
   isSaving: boolean;
-  /** The editor shows a rejection. */
+  /** The editor shows the error when this rejects. */
   onSave(fields: TaskFields): Promise<TaskDetail>;
   onSaved(task: TaskDetail): void;
 }
@@ -31,7 +31,7 @@ export function TaskEditor({
   const { t } = useTranslation();
   const taskForm = useTaskForm(initialFields);
   const markSaved = useDiscardGuard(taskForm.isDirty);
-  const { submit, failure } = useSubmission();
+  const { attemptSave, failure } = useSubmission();
 
   async function saveTask(): Promise<void> {
     const fields = await taskForm.readFields();
@@ -47,7 +47,7 @@ export function TaskEditor({
       footer={
         <>
           {failure && <Banner tone="danger" {...failure} />}
-          <Button label={t('actions.save')} isLoading={isSaving} onPress={() => submit(saveTask)} />
+          <Button label={t('actions.save')} isLoading={isSaving} onPress={() => attemptSave(saveTask)} />
         </>
       }
     >

@@ -18,14 +18,14 @@ import { spacing } from '@/app/theme/tokens';
 import type { TaskForm } from './useTaskForm';
 
 const LEADING_RESULTS = ['ladenburg', 'dragCorrected'] as const;
-const AS_EDIT = { shouldDirty: true };
+const MARK_DIRTY = { shouldDirty: true };
 
 export function TaskTitleField({ taskForm }: { taskForm: TaskForm }): ReactElement {
   const { t } = useTranslation('manage');
   return <NameField control={taskForm.form.control} name="title" label={t('task.titleLabel')} />;
 }
 
-/** Everything that a task can do without. */
+/** The optional fields of a task. */
 export function TaskOptionFields({
   taskForm: { form, conditionsForm },
 }: {
@@ -40,7 +40,7 @@ export function TaskOptionFields({
   });
 
   function setDueDate(date: Date | null): void {
-    form.setValue('dueDate', date && formatISO(date, { representation: 'date' }), AS_EDIT);
+    form.setValue('dueDate', date && formatISO(date, { representation: 'date' }), MARK_DIRTY);
   }
 
   return (
@@ -66,14 +66,14 @@ export function TaskOptionFields({
           label={t('task.leadingResult')}
           options={LEADING_RESULTS.map((value) => ({ value, label: t(`common:results.${value}`) }))}
           value={leadingResult}
-          onChange={(value) => form.setValue('leadingResult', value, AS_EDIT)}
+          onChange={(value) => form.setValue('leadingResult', value, MARK_DIRTY)}
         />
         <SwitchRow
           icon="beaker-outline"
           title={t('task.hasConditions')}
           subtitle={t('task.conditionsHint')}
           value={hasConditions}
-          onChange={(value) => form.setValue('hasConditions', value, AS_EDIT)}
+          onChange={(value) => form.setValue('hasConditions', value, MARK_DIRTY)}
         />
       </ListGroup>
       {hasConditions && <ConditionsFields form={conditionsForm} presets={presets} />}

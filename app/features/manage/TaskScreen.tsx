@@ -3,105 +3,76 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/app/components/Button';
-import { EmptyState } from '@/app/components/EmptyState';
-import { ListGroup } from '@/app/components/ListGroup';
 import { Screen } from '@/app/components/Screen';
 import { SegmentedControl } from '@/app/components/SegmentedControl';
-import { useRuns } from '@/app/features/library/hooks';
 import { LoadState } from '@/app/features/rooms/LoadState';
 import { OfflineBanner } from '@/app/features/rooms/OfflineBanner';
+import { PendingReviews } from '@/app/features/rooms/ReviewQueueRow';
 import { sortRoomsByName } from '@/app/features/rooms/roomOrder';
-import { RoomRow } from '@/app/features/rooms/RoomRow';
 import { roomsApi } from '@/app/features/rooms/roomsApi';
-import { RunResults } from '@/app/features/rooms/RunResults';
+import { ScopedRuns } from '@/app/features/rooms/ScopedRuns';
 import { toLoadable } from '@/app/features/rooms/toLoadable';
-import { useInvitation } from '@/app/features/rooms/useInvitation';
 import { usePullToRefresh } from '@/app/features/sync/usePullToRefresh';
-import type { TaskDetail } from '@/types/room';
+import type { RoomSummary, TaskDetail } from '@/types/room';
 
-import { BenchRoomsButton } from './BenchRoomsButton';
+import { BenchRoomsSheet } from './BenchRoomsSheet';
 import { manageApi, REFETCH_ON_MOUNT } from './manageApi';
 import { SubmissionList } from './SubmissionList';
 import { TaskMenu } from './TaskMenu';
+import { TaskRooms } from './TaskRooms';
 import { TaskSummaryCard } from './TaskSummaryCard';
 
 type Tab = 'rooms' | 'students' | 'results';
 
-function TaskRooms({ task }: { task: TaskDetail }): ReactElement {
-  const { t } = useTranslation('manage', { keyPrefix: 'task' });
-  const { printCards } = useInvitation();
-  // Realtime events keep the user's own rooms current, including a renewed join code.
-  const ownRooms = roomsApi.useListRoomsQuery().currentData;
-  const rooms = sortRoomsByName(task.rooms.map((room) => ownRooms?.find(({ id }) => id === room.id) ?? room));
-  const openRooms = rooms.filter(({ state }) => state === 'open');
-  if (rooms.length === 0) {
-    return (
-      <EmptyState
-        icon="grid-outline"
-        title={t('noRooms.title')}
-        message={t(task.canManage ? 'noRooms.forAdmin' : 'noRooms.forStudent')}
-      />
-    );
-  }
-  return (
-    <>
-      {task.canManage && openRooms.length > 0 && (
-        <Button
-          variant="secondary"
-          icon="print-outline"
-          label={t('print')}
-          onPress={() => printCards(task, openRooms)}
-        />
-      )}
-      <ListGroup>
-        {rooms.map((room) => (
-          <RoomRow key={room.id} room={room} />
-        ))}
-      </ListGroup>
-    </>
-  );
+/** Prefers the entries of the room list, which `room:state` keeps current. */
+function useCurrentRooms(rooms: RoomSummary[]): RoomSummary[] {
+  const joinedRooms = roomsApi.useListRoomsQuery().currentData;
+  return sortRoomsByName(rooms.map((room) => joinedRooms?.find(({ id }) => id === room.id) ?? room));
 }
 
-function TaskResults({ taskId }: { taskId: string }): ReactElement {
-  const runs = useRuns({ taskId });
-  return runs.data ? <RunResults runs={runs.data} scope={{ taskId }} /> : <LoadState {...runs} />;
-}
-
-export function TaskScreen(): ReactElement {
-  const { t } = useTranslation('manage', { keyPrefix: 'task' });
-  const { taskId } = useLocalSearchParams<{ taskId: string }>();
-  const query = toLoadable(manageApi.useGetTaskQuery({ taskId }, REFETCH_ON_MOUNT));
-  const pullToRefresh = usePullToRefresh();
+function TaskContent({ fetchedTask }: { fetchedTask: TaskDetail }): ReactElement {
+  const { t } = useTranslation('manage');
   const [tab, setTab] = useState<Tab>('rooms');
-  const task = query.data;
-  if (!task) {
-    return (
-      <Screen title={t('kind')}>
-        <LoadState {...query} />
-      </Screen>
-    );
-  }
-
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const task = { ...fetchedTask, rooms: useCurrentRooms(fetchedTask.rooms) };
+  const scope = { taskId: task.id };
   const tabs: Tab[] = task.canManage ? ['rooms', 'students', 'results'] : ['rooms', 'results'];
+  const footer = task.canManage && tab === 'rooms' && (
+    <Button icon="grid-outline" label={t('benches.title')} onPress={() => setIsSheetVisible(true)} />
+  );
   return (
     <Screen
       title={task.title}
       subtitle={`${task.school.name} · ${task.schoolClass.name}`}
       headerActions={task.canManage && <TaskMenu task={task} />}
-      footer={task.canManage && tab === 'rooms' && <BenchRoomsButton task={task} />}
-      {...pullToRefresh}
+      footer={footer}
+      {...usePullToRefresh()}
     >
       <OfflineBanner />
       <TaskSummaryCard task={task} />
+      <PendingReviews rooms={task.rooms} scope={scope} />
       <SegmentedControl
-        label={t('sections')}
-        options={tabs.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+        label={t('task.sections')}
+        options={tabs.map((value) => ({ value, label: t(`task.tabs.${value}`) }))}
         value={tab}
         onChange={setTab}
       />
       {tab === 'rooms' && <TaskRooms task={task} />}
       {tab === 'students' && <SubmissionList submissions={task.submissions} />}
-      {tab === 'results' && <TaskResults taskId={taskId} />}
+      {tab === 'results' && <ScopedRuns scope={scope} view="results" />}
+      <BenchRoomsSheet task={task} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+    </Screen>
+  );
+}
+
+export function TaskScreen(): ReactElement {
+  const { t } = useTranslation('manage');
+  const { taskId } = useLocalSearchParams<{ taskId: string }>();
+  const task = toLoadable(manageApi.useGetTaskQuery({ taskId }, REFETCH_ON_MOUNT));
+  if (task.data) return <TaskContent fetchedTask={task.data} />;
+  return (
+    <Screen title={t('task.kind')}>
+      <LoadState {...task} />
     </Screen>
   );
 }

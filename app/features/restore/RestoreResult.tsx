@@ -40,7 +40,7 @@ interface RestoreResultProps {
 
 export function RestoreResult(props: RestoreResultProps): ReactElement {
   const { room, anchor, attempt, onRetry, onRecalibrate, onNewAnchor, onContinue } = props;
-  const { t } = useTranslation(['restore', 'capture']);
+  const { t } = useTranslation(['restore', 'roomCapture']);
   const { restoreState } = useRoomAccess(room);
   const [confirmRestore, confirmation] = roomsApi.useConfirmRestoreMutation();
   const showErrorToast = useErrorToast();
@@ -124,7 +124,7 @@ export function RestoreResult(props: RestoreResultProps): ReactElement {
         )}
         <ListRow icon="refresh" title={t('options.retry')} onPress={onRetry} />
         {room.recordingBlock !== 'observer' && (
-          <ListRow icon="locate-outline" title={t('capture:room.newAnchor')} onPress={onNewAnchor} />
+          <ListRow icon="locate-outline" title={t('roomCapture:room.newAnchor')} onPress={onNewAnchor} />
         )}
         <ListRow
           icon="eye-outline"

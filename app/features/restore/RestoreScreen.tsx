@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RoomLoader } from '@/app/features/capture/room/RoomLoader';
+import { RoomLoader } from '@/app/features/rooms/RoomLoader';
 import { getRunStepHref } from '@/app/features/setup/runRoutes';
 
 import { RestoreFlow } from './RestoreFlow';

@@ -1,4 +1,5 @@
 import { groups } from 'd3-array';
+import { useLocalSearchParams } from 'expo-router';
 import { Fragment, type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +17,7 @@ import { usePullToRefresh } from '@/app/features/sync/usePullToRefresh';
 import type { LibraryRun } from '@/types/library';
 
 import { ReviewActions } from './ReviewActions';
-import { reviewApi } from './reviewApi';
+import { reviewApi, type ReviewScope } from './reviewApi';
 import { ReviewRow } from './ReviewRow';
 
 /** A selection names the revision too, so a run that its owner edits is no longer selected. */
@@ -26,7 +27,10 @@ function getSelectionKey({ id, revision }: LibraryRun): string {
 
 export function ReviewQueueScreen(): ReactElement {
   const { t } = useTranslation('rooms');
-  const queue = toLoadable(reviewApi.useGetReviewQueueQuery(undefined, { refetchOnMountOrArgChange: true }));
+  const { roomId, taskId } = useLocalSearchParams<ReviewScope>();
+  const queue = toLoadable(
+    reviewApi.useGetReviewQueueQuery({ roomId, taskId }, { refetchOnMountOrArgChange: true }),
+  );
   const rooms = roomsApi.useListRoomsQuery().currentData;
   const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
   const toggleRun = useCallback(
@@ -43,9 +47,9 @@ export function ReviewQueueScreen(): ReactElement {
   const hasRuns = runs.length > 0;
   const isAllSelected = runs.every(isSelected);
 
-  function describeRoom({ roomId, serverDetails }: LibraryRun): string {
-    const className = rooms?.find(({ id }) => id === roomId)?.task.schoolClass.name;
-    return [serverDetails?.roomName, className].filter(Boolean).join(' · ');
+  function describeRoom(run: LibraryRun): string {
+    const className = rooms?.find(({ id }) => id === run.roomId)?.task.schoolClass.name;
+    return [run.serverDetails?.roomName, className].filter(Boolean).join(' · ');
   }
 
   return (
@@ -72,11 +76,11 @@ export function ReviewQueueScreen(): ReactElement {
           icon="checkmark-done"
           tone="success"
           title={t('review.empty.title')}
-          message={t('review.empty.message')}
+          message={t(roomId || taskId ? 'review.empty.scopedMessage' : 'review.empty.message')}
         />
       )}
-      {groups(runs, ({ roomId }) => roomId).map(([roomId, roomRuns]) => (
-        <Fragment key={roomId}>
+      {groups(runs, (run) => run.roomId).map(([key, roomRuns]) => (
+        <Fragment key={key}>
           <SectionHeader title={describeRoom(roomRuns[0])} />
           <PagedListGroup
             items={roomRuns}

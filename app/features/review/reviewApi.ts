@@ -12,6 +12,9 @@ type BulkReview = components['schemas']['BulkReview'];
 /** The most that one request may review. */
 const QUEUE_PAGE_SIZE = 200;
 
+/** Without either id, the queue covers every room that the user hosts. */
+export type ReviewScope = { roomId?: string; taskId?: string };
+
 export interface ReviewQueue {
   /** Oldest first. */
   runs: LibraryRun[];
@@ -24,12 +27,21 @@ export interface ReviewOutcome {
   skippedCount: number;
 }
 
-function fetchReviewQueue(): AppThunk<ReviewQueue> {
+function fetchReviewQueue({ roomId, taskId }: ReviewScope): AppThunk<ReviewQueue> {
   return async (_dispatch, _getState, dependencies) => {
     const { transferClient, library } = requireConnection(dependencies);
     const { items, nextCursor } = await unwrap(
       transferClient.GET('/runs', {
-        params: { query: { scope: 'hosted', state: ['analysed'], sort: 'oldest', limit: QUEUE_PAGE_SIZE } },
+        params: {
+          query: {
+            roomId,
+            taskId,
+            scope: 'hosted',
+            state: ['analysed'],
+            sort: 'oldest',
+            limit: QUEUE_PAGE_SIZE,
+          },
+        },
       }),
     );
     await storeServerRuns(library, items);
@@ -48,7 +60,7 @@ function sendReviews(body: BulkReview): AppThunk<ReviewOutcome> {
 
 export const reviewApi = classroomApi.injectEndpoints({
   endpoints: (build) => ({
-    getReviewQueue: build.query<ReviewQueue, void>({
+    getReviewQueue: build.query<ReviewQueue, ReviewScope>({
       queryFn: createQueryFunction(fetchReviewQueue),
       providesTags: ['ReviewQueue'],
     }),

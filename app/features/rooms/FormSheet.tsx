@@ -10,7 +10,7 @@ import { useSubmission } from './useSubmission';
 interface FormSheetProps<Values extends FieldValues> extends Omit<SheetProps, 'footer'> {
   form: UseFormReturn<Values>;
   submitLabel: string;
-  /** The sheet shows a rejection, and closes otherwise. */
+  /** The sheet closes when this resolves, and shows the error when it rejects. */
   onSubmit(values: Values): Promise<unknown>;
 }
 
@@ -22,7 +22,7 @@ export function FormSheet<Values extends FieldValues>({
   children,
   ...sheetProps
 }: FormSheetProps<Values>): ReactElement {
-  const { submit, failure } = useSubmission();
+  const { attemptSave, failure, clearFailure } = useSubmission();
 
   async function saveValues(values: Values): Promise<void> {
     await onSubmit(values);
@@ -30,14 +30,20 @@ export function FormSheet<Values extends FieldValues>({
     sheetProps.onClose();
   }
 
+  function closeSheet(): void {
+    clearFailure();
+    sheetProps.onClose();
+  }
+
   return (
     <Sheet
       {...sheetProps}
+      onClose={closeSheet}
       footer={
         <Button
           label={submitLabel}
           isLoading={form.formState.isSubmitting}
-          onPress={form.handleSubmit((values) => submit(() => saveValues(values)))}
+          onPress={form.handleSubmit((values) => attemptSave(() => saveValues(values)))}
         />
       }
     >

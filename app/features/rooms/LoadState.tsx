@@ -3,45 +3,64 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/app/components/Button';
-import { EmptyState } from '@/app/components/EmptyState';
+import { EmptyState, type EmptyStateProps } from '@/app/components/EmptyState';
 import { ErrorState } from '@/app/components/ErrorState';
+import type { IconName } from '@/app/components/Icon';
 import { SkeletonList } from '@/app/components/Skeleton';
 import type { Loadable } from '@/app/features/library/hooks';
-import { useErrorMessage } from '@/app/services/api/useErrorMessage';
+import { type ErrorMessage, useErrorMessage } from '@/app/services/api/useErrorMessage';
+import type { ApiError, ApiErrorKind } from '@/types/apiError';
 
-/** Stands in for server data that is not there: a skeleton, or the cause and the way out. */
+import { JoinRoomButton } from './JoinRoomButton';
+
+const ERROR_ICONS: Partial<Record<ApiErrorKind, IconName>> = {
+  offline: 'cloud-offline-outline',
+  timeout: 'cloud-offline-outline',
+  forbidden: 'lock-closed-outline',
+};
+
+/** A malformed id in a link is refused as `invalid`. */
+export function isNotFoundError(error: ApiError | undefined): boolean {
+  return error?.kind === 'notFound' || error?.kind === 'invalid';
+}
+
+/** For something that a retry cannot bring back. */
+export function UnavailableState(props: Pick<EmptyStateProps, 'icon' | 'title' | 'message'>): ReactElement {
+  const { t } = useTranslation('rooms');
+  return (
+    <EmptyState tone="warning" {...props}>
+      <Button label={t('backToRooms')} onPress={() => router.dismissTo('/rooms')} />
+    </EmptyState>
+  );
+}
+
+function SignInState(message: ErrorMessage): ReactElement {
+  const { t } = useTranslation('rooms');
+  const next = usePathname();
+  return (
+    <EmptyState icon="people-outline" {...message}>
+      <Button
+        label={t('signedOut.signIn')}
+        onPress={() => router.push({ pathname: '/sign-in', params: { next } })}
+      />
+      <JoinRoomButton variant="secondary" />
+    </EmptyState>
+  );
+}
+
+/** Rendered while a query has no data: a skeleton, or the error with its recovery action. */
 export function LoadState({ error, refetch }: Pick<Loadable<unknown>, 'error' | 'refetch'>): ReactElement {
   const { t } = useTranslation('rooms');
   const getErrorMessage = useErrorMessage();
-  const next = usePathname();
   if (!error) return <SkeletonList />;
-
-  if (error.kind === 'signedOut' || error.kind === 'unauthorized') {
-    const text =
-      error.kind === 'signedOut'
-        ? { title: t('signedOut.title'), message: t('signedOut.message') }
-        : getErrorMessage(error);
+  if (error.kind === 'signedOut') {
+    return <SignInState title={t('signedOut.title')} message={t('signedOut.message')} />;
+  }
+  if (error.kind === 'unauthorized') return <SignInState {...getErrorMessage(error)} />;
+  if (isNotFoundError(error)) {
     return (
-      <EmptyState icon="people-outline" {...text}>
-        <Button
-          label={t('signedOut.signIn')}
-          onPress={() => router.push({ pathname: '/sign-in', params: { next } })}
-        />
-        <Button
-          variant="secondary"
-          icon="qr-code-outline"
-          label={t('join.title')}
-          onPress={() => router.push('/join')}
-        />
-      </EmptyState>
+      <UnavailableState icon="search-outline" title={t('notFound.title')} message={t('notFound.message')} />
     );
   }
-  const isOffline = error.kind === 'offline' || error.kind === 'timeout';
-  return (
-    <ErrorState
-      {...getErrorMessage(error)}
-      icon={isOffline ? 'cloud-offline-outline' : undefined}
-      onRetry={refetch}
-    />
-  );
+  return <ErrorState {...getErrorMessage(error)} icon={ERROR_ICONS[error.kind]} onRetry={refetch} />;
 }

@@ -18,10 +18,9 @@ import type { SynchronousThunk } from '@/app/store/types';
 import type { ConnectionStatus } from '@/types/realtime';
 
 import { applyServerMessage } from './applyServerMessage';
+import { selectBackgroundRooms } from './backgroundRooms';
 import { roomsApi } from './roomsApi';
 
-/** The server allows a connection 200 channels, and a screen may join further rooms. */
-const MAX_BACKGROUND_ROOMS = 150;
 const ROOM_LIST_RETRY_MS = 15_000;
 
 const RealtimeContext = createContext<RealtimeClient | null>(null);
@@ -73,8 +72,8 @@ export function RealtimeProvider({ children }: PropsWithChildren): ReactElement 
   );
 }
 
-/** Joins the user's open rooms. A host's rooms would pause after 15 minutes without a connection. */
-function RealtimeTasks({ client }: { client: RealtimeClient }): ReactElement[] | undefined {
+/** Keeps the socket connected, the user's rooms joined, and the cache current. */
+function RealtimeTasks({ client }: { client: RealtimeClient }): ReactElement[] {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const { currentData: rooms, isError, refetch } = roomsApi.useListRoomsQuery();
@@ -97,10 +96,9 @@ function RealtimeTasks({ client }: { client: RealtimeClient }): ReactElement[] |
     return () => clearInterval(interval);
   }, [isError, refetch]);
 
-  return rooms
-    ?.filter(({ state }) => state === 'open')
-    .slice(0, MAX_BACKGROUND_ROOMS)
-    .map(({ id }) => <RoomSubscription key={id} client={client} roomId={id} />);
+  return selectBackgroundRooms(rooms ?? []).map(({ id }) => (
+    <RoomSubscription key={id} client={client} roomId={id} />
+  ));
 }
 
 function RoomSubscription({ client, roomId }: { client: RealtimeClient; roomId: string }): null {

@@ -14,6 +14,7 @@ import { usePullToRefresh } from '@/app/features/sync/usePullToRefresh';
 import type { RoomSummary } from '@/types/room';
 
 import { IconTile } from './IconTile';
+import { JoinRoomButton } from './JoinRoomButton';
 import { LoadState } from './LoadState';
 import { OfflineBanner } from './OfflineBanner';
 import { countPendingReviews, ReviewQueueRow } from './ReviewQueueRow';
@@ -26,7 +27,7 @@ function RoomActions(): ReactElement {
   const { t } = useTranslation('rooms');
   return (
     <ButtonRow>
-      <Button icon="qr-code-outline" label={t('join.title')} onPress={() => router.push('/join')} />
+      <JoinRoomButton />
       <Button
         variant="secondary"
         icon="add"

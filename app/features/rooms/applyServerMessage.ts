@@ -8,17 +8,24 @@ import { roomsApi, storeRoom } from './roomsApi';
 export function applyServerMessage(message: ServerMessage): SynchronousThunk {
   return (dispatch) => {
     const { invalidateTags } = roomsApi.util;
-    if (message.type === 'room:state') {
-      dispatch(storeRoom(message.room));
-      if (message.isSnapshot) dispatch(invalidateTags(['ReviewQueue']));
-    }
-    if (message.type === 'run:changed') {
-      void dispatch(refreshRun(message.runId));
-      dispatch(invalidateTags(['ReviewQueue', 'RoomList', 'Task']));
-    }
-    if (message.type === 'member:join') dispatch(invalidateTags(['Task']));
-    if (message.type === 'error:role' && message.refusedType === 'room:join') {
-      dispatch(invalidateTags(['RoomList', { type: 'Room', id: message.channelId }]));
+    switch (message.type) {
+      case 'room:state':
+        dispatch(storeRoom(message.room));
+        if (message.isSnapshot) dispatch(invalidateTags(['ReviewQueue', 'Task']));
+        break;
+      case 'run:changed':
+        void dispatch(refreshRun(message.runId));
+        dispatch(invalidateTags(['ReviewQueue', 'RoomList', 'Task']));
+        break;
+      case 'member:join':
+      case 'member:leave':
+        dispatch(invalidateTags(['Organization', 'Task']));
+        break;
+      case 'error:role':
+        if (message.refusedType === 'room:join') {
+          dispatch(invalidateTags(['RoomList', { type: 'Room', id: message.channelId }]));
+        }
+        break;
     }
   };
 }

@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent } from 'react';
 
+import { useArSupport } from '@/app/components/camera/useArSupport';
 import { selectDeviceId, selectUserId } from '@/app/features/account/accountSlice';
 import type { Loadable } from '@/app/features/library/hooks';
 import { subscribeToLiveRuns } from '@/app/services/realtime/liveRuns';
@@ -29,6 +30,11 @@ export function useRoomAccess(room: RoomDetail): RoomAccess {
   const userId = useAppSelector(selectUserId);
   const deviceId = useAppSelector(selectDeviceId);
   return getRoomAccess(room, { userId, deviceId, status: useConnectionStatus() });
+}
+
+/** False on a phone without AR, and for an admin who is not a member. */
+export function useCanUseCamera(room: RoomDetail): boolean {
+  return useArSupport() !== false && room.myRole !== null;
 }
 
 /** Calls `listener` with each message of the room, without rendering. */

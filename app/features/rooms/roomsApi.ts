@@ -19,8 +19,15 @@ async function fetchAllRooms(client: ApiClient): Promise<{ data: RoomSummary[] }
   }
 }
 
-function inRoom(roomId: string): { params: { path: { roomId: string } } } {
+function getRoomParams(roomId: string): { params: { path: { roomId: string } } } {
   return { params: { path: { roomId } } };
+}
+
+async function closeRooms(client: ApiClient, roomIds: string[]): Promise<{ data: null }> {
+  for (const roomId of roomIds) {
+    await unwrap(client.PATCH('/rooms/{roomId}', { ...getRoomParams(roomId), body: { state: 'closed' } }));
+  }
+  return { data: null };
 }
 
 /** The cache's tags for everything that a class shares. */
@@ -40,7 +47,7 @@ export const roomsApi = classroomApi.injectEndpoints({
   endpoints: (build) => ({
     listRooms: build.query<RoomSummary[], void>({ query: () => fetchAllRooms, providesTags: ['RoomList'] }),
     getRoom: build.query<RoomDetail, string>({
-      query: (roomId) => (client) => client.GET('/rooms/{roomId}', inRoom(roomId)),
+      query: (roomId) => (client) => client.GET('/rooms/{roomId}', getRoomParams(roomId)),
       providesTags: (_room, _error, id) => [{ type: 'Room', id }],
     }),
     getRestoreImage: build.query<Schemas['RestoreImage'], InRoom<{ stateId: string }>>({
@@ -60,35 +67,39 @@ export const roomsApi = classroomApi.injectEndpoints({
       query:
         ({ roomId, ...body }) =>
         (client) =>
-          client.PATCH('/rooms/{roomId}', { ...inRoom(roomId), body }),
+          client.PATCH('/rooms/{roomId}', { ...getRoomParams(roomId), body }),
+      invalidatesTags: ['Room', 'RoomList', 'Task'],
+    }),
+    closeRooms: build.mutation<null, string[]>({
+      query: (roomIds) => (client) => closeRooms(client, roomIds),
       invalidatesTags: ['Room', 'RoomList', 'Task'],
     }),
     leaveRoom: build.mutation<void, InRoom>({
       query:
         ({ roomId }) =>
         (client) =>
-          client.POST('/rooms/{roomId}/leave', inRoom(roomId)),
+          client.POST('/rooms/{roomId}/leave', getRoomParams(roomId)),
       invalidatesTags: ['RoomList'],
     }),
     resumeRoom: build.mutation<RoomDetail, InRoom>({
       query:
         ({ roomId }) =>
         (client) =>
-          client.POST('/rooms/{roomId}/resume', inRoom(roomId)),
+          client.POST('/rooms/{roomId}/resume', getRoomParams(roomId)),
       invalidatesTags: getRoomTags,
     }),
     renewJoinCode: build.mutation<RoomDetail, InRoom>({
       query:
         ({ roomId }) =>
         (client) =>
-          client.POST('/rooms/{roomId}/join-code', inRoom(roomId)),
+          client.POST('/rooms/{roomId}/join-code', getRoomParams(roomId)),
       invalidatesTags: getRoomTags,
     }),
     handOverRoom: build.mutation<RoomDetail, InRoom<{ userId: string }>>({
       query:
         ({ roomId, ...body }) =>
         (client) =>
-          client.POST('/rooms/{roomId}/host', { ...inRoom(roomId), body }),
+          client.POST('/rooms/{roomId}/host', { ...getRoomParams(roomId), body }),
       invalidatesTags: getRoomTags,
     }),
     changeRole: build.mutation<RoomDetail, InRoom<{ userId: string; role: GuestRole }>>({
@@ -106,34 +117,34 @@ export const roomsApi = classroomApi.injectEndpoints({
       query:
         ({ roomId, ...body }) =>
         (client) =>
-          client.POST('/rooms/{roomId}/arm', { ...inRoom(roomId), body }),
+          client.POST('/rooms/{roomId}/arm', { ...getRoomParams(roomId), body }),
     }),
     setAnchor: build.mutation<RoomDetail, InRoom<Schemas['AnchorSubmission']>>({
       query:
         ({ roomId, ...body }) =>
         (client) =>
-          client.PUT('/rooms/{roomId}/anchor', { ...inRoom(roomId), body }),
+          client.PUT('/rooms/{roomId}/anchor', { ...getRoomParams(roomId), body }),
       invalidatesTags: getRoomTags,
     }),
     approveAnchorProposal: build.mutation<RoomDetail, InRoom<Schemas['AnchorApproval']>>({
       query:
         ({ roomId, ...body }) =>
         (client) =>
-          client.POST('/rooms/{roomId}/anchor-proposal/approval', { ...inRoom(roomId), body }),
+          client.POST('/rooms/{roomId}/anchor-proposal/approval', { ...getRoomParams(roomId), body }),
       invalidatesTags: getRoomTags,
     }),
     discardAnchorProposal: build.mutation<RoomDetail, InRoom>({
       query:
         ({ roomId }) =>
         (client) =>
-          client.DELETE('/rooms/{roomId}/anchor-proposal', inRoom(roomId)),
+          client.DELETE('/rooms/{roomId}/anchor-proposal', getRoomParams(roomId)),
       invalidatesTags: getRoomTags,
     }),
     reportRestore: build.mutation<RoomDetail, InRoom<Schemas['RestoreReport']>>({
       query:
         ({ roomId, ...body }) =>
         (client) =>
-          client.PUT('/rooms/{roomId}/restore-state', { ...inRoom(roomId), body }),
+          client.PUT('/rooms/{roomId}/restore-state', { ...getRoomParams(roomId), body }),
       invalidatesTags: getRoomTags,
     }),
     confirmRestore: build.mutation<RoomDetail, InRoom<{ stateId: string }>>({

@@ -11,16 +11,14 @@ import type { RoomSummary, TaskDescription } from '@/types/room';
 import { renderJoinCards } from '@/utils/formats/joinCards';
 import { createJoinLink } from '@/utils/formats/joinLink';
 
-/** The ways to pass a join code on. Each shows its own failure. */
+import { describeTask } from './describeTask';
+
+/** The ways to share a join code. Each shows its own failure as a toast. */
 interface Invitation {
   getLink(room: RoomSummary): string;
   copyText(text: string): void;
   shareLink(room: RoomSummary): void;
   printCards(task: TaskDescription, rooms: RoomSummary[]): void;
-}
-
-export function describeTask({ school, schoolClass, title }: TaskDescription): string {
-  return [school.name, schoolClass.name, title].join(' · ');
 }
 
 export function useInvitation(): Invitation {

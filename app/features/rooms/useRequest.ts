@@ -5,11 +5,11 @@ import type { Dependencies, RootState } from '@/app/store/types';
 import { useAction } from '@/app/store/useAction';
 
 type Request = ThunkAction<{ unwrap(): Promise<unknown> }, RootState, Dependencies, UnknownAction>;
-type Question = Parameters<ReturnType<typeof useConfirm>>[0];
+type ConfirmOptions = Parameters<ReturnType<typeof useConfirm>>[0];
 
 interface RequestSender {
-  /** Asks `question` first. Resolves to false when the user declines, or after showing a failure. */
-  send(request: Request, question?: Question): Promise<boolean>;
+  /** Shows `confirmation` first. Resolves to false when the user declines, or after showing a failure. */
+  sendRequest(request: Request, confirmation?: ConfirmOptions): Promise<boolean>;
   isPending: boolean;
 }
 
@@ -18,10 +18,10 @@ export function useRequest(): RequestSender {
   const confirm = useConfirm();
   const { runThunk, isPending } = useAction();
 
-  async function send(request: Request, question?: Question): Promise<boolean> {
-    if (question && !(await confirm(question))) return false;
+  async function sendRequest(request: Request, confirmation?: ConfirmOptions): Promise<boolean> {
+    if (confirmation && !(await confirm(confirmation))) return false;
     return runThunk((dispatch) => dispatch(request).unwrap());
   }
 
-  return { send, isPending };
+  return { sendRequest, isPending };
 }

@@ -4,18 +4,19 @@ import { type ErrorMessage, useErrorMessage } from '@/app/services/api/useErrorM
 
 interface FormSubmission {
   /** Runs `save`, and keeps its failure for the form to show. */
-  submit(save: () => Promise<unknown>): Promise<void>;
+  attemptSave(save: () => Promise<unknown>): Promise<void>;
   failure: ErrorMessage | null;
+  clearFailure(): void;
 }
 
 export function useSubmission(): FormSubmission {
   const getErrorMessage = useErrorMessage();
   const [failure, setFailure] = useState<ErrorMessage | null>(null);
 
-  async function submit(save: () => Promise<unknown>): Promise<void> {
+  async function attemptSave(save: () => Promise<unknown>): Promise<void> {
     setFailure(null);
     await save().catch((error: unknown) => setFailure(getErrorMessage(error)));
   }
 
-  return { submit, failure };
+  return { attemptSave, failure, clearFailure: () => setFailure(null) };
 }

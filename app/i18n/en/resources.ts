@@ -9,6 +9,7 @@ import { home } from './home';
 import { manage } from './manage';
 import { report } from './report';
 import { restore } from './restore';
+import { roomCapture } from './roomCapture';
 import { rooms } from './rooms';
 import { runs } from './runs';
 import { scene } from './scene';
@@ -32,6 +33,7 @@ export const en = {
   manage,
   report,
   restore,
+  roomCapture,
   rooms,
   runs,
   scene,

@@ -12,6 +12,8 @@ export const rooms = {
     toReview_one: '{{count}} to review',
     toReview_other: '{{count}} to review',
   },
+  backToRooms: 'Back to Rooms',
+  notFound: { title: 'Not found', message: 'It has been deleted, or you are no longer a member.' },
   signedOut: {
     title: 'Rooms need an account',
     message: 'Sign in to measure together, hand in runs or teach a class.',
@@ -33,7 +35,7 @@ export const rooms = {
     submit: 'Create',
     name: 'Room name',
     namePlaceholder: 'Bench 1',
-    nameHint: 'You can open rooms for the other benches from the task afterwards.',
+    nameHint: 'You can add the other benches in one step afterwards.',
     school: { label: 'School', new: 'New school', name: 'School name' },
     schoolClass: { label: 'Class', new: 'New class', name: 'Class name' },
     task: { label: 'Task', new: 'New task' },
@@ -96,11 +98,16 @@ export const rooms = {
     notMember: {
       title: 'You are not in this room',
       message: 'You have left it, or the host has removed you. Your own runs stay in your archive.',
-      action: 'Back to Rooms',
     },
   },
   notices: {
     recording: '{{name}} is recording',
+    firstRoom: { title: 'More than one bench?', message: 'Give each its own room and QR code in one step.' },
+    noAr: {
+      title: 'This phone does not support AR',
+      message:
+        'It can watch drops live and open every result. Calibrating and recording need a phone with AR.',
+    },
     outdated: 'This may be out of date. It updates when the server is back in reach.',
     reconnecting: {
       title: 'Reconnecting',
@@ -109,6 +116,7 @@ export const rooms = {
     closed: {
       title: 'Room closed',
       message: 'Its runs stay here. Nobody can join or record until the host reopens it.',
+      forHost: 'Its runs stay here. Nobody can join or record until you reopen it.',
     },
     paused: {
       title: 'Room paused',
@@ -200,7 +208,11 @@ export const rooms = {
     readmit: 'Readmit',
   },
   runs: {
-    empty: { title: 'No runs yet', message: 'Each run recorded in this room appears here.' },
+    empty: {
+      title: 'No runs yet',
+      inRoom: 'Each run recorded in this room appears here.',
+      inTask: 'The runs of all benches are pooled here as they arrive.',
+    },
     export: 'Export or save as preset',
   },
   submit: {
@@ -218,7 +230,11 @@ export const rooms = {
     title: 'Review queue',
     waiting_one: '{{count}} run is waiting',
     waiting_other: '{{count}} runs are waiting',
-    empty: { title: 'Nothing to review', message: 'Runs from all the rooms that you host arrive here.' },
+    empty: {
+      title: 'Nothing to review',
+      message: 'Runs from all the rooms that you host arrive here.',
+      scopedMessage: 'New runs appear here as they arrive.',
+    },
     hasMore: 'More runs follow once you have reviewed these.',
     open: 'Open {{displayCode}}',
     corrections_one: '{{count}} correction',

@@ -14,6 +14,8 @@ export const rooms: typeof english = {
     toReview_one: '{{count}} 个待审核',
     toReview_other: '{{count}} 个待审核',
   },
+  backToRooms: '返回房间列表',
+  notFound: { title: '未找到', message: '它已被删除，或你已不再是其成员。' },
   signedOut: {
     title: '使用房间需要账号',
     message: '登录后可以一起测量、提交实验或开设班级。',
@@ -34,7 +36,7 @@ export const rooms: typeof english = {
     submit: '创建',
     name: '房间名称',
     namePlaceholder: '实验台 1',
-    nameHint: '之后可以在任务页面为其他实验台开设房间。',
+    nameHint: '之后可以一步添加其他实验台。',
     school: { label: '学校', new: '新建学校', name: '学校名称' },
     schoolClass: { label: '班级', new: '新建班级', name: '班级名称' },
     task: { label: '任务', new: '新建任务' },
@@ -93,14 +95,22 @@ export const rooms: typeof english = {
     notMember: {
       title: '你不在此房间中',
       message: '你已离开，或已被主持人移除。你自己的实验仍保留在档案中。',
-      action: '返回房间列表',
     },
   },
   notices: {
     recording: '{{name}}正在记录',
+    firstRoom: { title: '不止一张实验台？', message: '一步即可为每张实验台开设房间并生成二维码。' },
+    noAr: {
+      title: '此手机不支持 AR',
+      message: '可以实时观看落球并查看所有结果。标定和记录需要支持 AR 的手机。',
+    },
     outdated: '内容可能不是最新的，连上服务器后会自动更新。',
     reconnecting: { title: '正在重新连接', message: '连接恢复前无法在此房间开始实验。' },
-    closed: { title: '房间已关闭', message: '实验仍保留在这里。主持人重新开放前，无法加入或记录。' },
+    closed: {
+      title: '房间已关闭',
+      message: '实验仍保留在这里。主持人重新开放前，无法加入或记录。',
+      forHost: '实验仍保留在这里。你重新开放前，无法加入或记录。',
+    },
     paused: {
       title: '房间已暂停',
       hostLeft: '主持人已离开，回来之前无法开始实验。',
@@ -189,7 +199,11 @@ export const rooms: typeof english = {
     readmit: '允许返回',
   },
   runs: {
-    empty: { title: '还没有实验', message: '在此房间记录的实验都会显示在这里。' },
+    empty: {
+      title: '还没有实验',
+      inRoom: '在此房间记录的实验都会显示在这里。',
+      inTask: '各实验台的实验上传后会汇总到这里。',
+    },
     export: '导出或存为预设',
   },
   submit: {
@@ -206,7 +220,11 @@ export const rooms: typeof english = {
     title: '审核队列',
     waiting_one: '{{count}} 次实验等待审核',
     waiting_other: '{{count}} 次实验等待审核',
-    empty: { title: '没有待审核的实验', message: '你主持的所有房间中的实验都会汇总到这里。' },
+    empty: {
+      title: '没有待审核的实验',
+      message: '你主持的所有房间中的实验都会汇总到这里。',
+      scopedMessage: '新的实验上传后会显示在这里。',
+    },
     hasMore: '审核完这些后会显示更多实验。',
     open: '打开 {{displayCode}}',
     corrections_one: '{{count}} 处更正',

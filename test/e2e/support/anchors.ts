@@ -51,8 +51,8 @@ export async function postAnchor(
   return calibrationId;
 }
 
-/** Reports a restore that changed lighting has left in doubt. */
-export async function postDoubtfulRestore({ client }: TestAccount, roomId: string, calibrationId: string) {
+/** Reports a restore that needs review because the lighting has changed. */
+export async function postRestoreForReview({ client }: TestAccount, roomId: string, calibrationId: string) {
   await client.PUT('/rooms/{roomId}/restore-state', {
     params: { path: { roomId } },
     body: {

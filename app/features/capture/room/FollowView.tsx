@@ -46,7 +46,7 @@ interface FollowViewProps {
 }
 
 export function FollowView({ room, base, conditions, run, onFinish }: FollowViewProps): ReactElement {
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation(['roomCapture', 'capture']);
   const { spatialSession, crashReporter } = useServices();
   const dispatch = useAppDispatch();
   const [viewId] = useState(randomUUID);
@@ -111,7 +111,7 @@ export function FollowView({ room, base, conditions, run, onFinish }: FollowView
         conditions={conditions}
         hint={run ? t('follow.following', { name: run.recorderName }) : t('follow.waiting')}
         problem={run ? null : problem}
-        shutter={run && { variant: 'stop', label: t('stop'), onPress: () => tracker.stop() }}
+        shutter={run && { variant: 'stop', label: t('capture:stop'), onPress: () => tracker.stop() }}
         trailing={<DropCounter subscribe={tracker.subscribeToUpdates} />}
       />
     </>
@@ -123,7 +123,7 @@ function useFollowProblem(
   base: CalibratedBase,
   conditions: Conditions,
 ): CaptureProblem | null {
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation('roomCapture');
   const baseProblem = useBaseProblem(base, conditions).problem;
   const isAligned = useIsAligned(room, base);
   const isConnected = useConnectionStatus() === 'connected';

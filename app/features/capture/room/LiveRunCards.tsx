@@ -30,10 +30,10 @@ const STATUS_TONES: Record<CaptureStatus, Tone> = {
 const NO_CAMERA_PATH = [] as const;
 
 export function LiveRunCards({ run, phones }: { run: LeadingRun; phones: ScenePhone[] }): ReactElement {
-  const { t } = useTranslation(['capture', 'common']);
+  const { t } = useTranslation(['roomCapture', 'capture', 'common']);
   const format = useFormat();
   const { status, points, events, conditions, scaleMarks, sender } = run;
-  const statusText = t(`status.${status}`);
+  const statusText = t(`capture:status.${status}`);
   useEffect(() => AccessibilityInfo.announceForAccessibility(statusText), [statusText]);
 
   const velocity = useMemo(

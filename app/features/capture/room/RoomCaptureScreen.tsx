@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CameraGate } from '@/app/components/camera/CameraGate';
 import { CameraViewport } from '@/app/components/camera/CameraViewport';
 import { useArSupport } from '@/app/components/camera/useArSupport';
+import { RoomLoader } from '@/app/features/rooms/RoomLoader';
 import { selectBench } from '@/app/features/setup/benchSlice';
 import { getRestoreHref, getRunStepHref } from '@/app/features/setup/runRoutes';
 import { useLocatedBase } from '@/app/features/setup/useLocatedBase';
@@ -12,7 +13,6 @@ import { useAppSelector } from '@/app/store/hooks';
 import type { RoomDetail } from '@/types/room';
 
 import { RoomCaptureView } from './RoomCaptureView';
-import { RoomLoader } from './RoomLoader';
 import { WatchScreen } from './WatchScreen';
 
 export function RoomCaptureScreen({ roomId }: { roomId: string }): ReactElement {

@@ -26,7 +26,7 @@ interface RoomCaptureViewProps {
 
 /** Records for the room; while another phone does, an aligned idle phone follows that drop instead. */
 export function RoomCaptureView({ room, base, conditions }: RoomCaptureViewProps): ReactElement {
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation(['roomCapture', 'capture']);
   const deviceId = useAppSelector(selectDeviceId);
   const [checkArm] = roomsApi.useCheckArmMutation();
   const problem = useRoomProblem(room, base, conditions);
@@ -82,7 +82,7 @@ export function RoomCaptureView({ room, base, conditions }: RoomCaptureViewProps
       />
       <MenuSheet
         isVisible={isMenuVisible}
-        title={t('calibrate')}
+        title={t('capture:calibrate')}
         onClose={() => setIsMenuVisible(false)}
         items={[
           {

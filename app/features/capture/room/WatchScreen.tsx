@@ -5,11 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
-import { useArSupport } from '@/app/components/camera/useArSupport';
 import { EmptyState } from '@/app/components/EmptyState';
 import { Screen } from '@/app/components/Screen';
 import { Text } from '@/app/components/Text';
+import { SessionExpiredBanner } from '@/app/features/account/SessionExpiredBanner';
+import { NoArNotice } from '@/app/features/rooms/NoArNotice';
 import { useConnectionStatus } from '@/app/features/rooms/RealtimeProvider';
+import { useCanUseCamera } from '@/app/features/rooms/roomHooks';
+import { RoomStateNotice } from '@/app/features/rooms/RoomStateNotice';
 import { getRestoreHref } from '@/app/features/setup/runRoutes';
 import type { RoomDetail } from '@/types/room';
 
@@ -18,12 +21,10 @@ import { useWatchedRun } from './useWatchedRun';
 
 /** A room's drops as they happen, without the camera. */
 export function WatchScreen({ room }: { room: RoomDetail }): ReactElement {
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation('roomCapture');
   const { run, phones, storedRunId } = useWatchedRun(room.id);
-  const isConnected = useConnectionStatus() === 'connected';
-  const canFollow = useArSupport() === true && room.myRole !== null;
-  const pauseReason = room.pauseReason === null ? null : 'paused';
-  const roomBlock = room.state === 'closed' ? 'closed' : pauseReason;
+  const isReconnecting = useConnectionStatus() === 'reconnecting';
+  const canFollow = useCanUseCamera(room) && room.state === 'open';
   const isStored = run !== null && run.runId === storedRunId;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -54,21 +55,23 @@ export function WatchScreen({ room }: { room: RoomDetail }): ReactElement {
 
   return (
     <Screen title={room.name} subtitle={t('watch.subtitle')} footer={footer}>
-      {!isConnected && (
-        <Banner tone="warning" title={t('room.reconnecting.title')} message={t('watch.reconnecting')} />
-      )}
-      {isConnected && roomBlock && (
+      <SessionExpiredBanner />
+      {isReconnecting ? (
         <Banner
           tone="warning"
-          title={t(`room.${roomBlock}.title`)}
-          message={t(`room.${roomBlock}.message`)}
+          icon="cloud-offline-outline"
+          title={t('room.reconnecting.title')}
+          message={t('watch.reconnecting')}
         />
+      ) : (
+        <RoomStateNotice room={room} />
       )}
       {run ? (
         <LiveRunCards run={run} phones={phones} />
       ) : (
         <EmptyState title={t('watch.emptyTitle')} message={t('watch.emptyMessage')} />
       )}
+      <NoArNotice />
     </Screen>
   );
 }

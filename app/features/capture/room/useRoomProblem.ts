@@ -24,13 +24,13 @@ export function useIsAligned(room: RoomDetail, base: CalibratedBase): boolean {
   return restoreState?.isAligned === true && room.anchor?.calibration.id === base.calibrationId;
 }
 
-/** What about the room keeps a host or participant from arming, with the way out. */
+/** The room's reason to block Arm for a host or participant, with its recovery action. */
 export function useRoomProblem(
   room: RoomDetail,
   base: CalibratedBase,
   conditions: Conditions,
 ): CaptureProblem | null {
-  const { t } = useTranslation('capture', { keyPrefix: 'room' });
+  const { t } = useTranslation('roomCapture', { keyPrefix: 'room' });
   const dispatch = useAppDispatch();
   const showErrorToast = useErrorToast();
   const [resumeRoom] = roomsApi.useResumeRoomMutation();
@@ -69,5 +69,7 @@ export function useRoomProblem(
   }
 
   const block = findBlock();
-  return block && { title: t(`${block}.title`), message: t(`${block}.message`), action: getAction(block) };
+  if (!block) return null;
+  const message = t(block === 'paused' && room.myRole === 'host' ? 'paused.forHost' : `${block}.message`);
+  return { title: t(`${block}.title`), message, action: getAction(block) };
 }

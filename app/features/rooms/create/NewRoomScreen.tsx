@@ -24,10 +24,10 @@ import {
   buildRoomCreation,
   createNamesSchema,
   NEW_ENTRY,
-  type Placement,
-  type PlacementChoices,
-  resolvePlacement,
-} from './roomPlacement';
+  type RoomHierarchy,
+  type HierarchyChoices,
+  resolveHierarchy,
+} from './roomHierarchy';
 
 interface NewRoomFormProps {
   organizations: OrganizationSummary[];
@@ -37,16 +37,16 @@ interface NewRoomFormProps {
 function NewRoomForm({ organizations, tasks }: NewRoomFormProps): ReactElement {
   const { t } = useTranslation('rooms');
   const [createRoom, { isLoading }] = roomsApi.useCreateRoomMutation();
-  const { submit, failure } = useSubmission();
-  const [choices, setChoices] = useState<PlacementChoices>({
+  const { attemptSave, failure } = useSubmission();
+  const [choices, setChoices] = useState<HierarchyChoices>({
     school: tasks.at(0)?.school.id,
     schoolClass: tasks.at(0)?.schoolClass.id,
   });
-  const placement = resolvePlacement(organizations, tasks, choices);
-  const isNew = (level: keyof Placement): boolean => placement[level].value === NEW_ENTRY;
+  const hierarchy = resolveHierarchy(organizations, tasks, choices);
+  const isNew = (level: keyof RoomHierarchy): boolean => hierarchy[level].value === NEW_ENTRY;
   const taskForm = useTaskForm();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createNamesSchema(placement)),
+    resolver: zodResolver(createNamesSchema(hierarchy)),
     defaultValues: { name: '', schoolName: '', className: '' },
   });
   const markSaved = useDiscardGuard(formState.isDirty || taskForm.isDirty);
@@ -55,14 +55,14 @@ function NewRoomForm({ organizations, tasks }: NewRoomFormProps): ReactElement {
     const newTask = isNew('task') ? await taskForm.readFields() : null;
     await handleSubmit(async (names) => {
       if (isNew('task') && !newTask) return;
-      const room = await createRoom(buildRoomCreation(placement, names, newTask)).unwrap();
+      const room = await createRoom(buildRoomCreation(hierarchy, names, newTask)).unwrap();
       markSaved();
       router.replace(`/rooms/${room.id}`);
     })();
   }
 
-  function renderSelect(level: keyof Placement): ReactElement | null {
-    const { options, canCreate, value } = placement[level];
+  function renderSelect(level: keyof RoomHierarchy): ReactElement | null {
+    const { options, canCreate, value } = hierarchy[level];
     if (options.length === 0 || value === null) return null;
     return (
       <SelectRow
@@ -83,9 +83,9 @@ function NewRoomForm({ organizations, tasks }: NewRoomFormProps): ReactElement {
           {failure && <Banner tone="danger" {...failure} />}
           <Button
             label={t('create.submit')}
-            disabled={placement.task.value === null}
+            disabled={hierarchy.task.value === null}
             isLoading={isLoading}
-            onPress={() => submit(saveRoom)}
+            onPress={() => attemptSave(saveRoom)}
           />
         </>
       }
@@ -109,7 +109,7 @@ function NewRoomForm({ organizations, tasks }: NewRoomFormProps): ReactElement {
         {renderSelect('task')}
         {isNew('task') && <TaskTitleField taskForm={taskForm} />}
       </Card>
-      {placement.task.value === null && <Banner tone="warning" message={t('create.noTask')} />}
+      {hierarchy.task.value === null && <Banner tone="warning" message={t('create.noTask')} />}
       {isNew('task') && <TaskOptionFields taskForm={taskForm} />}
     </Screen>
   );

@@ -12,7 +12,7 @@ import { useFormat } from '@/app/i18n/useFormat';
 import { spacing } from '@/app/theme/tokens';
 import type { DeviceRestoreState, RoomDetail } from '@/types/room';
 
-import { useRoomAccess } from '../roomHooks';
+import { useCanUseCamera, useRoomAccess } from '../roomHooks';
 import { CroppedImage } from './CroppedImage';
 
 function RestoreBadge({ roomId, state }: { roomId: string; state: DeviceRestoreState | null }): ReactElement {
@@ -33,13 +33,14 @@ export function AnchorCard({ room }: { room: RoomDetail }): ReactElement {
   const format = useFormat();
   const { anchor } = room;
   const { restoreState } = useRoomAccess(room);
+  const canUseCamera = useCanUseCamera(room);
   const imageUri = useReferenceImageUri(anchor?.calibration.id).data;
   const summary = anchor
     ? t('anchor.summary', {
         time: format.relativeDate(anchor.setAt),
         quality: format.number(anchor.calibration.quality, 2),
       })
-    : t(room.recordingBlock === 'noAnchor' ? 'anchor.calibrate' : 'anchor.missing');
+    : t(canUseCamera && room.recordingBlock === 'noAnchor' ? 'anchor.calibrate' : 'anchor.missing');
   return (
     <Card testID="shared-anchor" style={styles.card}>
       <CroppedImage uri={imageUri} label={t('anchor.image')} style={styles.thumbnail} />
@@ -50,7 +51,7 @@ export function AnchorCard({ room }: { room: RoomDetail }): ReactElement {
             {summary}
           </Text>
         </View>
-        {anchor && <RestoreBadge roomId={room.id} state={restoreState} />}
+        {anchor && canUseCamera && <RestoreBadge roomId={room.id} state={restoreState} />}
       </Stack>
     </Card>
   );

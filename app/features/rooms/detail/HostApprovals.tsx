@@ -28,7 +28,7 @@ function AnchorProposalCard({
 }: ApprovalProps & { proposal: SharedAnchor }): ReactElement {
   const { t } = useTranslation('rooms');
   const format = useFormat();
-  const { send, isPending } = useRequest();
+  const { sendRequest, isPending } = useRequest();
   const { id: calibrationId, quality } = proposal.calibration;
   const proposedImageUri = useReferenceImageUri(calibrationId).data;
   return (
@@ -44,12 +44,12 @@ function AnchorProposalCard({
         variant="secondary"
         label={t('proposal.decline')}
         disabled={isPending}
-        onPress={() => send(discardAnchorProposal.initiate({ roomId }))}
+        onPress={() => sendRequest(discardAnchorProposal.initiate({ roomId }))}
       />
       <Button
         label={t('proposal.approve')}
         isLoading={isPending}
-        onPress={() => send(approveAnchorProposal.initiate({ roomId, calibrationId }))}
+        onPress={() => sendRequest(approveAnchorProposal.initiate({ roomId, calibrationId }))}
       />
     </ApprovalCard>
   );
@@ -62,7 +62,7 @@ function RestoreConfirmationCard({
 }: ApprovalProps & { state: DeviceRestoreState }): ReactElement {
   const { t } = useTranslation('rooms');
   const format = useFormat();
-  const { send, isPending } = useRequest();
+  const { sendRequest, isPending } = useRequest();
   const target = { roomId, stateId: state.id };
   const jpegBase64 = roomsApi.useGetRestoreImageQuery(target).currentData?.jpegBase64;
   const reasons = RESTORE_REASONS.filter((reason) => state.reasons.includes(reason));
@@ -85,7 +85,7 @@ function RestoreConfirmationCard({
         label={t('approval.confirm')}
         disabled={!isConfirmable}
         isLoading={isPending}
-        onPress={() => send(confirmRestore.initiate(target))}
+        onPress={() => sendRequest(confirmRestore.initiate(target))}
       />
     </ApprovalCard>
   );

@@ -57,9 +57,9 @@ function MemberRow({ member, onPress }: { member: RoomMember; onPress?(): void }
 
 function RemovedMembers({ room }: { room: RoomDetail }): ReactElement {
   const { t } = useTranslation('rooms');
-  const { send, isPending } = useRequest();
+  const { sendRequest, isPending } = useRequest();
   const readmitMember = (userId: string): Promise<boolean> =>
-    send(roomsApi.endpoints.changeRole.initiate({ roomId: room.id, userId, role: 'participant' }));
+    sendRequest(roomsApi.endpoints.changeRole.initiate({ roomId: room.id, userId, role: 'participant' }));
   return (
     <>
       <SectionHeader title={t('members.removed')} />

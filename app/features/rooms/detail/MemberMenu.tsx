@@ -17,7 +17,7 @@ interface MemberMenuProps {
 
 export function MemberMenu({ roomId, member, onClose }: MemberMenuProps): ReactElement {
   const { t } = useTranslation('rooms', { keyPrefix: 'members' });
-  const { send } = useRequest();
+  const { sendRequest } = useRequest();
   const name = member.displayName || t('unnamed');
   const target = { roomId, userId: member.userId };
   const isObserver = member.role === 'observer';
@@ -31,13 +31,13 @@ export function MemberMenu({ roomId, member, onClose }: MemberMenuProps): ReactE
           label: t(isObserver ? 'makeParticipant' : 'makeObserver'),
           icon: isObserver ? 'videocam-outline' : 'eye-outline',
           onPress: () =>
-            send(changeRole.initiate({ ...target, role: isObserver ? 'participant' : 'observer' })),
+            sendRequest(changeRole.initiate({ ...target, role: isObserver ? 'participant' : 'observer' })),
         },
         {
           label: t('handOver.action'),
           icon: 'swap-horizontal',
           onPress: () =>
-            send(handOverRoom.initiate(target), {
+            sendRequest(handOverRoom.initiate(target), {
               title: t('handOver.question', { name }),
               message: t('handOver.message'),
               confirmLabel: t('handOver.action'),
@@ -48,7 +48,7 @@ export function MemberMenu({ roomId, member, onClose }: MemberMenuProps): ReactE
           icon: 'person-remove-outline',
           isDestructive: true,
           onPress: () =>
-            send(removeMember.initiate(target), {
+            sendRequest(removeMember.initiate(target), {
               title: t('remove.question', { name }),
               message: t('remove.message'),
               confirmLabel: t('remove.confirm'),

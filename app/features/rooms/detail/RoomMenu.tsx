@@ -16,7 +16,7 @@ const { leaveRoom, renewJoinCode, updateRoom } = roomsApi.endpoints;
 
 export function RoomMenu({ room }: { room: RoomDetail }): ReactElement {
   const { t } = useTranslation(['rooms', 'restore', 'common']);
-  const { send } = useRequest();
+  const { sendRequest } = useRequest();
   const printBaseSheet = usePrintBaseSheet(room);
   const [renameRoom] = roomsApi.useUpdateRoomMutation();
   const [sheet, setSheet] = useState<'menu' | 'name' | null>(null);
@@ -25,7 +25,7 @@ export function RoomMenu({ room }: { room: RoomDetail }): ReactElement {
   const isOpen = room.state === 'open';
 
   async function confirmLeaving(): Promise<void> {
-    const hasLeft = await send(leaveRoom.initiate({ roomId }), {
+    const hasLeft = await sendRequest(leaveRoom.initiate({ roomId }), {
       title: t('menu.leave.question', { name: room.name }),
       message: t(isHost ? 'menu.leave.hostMessage' : 'menu.leave.message'),
       confirmLabel: t('menu.leave.confirm'),
@@ -52,7 +52,7 @@ export function RoomMenu({ room }: { room: RoomDetail }): ReactElement {
         label: t('menu.renew.action'),
         icon: 'refresh',
         onPress: () =>
-          send(renewJoinCode.initiate({ roomId }), {
+          sendRequest(renewJoinCode.initiate({ roomId }), {
             title: t('menu.renew.question'),
             message: t('menu.renew.message'),
             confirmLabel: t('menu.renew.confirm'),
@@ -63,7 +63,7 @@ export function RoomMenu({ room }: { room: RoomDetail }): ReactElement {
         label: t('menu.close.action'),
         icon: 'lock-closed-outline',
         onPress: () =>
-          send(updateRoom.initiate({ roomId, state: 'closed' }), {
+          sendRequest(updateRoom.initiate({ roomId, state: 'closed' }), {
             title: t('menu.close.question', { name: room.name }),
             message: t('menu.close.message'),
             confirmLabel: t('menu.close.action'),

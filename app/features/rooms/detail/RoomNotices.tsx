@@ -9,43 +9,30 @@ import type { RoomDetail } from '@/types/room';
 
 import { useConnectionStatus } from '../RealtimeProvider';
 import { roomsApi } from '../roomsApi';
+import { RoomStateNotice } from '../RoomStateNotice';
 import { useRequest } from '../useRequest';
 import { LiveRunNotice } from './LiveRunNotice';
 
-function StateNotice({ room }: { room: RoomDetail }): ReactElement | null {
-  const { t } = useTranslation('rooms', { keyPrefix: 'notices' });
-  const status = useConnectionStatus();
-  if (status === 'reconnecting') {
-    return (
-      <Banner
-        tone="warning"
-        icon="cloud-offline-outline"
-        title={t('reconnecting.title')}
-        message={t('reconnecting.message')}
-      />
-    );
-  }
-  if (room.state === 'closed') {
-    return (
-      <Banner tone="neutral" icon="lock-closed" title={t('closed.title')} message={t('closed.message')} />
-    );
-  }
-  if (!room.pauseReason) return null;
-  const message = t(room.myRole === 'host' ? 'paused.forHost' : `paused.${room.pauseReason}`);
-  return <Banner tone="warning" icon="pause-circle" title={t('paused.title')} message={message} />;
-}
-
 export function RoomNotices({ room }: { room: RoomDetail }): ReactElement {
   const { t } = useTranslation('rooms');
-  const { send } = useRequest();
+  const { sendRequest } = useRequest();
   const status = useConnectionStatus();
   const userId = useAppSelector(selectUserId);
   const withdrawProposal = (): Promise<boolean> =>
-    send(roomsApi.endpoints.discardAnchorProposal.initiate({ roomId: room.id }));
+    sendRequest(roomsApi.endpoints.discardAnchorProposal.initiate({ roomId: room.id }));
   return (
     <>
       <SessionExpiredBanner />
-      <StateNotice room={room} />
+      {status === 'reconnecting' ? (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          title={t('notices.reconnecting.title')}
+          message={t('notices.reconnecting.message')}
+        />
+      ) : (
+        <RoomStateNotice room={room} />
+      )}
       {status === 'connected' && <LiveRunNotice roomId={room.id} />}
       {room.myRole !== 'host' && room.anchorProposal?.setBy?.id === userId && (
         <Banner

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -22,9 +22,11 @@ import { fonts } from '@/app/theme/tokens';
 import type { GuestRole, JoinTarget } from '@/types/room';
 import { parseJoinCode, parseJoinLink } from '@/utils/formats/joinLink';
 
+import { NoArNotice } from '../NoArNotice';
 import { roomsApi } from '../roomsApi';
 import { useSubmission } from '../useSubmission';
 import { planJoin } from './joinPlan';
+import { consumePendingJoin, setPendingJoin } from './pendingJoin';
 
 const ROLES: GuestRole[] = ['participant', 'observer'];
 
@@ -44,7 +46,7 @@ function JoinForm({ link }: { link: z.infer<typeof linkSchema> }): ReactElement 
   const accountServerUrl = useAppSelector(selectAccount)?.serverUrl ?? null;
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const [joinRoom] = roomsApi.useJoinRoomMutation();
-  const { submit, failure } = useSubmission();
+  const { attemptSave, failure, clearFailure } = useSubmission();
   const [linkedServerUrl, setLinkedServerUrl] = useState(link.server);
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(schema),
@@ -56,9 +58,10 @@ function JoinForm({ link }: { link: z.infer<typeof linkSchema> }): ReactElement 
   function applyTarget({ code, serverUrl }: JoinTarget): void {
     setValue('code', code, { shouldValidate: formState.isSubmitted });
     setLinkedServerUrl(serverUrl);
+    clearFailure();
   }
 
-  async function followPlan(values: z.infer<typeof schema>): Promise<void> {
+  async function executePlan(values: z.infer<typeof schema>): Promise<void> {
     if (plan.step === 'join') router.replace(`/rooms/${(await joinRoom(values).unwrap()).id}`);
     if (plan.step !== 'signIn') return;
     const isAllowed =
@@ -71,11 +74,20 @@ function JoinForm({ link }: { link: z.infer<typeof linkSchema> }): ReactElement 
         confirmLabel: t('join.foreign.confirm'),
       }));
     if (!isAllowed) return;
+    setPendingJoin(values.code);
     const serverParameter = plan.serverUrl === null ? undefined : { server: plan.serverUrl };
     const next = `/join?${new URLSearchParams({ ...values, ...serverParameter })}`;
     router.push({ pathname: '/sign-in', params: { ...serverParameter, next } });
   }
-  const submitForm = handleSubmit((values) => submit(() => followPlan(values)));
+  const submitForm = handleSubmit((values) => attemptSave(() => executePlan(values)));
+
+  const resumeJoin = useEffectEvent(() => {
+    if (consumePendingJoin(link.code)) void submitForm();
+  });
+  const isReadyToJoin = useIsFocused() && plan.step === 'join';
+  useEffect(() => {
+    if (isReadyToJoin) resumeJoin();
+  }, [isReadyToJoin]);
 
   return (
     <Screen
@@ -129,6 +141,7 @@ function JoinForm({ link }: { link: z.infer<typeof linkSchema> }): ReactElement 
           />
         ))}
       </ListGroup>
+      <NoArNotice />
     </Screen>
   );
 }

@@ -7,20 +7,20 @@ import { nameSchema } from '../nameSchema';
 /** Stands for an entry that the form creates, in place of an id. */
 export const NEW_ENTRY = 'new';
 
-export interface PlacementLevel {
+export interface HierarchyLevel {
   options: { value: string; label: string }[];
   canCreate: boolean;
   /** An option's value or `NEW_ENTRY`; null when there is nothing to choose and nothing may be created. */
   value: string | null;
 }
 
-export interface Placement {
-  school: PlacementLevel;
-  schoolClass: PlacementLevel;
-  task: PlacementLevel;
+export interface RoomHierarchy {
+  school: HierarchyLevel;
+  schoolClass: HierarchyLevel;
+  task: HierarchyLevel;
 }
 
-export type PlacementChoices = Partial<Record<keyof Placement, string>>;
+export type HierarchyChoices = Partial<Record<keyof RoomHierarchy, string>>;
 
 export interface RoomNames {
   name: string;
@@ -29,21 +29,21 @@ export interface RoomNames {
 }
 
 function resolveLevel(
-  options: PlacementLevel['options'],
+  options: HierarchyLevel['options'],
   canCreate: boolean,
   choice?: string,
-): PlacementLevel {
+): HierarchyLevel {
   const values = [...options.map(({ value }) => value), ...(canCreate ? [NEW_ENTRY] : [])];
   return { options, canCreate, value: values.find((value) => value === choice) ?? values.at(0) ?? null };
 }
 
 /** Resolves school, class and task in turn. A choice that its parent no longer offers gives way to the first option. */
-export function resolvePlacement(
+export function resolveHierarchy(
   organizations: OrganizationSummary[],
   tasks: TaskSummary[],
-  choices: PlacementChoices,
-): Placement {
-  const listChildren = (parentId: string | null): PlacementLevel['options'] =>
+  choices: HierarchyChoices,
+): RoomHierarchy {
+  const listChildren = (parentId: string | null): HierarchyLevel['options'] =>
     organizations
       .filter((entry) => entry.parentId === parentId)
       .map(({ id, name }) => ({ value: id, label: name }));
@@ -66,7 +66,7 @@ export function resolvePlacement(
   };
 }
 
-export function createNamesSchema({ school, schoolClass }: Placement): z.ZodType<RoomNames, RoomNames> {
+export function createNamesSchema({ school, schoolClass }: RoomHierarchy): z.ZodType<RoomNames, RoomNames> {
   return z.object({
     name: nameSchema,
     schoolName: school.value === NEW_ENTRY ? nameSchema : z.string(),
@@ -76,11 +76,11 @@ export function createNamesSchema({ school, schoolClass }: Placement): z.ZodType
 
 /** The server takes either an id or a new entry on each level, and nothing above an id. */
 export function buildRoomCreation(
-  placement: Placement,
+  hierarchy: RoomHierarchy,
   names: RoomNames,
   newTask: TaskFields | null,
 ): RoomCreation {
-  const { school, schoolClass, task } = placement;
+  const { school, schoolClass, task } = hierarchy;
   const { name } = names;
   if (task.value !== NEW_ENTRY) return { name, taskId: task.value };
   if (schoolClass.value !== NEW_ENTRY) return { name, newTask, classId: schoolClass.value };

@@ -1,6 +1,6 @@
 import type { OrganizationSummary, TaskFields, TaskSummary } from '@/types/room';
 
-import { buildRoomCreation, NEW_ENTRY, type PlacementChoices, resolvePlacement } from './roomPlacement';
+import { buildRoomCreation, NEW_ENTRY, type HierarchyChoices, resolveHierarchy } from './roomHierarchy';
 
 const NAMES = { name: 'Bench 1', schoolName: 'Typed school', className: 'Typed class' };
 const NEW_TASK: TaskFields = {
@@ -19,7 +19,7 @@ function createOrganizations(isAdmin: boolean): OrganizationSummary[] {
   ];
 }
 
-test.each<[PlacementChoices, object]>([
+test.each<[HierarchyChoices, object]>([
   [{}, { taskId: 'task' }],
   [{ task: NEW_ENTRY }, { newTask: NEW_TASK, classId: 'class' }],
   [
@@ -31,12 +31,12 @@ test.each<[PlacementChoices, object]>([
     { newTask: NEW_TASK, newClassName: 'Typed class', newSchoolName: 'Typed school' },
   ],
 ])('the choices %j create only what is new', (choices, expected) => {
-  const placement = resolvePlacement(createOrganizations(true), TASKS, choices);
-  expect(buildRoomCreation(placement, NAMES, NEW_TASK)).toEqual({ name: 'Bench 1', ...expected });
+  const hierarchy = resolveHierarchy(createOrganizations(true), TASKS, choices);
+  expect(buildRoomCreation(hierarchy, NAMES, NEW_TASK)).toEqual({ name: 'Bench 1', ...expected });
 });
 
 test('a first-time teacher creates every level', () => {
-  expect(Object.values(resolvePlacement([], [], {})).map(({ value }) => value)).toEqual([
+  expect(Object.values(resolveHierarchy([], [], {})).map(({ value }) => value)).toEqual([
     NEW_ENTRY,
     NEW_ENTRY,
     NEW_ENTRY,
@@ -44,7 +44,7 @@ test('a first-time teacher creates every level', () => {
 });
 
 test('a student can add neither a class nor a task', () => {
-  expect(resolvePlacement(createOrganizations(false), [], {})).toMatchObject({
+  expect(resolveHierarchy(createOrganizations(false), [], {})).toMatchObject({
     schoolClass: { value: 'class', canCreate: false },
     task: { value: null, canCreate: false },
   });

@@ -1,0 +1,5 @@
+import type { TaskDescription } from '@/types/room';
+
+export function describeTask({ school, schoolClass, title }: TaskDescription): string {
+  return [school.name, schoolClass.name, title].join(' · ');
+}
