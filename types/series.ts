@@ -4,7 +4,7 @@ import type { Run } from './run';
 export type SeriesKind = 'repeats' | 'diameters' | 'temperatures';
 
 /** Why a set of runs cannot form a series of some kind. */
-export type SeriesRefusal =
+export type PoolingErrorCode =
   | 'tooFewRuns'
   | 'differentLiquids'
   | 'differentTemperatures'

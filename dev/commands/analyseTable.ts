@@ -22,7 +22,7 @@ const USAGE = `Usage: npm run analyse:table -- FILE [--time-column N] [--positio
 Columns count from 0. Time is in seconds unless the header or --time-unit says otherwise.`;
 
 const columnSchema = z.coerce.number().int().min(0).optional();
-const answersSchema = z.object({
+const overridesSchema = z.object({
   timeColumn: columnSchema,
   timeUnit: z.enum(TIME_UNITS).optional(),
   positionColumn: columnSchema,
@@ -31,12 +31,12 @@ const answersSchema = z.object({
 
 function analyseTable(
   path: string,
-  answers: Partial<ColumnMapping>,
+  overrides: Partial<ColumnMapping>,
 ): { vTerminal: number | null } | { error: string } {
   try {
     checkImportSize(statSync(path).size);
     const table = readTable(readFileSync(path, 'utf8'));
-    const resolved = resolveMapping(table, answers);
+    const resolved = resolveMapping(table, overrides);
     const mapping = { ...resolved, timeUnit: resolved.timeUnit ?? 's' };
     if (!isMappingComplete(mapping)) {
       const missingFlags = Object.entries(FLAGS)
@@ -57,11 +57,11 @@ const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: Object.fromEntries(Object.values(FLAGS).map((flag) => [flag, { type: 'string' as const }])),
 });
-const answers = answersSchema.safeParse(
+const overrides = overridesSchema.safeParse(
   Object.fromEntries(Object.entries(FLAGS).map(([key, flag]) => [key, values[flag]])),
 );
-if (positionals.length === 1 && answers.success) {
-  console.log(JSON.stringify(analyseTable(positionals[0], answers.data)));
+if (positionals.length === 1 && overrides.success) {
+  console.log(JSON.stringify(analyseTable(positionals[0], overrides.data)));
 } else {
   console.error(USAGE);
   process.exitCode = 2;

@@ -85,7 +85,7 @@ test('a name with a formula and markup stays text in the CSV and the report', as
   await expect(viewer.locator('img')).toHaveCount(0);
 });
 
-test('runs that cannot be pooled are refused until the odd one is unticked', async ({ page }) => {
+test('runs that cannot be pooled are rejected until the differing run is deselected', async ({ page }) => {
   await importSeries(page, [{}, { speedFactor: 1.01 }, { tempC: 30 }]);
   await expect(page.getByText('Their temperatures differ by more than 1 °C')).toBeVisible();
   await page.getByRole('checkbox', { name: /30 °C/ }).click();

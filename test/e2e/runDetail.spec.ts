@@ -8,7 +8,7 @@ import {
   recordRun,
   recordUntrackedDrop,
 } from './support/measure';
-import { chooseMenuItem, readViscosity, timeBallByHand } from './support/runDetail';
+import { chooseMenuItem, readViscosity, setManualTimingMarks } from './support/runDetail';
 import { setScenario } from './support/scenario';
 
 /** Stokes–Ladenburg viscosity of the replayed drop, from its true speed of 58.41 mm/s. */
@@ -36,7 +36,7 @@ test('a failed track is timed from the video and labelled manual', async ({ page
   await recordUntrackedDrop(page);
 
   await getButton(page, 'Time it from the video').click();
-  await timeBallByHand(page);
+  await setManualTimingMarks(page);
   await getButton(page, /^Use this timing/).click();
 
   await expect(page.getByText('Manual timing')).toBeVisible();

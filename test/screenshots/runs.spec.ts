@@ -7,7 +7,7 @@ import {
   recordRun,
   recordUntrackedDrop,
 } from '@/test/e2e/support/measure';
-import { chooseMenuItem, timeBallByHand } from '@/test/e2e/support/runDetail';
+import { chooseMenuItem, setManualTimingMarks } from '@/test/e2e/support/runDetail';
 import { setScenario } from '@/test/e2e/support/scenario';
 
 import { expect, test } from './support/fixtures';
@@ -65,7 +65,7 @@ test('manual timing', async ({ page, captureScene }) => {
   await captureScene('run-insufficient');
 
   await getButton(page, 'Time it from the video').click();
-  await timeBallByHand(page);
+  await setManualTimingMarks(page);
   await captureScene('run-manual-timing');
   await getButton(page, /^Use this timing/).click();
   await expect(page.getByText('Manual timing')).toBeVisible();

@@ -1,5 +1,5 @@
 import type { Analysis, InstrumentUncertainties, TerminalFit } from '@/types/analysis';
-import type { Conditions } from '@/types/parameters';
+import type { Conditions, RunParameters } from '@/types/parameters';
 import type { TrackPoint } from '@/types/run';
 import { solveDragCorrectedViscosity } from '@/utils/physics/dragBalance';
 import {
@@ -17,12 +17,16 @@ import { calculateUncertainty } from './uncertaintyBudget';
 import { estimateVelocityUncertainties, type ViewingGeometry } from './velocityUncertainties';
 
 /** Beyond this fraction of the tube's radius, the near wall slows the ball by more than 1 %. */
-export const MAX_AXIS_DISTANCE_FRACTION = 0.5;
+const MAX_AXIS_DISTANCE_FRACTION = 0.5;
 
 export interface AnalysisOptions extends TerminalFitOptions {
   conditions: Conditions;
   instrumentUncertainties?: InstrumentUncertainties;
   viewing?: ViewingGeometry | null;
+}
+
+export function isOffAxis(axisDistanceM: number, { cylinderInnerDiameterMm }: RunParameters): boolean {
+  return axisDistanceM > (MAX_AXIS_DISTANCE_FRACTION * cylinderInnerDiameterMm) / 2000;
 }
 
 function measureAxisDistance(points: TrackPoint[], { windowStartMs, windowEndMs }: TerminalFit): number {
@@ -54,8 +58,7 @@ export function analyseFit(points: TrackPoint[], fit: TerminalFit, options: Anal
   const warnings = getModelWarnings(params, reynolds);
   if (!fit.isSteady) warnings.push('windowNotSteady');
   else if (fit.hasDrift) warnings.push('speedDrift');
-  if (axisDistanceM > (MAX_AXIS_DISTANCE_FRACTION * params.cylinderInnerDiameterMm) / 2000)
-    warnings.push('ballOffAxis');
+  if (isOffAxis(axisDistanceM, params)) warnings.push('ballOffAxis');
 
   return {
     windowStartMs,

@@ -4,7 +4,7 @@ import { locateObservations } from '@/utils/geometry/locate';
 import { type DropView, getViewAngleDeg } from '@/utils/geometry/triangulation';
 import { solveTube } from '@/utils/geometry/tube';
 
-import { MAX_AXIS_DISTANCE_FRACTION } from './analysePoints';
+import { isOffAxis } from './analysePoints';
 import { estimateTimeOffset, locateFromSurface, matchView, triangulateMatchingViews } from './matchViews';
 import { calculateMean } from './statistics';
 import { fitTerminalVelocity } from './terminalFit';
@@ -61,9 +61,6 @@ export function compareViews(
         ? (Math.max(...velocities) - Math.min(...velocities)) / meanVTerminal
         : null,
     axisOffset: axisOffset ?? null,
-    isOffAxis:
-      axisOffset !== undefined &&
-      Math.hypot(axisOffset.x, axisOffset.y) >
-        (MAX_AXIS_DISTANCE_FRACTION * params.cylinderInnerDiameterMm) / 2000,
+    isOffAxis: axisOffset !== undefined && isOffAxis(Math.hypot(axisOffset.x, axisOffset.y), params),
   };
 }

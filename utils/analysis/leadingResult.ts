@@ -37,3 +37,12 @@ export function getLeadingViscosity({
     analysis && (getViscosityResult(analysis, leadingResult) ?? getViscosityResult(analysis, 'ladenburg'))
   );
 }
+
+export function getOtherResultKind(kind: LeadingResult): LeadingResult {
+  return kind === 'ladenburg' ? 'dragCorrected' : 'ladenburg';
+}
+
+/** The relative difference of Ladenburg's viscosity from the drag-corrected one; null without the latter. */
+export function getLadenburgBias({ viscosityPaS, dragCorrectedViscosityPaS }: Analysis): number | null {
+  return dragCorrectedViscosityPaS === null ? null : viscosityPaS / dragCorrectedViscosityPaS - 1;
+}

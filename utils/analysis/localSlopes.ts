@@ -59,25 +59,35 @@ function createLocalFitter({ timesS, depthsM }: Samples): FitLocalLine {
 }
 
 /** For each sample, the narrowest regression whose `slopeNoiseGain` is at most `maxGain`. */
-function fitLocalLines(fit: FitLocalLine, count: number, minHalfWidth: number, maxGain: number): LocalLine[] {
+function fitLocalLines(
+  fitLocalLine: FitLocalLine,
+  count: number,
+  minHalfWidth: number,
+  maxGain: number,
+): LocalLine[] {
   let halfWidth = minHalfWidth;
   return Array.from({ length: count }, (_, index) => {
     halfWidth = Math.max(minHalfWidth, halfWidth - 1);
-    let line = fit(index, halfWidth);
-    while (line.slopeNoiseGain > maxGain && 2 * halfWidth < count) line = fit(index, ++halfWidth);
+    let line = fitLocalLine(index, halfWidth);
+    while (line.slopeNoiseGain > maxGain && 2 * halfWidth < count) line = fitLocalLine(index, ++halfWidth);
     return line;
   });
 }
 
 /** One regression for each sample, sized by the noise within `movingRange`. */
-function fitSizedLines(fit: FitLocalLine, samples: Samples, movingRange: IndexRange): LocalLine[] {
+function fitSizedLines(fitLocalLine: FitLocalLine, samples: Samples, movingRange: IndexRange): LocalLine[] {
   const { timesS, depthsM } = samples;
   const { start, end } = movingRange;
   const meanVelocity = (depthsM[end] - depthsM[start]) / (timesS[end] - timesS[start]);
   const minHalfWidth = Math.max(MIN_HALF_WIDTH, Math.round(MIN_HALF_WIDTH_FRACTION * (end - start)));
 
   const fitForNoise = (noiseM: number): LocalLine[] =>
-    fitLocalLines(fit, timesS.length, minHalfWidth, (MAX_RELATIVE_SLOPE_NOISE * meanVelocity) / noiseM);
+    fitLocalLines(
+      fitLocalLine,
+      timesS.length,
+      minHalfWidth,
+      (MAX_RELATIVE_SLOPE_NOISE * meanVelocity) / noiseM,
+    );
 
   // Neighbouring samples understate correlated and quantised noise; the first pass's residuals show it.
   const whiteNoiseM = estimateWhiteNoise(sliceSamples(samples, movingRange));
@@ -100,12 +110,12 @@ export function calculateLocalSlopes(samples: Samples, movingRange: IndexRange):
  * the entry and the landing; null where too little of it remains.
  */
 export function calculateCentredSlopes(samples: Samples, movingRange: IndexRange): (number | null)[] {
-  const fit = createLocalFitter(samples);
-  return fitSizedLines(fit, samples, movingRange).map(({ halfWidth, slope }, index, lines) => {
+  const fitLocalLine = createLocalFitter(samples);
+  return fitSizedLines(fitLocalLine, samples, movingRange).map(({ halfWidth, slope }, index, lines) => {
     const availableHalfWidth = Math.min(index, lines.length - 1 - index);
     if (availableHalfWidth >= halfWidth || lines.length <= 2 * MIN_HALF_WIDTH) return slope;
     return availableHalfWidth < MIN_CENTRED_WIDTH_FRACTION * halfWidth
       ? null
-      : fit(index, availableHalfWidth).slope;
+      : fitLocalLine(index, availableHalfWidth).slope;
   });
 }

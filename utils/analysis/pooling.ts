@@ -1,6 +1,6 @@
 import type { Conditions } from '@/types/parameters';
 import type { Run } from '@/types/run';
-import type { AnalysedRun, SeriesKind, SeriesRefusal } from '@/types/series';
+import type { AnalysedRun, SeriesKind, PoolingErrorCode } from '@/types/series';
 import { getLiquidDensity, isBuiltInLiquidId } from '@/utils/physics/liquids';
 import { getDiameterRatio } from '@/utils/physics/stokes';
 
@@ -36,7 +36,7 @@ function isConstant(values: number[], tolerance = SAME_VALUE_TOLERANCE): boolean
 function countDistinct(values: number[], minGap: number): number {
   const ascending = [...values].sort((first, second) => first - second);
   return ascending.reduce(
-    (kept, value) => (value - kept[kept.length - 1] > minGap ? [...kept, value] : kept),
+    (distinct, value) => (value - distinct[distinct.length - 1] > minGap ? [...distinct, value] : distinct),
     ascending.slice(0, 1),
   ).length;
 }
@@ -55,7 +55,7 @@ function hasOneLiquid(runs: Conditions[], temperatureSpreadK: number): boolean {
 }
 
 /** Null when `runs` form a series of `kind`. */
-export function findRefusal(kind: SeriesKind, runs: AnalysedRun[]): SeriesRefusal | null {
+export function findPoolingError(kind: SeriesKind, runs: AnalysedRun[]): PoolingErrorCode | null {
   const { maxTemperatureSpreadK, maxExtrapolatedRatio, minDistinctCount } = POOLING_LIMITS;
   if (runs.length < 2) return 'tooFewRuns';
   const temperaturesC = runs.map(({ params }) => params.tempC);
@@ -81,7 +81,9 @@ export function findRefusal(kind: SeriesKind, runs: AnalysedRun[]): SeriesRefusa
 
 /** The kind that `runs` form, or the one that they come closest to. */
 export function suggestSeriesKind(runs: AnalysedRun[]): SeriesKind {
-  const refusals = SERIES_KINDS.map((kind) => findRefusal(kind, runs));
-  if (refusals.includes(null)) return SERIES_KINDS[refusals.indexOf(null)];
-  return refusals.includes('ballTooLarge') || refusals.includes('reynoldsTooHigh') ? 'diameters' : 'repeats';
+  const errorCodes = SERIES_KINDS.map((kind) => findPoolingError(kind, runs));
+  if (errorCodes.includes(null)) return SERIES_KINDS[errorCodes.indexOf(null)];
+  return errorCodes.includes('ballTooLarge') || errorCodes.includes('reynoldsTooHigh')
+    ? 'diameters'
+    : 'repeats';
 }

@@ -2,8 +2,9 @@ import { createConditions, createFallPoints } from '@/test/fakes/falls';
 import { buildRun } from '@/test/fakes/runs';
 import { BUILT_IN_LIQUIDS, createUnknownLiquid } from '@/utils/physics/liquids';
 
-import { alignAtEntry, compareWithReference, getMeasuredTrajectory, truncateTrajectory } from './comparison';
+import { compareWithReference } from './comparison';
 import { completeReference, solveBuiltInReference } from './references';
+import { alignAtEntry, getMeasuredTrajectory, truncateTrajectory } from './trajectory';
 
 const LINE = [
   { tMs: 0, z: 1 },
@@ -27,7 +28,7 @@ test('there is no built-in reference for an unknown liquid or outside the drag t
   expect(solveBuiltInReference(createConditions({}, BUILT_IN_LIQUIDS.water))).toBe('outsideDragTable');
 });
 
-test('a bare trajectory gets its speed, and the viscosity at which the run’s ball would match it', () => {
+test('a reference with only a trajectory gets its speed, and the viscosity at which the run’s ball would match it', () => {
   expect(
     completeReference({ trajectory: createFallPoints({ velocity: 0.04713 }) }, createConditions()),
   ).toMatchObject({

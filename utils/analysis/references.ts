@@ -7,13 +7,13 @@ import { getTabulatedViscosity } from '@/utils/physics/viscosityTable';
 
 import { fitTerminalVelocity } from './terminalFit';
 
-export type BuiltInReferenceProblem = 'unknownLiquid' | 'outsideDragTable';
+export type BuiltInReferenceError = 'unknownLiquid' | 'outsideDragTable';
 
 /** What a reference file states; the rest is derived. */
-export type StatedReference = Partial<ReferenceValues> & Pick<ReferenceValues, 'trajectory'>;
+export type PartialReference = Partial<ReferenceValues> & Pick<ReferenceValues, 'trajectory'>;
 
 /** The run's conditions, solved with the tabulated viscosity and the Navier–Stokes drag factor. */
-export function solveBuiltInReference(conditions: Conditions): ReferenceValues | BuiltInReferenceProblem {
+export function solveBuiltInReference(conditions: Conditions): ReferenceValues | BuiltInReferenceError {
   const viscosityPaS = getTabulatedViscosity(conditions);
   if (viscosityPaS === null) return 'unknownLiquid';
   const balance = solveTerminalVelocity(conditions, viscosityPaS);
@@ -27,19 +27,26 @@ export function solveBuiltInReference(conditions: Conditions): ReferenceValues |
  * Derives what a file leaves out: the speed from its trajectory, and the viscosity at which the
  * run's ball would fall at that speed. Null when it gives no speed.
  */
-export function completeReference(stated: StatedReference, conditions: Conditions): ReferenceValues | null {
+export function completeReference(
+  partialReference: PartialReference,
+  conditions: Conditions,
+): ReferenceValues | null {
   const vTerminal =
-    stated.vTerminal ??
-    fitTerminalVelocity(stated.trajectory.map((sample) => ({ ...sample, confidence: 1 })))?.vTerminal;
+    partialReference.vTerminal ??
+    fitTerminalVelocity(partialReference.trajectory.map((sample) => ({ ...sample, confidence: 1 })))
+      ?.vTerminal;
   if (vTerminal === undefined) return null;
   const viscosityPaS =
-    stated.viscosityPaS ??
+    partialReference.viscosityPaS ??
     solveDragCorrectedViscosity(conditions, vTerminal)?.viscosityPaS ??
     calculateViscosity(conditions, vTerminal);
   return {
     vTerminal,
     viscosityPaS,
-    reynolds: stated.reynolds ?? calculateReynolds(conditions, vTerminal, viscosityPaS),
-    trajectory: stated.trajectory.map(({ tMs, z }) => ({ tMs: tMs - stated.trajectory[0].tMs, z })),
+    reynolds: partialReference.reynolds ?? calculateReynolds(conditions, vTerminal, viscosityPaS),
+    trajectory: partialReference.trajectory.map(({ tMs, z }) => ({
+      tMs: tMs - partialReference.trajectory[0].tMs,
+      z,
+    })),
   };
 }

@@ -13,6 +13,7 @@ import {
   completeAnalysis,
   hasAnalysisChanged,
   reanalyseRun,
+  removeManualTiming,
 } from './runUpdates';
 
 const EDITED_AT = '2026-03-02T10:00:00.000Z';
@@ -57,8 +58,11 @@ test('a run with 6 valid points has no analysis and stays recorded', () => {
   expect(buildRun({}, buildTrack({ pointCount: 6 }))).toMatchObject({ state: 'recorded', analysis: null });
 });
 
-test('warns when Re exceeds 1 and when d/D exceeds 0.2', () => {
+test('warns when Re exceeds 1', () => {
   expect(buildRun({}, buildTrack({ velocity: 0.15 })).analysis!.warnings).toEqual(['stokesAssumptionWeak']);
+});
+
+test('warns when d/D exceeds 0.2', () => {
   expect(buildRun(createConditions({ ballDiameterMm: 8 })).analysis!.warnings).toEqual([]);
   expect(buildRun(createConditions({ ballDiameterMm: 8.1 })).analysis!.warnings).toEqual(['wallEffectLarge']);
 });
@@ -105,6 +109,19 @@ test('two marked frames, in either order, give a manual result', () => {
     state: 'analysed',
     analysis: { pointCount: 2, vTerminal: expect.closeTo(0.05, 5) },
   });
+});
+
+test.each([
+  ['tracked', 'calibration'],
+  ['importedVideo', null],
+] as const)('removing the manual timing restores a run with source %s', (source, calibrationId) => {
+  const observed = createObservedRun();
+  const { run, track } = reanalyseRun({ ...observed.run, source, calibrationId }, observed.track);
+  const timed = applyManualTiming(run, track, [], {
+    start: track.observations[10],
+    end: track.observations[100],
+  });
+  expect(removeManualTiming(timed.run, timed.track, [])).toEqual({ run, track });
 });
 
 test('marking the same frame twice gives no result', () => {

@@ -72,6 +72,12 @@ export function applyManualTiming(
   return reanalyseRun({ ...run, manualTiming, source: 'manual', window: null }, track, views);
 }
 
+/** Returns to the tracked points. Of the runs with a video, only an imported one has no calibration. */
+export function removeManualTiming(run: Run, track: RunTrack, views: RunView[]): RunUpdate {
+  const source = run.calibrationId === null ? 'importedVideo' : 'tracked';
+  return reanalyseRun({ ...run, manualTiming: null, source }, track, views);
+}
+
 export function applyInstrumentUncertainties(
   run: Run,
   track: RunTrack,
@@ -89,7 +95,7 @@ export function hasAnalysisChanged(stored: Analysis | null, recomputed: Analysis
 }
 
 /** Adds the uncertainty and drag factor to an analysis that was stored without them. */
-export function completeAnalysis(run: Run, track: RunTrack, views: RunView[] = []): Run {
+export function completeAnalysis<Item extends Run>(run: Item, track: RunTrack, views: RunView[] = []): Item {
   const stored = run.analysis;
   if (stored === null || stored.uncertainty !== null) return run;
   const window = { startMs: stored.windowStartMs, endMs: stored.windowEndMs };

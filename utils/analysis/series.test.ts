@@ -21,7 +21,7 @@ describe('worked examples', () => {
     expect(averageRepeats(repeats, 0.00866513 / 1.371).halfWidth).toBeCloseTo(0.02054, 4);
   });
 
-  test('Grubbs’ test accepts those repeats and rejects a stray one', () => {
+  test('Grubbs’ test accepts those repeats and rejects an outlier', () => {
     expect(findOutliers(repeats)).toEqual([]);
     expect(findOutliers([...repeats, 1.5])).toEqual([1.5]);
   });
@@ -104,8 +104,8 @@ test.each([
   ['diameters', 'reynoldsTooHigh', [2, 4, 6].map((ballDiameterMm) => ({ ballDiameterMm, tempC: 40 }))],
   ['temperatures', 'tooFewTemperatures', [{}, { tempC: 20.5 }, { tempC: 30 }]],
   ['temperatures', 'differentBalls', [{}, { tempC: 25 }, { tempC: 30, ballDiameterMm: 8 }]],
-] as const)('%s are refused as %s', (kind, refusal, drops) => {
-  expect(analyseSeries(kind, buildRuns([...drops]))).toEqual({ kind: 'refused', refusal });
+] as const)('%s fail with %s', (kind, errorCode, drops) => {
+  expect(analyseSeries(kind, buildRuns([...drops]))).toEqual({ kind: 'invalid', errorCode });
 });
 
 test('a rejected run and a run without a result are never pooled', () => {

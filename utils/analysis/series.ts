@@ -1,11 +1,11 @@
 import type { Liquid } from '@/types/parameters';
 import type { LeadingResult } from '@/types/run';
-import type { AnalysedRun, Estimate, SeriesKind, SeriesRefusal } from '@/types/series';
+import type { AnalysedRun, Estimate, SeriesKind, PoolingErrorCode } from '@/types/series';
 import { getLiquidDensity } from '@/utils/physics/liquids';
 import { getDiameterRatio } from '@/utils/physics/stokes';
 
 import { getViscosityResult } from './leadingResult';
-import { findRefusal } from './pooling';
+import { findPoolingError } from './pooling';
 import {
   type ArrheniusFit,
   averageRepeats,
@@ -50,7 +50,7 @@ export interface TemperatureSeries extends SeriesBase {
 
 export type Series = RepeatSeries | DiameterSeries | TemperatureSeries;
 
-export type SeriesOutcome = Series | { kind: 'refused'; refusal: SeriesRefusal };
+export type SeriesOutcome = Series | { kind: 'invalid'; errorCode: PoolingErrorCode };
 
 /** η₀, from Stokes' law without any wall correction. */
 export function getUncorrectedViscosity({ analysis }: AnalysedRun): number {
@@ -65,17 +65,17 @@ function getSharedUncertainty(runs: AnalysedRun[], result: LeadingResult): numbe
 
 function computeByResult<Value>(
   runs: AnalysedRun[],
-  compute: (viscositiesPaS: number[], sharedUncertainty: number) => Value,
+  computeValue: (viscositiesPaS: number[], sharedUncertainty: number) => Value,
 ): ByResult<Value> {
   const correctedPaS = runs.flatMap(({ analysis }) => analysis.dragCorrectedViscosityPaS ?? []);
   return {
-    ladenburg: compute(
+    ladenburg: computeValue(
       runs.map(({ analysis }) => analysis.viscosityPaS),
       getSharedUncertainty(runs, 'ladenburg'),
     ),
     dragCorrected:
       correctedPaS.length === runs.length
-        ? compute(correctedPaS, getSharedUncertainty(runs, 'dragCorrected'))
+        ? computeValue(correctedPaS, getSharedUncertainty(runs, 'dragCorrected'))
         : null,
   };
 }
@@ -95,12 +95,12 @@ function findOutlierRunIds(runs: AnalysedRun[]): string[] {
 }
 
 export function analyseSeries(kind: SeriesKind, runs: AnalysedRun[]): SeriesOutcome {
-  const refusal = findRefusal(kind, runs);
-  if (refusal !== null) return { kind: 'refused', refusal };
-  const leadsCorrected = runs.every(
+  const errorCode = findPoolingError(kind, runs);
+  if (errorCode !== null) return { kind: 'invalid', errorCode };
+  const isDragCorrectedLeading = runs.every(
     (run) => run.leadingResult === 'dragCorrected' && getViscosityResult(run.analysis, 'dragCorrected'),
   );
-  const base: SeriesBase = { runs, leadingResult: leadsCorrected ? 'dragCorrected' : 'ladenburg' };
+  const base: SeriesBase = { runs, leadingResult: isDragCorrectedLeading ? 'dragCorrected' : 'ladenburg' };
 
   if (kind === 'temperatures') {
     const temperaturesC = runs.map(({ params }) => params.tempC);
@@ -112,8 +112,8 @@ export function analyseSeries(kind: SeriesKind, runs: AnalysedRun[]): SeriesOutc
     return {
       ...base,
       kind,
-      fits: computeByResult(runs, (values, shared) =>
-        fitArrhenius(temperaturesC, values, refTempC, shared, tempUncertaintyK),
+      fits: computeByResult(runs, (viscositiesPaS, sharedUncertainty) =>
+        fitArrhenius(temperaturesC, viscositiesPaS, refTempC, sharedUncertainty, tempUncertaintyK),
       ),
     };
   }
@@ -128,16 +128,16 @@ export function analyseSeries(kind: SeriesKind, runs: AnalysedRun[]): SeriesOutc
   );
   return extrapolation.viscosityPaS.value > 0
     ? { ...base, kind, means, ...extrapolation }
-    : { kind: 'refused', refusal: 'noWallTrend' };
+    : { kind: 'invalid', errorCode: 'noWallTrend' };
 }
 
-export function selectLeading<Value>(values: ByResult<Value>, leadingResult: LeadingResult): Value {
+export function selectLeadingValue<Value>(values: ByResult<Value>, leadingResult: LeadingResult): Value {
   return values[leadingResult] ?? values.ladenburg;
 }
 
 /** The liquid that the leading Arrhenius fit describes, with the other properties of the nearest run. */
 export function createFittedLiquid({ runs, fits, leadingResult }: TemperatureSeries): Liquid {
-  const { refTempC, viscosityPaS, tempCoeff } = selectLeading(fits, leadingResult);
+  const { refTempC, viscosityPaS, tempCoeff } = selectLeadingValue(fits, leadingResult);
   const getDistanceK = ({ params }: AnalysedRun): number => Math.abs(params.tempC - refTempC);
   const { liquid } = runs.reduce((nearest, run) =>
     getDistanceK(run) < getDistanceK(nearest) ? run : nearest,

@@ -5,9 +5,9 @@ export const MIN_WINDOW_POINT_COUNT = 10;
 export const MIN_WINDOW_TRAVEL_M = 0.005;
 export const STEADY_TOLERANCE = 0.03;
 
-/** Spans start and end on the borders of this many blocks, which bounds the quadratic search. */
+/** Spans start and end on the boundaries of this many blocks, which bounds the quadratic search. */
 const MAX_BLOCK_COUNT = 200;
-/** A ball is speeding up when its acceleration, over the time it has fallen, adds this share of its speed. */
+/** A ball counts as accelerating when its acceleration, over the time it has fallen, adds this share of its speed. */
 const MAX_RELATIVE_SPEED_GAIN = 0.1;
 const SIGNIFICANT_ERROR_MULTIPLE = 3;
 
@@ -26,7 +26,7 @@ export function isSteady(velocities: number[]): boolean {
   return velocities.every((velocity) => isWithinTolerance(velocity, velocity, mean));
 }
 
-export function isLongEnough({ depthsM }: Samples, { start, end }: IndexRange): boolean {
+export function hasMinimumSize({ depthsM }: Samples, { start, end }: IndexRange): boolean {
   return end - start + 1 >= MIN_WINDOW_POINT_COUNT && depthsM[end] - depthsM[start] >= MIN_WINDOW_TRAVEL_M;
 }
 
@@ -59,12 +59,12 @@ export function findLongestSteadyRange(
   const blocks = splitIntoBlocks(velocities, movingRange);
   let longest: IndexRange | null = null;
   let longestDurationS = 0;
-  for (let first = 0; first < blocks.length; first++) {
-    const { start } = blocks[first];
+  for (let firstBlockIndex = 0; firstBlockIndex < blocks.length; firstBlockIndex++) {
+    const { start } = blocks[firstBlockIndex];
     if (samples.timesS[samples.timesS.length - 1] - samples.timesS[start] <= longestDurationS) break;
     let [min, max, sum] = [Infinity, -Infinity, 0];
-    for (let last = first; last < blocks.length; last++) {
-      const block = blocks[last];
+    for (let lastBlockIndex = firstBlockIndex; lastBlockIndex < blocks.length; lastBlockIndex++) {
+      const block = blocks[lastBlockIndex];
       min = Math.min(min, block.min);
       max = Math.max(max, block.max);
       sum += block.sum;
@@ -72,7 +72,7 @@ export function findLongestSteadyRange(
       const durationS = samples.timesS[block.end] - samples.timesS[start];
       if (durationS <= longestDurationS || !isWithinTolerance(min, max, sum / (block.end - start + 1)))
         continue;
-      if (!isLongEnough(samples, { start, end: block.end })) continue;
+      if (!hasMinimumSize(samples, { start, end: block.end })) continue;
       longest = { start, end: block.end };
       longestDurationS = durationS;
     }
@@ -93,7 +93,7 @@ export function getSignificantAcceleration(samples: Samples, range: IndexRange):
 }
 
 /** Whether the ball gains speed both over `fallRange` as a whole and at its end, where it has `velocity`. */
-export function isSpeedingUpThroughout(samples: Samples, fallRange: IndexRange, velocity: number): boolean {
+export function isAcceleratingThroughout(samples: Samples, fallRange: IndexRange, velocity: number): boolean {
   const { start, end } = fallRange;
   const maxAcceleration =
     (MAX_RELATIVE_SPEED_GAIN * velocity) / (samples.timesS[end] - samples.timesS[start]);

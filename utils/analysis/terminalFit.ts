@@ -15,8 +15,8 @@ import { calculateMean, fitLine, sumInQuadrature } from './statistics';
 import {
   findLongestSteadyRange,
   getSignificantAcceleration,
-  isLongEnough,
-  isSpeedingUpThroughout,
+  hasMinimumSize,
+  isAcceleratingThroughout,
   isSteady,
   MIN_WINDOW_POINT_COUNT,
 } from './steadyRange';
@@ -24,7 +24,7 @@ import {
 const ERROR_BLOCK_COUNT = 8;
 export const FIT_DEGREES_OF_FREEDOM = ERROR_BLOCK_COUNT - 2;
 
-/** A change of speed across the window, as a fraction of the speed, that earns a warning. */
+/** A change of speed across the window, as a fraction of the speed, above which a warning is added. */
 const MAX_RELATIVE_DRIFT = 0.025;
 /** Below this ratio of travel to residual, the slope is noise and no fall. */
 const MIN_TRAVEL_TO_RESIDUAL_RATIO = 10;
@@ -40,15 +40,15 @@ export interface TerminalFitOptions {
 function findWindowRange(samples: Samples, { startMs, endMs }: TimeWindow): IndexRange | null {
   const start = samples.timesS.findIndex((timeS) => timeS * 1000 >= startMs - TIME_TOLERANCE_MS);
   const end = samples.timesS.findLastIndex((timeS) => timeS * 1000 <= endMs + TIME_TOLERANCE_MS);
-  return start >= 0 && isLongEnough(samples, { start, end }) ? { start, end } : null;
+  return start >= 0 && hasMinimumSize(samples, { start, end }) ? { start, end } : null;
 }
 
 /** The slope's standard error from block means, which stays valid when the residuals are correlated. */
 function estimateBlockSlopeError({ timesS, depthsM }: Samples): number {
-  const getBorder = (block: number): number => Math.round((block * timesS.length) / ERROR_BLOCK_COUNT);
+  const getBlockStart = (block: number): number => Math.round((block * timesS.length) / ERROR_BLOCK_COUNT);
   const averageBlocks = (values: number[]): number[] =>
     Array.from({ length: ERROR_BLOCK_COUNT }, (_, block) =>
-      calculateMean(values.slice(getBorder(block), getBorder(block + 1))),
+      calculateMean(values.slice(getBlockStart(block), getBlockStart(block + 1))),
     );
   return fitLine(averageBlocks(timesS), averageBlocks(depthsM)).slopeError;
 }
@@ -75,8 +75,8 @@ export function fitTerminalVelocity(
   if (slope * (endS - startS) <= MIN_TRAVEL_TO_RESIDUAL_RATIO * residualRmsM) return null;
 
   const fallRange = { start: Math.min(movingRange.start, range.start), end: range.end };
-  const isSpeedingUp = isSpeedingUpThroughout(samples, fallRange, slope);
-  if (isSpeedingUp && !window) return null;
+  const isAccelerating = isAcceleratingThroughout(samples, fallRange, slope);
+  if (isAccelerating && !window) return null;
 
   const speedChange = Math.abs(getSignificantAcceleration(samples, range)) * (endS - startS);
   return {
@@ -87,7 +87,7 @@ export function fitTerminalVelocity(
     vTerminal: slope,
     // A speed that drifts is taken as uniformly distributed over its range.
     standardError: Math.max(slopeError, estimateBlockSlopeError(windowSamples), speedChange / Math.sqrt(12)),
-    isSteady: !isSpeedingUp && isSteady(velocities.slice(range.start, range.end + 1)),
+    isSteady: !isAccelerating && isSteady(velocities.slice(range.start, range.end + 1)),
     hasDrift: speedChange > MAX_RELATIVE_DRIFT * slope,
   };
 }

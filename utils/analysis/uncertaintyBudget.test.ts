@@ -2,9 +2,9 @@ import { createConditions } from '@/test/fakes/falls';
 import { buildRun } from '@/test/fakes/runs';
 import { solveDragCorrectedViscosity } from '@/utils/physics/dragBalance';
 
-import { compareWithTable } from './comparison';
 import { DEFAULT_INSTRUMENT_UNCERTAINTIES } from './instrumentUncertainties';
 import { expandUncertainty } from './statistics';
+import { compareWithTable } from './tableAgreement';
 import { type BudgetInputs, buildBudget, calculateUncertainty } from './uncertaintyBudget';
 
 const NORMAL_COVERAGE_FACTOR = 1.959964;
@@ -56,12 +56,12 @@ test.each([
   ['ballDensity', 'ballDensityKgM3'],
 ] as const)('the drag-corrected sensitivity to %s matches a finite difference at Re 6', (source, field) => {
   const inputs = { ...example, ...createConditions({ ballDiameterMm: 5.5 }), vTerminal: 0.22 };
-  const solve = (scale: number) =>
+  const solveViscosity = (scale: number) =>
     solveDragCorrectedViscosity(
       { ...inputs, params: { ...inputs.params, [field]: scale * inputs.params[field] } },
       inputs.vTerminal,
     )!.viscosityPaS;
-  const expected = Math.log(solve(1.0001) / solve(1)) / Math.log(1.0001);
+  const expected = Math.log(solveViscosity(1.0001) / solveViscosity(1)) / Math.log(1.0001);
   expect(
     buildBudget(inputs, 'dragCorrected').find((term) => term.source === source)!.sensitivity,
   ).toBeCloseTo(expected, 3);

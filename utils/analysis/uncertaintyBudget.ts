@@ -111,13 +111,13 @@ export function sumSystematicTerms(terms: UncertaintyContribution[]): number {
   );
 }
 
-/** The relative half-width of the 95 % interval; `furtherUncertainty` is a relative type B term. */
-export function expandBudget(terms: UncertaintyContribution[], furtherUncertainty = 0): number {
+/** The relative half-width of the 95 % interval; `additionalUncertainty` is a relative type B term. */
+export function expandBudget(terms: UncertaintyContribution[], additionalUncertainty = 0): number {
   const fitUncertainty = terms.find((term) => term.source === 'velocityFit')?.relativeUncertainty ?? 0;
   return expandUncertainty(
     fitUncertainty,
     FIT_DEGREES_OF_FREEDOM,
-    Math.hypot(sumSystematicTerms(terms), furtherUncertainty),
+    Math.hypot(sumSystematicTerms(terms), additionalUncertainty),
   );
 }
 

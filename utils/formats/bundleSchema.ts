@@ -10,6 +10,7 @@ import { conditionsSchema } from '@/utils/physics/conditionsSchema';
 /** The limits are those of the server, so that an imported run can be uploaded. */
 const MAX_SAMPLE_COUNT = 100_000;
 const MAX_VIEW_OBSERVATION_COUNT = 10_000;
+export const MAX_NOTES_LENGTH = 10_000;
 export const MAX_SOURCE_LENGTH = 255;
 
 /** A schema drops the fields that it does not name; this makes a field added to `Type` a compile error here. */
@@ -99,7 +100,7 @@ const runSchema = conditionsSchema
     state: z.enum(['recorded', 'analysed', 'accepted', 'rejected']),
     startedAt: instantSchema,
     endedAt: instantSchema.nullable(),
-    notes: z.string().max(10_000),
+    notes: z.string().max(MAX_NOTES_LENGTH),
     scaleMarks: scaleMarksSchema.nullable(),
     events: eventsSchema,
     manualTiming: z.object({ start: observationSchema, end: observationSchema }).nullable(),

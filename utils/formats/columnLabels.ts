@@ -13,7 +13,7 @@ const POSITION_WORDS = [
 ];
 const GENERIC_POSITION_WORD = /^(?:position|pos|distance|displacement|s|weg|strecke)$|位置|位移|距离/;
 
-export interface ColumnMeaning {
+export interface ParsedLabel {
   isTime: boolean;
   /** 0 for the likeliest vertical position; null for a column that is no position. */
   positionRank: number | null;
@@ -55,7 +55,7 @@ function rankPosition(words: string[], unit: string | null): number | null {
   return isLength ? POSITION_WORDS.length : null;
 }
 
-export function interpretLabel(label: string): ColumnMeaning {
+export function parseLabel(label: string): ParsedLabel {
   const { words, unit } = splitUnit(label);
   // Fluent's flow time is in seconds by definition.
   const timeUnit = label === 'flow-time' ? 's' : parseTimeUnit(unit ?? '');

@@ -1,13 +1,13 @@
 import { sampleEvenly } from '@/utils/analysis/sampleEvenly';
 import { calculateQuantile } from '@/utils/analysis/statistics';
 
-import { interpretLabel } from './columnLabels';
+import { parseLabel } from './columnLabels';
 import { findDecimalMark, parseNumberCell } from './numberCells';
 import type { Table } from './readTable';
 import type { PositionUnit, TimeUnit } from './units';
 
 const SAMPLE_SIZE = 200;
-/** A coordinate that moves less than this share of the most mobile one is not the direction of fall. */
+/** A coordinate that moves less than this share of the largest range is not the direction of fall. */
 const MIN_RELATIVE_SPREAD = 0.1;
 
 /** Columns are counted from 0. */
@@ -18,7 +18,7 @@ export interface ColumnMapping {
   positionUnit: PositionUnit;
 }
 
-/** Null marks a question that the user has yet to answer. */
+/** Null marks a field that neither the header nor the user has set. */
 export type PartialMapping = { [Key in keyof ColumnMapping]: ColumnMapping[Key] | null };
 
 function measureSpread(table: Table, column: number): number {
@@ -32,7 +32,7 @@ function measureSpread(table: Table, column: number): number {
 
 function findTimeColumn(table: Table): number | null {
   const candidates = table.labels
-    .map((label, column) => ({ column, ...interpretLabel(label) }))
+    .map((label, column) => ({ column, ...parseLabel(label) }))
     .filter(({ isTime }) => isTime);
   const withUnit = candidates.filter(({ timeUnit }) => timeUnit !== null);
   const best = withUnit.length > 0 ? withUnit : candidates;
@@ -41,7 +41,7 @@ function findTimeColumn(table: Table): number | null {
 
 function findPositionColumn(table: Table): number | null {
   const candidates = table.labels.flatMap((label, column) => {
-    const { positionRank, positionUnit } = interpretLabel(label);
+    const { positionRank, positionUnit } = parseLabel(label);
     return positionRank === null
       ? []
       : { column, positionRank, positionUnit, spread: measureSpread(table, column) };
@@ -56,16 +56,16 @@ function findPositionColumn(table: Table): number | null {
   return best.length === 1 ? best[0].column : null;
 }
 
-/** Completes the user's `answers` from the header. Whatever the header does not state stays null. */
-export function resolveMapping(table: Table, answers: Partial<ColumnMapping> = {}): PartialMapping {
-  const timeColumn = answers.timeColumn ?? findTimeColumn(table);
-  const positionColumn = answers.positionColumn ?? findPositionColumn(table);
+/** Completes the user's `overrides` from the header. Whatever the header does not state stays null. */
+export function resolveMapping(table: Table, overrides: Partial<ColumnMapping> = {}): PartialMapping {
+  const timeColumn = overrides.timeColumn ?? findTimeColumn(table);
+  const positionColumn = overrides.positionColumn ?? findPositionColumn(table);
   const getLabel = (column: number | null): string => (column === null ? '' : (table.labels[column] ?? ''));
   return {
     timeColumn,
-    timeUnit: answers.timeUnit ?? interpretLabel(getLabel(timeColumn)).timeUnit,
+    timeUnit: overrides.timeUnit ?? parseLabel(getLabel(timeColumn)).timeUnit,
     positionColumn: positionColumn === timeColumn ? null : positionColumn,
-    positionUnit: answers.positionUnit ?? interpretLabel(getLabel(positionColumn)).positionUnit,
+    positionUnit: overrides.positionUnit ?? parseLabel(getLabel(positionColumn)).positionUnit,
   };
 }
 

@@ -7,7 +7,8 @@ const DELIMITERS = ['\t', ';', '|', ',', ' '] as const;
 
 export type Delimiter = (typeof DELIMITERS)[number];
 
-export const COMMENT_PREFIX = /^\s*(?:[#%]|\/\/)+\s*/;
+/** A spreadsheet's error value, such as `#DIV/0!`, starts a data row and no comment. */
+export const COMMENT_PREFIX = /^\s*(?!#(?:N\/A|DIV\/0!|[A-Z]+[!?]))(?:[#%]|\/\/)+\s*/;
 
 /** One row of trimmed cells for each line; fewer rows when a quotation mark is left open. */
 export function splitLines(lines: string[], delimiter: Delimiter): string[][] {

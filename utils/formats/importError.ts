@@ -2,6 +2,7 @@ export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
 
 const MESSAGES = {
   fileTooLarge: () => `The file is larger than ${MAX_IMPORT_BYTES} bytes.`,
+  emptyFile: () => 'The file is empty.',
   notText: () => 'The file is not UTF-8 text. Save it as CSV (UTF-8).',
   noData: () =>
     'The file has no rows with numbers in at least two columns. Units belong in the header, not in the cells.',
@@ -14,7 +15,8 @@ const MESSAGES = {
   timeNotIncreasing: ({ line, value }) =>
     `Line ${line}: time ${value} is not later than the time before it. Keep one fall per file.`,
   noPositions: () => 'No row has both a time and a position in the chosen columns.',
-  invalidJson: () => 'The file is not valid JSON.',
+  invalidJson: () =>
+    'The file is not valid JSON. It may be truncated, or contain a comment, NaN or a trailing comma.',
   invalidField: ({ value }) => `The field "${value}" is missing or invalid.`,
   newerVersion: ({ value }) => `The file has format version ${value}, which is newer than this app reads.`,
 } satisfies Record<string, (details: ImportErrorDetails) => string>;

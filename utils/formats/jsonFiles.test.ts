@@ -5,9 +5,11 @@ import { buildRun, buildTrack } from '@/test/fakes/runs';
 import { analyseRun } from '@/utils/analysis/analyseRun';
 import { hasAnalysisChanged } from '@/utils/analysis/runUpdates';
 
-import { readJsonFile, writeBundle } from './jsonFiles';
+import { isJsonFile, readJsonFile, writeBundle } from './jsonFiles';
 
 const VERSION_1 = readFileSync(join(__dirname, 'fixtures/bundleVersion1.json'), 'utf8');
+/** An accepted run with manual timing and tracked handles, and a rejected run with a chosen window. */
+const VERSION_1_REVIEWED = readFileSync(join(__dirname, 'fixtures/bundleVersion1Reviewed.json'), 'utf8');
 
 function readEntries(text: string) {
   const file = readJsonFile(text);
@@ -21,11 +23,20 @@ test('a bundle holds everything of a run but its ties to an account', () => {
   expect(readEntries(writeBundle([record]))).toEqual([{ ...record, run: portable }]);
 });
 
-test('the bundle of version 1 is read whole, and its observations give its stored result', () => {
-  const entries = readEntries(VERSION_1);
-  expect(entries).toEqual(JSON.parse(VERSION_1).runs);
-  const { run, track } = entries[0];
-  expect(hasAnalysisChanged(run.analysis, analyseRun(run, track).analysis)).toBe(false);
+describe.each([
+  ['a tracked run', VERSION_1],
+  ['reviewed runs', VERSION_1_REVIEWED],
+])('the stored version 1 bundle of %s', (_, text) => {
+  test('is read whole', () => {
+    expect(readEntries(text)).toEqual(JSON.parse(text).runs);
+  });
+
+  test('has results that its tracks reproduce', () => {
+    const changedEntries = readEntries(text).filter(({ run, track }) =>
+      hasAnalysisChanged(run.analysis, analyseRun(run, track).analysis),
+    );
+    expect(changedEntries).toEqual([]);
+  });
 });
 
 test('a bundle keeps the scale handles that were tracked in each frame', () => {
@@ -48,7 +59,23 @@ test('a reference needs only a speed or a trajectory, and may start with a byte-
   });
 });
 
+test('a null field of a reference counts as absent', () => {
+  expect(readJsonFile('{"vTerminal": 0.05, "viscosityPaS": null, "trajectory": null}')).toEqual({
+    kind: 'reference',
+    reference: { vTerminal: 0.05, trajectory: [] },
+  });
+});
+
 test.each([
+  ['solver.JSON', '// comment\n{}', true],
+  ['solver.txt', '\uFEFF {}', true],
+  ['solver.csv', '[s],[mm]', false],
+])('whether %s with the text %j is JSON is %s', (fileName, text, expected) => {
+  expect(isJsonFile(fileName, text)).toBe(expected);
+});
+
+test.each([
+  ['invalidField', 'format', '[1, 2]'],
   ['invalidJson', undefined, VERSION_1.slice(0, 500)],
   ['newerVersion', '2', '{"format": "viscope-bundle", "version": 2}'],
   ['invalidField', 'runs[0].run.params.tempC', VERSION_1.replace(/"tempC": ?20\b/, '"tempC": 200')],

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Run, RunAttachments, RunTrack } from '@/types/run';
-import type { StatedReference } from '@/utils/analysis/references';
+import type { PartialReference } from '@/utils/analysis/references';
 
 import { type BundleEntry, bundleEntrySchema, referenceValuesSchema } from './bundleSchema';
 import { ImportError } from './importError';
@@ -15,11 +15,15 @@ const envelopeSchema = z.object({
   version: z.int().min(1).default(1),
 });
 const bundleSchema = z.object({ runs: z.array(bundleEntrySchema).min(1) });
-const referenceFileSchema = referenceValuesSchema
-  .partial()
-  .refine(({ vTerminal, trajectory }) => vTerminal !== undefined || trajectory !== undefined, {
-    path: ['trajectory'],
-  });
+/** A script writes null for a value that it does not have. */
+const referenceFileSchema = z.preprocess(
+  (fields: object) => Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null)),
+  referenceValuesSchema
+    .partial()
+    .refine(({ vTerminal, trajectory }) => vTerminal !== undefined || trajectory !== undefined, {
+      path: ['trajectory'],
+    }),
+);
 
 export interface RunRecord<Item extends Run = Run> {
   run: Item;
@@ -28,7 +32,7 @@ export interface RunRecord<Item extends Run = Run> {
 }
 
 export type JsonFile =
-  { kind: 'bundle'; entries: BundleEntry[] } | { kind: 'reference'; reference: StatedReference };
+  { kind: 'bundle'; entries: BundleEntry[] } | { kind: 'reference'; reference: PartialReference };
 
 /** The schema leaves out ids, owners and media keys, which mean nothing to another account. */
 export function writeBundle(records: RunRecord[]): string {
@@ -39,8 +43,8 @@ export function writeBundle(records: RunRecord[]): string {
   });
 }
 
-export function isJsonText(text: string): boolean {
-  return /^\s*\{/.test(text);
+export function isJsonFile(fileName: string, text: string): boolean {
+  return /\.json$/i.test(fileName) || /^\s*\{/.test(text);
 }
 
 function parseJson(text: string): unknown {
@@ -54,9 +58,9 @@ function parseJson(text: string): unknown {
 
 function validateJson<Output>(schema: z.ZodType<Output>, json: unknown): Output {
   const result = schema.safeParse(json);
-  if (!result.success)
-    throw new ImportError('invalidField', { value: z.core.toDotPath(result.error.issues[0].path) });
-  return result.data;
+  if (result.success) return result.data;
+  // The path is empty when the top-level value is no object, and so has no `format`.
+  throw new ImportError('invalidField', { value: z.core.toDotPath(result.error.issues[0].path) || 'format' });
 }
 
 export function readJsonFile(text: string): JsonFile {

@@ -22,13 +22,13 @@ export function isAmbiguousCell(cell: string): boolean {
   return AMBIGUOUS_NUMBER.test(cell);
 }
 
-/** The decimal mark of the first cell that proves one; null when none does. */
+/** The decimal mark of the first cell that determines one; null when none does. */
 export function findDecimalMark(cells: string[]): DecimalMark | null {
-  const proof = cells.find(
+  const unambiguousCell = cells.find(
     (cell) => /^[^.,]*[.,][^.,]*$|\..*,|,.*\./.test(cell) && !isAmbiguousCell(cell) && isNumberCell(cell),
   );
-  if (proof === undefined) return null;
-  return proof.lastIndexOf(',') > proof.lastIndexOf('.') ? ',' : '.';
+  if (unambiguousCell === undefined) return null;
+  return unambiguousCell.lastIndexOf(',') > unambiguousCell.lastIndexOf('.') ? ',' : '.';
 }
 
 /** NaN for a cell that is no finite number. */

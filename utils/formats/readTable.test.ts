@@ -6,19 +6,19 @@ import { extractTrack, MAX_IMPORTED_POINT_COUNT } from './tableTrack';
 const ROWS = ['0.0,250.5', '0.5,225.5', '1.0,200.5', '1.5,175.5'];
 const PLAIN = ['Time (s),Height (mm)', ...ROWS].join('\n');
 
-function readTrack(text: string, answers: Partial<ColumnMapping> = {}) {
+function readTrack(text: string, overrides: Partial<ColumnMapping> = {}) {
   const table = readTable(text);
-  return extractTrack(table, resolveMapping(table, answers) as ColumnMapping);
+  return extractTrack(table, resolveMapping(table, overrides) as ColumnMapping);
 }
 
-function readMillimetres(text: string, answers?: Partial<ColumnMapping>) {
-  return readTrack(text, answers).points.map(({ tMs, z }) => [
+function readMillimetres(text: string, overrides?: Partial<ColumnMapping>) {
+  return readTrack(text, overrides).points.map(({ tMs, z }) => [
     Number(tMs.toFixed(6)),
     Number((z * 1000).toFixed(6)),
   ]);
 }
 
-function createPositions(positions: (number | string)[]) {
+function createPositionTable(positions: (number | string)[]) {
   return ['t (s),y (mm)', ...positions.map((position, index) => `${index},${position}`)].join('\n');
 }
 
@@ -33,6 +33,8 @@ test.each([
   ['title rows', `Lab 3, group 2\nTrial,4\n,\n${PLAIN}`],
   ['blank rows and a note below', `${PLAIN.replace('1.0', '\n,\n1.0')}\n\nMean,213`],
   ['trailing delimiters', PLAIN.replace(/$/gm, ',')],
+  ['line breaks in quoted labels', ['"Time\n(s)","Height\r\n(mm)"', ...ROWS].join('\n')],
+  ['line breaks in quoted notes', PLAIN.replace(/$/gm, ',"a ""first""\nand a second line"')],
   ['a row of units', ['Time,Height', '(s),(mm)', ...ROWS].join('\n')],
   ['a column of labels', PLAIN.replace(/^/gm, 'ball A,')],
   ['descending times', ['t/s,h/mm', ...[...ROWS].reverse()].join('\n')],
@@ -82,9 +84,9 @@ test.each([
   },
 );
 
-test('answers stand in for a missing header, and depths become heights', () => {
-  const answers = { timeColumn: 1, timeUnit: 's', positionColumn: 0, positionUnit: 'cm' } as const;
-  expect(readMillimetres('1,10\n2,11\n3,12', answers)).toEqual([
+test('overrides replace a missing header, and depths become heights', () => {
+  const overrides = { timeColumn: 1, timeUnit: 's', positionColumn: 0, positionUnit: 'cm' } as const;
+  expect(readMillimetres('1,10\n2,11\n3,12', overrides)).toEqual([
     [0, 20],
     [1000, 10],
     [2000, 0],
@@ -98,10 +100,10 @@ test.each([
   ['a real zero at the start', [0, 1, 4, 9, 16, 25], 0],
   ['a real zero on the way', [20, 10, 0, -10, -20], 0],
   ['a rest at zero', [35, 25, 15, 5, 0, 0, 0], 0],
-])('counts the unseen rows among %s', (_, positions, unseenRowCount) => {
-  expect(readTrack(createPositions(positions))).toMatchObject({
-    unseenRowCount,
-    usedRowCount: positions.length - unseenRowCount,
+])('counts the missing rows among %s', (_, positions, missingRowCount) => {
+  expect(readTrack(createPositionTable(positions))).toMatchObject({
+    missingRowCount,
+    usedRowCount: positions.length - missingRowCount,
   });
 });
 
@@ -109,11 +111,14 @@ test.each([
   ['timeNotIncreasing', 6, `${PLAIN}\n0.0,150.5\n0.5,125.5`],
   ['notANumber', 4, PLAIN.replace('200.5', 'lost')],
   ['notANumber', 2, PLAIN.replace('250.5', '#REF!')],
+  ['notANumber', 2, PLAIN.replace('0.0', '#DIV/0!')],
+  ['notANumber', 4, PLAIN.replace('1.0', '#NAME?')],
+  ['notANumber', 5, PLAIN.replace('250.5', '250.5,"two\nlines"').replace('200.5', 'lost')],
   ['ambiguousNumber', 2, 't (s);z (mm)\n1;250,125\n2;225,125\n3;200,125'],
   ['extraCells', 2, PLAIN.replaceAll('.', ',')],
   ['unclosedQuote', 5, `${PLAIN.replace('175.5', '"175.5')}\n2.0,150.5`],
   ['noData', undefined, 'Time (s),Height (mm)\n'],
-  ['noData', undefined, ''],
+  ['emptyFile', undefined, '\uFEFF\n'],
   ['notText', undefined, 'PK\u0003\u0004\u0000\u0000'],
 ])('reports %s at line %s', (code, line, text) => {
   expect(() => readTrack(text)).toThrow(
@@ -121,25 +126,31 @@ test.each([
   );
 });
 
-test('refuses a file over 20 MB', () => {
+test('rejects a file over 20 MB', () => {
   expect(() => checkImportSize(MAX_IMPORT_BYTES)).not.toThrow();
   expect(() => checkImportSize(MAX_IMPORT_BYTES + 1)).toThrow(
     expect.objectContaining({ code: 'fileTooLarge' }),
   );
 });
 
-test('a long table reports its progress and is thinned evenly', () => {
-  const text = createPositions(Array.from({ length: 7999 }, (_, index) => 9000 - index));
-  expect([...readTableInSteps(text)].map((progress) => progress.toFixed(2))).toEqual([
-    '0.00',
-    '0.25',
-    '0.50',
-    '0.75',
-  ]);
-  const { points, usedRowCount } = readTrack(text);
-  expect([usedRowCount, points.length, points.at(-1)!.tMs]).toEqual([
-    7999,
-    MAX_IMPORTED_POINT_COUNT,
-    7_998_000,
-  ]);
+describe('a table of 7,999 rows', () => {
+  const text = createPositionTable(Array.from({ length: 7999 }, (_, index) => 9000 - index));
+
+  test('reports its progress', () => {
+    expect([...readTableInSteps(text)].map((progress) => progress.toFixed(2))).toEqual([
+      '0.00',
+      '0.25',
+      '0.50',
+      '0.75',
+    ]);
+  });
+
+  test('is downsampled evenly', () => {
+    const { points, usedRowCount } = readTrack(text);
+    expect([usedRowCount, points.length, points.at(-1)!.tMs]).toEqual([
+      7999,
+      MAX_IMPORTED_POINT_COUNT,
+      7_998_000,
+    ]);
+  });
 });

@@ -3,7 +3,8 @@ import { sampleEvenly } from '@/utils/analysis/sampleEvenly';
 import { COMMENT_PREFIX, type Delimiter, detectDelimiter, splitLine, splitLines } from './delimiters';
 import { ImportError } from './importError';
 import { isMissingCell, isNumberCell } from './numberCells';
-import { findLabels, trimEmptyTail } from './tableHeader';
+import { findLabels, trimTrailingEmptyCells } from './tableHeader';
+import { splitTextLines } from './textLines';
 
 const SAMPLE_SIZE = 60;
 const BATCH_LINE_COUNT = 2000;
@@ -45,7 +46,7 @@ function detectLayout(lines: string[]): Layout {
   const delimiter = detectDelimiter(sample);
   if (delimiter === null) throw new ImportError('noData');
   const rows = sample
-    .map((line) => trimEmptyTail(splitLine(line, delimiter)))
+    .map((line) => trimTrailingEmptyCells(splitLine(line, delimiter)))
     .filter((cells) => cells.filter(isNumberCell).length >= 2);
   const columnCount = rows.map((cells) => cells.length).sort((first, second) => first - second)[
     rows.length >> 1
@@ -85,13 +86,14 @@ function findDataStart(lines: string[], layout: Layout): number {
     }
   }
   if (start < 0) throw new ImportError('noData');
-  return includeDamagedRows(lines, start, layout);
+  return includeMalformedRows(lines, start, layout);
 }
 
-/** Moves `start` up to the header, so that a damaged first row is reported and not taken for a title. */
-function includeDamagedRows(lines: string[], start: number, layout: Layout): number {
+/** Moves `start` up to the header, so that a malformed first row is reported and not taken for a title. */
+function includeMalformedRows(lines: string[], start: number, layout: Layout): number {
   const isFullRow = (line: string): boolean =>
-    isContent(line) && trimEmptyTail(splitLine(line, layout.delimiter)).length === layout.columnCount;
+    isContent(line) &&
+    trimTrailingEmptyCells(splitLine(line, layout.delimiter)).length === layout.columnCount;
   const headerIndex = lines
     .slice(0, start)
     .findLastIndex((line) => !isFullRow(line) || isTextLine(line, layout));
@@ -116,8 +118,9 @@ function readBatch(lines: string[], firstLine: number, delimiter: Delimiter): Ta
 
 /** Splits delimited text into labels and rows. It yields its progress, from 0 to 1, between batches of lines. */
 export function* readTableInSteps(text: string): Generator<number, Table> {
+  if (text.trim() === '') throw new ImportError('emptyFile');
   if (text.includes('\0')) throw new ImportError('notText');
-  const lines = text.replace(/^\uFEFF/, '').split(/\r\n|\r|\n/);
+  const lines = splitTextLines(text);
   const layout = detectLayout(lines);
   const dataStart = findDataStart(lines, layout);
   const preamble = lines.slice(0, dataStart).filter((line) => !isBlank(line));

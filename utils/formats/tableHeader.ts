@@ -1,4 +1,4 @@
-import { interpretLabel } from './columnLabels';
+import { parseLabel } from './columnLabels';
 import { COMMENT_PREFIX, type Delimiter, splitLine } from './delimiters';
 import { isKnownUnit } from './units';
 
@@ -6,7 +6,7 @@ const VECTOR_COMPONENTS = ['x', 'y', 'z'];
 /** A word with the unit that follows it: `Time (s)`, `z [mm]`, `h / cm`. */
 const WORD_WITH_UNIT = /[^\s([]+(?:\s*[([][^)\]]*[)\]]|\s+\/\s*\S+)?|[([][^)\]]*[)\]]/g;
 
-export function trimEmptyTail(cells: string[]): string[] {
+export function trimTrailingEmptyCells(cells: string[]): string[] {
   return cells.slice(0, cells.findLastIndex((cell) => cell !== '') + 1);
 }
 
@@ -23,7 +23,7 @@ function splitLabels(line: string, delimiter: Delimiter, columnCount: number): s
     delimiter !== ' ' && line.startsWith(`#${delimiter}`) ? line : line.replace(COMMENT_PREFIX, '');
   return delimiter === ' '
     ? splitSpacedLabels(text.trim(), columnCount)
-    : trimEmptyTail(splitLine(text, delimiter));
+    : trimTrailingEmptyCells(splitLine(text, delimiter));
 }
 
 /** OpenFOAM names each probe once, also for a vector, and may put "Time" on a line of its own. */
@@ -64,9 +64,9 @@ export function findLabels(lines: string[], delimiter: Delimiter, columnCount: n
     );
   }
   const fullRows = rows.filter((labels) => labels.length === columnCount);
-  const namesTime = (labels: string[]): boolean =>
-    labels.length >= 2 && labels.some((label) => interpretLabel(label).isTime);
+  const hasTimeLabel = (labels: string[]): boolean =>
+    labels.length >= 2 && labels.some((label) => parseLabel(label).isTime);
   // A short header cannot be aligned with columns that only white space separates.
-  const partialRow = delimiter === ' ' ? undefined : rows.findLast(namesTime);
-  return fullRows.findLast(namesTime) ?? partialRow ?? fullRows.at(-1) ?? null;
+  const partialRow = delimiter === ' ' ? undefined : rows.findLast(hasTimeLabel);
+  return fullRows.findLast(hasTimeLabel) ?? partialRow ?? fullRows.at(-1) ?? null;
 }

@@ -13,9 +13,9 @@ import {
 } from './numberCells';
 import type { Table, TableRow } from './readTable';
 import { METRES_PER_POSITION_UNIT, MILLISECONDS_PER_TIME_UNIT } from './units';
-import { type Reading, removeUnseenZeros } from './unseenZeros';
+import { type Reading, removeSentinelZeros } from './sentinelZeros';
 
-/** A longer table is thinned evenly; more points add nothing to the fit but time and storage. */
+/** A longer table is downsampled evenly; more points add nothing to the fit but time and storage. */
 export const MAX_IMPORTED_POINT_COUNT = 6000;
 
 const MAX_QUOTED_LENGTH = 40;
@@ -24,10 +24,10 @@ export interface TableTrack {
   /** Time counts from the first point. z is the height, or the distance still to fall for a table of depths. */
   points: TrackPoint[];
   /** Rows that mean "ball not seen": blank, NaN, or a zero that breaks the track. */
-  unseenRowCount: number;
+  missingRowCount: number;
   /** Rows that repeat the time of the row before. */
   repeatedRowCount: number;
-  /** Rows with a position, before thinning. */
+  /** Rows with a position, before downsampling. */
   usedRowCount: number;
 }
 
@@ -39,7 +39,7 @@ function getCell(row: TableRow, column: number): string {
   return row.cells[column] ?? '';
 }
 
-/** A column that proves no decimal mark follows the other one, provided that it uses the same mark. */
+/** A column whose cells determine no decimal mark follows the other one, provided that it uses the same mark. */
 function chooseDecimalMark(rows: TableRow[], column: number, otherColumn: number): DecimalMark {
   const ownMark = findDecimalMark(rows.map((row) => getCell(row, column)));
   if (ownMark !== null) return ownMark;
@@ -47,11 +47,14 @@ function chooseDecimalMark(rows: TableRow[], column: number, otherColumn: number
   // Beside 992, a 1,008 can only be a thousand when the file's decimal mark is the point.
   if (otherMark !== null && rows.some((row) => /^\d{3}$/.test(getCell(row, column)))) return otherMark;
   const mark = otherMark ?? '.';
-  const doubtfulRow = rows.find(
+  const ambiguousRow = rows.find(
     (row) => isAmbiguousCell(getCell(row, column)) && !getCell(row, column).includes(mark),
   );
-  if (doubtfulRow)
-    throw new ImportError('ambiguousNumber', { line: doubtfulRow.line, value: getCell(doubtfulRow, column) });
+  if (ambiguousRow)
+    throw new ImportError('ambiguousNumber', {
+      line: ambiguousRow.line,
+      value: getCell(ambiguousRow, column),
+    });
   return mark;
 }
 
@@ -115,8 +118,8 @@ export function extractTrack(
   if (filled.length === 0) throw new ImportError('noPositions');
 
   const ordered = orderByTime(filled, timeColumn);
-  const seen = removeUnseenZeros(ordered);
-  const readings = sampleEvenly(seen, MAX_IMPORTED_POINT_COUNT);
+  const valid = removeSentinelZeros(ordered);
+  const readings = sampleEvenly(valid, MAX_IMPORTED_POINT_COUNT);
   const maxDepth = isIncreasing(readings) ? Math.max(...readings.map(({ position }) => position)) : null;
   return {
     points: readings.map(({ time, position }) => ({
@@ -126,8 +129,8 @@ export function extractTrack(
       z: (maxDepth === null ? position : maxDepth - position) * METRES_PER_POSITION_UNIT[positionUnit],
       confidence: 1,
     })),
-    unseenRowCount: rows.length - filled.length + ordered.length - seen.length,
+    missingRowCount: rows.length - filled.length + ordered.length - valid.length,
     repeatedRowCount: filled.length - ordered.length,
-    usedRowCount: seen.length,
+    usedRowCount: valid.length,
   };
 }

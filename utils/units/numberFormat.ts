@@ -34,7 +34,7 @@ export function getLatinDigitLocale(languageTag: string): string {
 }
 
 /** Decimals that show `digitCount` significant digits; negative when they end left of the units. */
-function getDecimalCount(value: number, digitCount: number): number {
+export function getDecimalCount(value: number, digitCount: number): number {
   const exponent = Number(value.toExponential(digitCount - 1).split('e')[1] ?? 0);
   return Math.min(digitCount - 1 - exponent, MAX_DECIMAL_COUNT);
 }
@@ -44,8 +44,8 @@ export function formatFixed(value: number, decimalCount: number, locale: string)
   const step = 10 ** -decimalCount;
   // Adding 0 turns -0 into 0.
   const roundedValue = Math.round(value / step) * step + 0;
-  const shownCount = Math.max(decimalCount, 0);
-  return getFormatter(locale, shownCount, shownCount).format(roundedValue).replace('-', '−');
+  const fractionDigitCount = Math.max(decimalCount, 0);
+  return getFormatter(locale, fractionDigitCount, fractionDigitCount).format(roundedValue).replace('-', '−');
 }
 
 /** Without trailing zeros, for values that the user typed. */

@@ -1,6 +1,6 @@
 import type { ReferenceValues } from '@/types/analysis';
 import type { KeyEvent, TrackPoint } from '@/types/run';
-import { alignAtEntry, getMeasuredTrajectory } from '@/utils/analysis/comparison';
+import { alignAtEntry, getMeasuredTrajectory } from '@/utils/analysis/trajectory';
 import { MIN_CONFIDENCE } from '@/utils/analysis/samples';
 
 import type { Recording } from './fetchRecording';

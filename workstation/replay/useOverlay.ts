@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ReferenceValues } from '@/types/analysis';
 import type { TrackPoint } from '@/types/run';
-import { getMeasuredTrajectory } from '@/utils/analysis/comparison';
+import { getMeasuredTrajectory } from '@/utils/analysis/trajectory';
 import { solveBuiltInReference } from '@/utils/analysis/references';
 
 import { useWorkstationSelector } from '../store/hooks';

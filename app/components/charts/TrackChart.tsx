@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/app/i18n/useFormat';
 import type { TimeWindow } from '@/types/analysis';
-import type { ChartPoint, ChartSeries, Domain } from '@/types/chart';
+import type { ChartSeries, Domain } from '@/types/chart';
 import type { KeyEvent, TrackPoint } from '@/types/run';
-import { MIN_CONFIDENCE } from '@/utils/analysis/samples';
-import { calculateVelocitySeries } from '@/utils/analysis/velocitySeries';
 
 import { Chart } from './Chart';
+import { getTrackChartPoints, type TrackQuantity } from './trackChartPoints';
 
 interface TrackChartProps {
-  quantity: 'velocity' | 'height';
+  quantity: TrackQuantity;
   points: TrackPoint[];
   events: KeyEvent[];
   /** The `tMs` that is shown as 0 s. */
@@ -28,20 +27,6 @@ interface TrackChartProps {
 
 /** With fewer points, each is drawn as a marker of its own. */
 const MIN_DENSE_POINT_COUNT = 20;
-
-/** In seconds from `originMs` and in SI units. */
-function getChartPoints(
-  quantity: TrackChartProps['quantity'],
-  points: TrackPoint[],
-  events: KeyEvent[],
-  originMs: number,
-): ChartPoint[] {
-  const samples =
-    quantity === 'velocity'
-      ? calculateVelocitySeries(points, events).map(({ tMs, velocity }) => ({ tMs, y: velocity }))
-      : points.filter(({ confidence }) => confidence >= MIN_CONFIDENCE).map(({ tMs, z }) => ({ tMs, y: z }));
-  return samples.map(({ tMs, y }) => ({ x: (tMs - originMs) / 1000, y }));
-}
 
 /** A run's velocity or height against time, in the user's units. */
 export function TrackChart({
@@ -62,33 +47,18 @@ export function TrackChart({
   const toSeconds = (tMs: number): number => (tMs - originMs) / 1000;
   const toMilliseconds = (seconds: number): number => originMs + seconds * 1000;
 
-  const series = useMemo(() => {
-    function getData(trackPoints: TrackPoint[], trackEvents: KeyEvent[]): ChartPoint[] {
-      return getChartPoints(quantity, trackPoints, trackEvents, originMs).map(({ x, y }) => ({
-        x,
-        y: y * factor,
-      }));
-    }
-    const kind = points.length < MIN_DENSE_POINT_COUNT ? 'markers' : 'dots';
+  const series = useMemo((): ChartSeries[] => {
+    const axes = { originMs, factor };
     const measured: ChartSeries = {
       id: 'measured',
       label: t('chart.measured'),
-      kind,
+      kind: points.length < MIN_DENSE_POINT_COUNT ? 'markers' : 'dots',
       color: 'primary',
-      data: getData(points, events),
+      data: getTrackChartPoints(quantity, { points, events }, axes),
     };
-    return overlay
-      ? [
-          measured,
-          {
-            id: 'overlay',
-            label: overlay.label,
-            kind: 'dashed',
-            color: 'reference',
-            data: getData(overlay.points, []),
-          } satisfies ChartSeries,
-        ]
-      : [measured];
+    if (!overlay) return [measured];
+    const data = getTrackChartPoints(quantity, { points: overlay.points, events: [] }, axes);
+    return [measured, { id: 'overlay', label: overlay.label, kind: 'dashed', color: 'reference', data }];
   }, [quantity, points, events, originMs, overlay, factor, t]);
 
   const endS =

@@ -1,21 +1,24 @@
-import { extent } from 'd3-array';
+import { extent, tickStep } from 'd3-array';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 
-import type { ChartPoint, ChartSeries, Domain } from '@/types/chart';
+import type { ChartSeries, Domain } from '@/types/chart';
 import type { Size } from '@/types/geometry';
+import { getDecimalCount } from '@/utils/units/numberFormat';
 
-export const PLOT_MARGIN = { top: 8, right: 14, bottom: 24, left: 40 };
+export const PLOT_MARGIN = { top: 8, right: 14, bottom: 24, minLeft: 40 };
 const Y_TICK_COUNT = 4;
 const PIXELS_PER_X_TICK = 64;
-
-/** More points than this are closer together than a phone's pixels. */
-const MAX_DRAWN_POINT_COUNT = 400;
+/** Of a digit in a tick's label. */
+export const CHARACTER_WIDTH = 6.8;
+export const Y_LABEL_GAP = 7;
 
 export interface ChartLayout {
   xScale: ScaleLinear<number, number>;
   yScale: ScaleLinear<number, number>;
   xTicks: number[];
   yTicks: number[];
+  /** The same for every label of the y axis, so that they align. */
+  yDecimalCount: number;
 }
 
 interface DomainOptions {
@@ -34,24 +37,19 @@ function getDomain(values: number[]): Domain {
 export function createChartLayout(series: ChartSeries[], size: Size, options: DomainOptions): ChartLayout {
   const points = series.flatMap(({ data }) => data);
   const yValues = points.flatMap(({ y, error = 0 }) => [y - error, y + error]);
-  const xTickCount = Math.max(2, Math.floor((size.width - PLOT_MARGIN.left) / PIXELS_PER_X_TICK));
+  const yDomain = options.yDomain ?? getDomain(options.includesZero ? [0, ...yValues] : yValues);
+  const yScale = scaleLinear(yDomain, [size.height - PLOT_MARGIN.bottom, PLOT_MARGIN.top]).nice(Y_TICK_COUNT);
+  const yTicks = yScale.ticks(Y_TICK_COUNT);
+  const [yMin, yMax] = yScale.domain();
+  const yDecimalCount = Math.max(0, getDecimalCount(tickStep(yMin, yMax, Y_TICK_COUNT), 1));
 
-  const xScale = scaleLinear(options.xDomain ?? getDomain(points.map(({ x }) => x)), [
-    PLOT_MARGIN.left,
-    size.width - PLOT_MARGIN.right,
-  ]);
-  const yScale = scaleLinear(options.yDomain ?? getDomain(options.includesZero ? [0, ...yValues] : yValues), [
-    size.height - PLOT_MARGIN.bottom,
-    PLOT_MARGIN.top,
-  ]).nice(Y_TICK_COUNT);
+  const labelLength = Math.max(...yTicks.map((tick) => tick.toFixed(yDecimalCount).length));
+  const left = Math.max(PLOT_MARGIN.minLeft, labelLength * CHARACTER_WIDTH + Y_LABEL_GAP);
+  const xTickCount = Math.max(2, Math.floor((size.width - left) / PIXELS_PER_X_TICK));
+  const xDomain = options.xDomain ?? getDomain(points.map(({ x }) => x));
+  const xScale = scaleLinear(xDomain, [left, size.width - PLOT_MARGIN.right]);
   if (options.xDomain === undefined) {
     xScale.nice(xTickCount);
   }
-  return { xScale, yScale, xTicks: xScale.ticks(xTickCount), yTicks: yScale.ticks(Y_TICK_COUNT) };
-}
-
-/** Keeps evenly spaced points, and always the last. */
-export function decimatePoints(points: ChartPoint[]): ChartPoint[] {
-  const stride = Math.ceil(points.length / MAX_DRAWN_POINT_COUNT);
-  return points.filter((_, index) => index % stride === 0 || index === points.length - 1);
+  return { xScale, yScale, xTicks: xScale.ticks(xTickCount), yTicks, yDecimalCount };
 }

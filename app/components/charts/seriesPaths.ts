@@ -1,6 +1,10 @@
 import type { ChartSeries } from '@/types/chart';
+import { sampleEvenly } from '@/utils/analysis/sampleEvenly';
 
-import { type ChartLayout, decimatePoints } from './chartLayout';
+import type { ChartLayout } from './chartLayout';
+
+/** More points than this are closer together than a phone's pixels. */
+const MAX_DRAWN_POINT_COUNT = 400;
 
 export const STROKE_STYLES: Record<ChartSeries['kind'], { strokeWidth: number; strokeDasharray?: string }> = {
   line: { strokeWidth: 2.25 },
@@ -12,7 +16,7 @@ export const STROKE_STYLES: Record<ChartSeries['kind'], { strokeWidth: number; s
 
 /** One series as a single SVG path; a point is a zero-length segment with a round cap. */
 export function createSeriesPath({ kind, data }: ChartSeries, { xScale, yScale }: ChartLayout): string {
-  const coordinates = decimatePoints(data).map(
+  const coordinates = sampleEvenly(data, MAX_DRAWN_POINT_COUNT).map(
     ({ x, y }) => `${xScale(x).toFixed(1)} ${yScale(y).toFixed(1)}`,
   );
   const isConnected = kind === 'line' || kind === 'dashed';
@@ -23,7 +27,7 @@ export function createSeriesPath({ kind, data }: ChartSeries, { xScale, yScale }
 
 /** Empty for a series without errors. */
 export function createErrorBarPath({ data }: ChartSeries, { xScale, yScale }: ChartLayout): string {
-  return decimatePoints(data)
+  return sampleEvenly(data, MAX_DRAWN_POINT_COUNT)
     .map(({ x, y, error }) =>
       error ? `M${xScale(x) - 4} ${yScale(y - error)}h8m-4 0V${yScale(y + error)}m-4 0h8` : '',
     )

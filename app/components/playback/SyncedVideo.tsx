@@ -36,7 +36,7 @@ const SEEK_MARGIN_MS = Platform.OS === 'android' ? -4 : 4;
 const MAX_DRIFT_S = 0.3;
 const TIME_UPDATE_INTERVAL_S = 0.03;
 
-function followCursor(player: VideoPlayer, positionS: number, isPlaying: boolean): void {
+function seekToCursor(player: VideoPlayer, positionS: number, isPlaying: boolean): void {
   if (!isPlaying || Math.abs(player.currentTime - positionS) > MAX_DRIFT_S) {
     player.currentTime = positionS;
   }
@@ -87,12 +87,12 @@ export function SyncedVideo({
   const isLoaded = useEvent(player, 'sourceLoad') !== null || player.duration > 0;
   const positionS = Math.max(cursorMs - video.startMs + SEEK_MARGIN_MS, 0) / 1000;
 
-  useEffect(() => followCursor(player, positionS, isPlaying), [player, positionS, isPlaying, isLoaded]);
+  useEffect(() => seekToCursor(player, positionS, isPlaying), [player, positionS, isPlaying, isLoaded]);
   useEffect(() => setPlayback(player, isPlaying && isLoaded, rate), [player, isPlaying, isLoaded, rate]);
 
   // A playing video lags the cursor a little, and the overlay has to stay on its pixels.
   const isReportCurrent = isPlaying && Math.abs(reportedPositionS - positionS) <= MAX_DRIFT_S;
-  const shownMs = isReportCurrent ? video.startMs + reportedPositionS * 1000 : cursorMs;
+  const displayedMs = isReportCurrent ? video.startMs + reportedPositionS * 1000 : cursorMs;
   const mapping = createMapping(video.imageSize, viewSize, focus);
 
   return (
@@ -122,7 +122,7 @@ export function SyncedVideo({
         </Text>
       ) : (
         <Svg width={viewSize.width} height={viewSize.height} style={StyleSheet.absoluteFill}>
-          {renderOverlay(mapping, shownMs)}
+          {renderOverlay(mapping, displayedMs)}
         </Svg>
       )}
     </View>

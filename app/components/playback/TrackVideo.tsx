@@ -3,6 +3,7 @@ import { Circle, G } from 'react-native-svg';
 
 import { colorsByScheme } from '@/app/theme/colors';
 import type { Run, RunTrack } from '@/types/run';
+import { sampleEvenly } from '@/utils/analysis/sampleEvenly';
 import { projectThroughWall } from '@/utils/geometry/locate';
 import { solveTube } from '@/utils/geometry/tube';
 import { mapImageToView, type ViewMapping } from '@/utils/geometry/viewMapping';
@@ -23,10 +24,7 @@ const TRACK_COLOR = colorsByScheme.dark.primary;
 /** The video with a ring on the detected ball and a trail that stays on the tube as the phone moves. */
 export function TrackVideo({ run, track, ...videoProps }: TrackVideoProps): ReactElement {
   const tube = useMemo(() => run.scaleMarks && solveTube(run.scaleMarks, run), [run]);
-  const trailPoints = useMemo(() => {
-    const stride = Math.ceil(track.points.length / TRAIL_DOT_COUNT);
-    return track.points.filter((_, index) => index % stride === 0);
-  }, [track]);
+  const trailPoints = useMemo(() => sampleEvenly(track.points, TRAIL_DOT_COUNT), [track]);
 
   function renderTrack(mapping: ViewMapping, tMs: number): ReactElement {
     const observation = findSampleAt(track.observations, tMs);

@@ -4,15 +4,9 @@ import type { ChartPoint } from '@/types/chart';
 import type { ChartModel, TableModel } from '@/types/report';
 import type { TrackPoint } from '@/types/run';
 import type { AnalysedRun } from '@/types/series';
-import {
-  alignAtEntry,
-  type ComparedValues,
-  compareWithReference,
-  type ComparisonRow,
-  getMeasuredTrajectory,
-  truncateTrajectory,
-} from '@/utils/analysis/comparison';
+import { type ComparedValues, compareWithReference, type ComparisonRow } from '@/utils/analysis/comparison';
 import { sampleEvenly } from '@/utils/analysis/sampleEvenly';
+import { alignAtEntry, getMeasuredTrajectory, truncateTrajectory } from '@/utils/analysis/trajectory';
 
 /** Few enough that the dashed reference shows between them. */
 const MEASURED_MARKER_COUNT = 18;

@@ -97,10 +97,10 @@ export function SeriesSelectionView({
         value={kind}
         onChange={setKind}
       />
-      {outcome.kind === 'refused' ? (
+      {outcome.kind === 'invalid' ? (
         <Banner
-          {...(outcome.refusal !== 'tooFewRuns' && { tone: 'warning', title: t('series.refused') })}
-          message={t(`series.refusals.${outcome.refusal}`)}
+          {...(outcome.errorCode !== 'tooFewRuns' && { tone: 'warning', title: t('series.invalid') })}
+          message={t(`series.errors.${outcome.errorCode}`)}
         />
       ) : (
         <SeriesFigures series={outcome} onSavePreset={onSavePreset} />

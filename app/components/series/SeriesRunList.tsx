@@ -18,7 +18,7 @@ import type { SeriesSelection } from './useSeriesSelection';
 export function SeriesRunList({ selection }: { selection: SeriesSelection }): ReactElement {
   const { t, format } = useReportFormat();
   const { runs, includedRunIds, outcome, toggleRun } = selection;
-  const series = outcome.kind === 'refused' ? null : outcome;
+  const series = outcome.kind === 'invalid' ? null : outcome;
 
   function renderRow(run: ListedRun): ReactElement {
     const title = [t('runCode', { code: run.displayCode }), run.serverDetails?.ownerName]

@@ -7,7 +7,7 @@ import {
   type DiameterSeries,
   getUncorrectedViscosity,
   type RepeatSeries,
-  selectLeading,
+  selectLeadingValue,
   type Series,
   type TemperatureSeries,
 } from '@/utils/analysis/series';
@@ -67,7 +67,7 @@ function describeRepeats(reportFormat: ReportFormat, series: RepeatSeries): Char
   const points = series.runs.map((run, index) => getResultPoint(reportFormat, series, run, index + 1));
   const isOutlier = (_: ChartPoint, index: number): boolean =>
     series.outlierRunIds.includes(series.runs[index].id);
-  const mean = selectLeading(series.means, series.leadingResult).value * format.scales.viscosity.factor;
+  const mean = selectLeadingValue(series.means, series.leadingResult).value * format.scales.viscosity.factor;
   const outliers: ChartSeries = {
     id: 'outliers',
     label: t('series.outlier'),
@@ -132,7 +132,10 @@ function describeDiameters(
 
 function describeTemperatures(reportFormat: ReportFormat, series: TemperatureSeries): ChartModel[] {
   const { t, format } = reportFormat;
-  const { refTempC, viscosityPaS, tempCoeff, residuals } = selectLeading(series.fits, series.leadingResult);
+  const { refTempC, viscosityPaS, tempCoeff, residuals } = selectLeadingValue(
+    series.fits,
+    series.leadingResult,
+  );
   const points = series.runs.map((run) => getResultPoint(reportFormat, series, run, run.params.tempC));
   const residualPoints = points.map(({ x, y, error = 0 }, index) => ({
     x,

@@ -1,10 +1,11 @@
 import type { ReportFormat } from '@/app/i18n/useReportFormat';
 import type { HeadlineModel, LabelledValue } from '@/types/report';
 import type { Estimate } from '@/types/series';
+import { getOtherResultKind } from '@/utils/analysis/leadingResult';
 import {
   type DiameterSeries,
   type RepeatSeries,
-  selectLeading,
+  selectLeadingValue,
   type Series,
   type TemperatureSeries,
 } from '@/utils/analysis/series';
@@ -15,16 +16,12 @@ function formatEstimate({ t, format }: ReportFormat, estimate: Estimate | null |
   return estimate ? format.viscosity(estimate.value, estimate.halfWidth) : t('common:results.noCorrection');
 }
 
-function getOtherResult({ leadingResult }: Series): Series['leadingResult'] {
-  return leadingResult === 'ladenburg' ? 'dragCorrected' : 'ladenburg';
-}
-
 function describeRepeats(reportFormat: ReportFormat, series: RepeatSeries): HeadlineModel {
   const { t, format } = reportFormat;
-  const { value, halfWidth, standardError } = selectLeading(series.means, series.leadingResult);
+  const { value, halfWidth, standardError } = selectLeadingValue(series.means, series.leadingResult);
   const { unit, factor } = format.scales.viscosity;
   const formatSpread = (spreadPaS: number): string => `${format.significant(spreadPaS * factor, 2)} ${unit}`;
-  const otherResult = getOtherResult(series);
+  const otherResult = getOtherResultKind(series.leadingResult);
   return {
     label: t('series.mean', {
       count: series.runs.length,
@@ -67,11 +64,11 @@ function describeDiameters(
 
 function describeTemperatures(reportFormat: ReportFormat, series: TemperatureSeries): HeadlineModel {
   const { t, format } = reportFormat;
-  const { refTempC, viscosityPaS, tempCoeff, activationEnergyJMol } = selectLeading(
+  const { refTempC, viscosityPaS, tempCoeff, activationEnergyJMol } = selectLeadingValue(
     series.fits,
     series.leadingResult,
   );
-  const otherResult = getOtherResult(series);
+  const otherResult = getOtherResultKind(series.leadingResult);
   return {
     label: t('series.atTemperature', {
       temperature: format.temperature(refTempC),
@@ -115,5 +112,7 @@ export function describeOutliers({ t }: ReportFormat, series: Series): string | 
   const codes = series.runs
     .filter(({ id }) => getOutlierRunIds(series).includes(id))
     .map(({ displayCode }) => displayCode);
-  return codes.length === 0 ? null : t('series.outliers', { count: codes.length, codes: codes.join(', ') });
+  return codes.length === 0
+    ? null
+    : t('series.outliers', { count: codes.length, codes: codes.join(t('listSeparator')) });
 }

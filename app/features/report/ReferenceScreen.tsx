@@ -22,7 +22,7 @@ import { isBuiltInLiquidId } from '@/utils/physics/liquids';
 
 import { AnalysedRunLoader, type LoadedAnalysedRun } from './AnalysedRunLoader';
 import { FileIcon } from './FileIcon';
-import { describeTableCheck } from './working/describeBudget';
+import { describeTableCheck } from './working/describeTableCheck';
 import { TableCheckCard } from './working/TableCheckCard';
 
 const BUILT_IN_ID = 'builtIn';

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
 import { EmptyState } from '@/app/components/EmptyState';
 import { ErrorState } from '@/app/components/ErrorState';
@@ -11,8 +12,10 @@ import { Skeleton, SkeletonList } from '@/app/components/Skeleton';
 import { Text } from '@/app/components/Text';
 import { useRuns } from '@/app/features/library/hooks';
 import { PresetNameSheet } from '@/app/features/simulation/PresetNameSheet';
+import { selectIsOnline } from '@/app/features/sync/syncSlice';
 import { useReportFormat } from '@/app/i18n/useReportFormat';
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
+import { useAppSelector } from '@/app/store/hooks';
 import type { LibraryRun } from '@/types/library';
 import type { Liquid } from '@/types/parameters';
 
@@ -29,8 +32,9 @@ function getRunSource({ runIds = '', roomId, taskId }: SeriesParams): Parameters
 export function SeriesScreen(): ReactElement {
   const { t } = useReportFormat();
   const getErrorMessage = useErrorMessage();
-  const { data: runs, error, refetch } = useRuns(getRunSource(useLocalSearchParams<SeriesParams>()));
-  if (runs && runs.length > 0) return <Series runs={runs} onRefresh={refetch} />;
+  const params = useLocalSearchParams<SeriesParams>();
+  const { data: runs, error, refetch } = useRuns(getRunSource(params));
+  if (runs && runs.length > 0) return <Series runs={runs} params={params} onRefresh={refetch} />;
   return (
     <Screen title={t('series.title')}>
       {error && <ErrorState {...getErrorMessage(error)} onRetry={refetch} />}
@@ -58,8 +62,16 @@ export function SeriesScreen(): ReactElement {
   );
 }
 
-function Series({ runs, onRefresh }: { runs: LibraryRun[]; onRefresh(): void }): ReactElement {
+interface SeriesProps {
+  runs: LibraryRun[];
+  params: SeriesParams;
+  onRefresh(): void;
+}
+
+function Series({ runs, params: { roomId, taskId }, onRefresh }: SeriesProps): ReactElement {
   const { t } = useReportFormat();
+  const isOnline = useAppSelector(selectIsOnline);
+  const roomName = roomId && runs[0].serverDetails?.roomName;
   const selection = useSeriesSelection(runs);
   const [isExporting, setIsExporting] = useState(false);
   const [presetLiquid, setPresetLiquid] = useState<Liquid | null>(null);
@@ -68,7 +80,7 @@ function Series({ runs, onRefresh }: { runs: LibraryRun[]; onRefresh(): void }):
   return (
     <Screen
       title={t('series.title')}
-      subtitle={t('runCount', { count: includedRuns.length })}
+      subtitle={[roomName, t('runCount', { count: includedRuns.length })].filter(Boolean).join(' · ')}
       onRefresh={onRefresh}
       footer={
         <>
@@ -86,10 +98,13 @@ function Series({ runs, onRefresh }: { runs: LibraryRun[]; onRefresh(): void }):
         </>
       }
     >
+      {!isOnline && Boolean(roomId || taskId) && (
+        <Banner tone="neutral" icon="cloud-offline-outline" message={t('series.offline')} />
+      )}
       <SeriesSelectionView selection={selection} onSavePreset={setPresetLiquid} />
       <ExportSheet
         runs={includedRuns}
-        series={outcome.kind === 'refused' ? null : outcome}
+        series={outcome.kind === 'invalid' ? null : outcome}
         isVisible={isExporting}
         onClose={() => setIsExporting(false)}
       />

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
 import { ConditionsFields } from '@/app/components/conditions/ConditionsFields';
 import { useConditionsForm } from '@/app/components/conditions/useConditionsForm';
@@ -9,13 +8,15 @@ import { Screen } from '@/app/components/Screen';
 import { navigateBack } from '@/app/components/ScreenHeader';
 import { Text } from '@/app/components/Text';
 import { useDiscardGuard } from '@/app/components/useDiscardGuard';
-import { usePresets, useRunPermissions } from '@/app/features/library/hooks';
+import { usePresets } from '@/app/features/library/hooks';
+import { useAction } from '@/app/store/useAction';
 import type { Conditions } from '@/types/parameters';
 import { applyConditions } from '@/utils/analysis/runUpdates';
 
 import { RunLoader, type LoadedRun } from './RunLoader';
 import { saveRunUpdate } from './saveRunUpdate';
-import { useAction } from '@/app/store/useAction';
+import { UnavailableScreen } from './UnavailableScreen';
+import { useEditRestriction } from './useEditRestriction';
 
 export function EditRunScreen(): ReactElement {
   const { t } = useTranslation('runs');
@@ -24,11 +25,11 @@ export function EditRunScreen(): ReactElement {
 
 function EditRunForm({ run, track, attachments }: LoadedRun): ReactElement {
   const { t } = useTranslation(['runs', 'common']);
-  const { canEdit } = useRunPermissions(run);
+  const restriction = useEditRestriction(run);
   const { runThunk, isPending } = useAction();
   const presets = usePresets().data ?? [];
   const form = useConditionsForm({ params: run.params, liquid: run.liquid });
-  const markSaved = useDiscardGuard(form.formState.isDirty);
+  const markSaved = useDiscardGuard(restriction === null && form.formState.isDirty);
 
   async function saveConditions(conditions: Conditions): Promise<void> {
     const update = applyConditions(run, track, attachments.views, conditions, new Date().toISOString());
@@ -38,6 +39,8 @@ function EditRunForm({ run, track, attachments }: LoadedRun): ReactElement {
     }
   }
 
+  if (restriction)
+    return <UnavailableScreen title={t('actions.correct')} runId={run.id} reason={restriction} />;
   return (
     <Screen
       title={t('actions.correct')}
@@ -45,20 +48,12 @@ function EditRunForm({ run, track, attachments }: LoadedRun): ReactElement {
       footer={
         <Button
           label={t('common:actions.save')}
-          disabled={!canEdit}
           isLoading={isPending}
           onPress={form.handleSubmit(saveConditions)}
         />
       }
     >
-      {canEdit ? (
-        <Text color="textMuted">{t('edit.intro')}</Text>
-      ) : (
-        <Banner
-          tone="warning"
-          message={t(run.state === 'accepted' ? 'actions.frozen' : 'actions.notOwner')}
-        />
-      )}
+      <Text color="textMuted">{t('edit.intro')}</Text>
       <ConditionsFields form={form} presets={presets} />
     </Screen>
   );

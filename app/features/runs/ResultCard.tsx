@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/app/components/Badge';
 import { Card } from '@/app/components/Card';
+import { describeViscosityFigures } from '@/app/components/describeHeadline';
 import { Divider } from '@/app/components/Divider';
 import { RunStateBadge } from '@/app/components/runs/RunStateBadge';
 import { SyncBadge } from '@/app/components/runs/SyncBadge';
@@ -16,6 +17,7 @@ import type { Analysis } from '@/types/analysis';
 import type { LibraryRun } from '@/types/library';
 import {
   getLeadingViscosity,
+  getOtherResultKind,
   getViscosityResult,
   type ViscosityResult,
 } from '@/utils/analysis/leadingResult';
@@ -56,11 +58,12 @@ function Results({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { value, uncertainty, unit } = format.viscosityParts(
+  const { value, suffix } = describeViscosityFigures(
+    format,
     leadingResult.viscosityPaS,
     leadingResult.halfWidthPaS,
   );
-  const otherKind = leadingResult.kind === 'ladenburg' ? 'dragCorrected' : 'ladenburg';
+  const otherKind = getOtherResultKind(leadingResult.kind);
   const otherResult = getViscosityResult(analysis, otherKind);
   const otherParts = otherResult && format.viscosityParts(otherResult.viscosityPaS, otherResult.halfWidthPaS);
   const speed = format.speedParts(analysis.vTerminal, analysis.uncertainty?.vTerminal);
@@ -72,7 +75,7 @@ function Results({
           {value}
         </Text>
         <Text color="textMuted" style={styles.uncertainty}>
-          {uncertainty === null ? unit : `± ${uncertainty} ${unit}`}
+          {suffix}
         </Text>
       </Stack>
       <Stack direction="row" justify="space-between" gap="xs" wrap accessible>
@@ -80,7 +83,7 @@ function Results({
           {t(`results.${otherKind}`)}
         </Text>
         <Text variant={otherParts ? 'bodyStrong' : 'captionStrong'}>
-          {otherParts ? `${otherParts.value} ${unit}` : t('results.noCorrection')}
+          {otherParts ? `${otherParts.value} ${otherParts.unit}` : t('results.noCorrection')}
         </Text>
       </Stack>
       <Stack style={styles.stats}>

@@ -3,29 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/app/components/Button';
 import { ButtonRow } from '@/app/components/ButtonRow';
-import { useConfirm } from '@/app/components/ConfirmProvider';
 import { RejectSheet } from '@/app/components/RejectSheet';
 import { reviewRun } from '@/app/features/library/runThunks';
+import { useAction } from '@/app/store/useAction';
 import type { Run } from '@/types/run';
 
-import { useAction } from '@/app/store/useAction';
+import { useRunAcceptance } from './useRunAcceptance';
 
 export function ReviewButtons({ run }: { run: Run }): ReactElement {
   const { t } = useTranslation('runs');
-  const confirm = useConfirm();
-  const { runThunk, isPending } = useAction();
+  const { acceptRun, isAccepting } = useRunAcceptance(run);
+  const { runThunk } = useAction();
   const [isRejecting, setIsRejecting] = useState(false);
-
-  async function acceptRun(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('review.acceptTitle'),
-      message: t('review.acceptMessage'),
-      confirmLabel: t('review.accept'),
-    });
-    if (isConfirmed) {
-      await runThunk(reviewRun({ run, decision: 'accepted' }));
-    }
-  }
 
   return (
     <>
@@ -33,10 +22,10 @@ export function ReviewButtons({ run }: { run: Run }): ReactElement {
         <Button
           variant="secondary"
           label={t('review.reject')}
-          disabled={isPending}
+          disabled={isAccepting}
           onPress={() => setIsRejecting(true)}
         />
-        <Button icon="checkmark" label={t('review.accept')} isLoading={isPending} onPress={acceptRun} />
+        <Button icon="checkmark" label={t('review.accept')} isLoading={isAccepting} onPress={acceptRun} />
       </ButtonRow>
       <RejectSheet
         isVisible={isRejecting}

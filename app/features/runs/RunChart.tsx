@@ -1,85 +1,107 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/app/components/Button';
 import { TrackChart } from '@/app/components/charts/TrackChart';
+import type { TrackQuantity } from '@/app/components/charts/trackChartPoints';
+import { IconButton } from '@/app/components/IconButton';
 import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { showToast } from '@/app/components/toast';
 import { useRunPermissions } from '@/app/features/library/hooks';
 import { updateRun } from '@/app/features/library/runThunks';
 import { useFormat } from '@/app/i18n/useFormat';
+import { useAction } from '@/app/store/useAction';
 import { spacing } from '@/app/theme/tokens';
 import type { TimeWindow } from '@/types/analysis';
+import type { RunTimeline } from '@/utils/analysis/runTimeline';
 import { applyWindow } from '@/utils/analysis/runUpdates';
+import { MIN_WINDOW_POINT_COUNT } from '@/utils/analysis/steadyRange';
 
 import type { LoadedRun } from './RunLoader';
-import { useAction } from '@/app/store/useAction';
+import { type WindowSaveResult, WindowSheet } from './WindowSheet';
 
 interface RunChartProps extends LoadedRun {
-  quantity: 'velocity' | 'height';
-  originMs: number;
+  quantity: TrackQuantity;
+  timeline: RunTimeline;
   cursorMs?: number;
   onCursorChange(tMs: number): void;
 }
 
-/** A chart with the terminal window, which the run's owner can drag. */
-export function RunChart({ run, track, attachments, ...chartProps }: RunChartProps): ReactElement {
+/** A chart with the terminal window, which the run's owner can drag or type. */
+export function RunChart({ run, track, attachments, timeline, ...chartProps }: RunChartProps): ReactElement {
   const { t } = useTranslation(['runs', 'common']);
   const format = useFormat();
   const { runThunk } = useAction();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { analysis } = run;
-  const isManual = run.source === 'manual';
-  const isAdjustable = useRunPermissions(run).canEdit && !isManual;
+  const { originMs } = timeline;
+  const isAdjustable = useRunPermissions(run).canEdit && track.points.length >= MIN_WINDOW_POINT_COUNT;
+  const currentWindow = analysis && { startMs: analysis.windowStartMs, endMs: analysis.windowEndMs };
 
-  async function saveWindow(window: TimeWindow | null): Promise<void> {
+  async function saveWindow(window: TimeWindow | null): Promise<WindowSaveResult> {
     const changes = applyWindow(run, track, attachments.views, window).run;
-    if (window !== null && changes.analysis === null) {
-      showToast('info', t('viewer.windowTooShort'));
-    } else {
-      await runThunk(updateRun({ runId: run.id, changes }));
-    }
+    if (window !== null && changes.analysis === null) return 'tooShort';
+    return (await runThunk(updateRun({ runId: run.id, changes }))) ? 'saved' : 'failed';
   }
 
-  const formatTime = (tMs: number): string => format.number((tMs - chartProps.originMs) / 1000, 2);
+  async function saveDraggedWindow(window: TimeWindow): Promise<void> {
+    if ((await saveWindow(window)) === 'tooShort') showToast('info', t('viewer.windowTooShort'));
+  }
+
+  const formatTime = (tMs: number): string => format.number((tMs - originMs) / 1000, 2);
   const caption = analysis
-    ? t(isManual ? 'viewer.timedWindow' : 'viewer.steadyWindow', {
+    ? t(run.source === 'manual' ? 'viewer.timedWindow' : 'viewer.steadyWindow', {
         start: formatTime(analysis.windowStartMs),
         end: formatTime(analysis.windowEndMs),
         count: analysis.pointCount,
       })
     : t('viewer.noWindow');
+  const openSheetAction = { label: t('viewer.chooseWindow'), onPress: () => setIsSheetVisible(true) };
 
   return (
     <View style={styles.container}>
       <TrackChart
         {...chartProps}
+        originMs={originMs}
         points={track.points}
         events={run.events}
-        window={analysis && { startMs: analysis.windowStartMs, endMs: analysis.windowEndMs }}
-        onWindowChange={isAdjustable ? saveWindow : undefined}
+        window={currentWindow}
+        onWindowChange={isAdjustable ? saveDraggedWindow : undefined}
       />
-      <Stack direction="row" justify="space-between" style={styles.caption}>
-        <Text variant="caption" color="textMuted">
+      <Stack direction="row" gap="xs">
+        <Text variant="caption" color="textMuted" style={styles.captionText}>
           {caption}
         </Text>
-        {isAdjustable && run.window !== null && (
-          <Button
-            variant="ghost"
-            isCompact
-            label={t('common:actions.reset')}
-            onPress={() => saveWindow(null)}
-            style={styles.reset}
-          />
+        {isAdjustable && (
+          <Stack direction="row" gap="none" style={styles.actions}>
+            {run.window !== null && (
+              <Button
+                variant="ghost"
+                isCompact
+                label={t('common:actions.reset')}
+                onPress={() => saveWindow(null)}
+              />
+            )}
+            {analysis && <IconButton icon="create-outline" {...openSheetAction} />}
+          </Stack>
         )}
       </Stack>
+      {isAdjustable && !analysis && <Button variant="secondary" isCompact {...openSheetAction} />}
+      <WindowSheet
+        isVisible={isSheetVisible}
+        window={currentWindow ?? timeline.range}
+        originMs={originMs}
+        onSave={saveWindow}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
-  caption: { marginTop: spacing.sm },
-  reset: { marginVertical: -spacing.md, marginRight: -spacing.md },
+  container: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+  captionText: { flex: 1 },
+  actions: { marginVertical: -spacing.md, marginRight: -spacing.md },
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/app/components/Banner';
@@ -13,15 +13,14 @@ import { ExportButton } from '@/app/features/report/export/ExportButton';
 import { RunSyncStatus } from '@/app/features/sync/RunSyncStatus';
 import { useFormat } from '@/app/i18n/useFormat';
 import { useAppSelector } from '@/app/store/hooks';
-import { completeAnalysis } from '@/utils/analysis/runUpdates';
 
 import { canTimeManually } from './manualTiming/canTimeManually';
 import { ResultCard } from './ResultCard';
 import { ReviewButtons } from './ReviewButtons';
-import { RunFacts } from './RunFacts';
 import { RunLinks } from './RunLinks';
 import { RunLoader, type LoadedRun } from './RunLoader';
 import { RunMenu } from './RunMenu';
+import { RunMetadata } from './RunMetadata';
 import { RunNotes } from './RunNotes';
 import { RunNotices } from './RunNotices';
 import { RunViewer } from './RunViewer';
@@ -32,18 +31,13 @@ export function RunDetailScreen(): ReactElement {
   return <RunLoader title={t('title')}>{(loadedRun) => <RunDetail {...loadedRun} />}</RunLoader>;
 }
 
-function RunDetail({ run: storedRun, track, attachments }: LoadedRun): ReactElement {
+function RunDetail(loadedRun: LoadedRun): ReactElement {
+  const { run, track } = loadedRun;
   const { t } = useTranslation('runs');
   const format = useFormat();
   const dropAnother = useDropAnother();
-  const { views } = attachments;
-  const run = useMemo(
-    () => ({ ...storedRun, ...completeAnalysis(storedRun, track, views) }),
-    [storedRun, track, views],
-  );
   const { canEdit, canReview } = useRunPermissions(run);
   const isOwnDrop = useAppSelector(selectUserId) === run.ownerId && run.calibrationId !== null;
-  const loadedRun = { run, track, attachments };
 
   const isAwaitingReview = run.state === 'analysed';
   const needsManualTiming = run.analysis === null && canEdit && canTimeManually(run, track);
@@ -95,7 +89,7 @@ function RunDetail({ run: storedRun, track, attachments }: LoadedRun): ReactElem
       <RunLinks {...loadedRun} />
       <ViewsCard {...loadedRun} />
       <RunNotes run={run} />
-      <RunFacts {...loadedRun} />
+      <RunMetadata {...loadedRun} />
       <ParameterEditList edits={run.parameterEdits} />
     </Screen>
   );

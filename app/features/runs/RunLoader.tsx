@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { ErrorState } from '@/app/components/ErrorState';
 import { Screen } from '@/app/components/Screen';
@@ -8,6 +8,7 @@ import { useRun, useRunAttachments, useRunTrack } from '@/app/features/library/h
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
 import type { LibraryRun } from '@/types/library';
 import type { RunAttachments, RunTrack } from '@/types/run';
+import { completeAnalysis } from '@/utils/analysis/runUpdates';
 
 export interface LoadedRun {
   run: LibraryRun;
@@ -21,7 +22,7 @@ interface RunLoaderProps {
   children(loadedRun: LoadedRun): ReactElement;
 }
 
-/** Loads the run that the route's `runId` names. */
+/** Loads the run that the route's `runId` names. An analysis stored without an uncertainty gets one. */
 export function RunLoader({ title, children }: RunLoaderProps): ReactElement {
   const { runId } = useLocalSearchParams<{ runId: string }>();
   const getErrorMessage = useErrorMessage();
@@ -32,9 +33,17 @@ export function RunLoader({ title, children }: RunLoaderProps): ReactElement {
   const error = queries.find((query) => query.error)?.error;
   const isRemoved = run.error?.kind === 'gone' || run.error?.kind === 'notFound';
 
-  if (run.data && track.data && attachments.data && !isRemoved) {
-    return children({ run: run.data, track: track.data, attachments: attachments.data });
-  }
+  // The queries change status several times after their data arrive; memoising skips those renders of the screen.
+  const content = useMemo(() => {
+    if (!run.data || !track.data || !attachments.data) return null;
+    return children({
+      run: completeAnalysis(run.data, track.data, attachments.data.views),
+      track: track.data,
+      attachments: attachments.data,
+    });
+  }, [children, run.data, track.data, attachments.data]);
+
+  if (content && !isRemoved) return content;
   return (
     <Screen title={title}>
       {error ? (

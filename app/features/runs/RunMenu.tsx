@@ -9,20 +9,23 @@ import { navigateBack } from '@/app/components/ScreenHeader';
 import { showToast } from '@/app/components/toast';
 import { useRunPermissions } from '@/app/features/library/hooks';
 import { deleteRun } from '@/app/features/library/runThunks';
+import { useAction } from '@/app/store/useAction';
+import { removeManualTiming } from '@/utils/analysis/runUpdates';
 
 import { canTimeManually } from './manualTiming/canTimeManually';
 import type { LoadedRun } from './RunLoader';
-import { useAction } from '@/app/store/useAction';
+import { saveRunUpdate } from './saveRunUpdate';
+import { useEditRestriction } from './useEditRestriction';
+import { useRunAcceptance } from './useRunAcceptance';
 
-export function RunMenu({ run, track }: LoadedRun): ReactElement {
+export function RunMenu({ run, track, attachments }: LoadedRun): ReactElement {
   const { t } = useTranslation(['runs', 'common']);
   const confirm = useConfirm();
   const { runThunk } = useAction();
-  const { canEdit, canDelete } = useRunPermissions(run);
+  const { canReview, canDelete } = useRunPermissions(run);
+  const { acceptRun } = useRunAcceptance(run);
   const [isVisible, setIsVisible] = useState(false);
-  const editRestriction = canEdit
-    ? undefined
-    : t(run.state === 'accepted' ? 'actions.frozen' : 'actions.notOwner');
+  const editRestriction = useEditRestriction(run)?.message;
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
@@ -37,12 +40,16 @@ export function RunMenu({ run, track }: LoadedRun): ReactElement {
     }
   }
 
-  const manualTimingItem: MenuItem = {
-    label: t('manual.title'),
-    icon: 'stopwatch-outline',
-    disabledReason: editRestriction,
-    onPress: () => router.push(`/runs/${run.id}/manual-timing`),
-  };
+  async function confirmTimingRemoval(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('manual.removeTitle'),
+      message: t('manual.removeMessage'),
+      confirmLabel: t('manual.removeConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await runThunk(saveRunUpdate(removeManualTiming(run, track, attachments.views)));
+  }
+
   const items: MenuItem[] = [
     {
       label: t('actions.correct'),
@@ -50,15 +57,33 @@ export function RunMenu({ run, track }: LoadedRun): ReactElement {
       disabledReason: editRestriction,
       onPress: () => router.push(`/runs/${run.id}/edit`),
     },
-    ...(canTimeManually(run, track) ? [manualTimingItem] : []),
-    {
-      label: t('common:actions.delete'),
-      icon: 'trash-outline',
-      isDestructive: true,
-      disabledReason: canDelete ? undefined : t('actions.cannotDelete'),
-      onPress: confirmDeletion,
-    },
   ];
+  if (canTimeManually(run, track)) {
+    items.push({
+      label: t('manual.title'),
+      icon: 'stopwatch-outline',
+      disabledReason: editRestriction,
+      onPress: () => router.push(`/runs/${run.id}/manual-timing`),
+    });
+  }
+  if (run.manualTiming && run.video && track.observations.length > 0) {
+    items.push({
+      label: t('manual.remove'),
+      icon: 'arrow-undo-outline',
+      disabledReason: editRestriction,
+      onPress: confirmTimingRemoval,
+    });
+  }
+  if (run.state === 'rejected' && canReview) {
+    items.push({ label: t('review.accept'), icon: 'checkmark-circle-outline', onPress: acceptRun });
+  }
+  items.push({
+    label: t('common:actions.delete'),
+    icon: 'trash-outline',
+    isDestructive: true,
+    disabledReason: canDelete ? undefined : t('actions.cannotDelete'),
+    onPress: confirmDeletion,
+  });
 
   return (
     <>

@@ -10,11 +10,9 @@ import { TextPromptSheet } from '@/app/components/TextPromptSheet';
 import { selectUserId } from '@/app/features/account/accountSlice';
 import { updateRun } from '@/app/features/library/runThunks';
 import { useAppSelector } from '@/app/store/hooks';
-import type { Run } from '@/types/run';
-
 import { useAction } from '@/app/store/useAction';
-
-const MAX_NOTES_LENGTH = 2000;
+import type { Run } from '@/types/run';
+import { MAX_NOTES_LENGTH } from '@/utils/formats/bundleSchema';
 
 /** The owner's notes, which stay editable after acceptance. */
 export function RunNotes({ run }: { run: Run }): ReactElement {

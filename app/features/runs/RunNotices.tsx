@@ -6,6 +6,7 @@ import { useRunPermissions } from '@/app/features/library/hooks';
 import { useFormat } from '@/app/i18n/useFormat';
 import { useAction } from '@/app/store/useAction';
 import type { AnalysisWarning } from '@/types/analysis';
+import { getLadenburgBias } from '@/utils/analysis/leadingResult';
 import { hasAnalysisChanged, reanalyseRun } from '@/utils/analysis/runUpdates';
 
 import type { LoadedRun } from './RunLoader';
@@ -26,10 +27,8 @@ export function RunNotices(loadedRun: LoadedRun): ReactElement {
 
   function describeWarning(warning: AnalysisWarning): string {
     const detail = t(`common:warnings.${warning}.detail`);
-    if (!MODEL_WARNINGS.includes(warning) || !analysis?.dragCorrectedViscosityPaS) {
-      return detail;
-    }
-    const bias = analysis.viscosityPaS / analysis.dragCorrectedViscosityPaS - 1;
+    const bias = analysis && getLadenburgBias(analysis);
+    if (bias === null || !MODEL_WARNINGS.includes(warning)) return detail;
     return `${detail} ${t('result.bias', { difference: format.percent(bias, { signed: true }) })}`;
   }
 

@@ -35,7 +35,7 @@ export function RunViewer(loadedRun: LoadedRun): ReactElement | null {
   const { run, track } = loadedRun;
   const { t } = useTranslation('runs');
   const [chosenView, setChosenView] = useState<ViewName | null>(null);
-  const [isCursorUsed, setIsCursorUsed] = useState(false);
+  const [hasCursorMoved, setHasCursorMoved] = useState(false);
   const timeline = useMemo(() => getRunTimeline(run, track), [run, track]);
   const playback = usePlayback({ ...timeline.range, rate: 1 });
   const height = Math.min(420, useWindowDimensions().height * 0.38);
@@ -47,10 +47,10 @@ export function RunViewer(loadedRun: LoadedRun): ReactElement | null {
     return null;
   }
   const isChart = view === 'velocity' || view === 'position';
-  const isCursorShown = isCursorUsed || playback.cursorMs > timeline.range.startMs;
+  const isCursorVisible = hasCursorMoved || playback.cursorMs > timeline.range.startMs;
 
   function moveCursor(tMs: number): void {
-    setIsCursorUsed(true);
+    setHasCursorMoved(true);
     playback.seek(tMs);
   }
 
@@ -68,8 +68,8 @@ export function RunViewer(loadedRun: LoadedRun): ReactElement | null {
         <RunChart
           {...loadedRun}
           quantity={view === 'velocity' ? 'velocity' : 'height'}
-          originMs={timeline.originMs}
-          cursorMs={isCursorShown ? playback.cursorMs : undefined}
+          timeline={timeline}
+          cursorMs={isCursorVisible ? playback.cursorMs : undefined}
           onCursorChange={moveCursor}
         />
       )}

@@ -16,7 +16,11 @@ import type { LoadedRun } from './RunLoader';
 export function ViewsCard({ run, track, attachments }: LoadedRun): ReactElement | null {
   const { t } = useTranslation(['runs', 'common']);
   const format = useFormat();
-  const comparison = useMemo(() => compareViews(run, track, attachments.views), [run, track, attachments]);
+  const { scaleMarks, events, params, liquid } = run;
+  const comparison = useMemo(
+    () => compareViews({ scaleMarks, events, params, liquid }, track, attachments.views),
+    [scaleMarks, events, params, liquid, track, attachments.views],
+  );
   if (comparison === null) return null;
 
   const { views, relativeSpread, axisOffset } = comparison;

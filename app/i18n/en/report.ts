@@ -1,5 +1,6 @@
 export const report = {
   runCode: 'Run {{code}}',
+  listSeparator: ', ',
   runCount_one: '{{count}} run',
   runCount_other: '{{count}} runs',
   noAnalysis: 'This run has no result yet. Open it to choose a window, or to time the ball by hand.',
@@ -71,6 +72,7 @@ export const report = {
     kinds: { repeats: 'Repeats', diameters: 'Diameters', temperatures: 'Temperatures' },
     emptyTitle: 'No results yet',
     emptyMessage: 'A series needs runs with a result. Record a few, or pick them in the archive.',
+    offline: 'These are the runs saved on this phone. Connect to get newer ones.',
     openArchive: 'Open the archive',
     runs: 'Runs',
     outlier: 'Outlier',
@@ -108,8 +110,8 @@ export const report = {
       temperatures:
         'A straight line through ln η against 1/T gives B. A curve in the differences means that one B does not cover this range.',
     },
-    refused: 'These runs cannot be pooled',
-    refusals: {
+    invalid: 'These runs cannot be pooled',
+    errors: {
       tooFewRuns: 'A series needs at least two runs with a result.',
       differentLiquids: 'They use different liquids. Untick runs until one liquid is left.',
       differentTemperatures:
@@ -188,7 +190,7 @@ export const report = {
     incomplete: 'Choose the columns and units first.',
     hasProblem: 'Fix the file, or choose other columns.',
     usedRows: 'Rows used',
-    unseenRows: 'Dropped: ball not seen',
+    missingRows: 'Dropped: ball not seen',
     repeatedRows: 'Dropped: repeated time',
     thinned: 'Thinned evenly to',
     setup: 'Set-up of this drop',
@@ -210,6 +212,7 @@ export const report = {
     bundleSaved_other: '{{count}} runs imported',
     errors: {
       fileTooLarge: 'The file is larger than 20 MB. Export fewer columns or rows.',
+      emptyFile: 'The file is empty. Export it again.',
       notText: 'This is not a plain text file. In your spreadsheet, save it as CSV (UTF-8).',
       noData: 'No rows have numbers in at least two columns. Units belong in the header, not in the cells.',
       unclosedQuote: 'Line {{line}} has a quotation mark that is never closed.',
@@ -220,7 +223,8 @@ export const report = {
         'Line {{line}}: “{{value}}” could be a decimal or a thousand. Remove the thousands separators.',
       timeNotIncreasing: 'Line {{line}}: the time goes back to {{value}}. Keep one fall in each file.',
       noPositions: 'No row has both a time and a position in these columns.',
-      invalidJson: 'This JSON file is damaged or incomplete.',
+      invalidJson:
+        'This is not valid JSON. It may be cut off, or contain a comment, NaN or a comma before a closing bracket.',
       invalidField: 'The field “{{value}}” is missing or has an impossible value.',
       newerVersion: 'This file comes from a newer version of Viscope. Update the app to open it.',
     },

@@ -22,6 +22,9 @@ export const runs = {
     steadyWindow: 'Steady window {{start}}–{{end}} s · {{count}} points',
     timedWindow: 'Timed from {{start}} to {{end}} s',
     noWindow: 'No steady window',
+    chooseWindow: 'Choose a window',
+    windowHint: 'Times count from the ball’s entry into the liquid.',
+    windowOrder: 'The window must end after it starts.',
     windowTooShort: 'The window needs at least 10 points of a falling ball.',
   },
   chart: {
@@ -52,6 +55,7 @@ export const runs = {
     deleteTitle: 'Delete this run?',
     deleteMessage: 'Its points and video are removed everywhere. This cannot be undone.',
     deleted: 'Run deleted',
+    openRun: 'Open the run',
   },
   review: {
     accept: 'Accept',
@@ -99,6 +103,11 @@ export const runs = {
     markValue: '{{height}} at {{time}} s',
     wrongOrder: 'The ball must pass the lower mark after the upper one, and at least 5 mm below it.',
     save: 'Use this timing: {{speed}}',
-    unavailable: 'This run has no video to time.',
+    unavailable: 'No video to time',
+    unavailableMessage: 'Timing by hand needs a video that was recorded with the run.',
+    remove: 'Use the automatic track',
+    removeTitle: 'Use the automatic track?',
+    removeMessage: 'Your two marks are discarded, and the result comes from the tracked points again.',
+    removeConfirm: 'Discard the marks',
   },
 };

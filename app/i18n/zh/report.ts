@@ -2,6 +2,7 @@ import type { report as english } from '../en/report';
 
 export const report: typeof english = {
   runCode: '实验 {{code}}',
+  listSeparator: '、',
   runCount_one: '{{count}} 次实验',
   runCount_other: '{{count}} 次实验',
   noAnalysis: '此实验尚无结果。请打开实验选择区间，或手动计时。',
@@ -71,6 +72,7 @@ export const report: typeof english = {
     kinds: { repeats: '重复测量', diameters: '不同直径', temperatures: '不同温度' },
     emptyTitle: '暂无结果',
     emptyMessage: '系列分析需要已有结果的实验。请先做几次实验，或在档案中选择。',
+    offline: '这里只有本机已保存的实验。联网后可获取最新实验。',
     openArchive: '打开档案',
     runs: '实验',
     outlier: '离群值',
@@ -102,8 +104,8 @@ export const report: typeof english = {
       diameters: '对 1/η 与 d/D 作直线拟合，无需任何管壁公式即可得到无管壁时的黏度。',
       temperatures: '对 ln η 与 1/T 作直线拟合得到 B。若偏差呈弯曲趋势，说明单个 B 不足以描述此温度范围。',
     },
-    refused: '这些实验不能合并',
-    refusals: {
+    invalid: '这些实验不能合并',
+    errors: {
       tooFewRuns: '系列分析至少需要两次已有结果的实验。',
       differentLiquids: '它们使用了不同的液体。请取消勾选，只保留一种液体。',
       differentTemperatures: '它们的温度相差超过 1 °C。请取消勾选不同的实验，或选择“不同温度”。',
@@ -175,7 +177,7 @@ export const report: typeof english = {
     incomplete: '请先选择列和单位。',
     hasProblem: '请修正文件，或选择其他列。',
     usedRows: '使用的行',
-    unseenRows: '已丢弃：未看到小球',
+    missingRows: '已丢弃：未看到小球',
     repeatedRows: '已丢弃：时间重复',
     thinned: '均匀抽取为',
     setup: '本次下落的装置',
@@ -194,6 +196,7 @@ export const report: typeof english = {
     bundleSaved_other: '已导入 {{count}} 次实验',
     errors: {
       fileTooLarge: '文件超过 20 MB。请减少导出的列或行。',
+      emptyFile: '文件是空的。请重新导出。',
       notText: '这不是纯文本文件。请在电子表格中另存为 CSV (UTF-8)。',
       noData: '没有任何一行在至少两列中含有数字。单位应写在表头，而不是单元格里。',
       unclosedQuote: '第 {{line}} 行有未闭合的引号。',
@@ -202,7 +205,7 @@ export const report: typeof english = {
       ambiguousNumber: '第 {{line}} 行：无法判断“{{value}}”是小数还是千位数。请去掉千位分隔符。',
       timeNotIncreasing: '第 {{line}} 行：时间倒退到 {{value}}。每个文件只应包含一次下落。',
       noPositions: '在这两列中，没有一行同时含有时间和位置。',
-      invalidJson: '该 JSON 文件已损坏或不完整。',
+      invalidJson: '这不是有效的 JSON。文件可能不完整，或含有注释、NaN、右括号前多余的逗号。',
       invalidField: '字段“{{value}}”缺失或取值无效。',
       newerVersion: '该文件来自更新版本的 Viscope。请更新应用后再打开。',
     },

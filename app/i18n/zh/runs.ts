@@ -24,6 +24,9 @@ export const runs: typeof english = {
     steadyWindow: '匀速区间 {{start}}–{{end}} s · {{count}} 个点',
     timedWindow: '计时区间 {{start}}–{{end}} s',
     noWindow: '没有匀速区间',
+    chooseWindow: '选择区间',
+    windowHint: '时间从小球入液时算起。',
+    windowOrder: '区间终点须晚于起点。',
     windowTooShort: '区间内至少需要 10 个下落中的数据点。',
   },
   chart: {
@@ -48,6 +51,7 @@ export const runs: typeof english = {
     deleteTitle: '删除此实验？',
     deleteMessage: '其数据点和视频将从所有设备上删除，且无法恢复。',
     deleted: '实验已删除',
+    openRun: '查看实验',
   },
   review: {
     accept: '通过',
@@ -94,6 +98,11 @@ export const runs: typeof english = {
     markValue: '{{time}} s 时位于 {{height}}',
     wrongOrder: '小球须先经过上标线再经过下标线，且两线至少相距 5 mm。',
     save: '使用此计时：{{speed}}',
-    unavailable: '此实验没有可供计时的视频。',
+    unavailable: '没有可供计时的视频',
+    unavailableMessage: '手动计时需要随实验一同录制的视频。',
+    remove: '改用自动跟踪结果',
+    removeTitle: '改用自动跟踪结果？',
+    removeMessage: '两个手动标记将被丢弃，结果将重新由跟踪数据得出。',
+    removeConfirm: '丢弃标记',
   },
 };

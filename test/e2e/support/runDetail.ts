@@ -14,7 +14,7 @@ export async function chooseMenuItem(page: Page, name: string) {
 }
 
 /** Steps to two frames and puts the line at the ball's true height in each, as a student does by eye. */
-export async function timeBallByHand(page: Page) {
+export async function setManualTimingMarks(page: Page) {
   let currentIndex = 0;
   for (const frameIndex of [45, 105]) {
     await getButton(page, 'Next frame').click({ clickCount: frameIndex - currentIndex });

@@ -39,36 +39,38 @@ export function ExportSheet({ runs, series = null, isVisible, onClose }: ExportS
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
   const [progress, setProgress] = useState<number | null>(null);
-  const [failure, setFailure] = useState<string | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const controller = useRef<AbortController | null>(null);
 
-  function close(): void {
+  function closeSheet(): void {
     controller.current?.abort();
     setProgress(null);
-    setFailure(null);
+    setErrorMessage(null);
     onClose();
   }
 
   async function startExport(exportFormat: ExportFormat): Promise<void> {
     controller.current = new AbortController();
     const { signal } = controller.current;
-    setFailure(null);
+    setErrorMessage(null);
     setProgress(0);
     try {
       await dispatch(
         exportRuns({ exportFormat, runs, series, reportFormat, signal, onProgress: setProgress }),
       );
-      if (!signal.aborted) close();
+      if (!signal.aborted) closeSheet();
     } catch (error) {
       if (signal.aborted) return;
       setProgress(null);
-      setFailure(error instanceof ImportError ? t('export.bundleTooLarge') : getErrorMessage(error).message);
+      setErrorMessage(
+        error instanceof ImportError ? t('export.bundleTooLarge') : getErrorMessage(error).message,
+      );
     }
   }
 
   return (
-    <Sheet isVisible={isVisible} title={t('export.title')} onClose={close}>
-      {failure && <Banner tone="danger" title={t('export.failed')} message={failure} />}
+    <Sheet isVisible={isVisible} title={t('export.title')} onClose={closeSheet}>
+      {errorMessage && <Banner tone="danger" title={t('export.failed')} message={errorMessage} />}
       {progress === null ? (
         <ListGroup>
           {EXPORT_FORMATS.map((exportFormat) => (
@@ -85,7 +87,7 @@ export function ExportSheet({ runs, series = null, isVisible, onClose }: ExportS
         <Card>
           <Text>{t('export.preparing')}</Text>
           <ProgressBar fraction={progress} label={t('export.preparing')} />
-          <Button variant="secondary" label={t('common:actions.cancel')} onPress={close} />
+          <Button variant="secondary" label={t('common:actions.cancel')} onPress={closeSheet} />
         </Card>
       )}
     </Sheet>

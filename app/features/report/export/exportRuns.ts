@@ -36,7 +36,7 @@ function loadRecords(
       ]);
       if (signal.aborted) throw new Error(`Export cancelled after ${records.length} of ${runs.length} runs`);
       records.push({
-        run: { ...run, ...completeAnalysis(run, track, attachments.views) },
+        run: completeAnalysis(run, track, attachments.views),
         track,
         attachments,
       });
@@ -50,7 +50,7 @@ function loadRecords(
 export function exportRuns(request: ExportRequest): AppThunk {
   return async (dispatch, _getState, { documentExchange }) => {
     const { exportFormat, runs, series, reportFormat } = request;
-    const stem = `viscope-${runs.length === 1 ? runs[0].displayCode : 'series'}`;
+    const baseName = `viscope-${runs.length === 1 ? runs[0].displayCode : 'series'}`;
     switch (exportFormat) {
       case 'pdf': {
         const records = await dispatch(loadRecords(runs.slice(0, MAX_DETAILED_RUN_COUNT), request));
@@ -60,7 +60,7 @@ export function exportRuns(request: ExportRequest): AppThunk {
           series,
           createdAt: new Date().toISOString(),
         });
-        return documentExchange.sharePdf({ name: `${stem}.pdf`, html });
+        return documentExchange.sharePdf({ name: `${baseName}.pdf`, html });
       }
       case 'resultsCsv': {
         const namedRuns = runs.map((run) => ({
@@ -69,7 +69,7 @@ export function exportRuns(request: ExportRequest): AppThunk {
           ownerName: run.serverDetails?.ownerName ?? null,
         }));
         return documentExchange.shareText({
-          name: `${stem}-results.csv`,
+          name: `${baseName}-results.csv`,
           mimeType: 'text/csv',
           text: writeResultsCsv(namedRuns),
         });
@@ -77,12 +77,12 @@ export function exportRuns(request: ExportRequest): AppThunk {
       case 'pointsCsv': {
         const records = await dispatch(loadRecords(runs, request));
         const text = writePointsCsv(records.map(({ run, track }) => ({ run, points: track.points })));
-        return documentExchange.shareText({ name: `${stem}-points.csv`, mimeType: 'text/csv', text });
+        return documentExchange.shareText({ name: `${baseName}-points.csv`, mimeType: 'text/csv', text });
       }
       case 'bundle': {
         const text = writeBundle(await dispatch(loadRecords(runs, request)));
         checkImportSize(new TextEncoder().encode(text).length);
-        return documentExchange.shareText({ name: `${stem}.json`, mimeType: 'application/json', text });
+        return documentExchange.shareText({ name: `${baseName}.json`, mimeType: 'application/json', text });
       }
     }
   };

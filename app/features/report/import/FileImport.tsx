@@ -7,7 +7,7 @@ import { ProgressBar } from '@/app/components/ProgressBar';
 import { Screen } from '@/app/components/Screen';
 import { Text } from '@/app/components/Text';
 import { useReportFormat } from '@/app/i18n/useReportFormat';
-import type { StatedReference } from '@/utils/analysis/references';
+import type { PartialReference } from '@/utils/analysis/references';
 import type { Table } from '@/utils/formats/readTable';
 
 import { BundleImport } from './BundleImport';
@@ -43,7 +43,7 @@ interface FileImportProps {
   emptyTitle: string;
   emptyMessage: string;
   renderTable(source: ImportSource, table: Table): ReactElement;
-  renderReference(source: ImportSource, reference: StatedReference): ReactElement;
+  renderReference(source: ImportSource, reference: PartialReference): ReactElement;
 }
 
 /** Choosing and reading a file, up to the screen for what it holds. */
@@ -56,7 +56,7 @@ export function FileImport({
 }: FileImportProps): ReactElement {
   const reportFormat = useReportFormat();
   const { t } = reportFormat;
-  const { state, pickFile, cancel } = useImportFile();
+  const { state, pickFile, cancelReading } = useImportFile();
   const onPickAnother = (): void => void pickFile();
 
   switch (state.status) {
@@ -75,7 +75,7 @@ export function FileImport({
       return (
         <Screen
           title={title}
-          footer={<Button variant="secondary" label={t('common:actions.cancel')} onPress={cancel} />}
+          footer={<Button variant="secondary" label={t('common:actions.cancel')} onPress={cancelReading} />}
         >
           <Card>
             <Text>{t('import.reading', { name: state.fileName })}</Text>

@@ -22,7 +22,7 @@ interface ImportLayoutProps extends PropsWithChildren {
   fileDetail?: string;
   saveLabel: string;
   /** When set, saving is disabled and this says why. */
-  blocker?: string;
+  disabledReason?: string;
   /** What will be saved, where the fields that decide it may be scrolled out of view. */
   summary?: string;
   isSaving: boolean;
@@ -33,14 +33,14 @@ export function ImportLayout({
   source,
   fileDetail,
   saveLabel,
-  blocker,
+  disabledReason,
   summary,
   isSaving,
   onSave,
   children,
 }: ImportLayoutProps): ReactElement {
   const { t } = useReportFormat();
-  const footerNote = blocker ?? summary;
+  const footerNote = disabledReason ?? summary;
   return (
     <Screen
       title={source.title}
@@ -51,7 +51,12 @@ export function ImportLayout({
               {footerNote}
             </Text>
           )}
-          <Button label={saveLabel} disabled={blocker !== undefined} isLoading={isSaving} onPress={onSave} />
+          <Button
+            label={saveLabel}
+            disabled={disabledReason !== undefined}
+            isLoading={isSaving}
+            onPress={onSave}
+          />
         </>
       }
     >

@@ -13,8 +13,8 @@ import type { TableTrackState } from './useTableTrack';
 
 const FIELDS = ['timeColumn', 'timeUnit', 'positionColumn', 'positionUnit'] as const;
 
-/** A unit answers for one column only, so choosing another column asks for it again. */
-const DEPENDENT_ANSWERS: Partial<Record<keyof ColumnMapping, Partial<ColumnMapping>>> = {
+/** A unit applies to one column only, so choosing another column clears it. */
+const DEPENDENT_OVERRIDES: Partial<Record<keyof ColumnMapping, Partial<ColumnMapping>>> = {
   timeColumn: { timeUnit: undefined },
   positionColumn: { positionUnit: undefined },
 };
@@ -23,21 +23,21 @@ const DEPENDENT_ANSWERS: Partial<Record<keyof ColumnMapping, Partial<ColumnMappi
 export function MappingFields({
   table,
   mapping,
-  addAnswers,
+  addOverrides,
 }: { table: Table } & Omit<TableTrackState, 'outcome'>): ReactElement {
   const reportFormat = useReportFormat();
   const { t } = reportFormat;
   const columns = table.labels.map((_, column) => ({
-    answer: column,
+    fieldValue: column,
     label: getColumnName(reportFormat, table, column),
   }));
-  const choices: Record<keyof ColumnMapping, { answer: string | number; label: string }[]> = {
+  const choices: Record<keyof ColumnMapping, { fieldValue: string | number; label: string }[]> = {
     timeColumn: columns,
-    timeUnit: TIME_UNITS.map((unit) => ({ answer: unit, label: unit })),
-    positionColumn: columns.filter(({ answer }) => answer !== mapping.timeColumn),
-    positionUnit: POSITION_UNITS.map((unit) => ({ answer: unit, label: unit })),
+    timeUnit: TIME_UNITS.map((unit) => ({ fieldValue: unit, label: unit })),
+    positionColumn: columns.filter(({ fieldValue }) => fieldValue !== mapping.timeColumn),
+    positionUnit: POSITION_UNITS.map((unit) => ({ fieldValue: unit, label: unit })),
   };
-  const openFields = FIELDS.filter((field) => mapping[field] === null);
+  const unsetFields = FIELDS.filter((field) => mapping[field] === null);
   return (
     <>
       <ListGroup>
@@ -48,22 +48,22 @@ export function MappingFields({
             value={String(mapping[field] ?? '')}
             options={[
               ...(mapping[field] === null ? [{ value: '', label: t('import.unanswered') }] : []),
-              ...choices[field].map(({ answer, label }) => ({ value: String(answer), label })),
+              ...choices[field].map(({ fieldValue, label }) => ({ value: String(fieldValue), label })),
             ]}
             onChange={(value) =>
-              addAnswers({
-                ...DEPENDENT_ANSWERS[field],
-                [field]: choices[field].find(({ answer }) => String(answer) === value)?.answer,
+              addOverrides({
+                ...DEPENDENT_OVERRIDES[field],
+                [field]: choices[field].find(({ fieldValue }) => String(fieldValue) === value)?.fieldValue,
               })
             }
           />
         ))}
       </ListGroup>
-      {openFields.length > 0 && (
+      {unsetFields.length > 0 && (
         <Banner
           title={t('import.askTitle')}
           message={t('import.ask', {
-            fields: openFields.map((field) => t(`import.${field}`).toLowerCase()).join(', '),
+            fields: unsetFields.map((field) => t(`import.${field}`).toLowerCase()).join(t('listSeparator')),
           })}
         />
       )}

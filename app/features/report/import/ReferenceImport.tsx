@@ -10,13 +10,13 @@ import { navigateBack } from '@/app/components/ScreenHeader';
 import { useReportFormat } from '@/app/i18n/useReportFormat';
 import { useAction } from '@/app/store/useAction';
 import type { Run } from '@/types/run';
-import { completeReference, type StatedReference } from '@/utils/analysis/references';
+import { completeReference, type PartialReference } from '@/utils/analysis/references';
 import type { Table } from '@/utils/formats/readTable';
 import { liquidSchema } from '@/utils/physics/conditionsSchema';
 
 import { ImportLayout, type ImportSource } from './ImportLayout';
 import { importReference } from './importThunks';
-import { describeTableBlocker, TableReview } from './TableReview';
+import { describeDisabledReason, TableReview } from './TableReview';
 import { useTableTrack } from './useTableTrack';
 
 const statedViscositySchema = liquidSchema.pick({ viscosityPaS: true });
@@ -25,18 +25,18 @@ interface ReferenceImportProps extends PropsWithChildren {
   source: ImportSource;
   run: Run;
   /** Null until the file gives a trajectory. */
-  stated: StatedReference | null;
+  partialReference: PartialReference | null;
   fileDetail?: string;
-  blocker?: string;
+  disabledReason?: string;
 }
 
 /** Shows the values that a file gives as a reference for `run`, and attaches them. */
 export function ReferenceImport({
   source,
   run,
-  stated,
+  partialReference,
   fileDetail,
-  blocker,
+  disabledReason,
   children,
 }: ReferenceImportProps): ReactElement {
   const { t, format } = useReportFormat();
@@ -49,8 +49,13 @@ export function ReferenceImport({
   });
   const enteredPaS = statedViscositySchema.safeParse(useWatch({ control })).data?.viscosityPaS;
   const reference = useMemo(
-    () => stated && completeReference({ ...stated, viscosityPaS: enteredPaS ?? stated.viscosityPaS }, run),
-    [stated, enteredPaS, run],
+    () =>
+      partialReference &&
+      completeReference(
+        { ...partialReference, viscosityPaS: enteredPaS ?? partialReference.viscosityPaS },
+        run,
+      ),
+    [partialReference, enteredPaS, run],
   );
 
   async function saveReference(): Promise<void> {
@@ -62,7 +67,7 @@ export function ReferenceImport({
       source={source}
       fileDetail={fileDetail}
       saveLabel={t('import.saveReference')}
-      blocker={blocker ?? (reference ? undefined : t('import.noSteadyFall'))}
+      disabledReason={disabledReason ?? (reference ? undefined : t('import.noSteadyFall'))}
       isSaving={isPending}
       onSave={handleSubmit(saveReference)}
     >
@@ -76,7 +81,7 @@ export function ReferenceImport({
               { label: t('reference.rows.reynolds'), value: format.significant(reference.reynolds, 3) },
             ]}
           />
-          {stated?.viscosityPaS === undefined && (
+          {partialReference?.viscosityPaS === undefined && (
             <FormNumberField
               control={control}
               name="viscosityPaS"
@@ -104,7 +109,7 @@ export function TableReferenceImport({
   const reportFormat = useReportFormat();
   const tableTrack = useTableTrack(table);
   const { outcome } = tableTrack;
-  const stated =
+  const partialReference =
     outcome.status === 'extracted' && outcome.fit
       ? { vTerminal: outcome.fit.vTerminal, trajectory: outcome.track.points }
       : null;
@@ -112,9 +117,9 @@ export function TableReferenceImport({
     <ReferenceImport
       source={source}
       run={run}
-      stated={stated}
+      partialReference={partialReference}
       fileDetail={reportFormat.t('import.rowCount', { count: table.rows.length })}
-      blocker={describeTableBlocker(reportFormat, outcome)}
+      disabledReason={describeDisabledReason(reportFormat, outcome)}
     >
       <TableReview table={table} {...tableTrack} />
     </ReferenceImport>

@@ -17,7 +17,7 @@ import { conditionsSchema } from '@/utils/physics/conditionsSchema';
 import { FileImport, ImportFailure } from './FileImport';
 import { ImportLayout, type ImportSource } from './ImportLayout';
 import { importTableRun } from './importThunks';
-import { describeTableBlocker, TableReview } from './TableReview';
+import { describeDisabledReason, TableReview } from './TableReview';
 import { useTableTrack } from './useTableTrack';
 
 interface TableRunImportProps {
@@ -50,7 +50,9 @@ function TableRunImport({ source, table, form, onSaved }: TableRunImportProps): 
       source={source}
       fileDetail={t('import.rowCount', { count: table.rows.length })}
       saveLabel={t('import.saveRun')}
-      blocker={describeTableBlocker(reportFormat, outcome) ?? (setup ? undefined : t('import.checkSetup'))}
+      disabledReason={
+        describeDisabledReason(reportFormat, outcome) ?? (setup ? undefined : t('import.checkSetup'))
+      }
       summary={setup && `${format.runTitle(setup)} · ${format.ball(setup.params)}`}
       isSaving={isPending}
       onSave={form.handleSubmit(saveRun)}

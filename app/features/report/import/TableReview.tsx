@@ -18,17 +18,17 @@ import type { TableTrackState, TrackOutcome } from './useTableTrack';
 const NO_EVENTS: KeyEvent[] = [];
 
 /** Why the table cannot be saved yet; undefined when it has a track. */
-export function describeTableBlocker({ t }: ReportFormat, { status }: TrackOutcome): string | undefined {
+export function describeDisabledReason({ t }: ReportFormat, { status }: TrackOutcome): string | undefined {
   if (status === 'extracted') return undefined;
   return t(status === 'incomplete' ? 'import.incomplete' : 'import.hasProblem');
 }
 
 function TrackSummary({ track, fit }: { track: TableTrack; fit: TerminalFit | null }): ReactElement {
   const { t, format } = useReportFormat();
-  const { points, usedRowCount, unseenRowCount, repeatedRowCount } = track;
+  const { points, usedRowCount, missingRowCount, repeatedRowCount } = track;
   const counts = [
     { label: t('import.usedRows'), count: usedRowCount },
-    { label: t('import.unseenRows'), count: unseenRowCount },
+    { label: t('import.missingRows'), count: missingRowCount },
     { label: t('import.repeatedRows'), count: repeatedRowCount },
     { label: t('import.thinned'), count: points.length < usedRowCount ? points.length : 0 },
   ];
@@ -62,13 +62,13 @@ export function TableReview({
   table,
   mapping,
   outcome,
-  addAnswers,
+  addOverrides,
 }: { table: Table } & TableTrackState): ReactElement {
   const reportFormat = useReportFormat();
   return (
     <>
       <TablePreview table={table} chosenColumns={[mapping.timeColumn, mapping.positionColumn]} />
-      <MappingFields table={table} mapping={mapping} addAnswers={addAnswers} />
+      <MappingFields table={table} mapping={mapping} addOverrides={addOverrides} />
       {outcome.status === 'failed' && (
         <Banner tone="danger" message={describeImportError(reportFormat, outcome.error)} />
       )}

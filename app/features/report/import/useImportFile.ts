@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from '@/app/services/ServicesProvider';
 import type { PickedFile } from '@/types/services';
 import { checkImportSize } from '@/utils/formats/importError';
-import { isJsonText, type JsonFile, readJsonFile } from '@/utils/formats/jsonFiles';
+import { isJsonFile, type JsonFile, readJsonFile } from '@/utils/formats/jsonFiles';
 import { readTableInSteps, type Table } from '@/utils/formats/readTable';
 
 export type FileContent = JsonFile | { kind: 'table'; table: Table };
@@ -17,7 +17,7 @@ export type ImportState =
 interface ImportFile {
   state: ImportState;
   pickFile(): Promise<void>;
-  cancel(): void;
+  cancelReading(): void;
 }
 
 function yieldToRenderer(): Promise<void> {
@@ -32,7 +32,7 @@ async function readContent(
 ): Promise<FileContent | null> {
   checkImportSize(file.sizeBytes);
   const text = await file.readText();
-  if (isJsonText(text)) return readJsonFile(text);
+  if (isJsonFile(file.name, text)) return readJsonFile(text);
   const steps = readTableInSteps(text);
   while (!signal.aborted) {
     const step = steps.next();
@@ -74,7 +74,7 @@ export function useImportFile(): ImportFile {
         setState({ status: 'failed', fileName: null, error });
       }
     },
-    cancel: () => {
+    cancelReading: () => {
       controller.current?.abort();
       setState({ status: 'idle' });
     },

@@ -20,7 +20,7 @@ export type TrackOutcome =
 export interface TableTrackState {
   mapping: PartialMapping;
   outcome: TrackOutcome;
-  addAnswers(answers: Partial<ColumnMapping>): void;
+  addOverrides(overrides: Partial<ColumnMapping>): void;
 }
 
 function extractOutcome(table: Table, mapping: PartialMapping): TrackOutcome {
@@ -34,15 +34,15 @@ function extractOutcome(table: Table, mapping: PartialMapping): TrackOutcome {
   }
 }
 
-/** The track of `table` under its header and the user's answers so far. */
+/** The track of `table` under its header and the user's overrides so far. */
 export function useTableTrack(table: Table): TableTrackState {
-  const [answers, setAnswers] = useState<Partial<ColumnMapping>>({});
+  const [overrides, setOverrides] = useState<Partial<ColumnMapping>>({});
   const resolved = useMemo(() => {
-    const mapping = resolveMapping(table, answers);
+    const mapping = resolveMapping(table, overrides);
     return { mapping, outcome: extractOutcome(table, mapping) };
-  }, [table, answers]);
+  }, [table, overrides]);
   return {
     ...resolved,
-    addAnswers: (newAnswers) => setAnswers((previous) => ({ ...previous, ...newAnswers })),
+    addOverrides: (newOverrides) => setOverrides((previous) => ({ ...previous, ...newOverrides })),
   };
 }

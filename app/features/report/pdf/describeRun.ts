@@ -1,10 +1,8 @@
+import { getTrackChartPoints } from '@/app/components/charts/trackChartPoints';
 import type { ReportFormat } from '@/app/i18n/useReportFormat';
-import type { ChartPoint } from '@/types/chart';
 import type { LibraryRun } from '@/types/library';
 import type { ChartModel, LabelledValue } from '@/types/report';
 import type { Run, TrackPoint } from '@/types/run';
-import { MIN_CONFIDENCE } from '@/utils/analysis/samples';
-import { calculateVelocitySeries } from '@/utils/analysis/velocitySeries';
 import { getLiquidDensity } from '@/utils/physics/liquids';
 
 export function describeAcceptance({ t }: ReportFormat, { state, roomId }: Run): string {
@@ -40,7 +38,7 @@ export function describeRecord(reportFormat: ReportFormat, run: LibraryRun): Lab
     { label: t('pdf.recordedBy'), value: serverDetails?.ownerName ?? '' },
     {
       label: t('pdf.coAuthors'),
-      value: serverDetails?.coAuthors.map(({ displayName }) => displayName).join(', ') ?? '',
+      value: serverDetails?.coAuthors.map(({ displayName }) => displayName).join(t('listSeparator')) ?? '',
     },
     { label: t('pdf.room'), value: serverDetails?.roomName ?? '' },
     { label: t('pdf.method'), value: t(`pdf.sources.${run.source}`) },
@@ -57,25 +55,18 @@ export function describeTrackCharts(
   points: TrackPoint[],
   originMs: number,
 ): ChartModel[] {
-  const { length, speed } = format.scales;
-  const toSeconds = (tMs: number): number => (tMs - originMs) / 1000;
-  const heights = points
-    .filter(({ confidence }) => confidence >= MIN_CONFIDENCE)
-    .map(({ tMs, z }) => ({ x: toSeconds(tMs), y: z * length.factor }));
-  const velocities = calculateVelocitySeries(points, run.events).map(({ tMs, velocity }) => ({
-    x: toSeconds(tMs),
-    y: velocity * speed.factor,
-  }));
-  const createChart = (title: string, data: ChartPoint[]): ChartModel => ({
-    title,
-    summary: title,
-    xLabel: t('common:quantities.time'),
-    xUnit: 's',
-    includesZero: true,
-    series: [{ id: 'measured', kind: run.manualTiming ? 'markers' : 'dots', color: 'primary', data }],
+  const scales = { height: format.scales.length, velocity: format.scales.speed };
+  return (['height', 'velocity'] as const).map((quantity) => {
+    const { unit, factor } = scales[quantity];
+    const title = `${t(`common:quantities.${quantity}`)} (${unit})`;
+    const data = getTrackChartPoints(quantity, { points, events: run.events }, { originMs, factor });
+    return {
+      title,
+      summary: title,
+      xLabel: t('common:quantities.time'),
+      xUnit: 's',
+      includesZero: true,
+      series: [{ id: 'measured', kind: run.manualTiming ? 'markers' : 'dots', color: 'primary', data }],
+    };
   });
-  return [
-    createChart(`${t('common:quantities.height')} (${length.unit})`, heights),
-    createChart(`${t('common:quantities.velocity')} (${speed.unit})`, velocities),
-  ];
 }

@@ -39,14 +39,14 @@ function renderSeries(series: ChartSeries, layout: ChartLayout): Markup {
   </g>`;
 }
 
-function renderAxes(format: Format, { xScale, yScale, xTicks, yTicks }: ChartLayout): Markup {
+function renderAxes(format: Format, { xScale, yScale, xTicks, yTicks, yDecimalCount }: ChartLayout): Markup {
   const [left, right] = xScale.range();
   const [bottom] = yScale.range();
   const gridLines = yTicks.map((tick) => `M${left} ${yScale(tick)}H${right}`);
   const tickMarks = xTicks.map((tick) => `M${xScale(tick)} ${bottom}v4`);
   return html`<path d="${[...gridLines, ...tickMarks].join('')}" stroke="${PRINT_COLORS.border}" />
     <g fill="${PRINT_COLORS.textMuted}">
-      ${yTicks.map((tick) => html`<text x="${left - 6}" y="${yScale(tick) + 3}" text-anchor="end">${format.trimmed(tick)}</text>`)}
+      ${yTicks.map((tick) => html`<text x="${left - 6}" y="${yScale(tick) + 3}" text-anchor="end">${format.number(tick, yDecimalCount)}</text>`)}
       ${xTicks.map((tick) => html`<text x="${xScale(tick)}" y="${bottom + 16}" text-anchor="middle">${format.trimmed(tick)}</text>`)}
     </g>`;
 }

@@ -11,7 +11,8 @@ import { getRunTimeline } from '@/utils/analysis/runTimeline';
 import { html, type Markup } from '@/utils/formats/html';
 import type { RunRecord } from '@/utils/formats/jsonFiles';
 
-import { describeBudget, describeTableCheck } from '../working/describeBudget';
+import { describeBudget } from '../working/describeBudget';
+import { describeTableCheck } from '../working/describeTableCheck';
 import { describeRunHeadline, describeWorking } from '../working/describeWorking';
 import { describeRecord, describeSetup, describeTrackCharts } from './describeRun';
 import {

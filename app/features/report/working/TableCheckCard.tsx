@@ -7,7 +7,7 @@ import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { useReportFormat } from '@/app/i18n/useReportFormat';
 
-import type { TableCheckModel } from './describeBudget';
+import type { TableCheckModel } from './describeTableCheck';
 
 export function TableCheckCard({ isConsistent, verdict, values }: TableCheckModel): ReactElement {
   const { t } = useReportFormat();

@@ -29,7 +29,8 @@ import { applyInstrumentUncertainties } from '@/utils/analysis/runUpdates';
 
 import { AnalysedRunLoader, type LoadedAnalysedRun } from '../AnalysedRunLoader';
 import { ExportButton } from '../export/ExportButton';
-import { describeBudget, describeTableCheck } from './describeBudget';
+import { describeBudget } from './describeBudget';
+import { describeTableCheck } from './describeTableCheck';
 import { describeRunHeadline, describeWorking } from './describeWorking';
 import { InstrumentFields, InstrumentValues } from './InstrumentFields';
 import { TableCheckCard } from './TableCheckCard';

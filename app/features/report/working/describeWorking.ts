@@ -3,7 +3,7 @@ import type { Format } from '@/app/i18n/useFormat';
 import type { ReportFormat } from '@/app/i18n/useReportFormat';
 import type { HeadlineModel } from '@/types/report';
 import type { AnalysedRun } from '@/types/series';
-import { getLeadingViscosity, getViscosityResult } from '@/utils/analysis/leadingResult';
+import { getLeadingViscosity, getOtherResultKind, getViscosityResult } from '@/utils/analysis/leadingResult';
 import { getLiquidDensity } from '@/utils/physics/liquids';
 import {
   calculateReynolds,
@@ -11,6 +11,7 @@ import {
   GRAVITY_M_S2,
   LADENBURG_COEFFICIENT,
 } from '@/utils/physics/stokes';
+import { getDecimalCount } from '@/utils/units/numberFormat';
 
 /** One calculation: `symbol` = `formula` = `substitution` = `result`. */
 export interface WorkingStep {
@@ -30,13 +31,13 @@ function preventLineBreaks(text: string): string {
 
 function formatReynolds(format: Format, reynolds: number, halfWidth: number | undefined): string {
   if (!halfWidth) return format.significant(reynolds, 3);
-  const decimalCount = 1 - Math.floor(Math.log10(halfWidth));
+  const decimalCount = getDecimalCount(halfWidth, 2);
   return `${format.number(reynolds, decimalCount)} ± ${format.number(halfWidth, decimalCount)}`;
 }
 
 export function describeRunHeadline({ t, format }: ReportFormat, run: AnalysedRun): HeadlineModel {
   const { kind, viscosityPaS, halfWidthPaS } = getLeadingViscosity(run);
-  const otherKind = kind === 'ladenburg' ? 'dragCorrected' : 'ladenburg';
+  const otherKind = getOtherResultKind(kind);
   const other = getViscosityResult(run.analysis, otherKind);
   const { vTerminal, reynolds, uncertainty } = run.analysis;
   return {
@@ -65,13 +66,13 @@ export function describeWorking(
   originMs: number,
 ): WorkingStep[] {
   const { params, liquid, analysis } = run;
-  const round = (value: number): string => format.significant(value, DIGIT_COUNT);
+  const formatOperand = (value: number): string => format.significant(value, DIGIT_COUNT);
   const formatTime = (tMs: number): string => format.number((tMs - originMs) / 1000, 2);
   const diameter = format.trimmed(params.ballDiameterMm / 1000);
   const liquidDensity = format.trimmed(getLiquidDensity(liquid, params.tempC), 1);
   const numerator = `(${format.trimmed(params.ballDensityKgM3, 1)} − ${liquidDensity}) × ${format.trimmed(GRAVITY_M_S2)} × ${diameter}²`;
-  const velocity = round(analysis.vTerminal);
-  const correctedVelocity = round(analysis.vTerminal * analysis.wallCorrection);
+  const velocity = formatOperand(analysis.vTerminal);
+  const correctedVelocity = formatOperand(analysis.vTerminal * analysis.wallCorrection);
   const coefficient = format.trimmed(LADENBURG_COEFFICIENT);
   const window = {
     count: analysis.pointCount,
@@ -92,13 +93,13 @@ export function describeWorking(
       symbol: 'k',
       formula: `1 + ${coefficient} d / D`,
       substitution: `1 + ${coefficient} × ${diameter} / ${format.trimmed(params.cylinderInnerDiameterMm / 1000)}`,
-      result: round(analysis.wallCorrection),
+      result: formatOperand(analysis.wallCorrection),
     },
     {
       title: t('working.steps.correctedSpeed'),
       symbol: 'v∞',
       formula: 'v k',
-      substitution: `${velocity} × ${round(analysis.wallCorrection)}`,
+      substitution: `${velocity} × ${formatOperand(analysis.wallCorrection)}`,
       result: `${correctedVelocity} m/s`,
     },
     {
@@ -106,13 +107,13 @@ export function describeWorking(
       symbol: 'η',
       formula: '(ρs − ρf) g d² / (18 v∞)',
       substitution: `${numerator} / ${preventLineBreaks(`(18 × ${correctedVelocity})`)}`,
-      result: `${round(analysis.viscosityPaS)} Pa·s`,
+      result: `${formatOperand(analysis.viscosityPaS)} Pa·s`,
     },
     {
       title: t('working.steps.reynolds'),
       symbol: 'Re',
       formula: 'ρf v d / η',
-      substitution: `${liquidDensity} × ${velocity} × ${diameter} / ${round(analysis.viscosityPaS)}`,
+      substitution: `${liquidDensity} × ${velocity} × ${diameter} / ${formatOperand(analysis.viscosityPaS)}`,
       result: format.significant(analysis.reynolds, 3),
     },
   ];
@@ -130,14 +131,14 @@ export function describeWorking(
       symbol: 'K',
       formula: 'K(d / D; ρf v d / η′)',
       substitution: `K(${format.significant(getDiameterRatio(params), 3)}; ${correctedReynolds})`,
-      result: round(dragFactor),
+      result: formatOperand(dragFactor),
     },
     {
       title: t('working.steps.dragCorrected'),
       symbol: 'η′',
       formula: '(ρs − ρf) g d² / (18 v K)',
-      substitution: `${numerator} / ${preventLineBreaks(`(18 × ${velocity} × ${round(dragFactor)})`)}`,
-      result: `${round(dragCorrectedViscosityPaS)} Pa·s`,
+      substitution: `${numerator} / ${preventLineBreaks(`(18 × ${velocity} × ${formatOperand(dragFactor)})`)}`,
+      result: `${formatOperand(dragCorrectedViscosityPaS)} Pa·s`,
     },
   ];
 }

@@ -17,6 +17,7 @@ import { SliderField } from '@/app/components/SliderField';
 import { Text } from '@/app/components/Text';
 import { useDiscardGuard } from '@/app/components/useDiscardGuard';
 import { useFormat } from '@/app/i18n/useFormat';
+import { useAction } from '@/app/store/useAction';
 import type { Tube } from '@/types/geometry';
 import type { ManualTiming } from '@/types/run';
 import { applyManualTiming } from '@/utils/analysis/runUpdates';
@@ -25,7 +26,6 @@ import { projectThroughWall } from '@/utils/geometry/locate';
 import type { LoadedRun } from '../RunLoader';
 import { RunVideoLoader } from '../RunVideoLoader';
 import { saveRunUpdate } from '../saveRunUpdate';
-import { useAction } from '@/app/store/useAction';
 import { MarkVideo } from './MarkVideo';
 
 type MarkName = keyof ManualTiming;
@@ -74,7 +74,7 @@ export function ManualTimingForm({
     setTiming({ ...timing, [activeMark]: undefined });
   }
 
-  function timeMark(): void {
+  function recordMarkTime(): void {
     playback.pause();
     if (markPixel !== null) {
       setTiming({ ...timing, [activeMark]: { ...frame, pixel: markPixel, confidence: 1 } });
@@ -108,7 +108,7 @@ export function ManualTimingForm({
             variant={analysis ? 'secondary' : 'primary'}
             icon="locate"
             label={t('manual.setMark')}
-            onPress={timeMark}
+            onPress={recordMarkTime}
           />
           {analysis && (
             <Button

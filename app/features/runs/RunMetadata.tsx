@@ -13,8 +13,8 @@ import { getLiquidDensity } from '@/utils/physics/liquids';
 import type { LoadedRun } from './RunLoader';
 
 /** The conditions, authors and key events of a run. */
-export function RunFacts({ run, track }: LoadedRun): ReactElement {
-  const { t } = useTranslation(['runs', 'common']);
+export function RunMetadata({ run, track }: LoadedRun): ReactElement {
+  const { t } = useTranslation(['runs', 'common', 'report']);
   const format = useFormat();
   const { canEdit } = useRunPermissions(run);
   const { params, serverDetails } = run;
@@ -29,6 +29,8 @@ export function RunFacts({ run, track }: LoadedRun): ReactElement {
     <>
       <SectionHeader title={t('facts.setup')} action={canEdit ? editAction : undefined} />
       <ListGroup>
+        <ListRow title={t('common:quantities.liquid')} value={format.liquidName(run)} />
+        <ListRow title={t('common:quantities.temperature')} value={format.temperature(params.tempC)} />
         <ListRow
           title={t('common:quantities.liquidDensity')}
           value={format.density(getLiquidDensity(run.liquid, params.tempC))}
@@ -46,7 +48,7 @@ export function RunFacts({ run, track }: LoadedRun): ReactElement {
         <ListRow title={t('facts.recorded')} value={format.dateTime(run.startedAt)} />
         {serverDetails?.roomName && <ListRow title={t('facts.room')} value={serverDetails.roomName} />}
         {run.roomId !== null && authorNames && (
-          <ListRow title={t('facts.authors')} value={authorNames.join(', ')} />
+          <ListRow title={t('facts.authors')} value={authorNames.join(t('report:listSeparator'))} />
         )}
       </ListGroup>
       {run.events.length > 0 && (

@@ -17,7 +17,7 @@ function calculateMedianStep(readings: Reading[]): number {
 }
 
 /** Whether the track through `neighbours`, nearest first, passes near zero at `time`. */
-function reachesZero(neighbours: Reading[], time: number, trackStep: number): boolean {
+function extrapolatesToZero(neighbours: Reading[], time: number, trackStep: number): boolean {
   if (neighbours.length === 0) return true;
   const slopes = neighbours
     .slice(1)
@@ -33,27 +33,27 @@ function reachesZero(neighbours: Reading[], time: number, trackStep: number): bo
 }
 
 /** Drops the exact zeros that break the track's continuity: many trackers write 0 for "ball not seen". */
-export function removeUnseenZeros<Item extends Reading>(readings: Item[]): Item[] {
-  const seen = readings.filter((reading) => reading.position !== 0);
-  if (seen.length === readings.length) return readings;
-  const trackStep = calculateMedianStep(seen);
-  const kept: Item[] = [];
-  let seenCount = 0;
+export function removeSentinelZeros<Item extends Reading>(readings: Item[]): Item[] {
+  const nonZero = readings.filter((reading) => reading.position !== 0);
+  if (nonZero.length === readings.length) return readings;
+  const trackStep = calculateMedianStep(nonZero);
+  const retained: Item[] = [];
+  let nonZeroCount = 0;
   for (let start = 0, end = 0; start < readings.length; start = ++end) {
     if (readings[start].position !== 0) {
-      kept.push(readings[start]);
-      seenCount++;
+      retained.push(readings[start]);
+      nonZeroCount++;
       continue;
     }
     while (readings[end + 1]?.position === 0) end++;
-    const before = seen.slice(Math.max(0, seenCount - NEIGHBOUR_COUNT), seenCount).reverse();
-    const after = seen.slice(seenCount, seenCount + NEIGHBOUR_COUNT);
+    const before = nonZero.slice(Math.max(0, nonZeroCount - NEIGHBOUR_COUNT), nonZeroCount).reverse();
+    const after = nonZero.slice(nonZeroCount, nonZeroCount + NEIGHBOUR_COUNT);
     if (
-      reachesZero(before, readings[start].time, trackStep) &&
-      reachesZero(after, readings[end].time, trackStep)
+      extrapolatesToZero(before, readings[start].time, trackStep) &&
+      extrapolatesToZero(after, readings[end].time, trackStep)
     ) {
-      for (let index = start; index <= end; index++) kept.push(readings[index]);
+      for (let index = start; index <= end; index++) retained.push(readings[index]);
     }
   }
-  return kept;
+  return retained;
 }
