@@ -18,7 +18,12 @@ export interface RestoreInput {
 }
 
 export type RestoreReason =
-  'benchFeatureless' | 'benchDiffers' | 'matchAmbiguous' | 'cylinderMoved' | 'lightingChanged';
+  | 'benchFeatureless'
+  | 'benchDiffers'
+  | 'matchAmbiguous'
+  | 'cylinderNotFound'
+  | 'cylinderMoved'
+  | 'lightingChanged';
 
 export interface RestoreOutcome {
   result: 'exact' | 'needsReview';
@@ -28,7 +33,7 @@ export interface RestoreOutcome {
   placement: BasePlacement;
   /** Empty when `result` is exact. */
   reasons: RestoreReason[];
-  /** How far the cylinder stands from its saved position; null when the bench was not recognised. */
+  /** How far the cylinder stands from its saved position; null when the bench or the cylinder was not recognised. */
   cylinderShiftM: number | null;
   /** Brightness of the live bench divided by that of the saved one. */
   brightnessRatio: number;

@@ -2,7 +2,7 @@ import type { LumaImage } from '@/types/camera';
 import type { CameraView } from '@/types/geometry';
 import { getMedian } from '@/utils/geometry/scalar';
 
-import { sampleLuma } from './luma';
+import { findAxis } from './tubeSilhouette';
 import {
   createArcAngles,
   createWallProjector,
@@ -27,10 +27,6 @@ const FAR_ARC_PENALTY = 3;
 const RIM_PENALTY = 3;
 const MIN_HEADROOM_M = 0.015;
 const TYPICAL_REFRACTIVE_INDEX = 1.45;
-const LATERAL_STEP_M = 0.0004;
-const WALL_ROW_COUNT = 15;
-/** In steps: how far from its expected radius a silhouette may lie. */
-const WALL_RADIUS_TOLERANCE = 6;
 
 /** Positions in the frame of the view's pose. `lateralM` is the axis's offset to the camera's right. */
 export interface ColumnEnds {
@@ -52,48 +48,6 @@ export interface ColumnPrior {
 interface Edge {
   z: number;
   score: number;
-}
-
-/** The strength of vertical edges at each lateral step outwards across one silhouette; `side` is -1 or 1. */
-function sampleSilhouette(
-  luma: LumaImage,
-  view: CameraView,
-  prior: ColumnPrior,
-  side: number,
-  halfStepCount: number,
-): number[] {
-  const angleRad =
-    side * Math.acos(Math.min(1, prior.radiusM / Math.hypot(view.pose.position.x, view.pose.position.y)));
-  const [projectCentre, projectNext] = [0, side * LATERAL_STEP_M].map((lateralM) =>
-    createWallProjector(view, prior.radiusM, lateralM),
-  );
-  const rows = Array.from({ length: WALL_ROW_COUNT }, (_, rowIndex) => {
-    const z = prior.floorZ + ((rowIndex + 1) / (WALL_ROW_COUNT + 1)) * prior.heightM;
-    const centre = projectCentre(angleRad, z);
-    const next = projectNext(angleRad, z);
-    return Float32Array.from({ length: 2 * halfStepCount + 3 }, (_value, index) => {
-      const step = index - halfStepCount - 1;
-      return sampleLuma(luma, centre.x + (next.x - centre.x) * step, centre.y + (next.y - centre.y) * step);
-    });
-  });
-  return Array.from({ length: 2 * halfStepCount + 1 }, (_, index) =>
-    getMedian(rows.map((row) => Math.abs(row[index + 2] - row[index]))),
-  );
-}
-
-/** The lateral offset about which the two silhouettes mirror each other best. */
-function findAxis(luma: LumaImage, view: CameraView, prior: ColumnPrior): number {
-  const maxShift = Math.ceil((SEARCH_RANGE_SIGMAS * prior.lateralUncertaintyM) / LATERAL_STEP_M);
-  const centre = maxShift + WALL_RADIUS_TOLERANCE;
-  const [left, right] = [-1, 1].map((side) => sampleSilhouette(luma, view, prior, side, centre));
-  let best = { shift: 0, score: 0 };
-  for (let shift = -maxShift; shift <= maxShift; shift++) {
-    let score = 0;
-    for (let index = maxShift; index <= centre + WALL_RADIUS_TOLERANCE; index++)
-      score += left[index - shift] * right[index + shift];
-    if (score > best.score) best = { shift, score };
-  }
-  return best.shift * LATERAL_STEP_M;
 }
 
 /** A meniscus or a joint is a dark line, or a step where the two sides differ more than the line does. */
@@ -184,7 +138,7 @@ function penalizeRim(edges: Edge[]): Edge[] {
 /** The pair of arcs that best combines edge strength with `prior`; null when either end shows no edge. */
 export function findColumnEnds(luma: LumaImage, view: CameraView, prior: ColumnPrior): ColumnEnds | null {
   const { floorZ, heightM, floorUncertaintyM, heightUncertaintyM } = prior;
-  const lateralM = findAxis(luma, view, prior);
+  const lateralM = findAxis(luma, view, prior, SEARCH_RANGE_SIGMAS * prior.lateralUncertaintyM);
   const projectWall = createWallProjector(view, prior.radiusM, lateralM);
   const findEdges = (z: number, uncertaintyM: number): Edge[] =>
     penalizeFarArcs(findArcEdges(luma, projectWall, z, uncertaintyM), view, prior.radiusM);

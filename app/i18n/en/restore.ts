@@ -17,6 +17,7 @@ export const restore = {
     benchFeatureless: 'The bench is too plain to recognise. The printed base sheet solves this.',
     benchDiffers: 'The bench does not look like the saved picture.',
     matchAmbiguous: 'The bench pattern fits in more than one direction.',
+    cylinderNotFound: 'The cylinder’s outline was not found in both pictures. A plain backdrop helps.',
     cylinderMoved: 'The cylinder is not where it was.',
     lightingChanged: 'The lighting has changed, so we can’t be sure the cylinder is where it was.',
   },

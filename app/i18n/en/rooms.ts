@@ -182,6 +182,7 @@ export const rooms = {
       benchFeatureless: 'The bench has too little pattern.',
       benchDiffers: 'The bench looks different.',
       matchAmbiguous: 'The bench matches in several ways.',
+      cylinderNotFound: 'The cylinder was not found.',
       cylinderMoved: 'The cylinder seems to have moved.',
       lightingChanged: 'The lighting has changed.',
     },

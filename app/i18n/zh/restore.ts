@@ -19,6 +19,7 @@ export const restore: typeof english = {
     benchFeatureless: '台面过于单一，无法识别。使用打印的底座图案纸即可解决。',
     benchDiffers: '台面与已保存的图像不一致。',
     matchAmbiguous: '台面图案在多个方向上都能匹配。',
+    cylinderNotFound: '未能在两张图中都找到量筒的轮廓。使用纯色背景会有帮助。',
     cylinderMoved: '量筒不在原来的位置。',
     lightingChanged: '光照已改变，无法确定量筒是否仍在原位。',
   },

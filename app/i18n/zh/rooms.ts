@@ -173,6 +173,7 @@ export const rooms: typeof english = {
       benchFeatureless: '台面纹理太少。',
       benchDiffers: '台面看起来不同。',
       matchAmbiguous: '台面有多种匹配方式。',
+      cylinderNotFound: '未找到量筒。',
       cylinderMoved: '量筒似乎已移动。',
       lightingChanged: '光线已改变。',
     },

@@ -21,6 +21,7 @@ const CONDITIONS = {
     liquidHeightMm: 250,
   },
 };
+const TUBE = { axis: { x: 0, y: 0 }, isFloorVisible: true };
 const LIVE_PLACEMENT = { centre: { x: 0.3, y: -0.2, z: 0.1 }, directionUnit: { x: 0.6, y: 0, z: -0.8 } };
 
 /** Irregular grain: a sum of plane waves with wavelengths from 10 to 50 mm. */
@@ -49,17 +50,17 @@ function createSheet(seed) {
       : (discs.findLast((disc) => (x - disc.x) ** 2 + (y - disc.y) ** 2 < disc.radius ** 2)?.luma ?? 225);
 }
 
-/** Whether `ray` meets the near wall of the liquid column, whose axis is at y = `tubeYM`. */
-function hitsColumn({ origin, direction }, tubeYM) {
-  const [x, y] = [origin.x, origin.y - tubeYM];
+/** Whether `ray` meets the near wall of the liquid column, whose axis passes through `axis`. */
+function intersectsColumn({ origin, direction }, axis, minZ) {
+  const [x, y] = [origin.x - axis.x, origin.y - axis.y];
   const a = direction.x ** 2 + direction.y ** 2;
   const b = x * direction.x + y * direction.y;
   const z = origin.z + (direction.z * (-b - Math.sqrt(b * b - a * (x * x + y * y - 0.022 ** 2)))) / a;
-  return z > 0.01 && z < 0.26;
+  return z > minZ && z < 0.26;
 }
 
 /** The bench from 0.4 m away at `azimuthRad`; the pose maps camera to the saved anchor. */
-function renderBench(getLuma, azimuthRad, tubeYM = 0) {
+function renderBench(getLuma, azimuthRad, { axis, isFloorVisible }) {
   const orientation = multiplyQuaternions(
     createRotation(UP, azimuthRad + Math.PI / 2),
     createRotation({ x: 1, y: 0, z: 0 }, 1.2),
@@ -68,9 +69,10 @@ function renderBench(getLuma, azimuthRad, tubeYM = 0) {
   const view = { pose: { position, orientation }, intrinsics: INTRINSICS };
   const pixels = Uint8Array.from({ length: SIZE.width * SIZE.height }, (_, index) => {
     const ray = unprojectPixel(view, { x: index % SIZE.width, y: Math.floor(index / SIZE.width) });
-    if (hitsColumn(ray, tubeYM)) return 20;
+    if (intersectsColumn(ray, axis, isFloorVisible ? 0.01 : 0.04)) return 20;
     const footPoint = intersectPlane(ray, { x: 0, y: 0, z: 0.01 }, UP);
-    if (footPoint && Math.hypot(footPoint.x, footPoint.y - tubeYM) < 0.04) return 90;
+    if (isFloorVisible && footPoint && Math.hypot(footPoint.x - axis.x, footPoint.y - axis.y) < 0.04)
+      return 90;
     const point = intersectPlane(ray, { x: 0, y: 0, z: 0 }, UP);
     return point ? getLuma(point.x, point.y) : 128;
   });
@@ -84,15 +86,16 @@ function restoreBench({
   saved = createGrain(1),
   live = saved,
   tapErrorM = 0.002,
-  tubeYM = 0,
+  tube = TUBE,
+  liveAxis = tube.axis,
   onProgress = undefined,
 }) {
-  const { luma, view } = renderBench(live, 0.9, tubeYM);
+  const { luma, view } = renderBench(live, 0.9, { ...tube, axis: liveAxis });
   const pose = composePoses(createAnchorPose(LIVE_PLACEMENT), view.pose);
   const tappedCentre = { ...LIVE_PLACEMENT.centre, x: LIVE_PLACEMENT.centre.x + tapErrorM };
   return restoreCalibration(
     {
-      reference: renderBench(saved, 0.2),
+      reference: renderBench(saved, 0.2, tube),
       live: { luma, view: { ...view, pose }, tappedCentre },
       conditions: CONDITIONS,
     },
@@ -125,24 +128,39 @@ test('a plain bench with the printed sheet restores exactly', async () => {
 });
 
 test('a tiled bench, which matches at several headings, needs review', async () => {
-  const tiles = (x, y) => 128 + 30 * (Math.cos(150 * x) + Math.cos(150 * y));
-  expect((await restoreBench({ saved: tiles })).reasons).toContain('matchAmbiguous');
+  const getTileLuma = (x, y) => 128 + 30 * (Math.cos(150 * x) + Math.cos(150 * y));
+  expect((await restoreBench({ saved: getTileLuma })).reasons).toContain('matchAmbiguous');
 });
 
-test('a cylinder that stands 15 mm from its saved position needs review although the old position is tapped', async () => {
-  expect((await restoreBench({ tubeYM: 0.015 })).reasons).toEqual(['cylinderMoved']);
+test.each([
+  ['15 mm across the view', { x: -0.012, y: 0.009 }],
+  ['15 mm along the view', { x: 0.009, y: 0.012 }],
+  ['40 mm across the view', { x: 0.031, y: -0.025 }],
+])(
+  'a cylinder that has moved %s needs review although its old position is tapped',
+  async (_name, liveAxis) => {
+    expect((await restoreBench({ liveAxis })).reasons).toContain('cylinderMoved');
+  },
+);
+
+test('a bench without its cylinder needs review', async () => {
+  expect((await restoreBench({ liveAxis: { x: 5, y: 5 } })).reasons).toEqual(['cylinderNotFound']);
+});
+
+test('a tube whose floor merges with the bench pattern restores exactly', async () => {
+  expect((await restoreBench({ tube: { ...TUBE, isFloorVisible: false } })).result).toBe('exact');
 });
 
 test('a darker bench needs review, with a confidence below that of an exact restore', async () => {
-  const grain = createGrain(1);
-  const { reasons, confidence } = await restoreBench({ live: (x, y) => 0.6 * grain(x, y) });
+  const getGrainLuma = createGrain(1);
+  const { reasons, confidence } = await restoreBench({ live: (x, y) => 0.6 * getGrainLuma(x, y) });
   expect(reasons).toEqual(['lightingChanged']);
   expect(confidence).toBeLessThan(MIN_EXACT_CONFIDENCE);
 });
 
 test('a new shadow needs review although the mean brightness is unchanged', async () => {
-  const grain = createGrain(1);
-  expect((await restoreBench({ live: (x, y) => Math.exp(1.5 * y) * grain(x, y) })).reasons).toEqual([
+  const getGrainLuma = createGrain(1);
+  expect((await restoreBench({ live: (x, y) => Math.exp(1.5 * y) * getGrainLuma(x, y) })).reasons).toEqual([
     'lightingChanged',
   ]);
 });

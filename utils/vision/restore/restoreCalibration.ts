@@ -19,7 +19,7 @@ const MIN_CORRELATION = 0.55;
 const MIN_OVERLAP_M2 = 0.012;
 const MIN_TEXTURED_AREA_M2 = 0.0065;
 const MAX_AMBIGUITY = 0.7;
-/** An unmoved cylinder measures up to 6 mm, mostly along the line of sight. */
+/** On renders, an unmoved cylinder measures up to 7 mm. */
 const MAX_CYLINDER_SHIFT_M = 0.009;
 const MAX_LIGHTING_LEVEL = Math.log(1.25);
 const MAX_LIGHTING_SPREAD = 0.18;
@@ -42,14 +42,17 @@ function checkBench({ match, ambiguity, texturedAreaM2 }: Alignment): Check[] {
   ];
 }
 
-function checkScene(cylinderShiftM: number | null, { level, spread }: LightingChange): Check[] {
-  return [
-    { reason: 'cylinderMoved', deviation: (cylinderShiftM ?? 0) / MAX_CYLINDER_SHIFT_M },
-    {
-      reason: 'lightingChanged',
-      deviation: Math.max(Math.abs(level) / MAX_LIGHTING_LEVEL, spread / MAX_LIGHTING_SPREAD),
-    },
-  ];
+function checkCylinder(shiftM: number | null): Check {
+  return shiftM === null
+    ? { reason: 'cylinderNotFound', deviation: Infinity }
+    : { reason: 'cylinderMoved', deviation: shiftM / MAX_CYLINDER_SHIFT_M };
+}
+
+function checkLighting({ level, spread }: LightingChange): Check {
+  return {
+    reason: 'lightingChanged',
+    deviation: Math.max(Math.abs(level) / MAX_LIGHTING_LEVEL, spread / MAX_LIGHTING_SPREAD),
+  };
 }
 
 /**
@@ -84,7 +87,7 @@ export async function restoreCalibration(
     ? null
     : measureCylinderShift(reference, liveView, transform, conditions);
   const lighting = measureLightingChange(savedMap, liveMap, transform);
-  const sceneChecks = checkScene(cylinderShiftM, lighting);
+  const sceneChecks = [...(benchFailure ? [] : [checkCylinder(cylinderShiftM)]), checkLighting(lighting)];
   const failures = [
     ...(benchFailure ? [benchFailure] : []),
     ...sceneChecks.filter(({ deviation }) => deviation > 1),
