@@ -19,8 +19,8 @@ const MIN_WALL_STRENGTH = 2;
 const MIN_WALL_PROMINENCE = 2.5;
 /** In steps: the centroid of an edge is taken over this distance to either side of its peak. */
 const CENTROID_RADIUS = 3;
-/** In steps: no comparable edge may lie this near outside a wall. */
-const OUTER_CLEARANCE = 25;
+/** In steps: no stronger edge may lie this near outside a wall. */
+const OUTER_CLEARANCE = 40;
 
 /** A vertical cylinder about the origin of the frame of the view's pose. */
 interface Column {
@@ -85,12 +85,12 @@ export function findAxis(luma: LumaImage, view: CameraView, column: Column, maxO
 
 /**
  * The sub-step position of the edge that peaks at `peakIndex`. Null when it is too weak to be a wall, or when a
- * comparable edge just outside it shows it to be a reflection within a wider tube.
+ * stronger edge just outside it shows it to be a mark or a reflection on a wider tube.
  */
 function locateWall(strengths: number[], peakIndex: number): number | null {
   const peak = strengths[peakIndex];
-  const outerStrengths = strengths.slice(peakIndex + 2 * CENTROID_RADIUS, peakIndex + OUTER_CLEARANCE);
-  if (outerStrengths.some((strength) => strength > peak / 2)) return null;
+  const outerStrengths = strengths.slice(peakIndex + CENTROID_RADIUS, peakIndex + OUTER_CLEARANCE);
+  if (outerStrengths.some((strength) => strength > peak)) return null;
   if (peak < Math.max(MIN_WALL_STRENGTH, MIN_WALL_PROMINENCE * getMedian(strengths))) return null;
   const indexes = range(peakIndex - CENTROID_RADIUS, peakIndex + CENTROID_RADIUS + 1);
   const getWeight = (index: number): number => Math.max(0, (strengths[index] ?? 0) - peak / 2);

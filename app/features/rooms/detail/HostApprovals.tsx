@@ -14,7 +14,12 @@ import { ApprovalCard } from './ApprovalCard';
 
 const { approveAnchorProposal, discardAnchorProposal, confirmRestore } = roomsApi.endpoints;
 
-const RESTORE_REASONS: RestoreReason[] = [...BENCH_REASONS, 'cylinderMoved', 'lightingChanged'];
+const RESTORE_REASONS: RestoreReason[] = [
+  ...BENCH_REASONS,
+  'cylinderNotFound',
+  'cylinderMoved',
+  'lightingChanged',
+];
 
 interface ApprovalProps {
   roomId: string;
