@@ -29,7 +29,7 @@ LIQUIDS = {
 }
 LOST_TWICE = [{"tMs": t_ms, "kind": "trackingLost"} for t_ms in (100, 400)]
 
-minutes = count()
+minute_counter = count()
 
 
 def interpolate_drag_factor(diameter_mm: int, reynolds: float) -> float:
@@ -102,7 +102,7 @@ def simulate_run(
         uncertainty=uncertainty,
         warnings=[name for name, applies in warnings.items() if applies],
     )
-    started_at = datetime(2026, 1, 5, tzinfo=UTC) + timedelta(minutes=next(minutes))
+    started_at = datetime(2026, 1, 5, tzinfo=UTC) + timedelta(minutes=next(minute_counter))
     fields = {
         **conditions,
         "displayCode": code,
@@ -152,6 +152,15 @@ def upload_runs(owner: ApiClient, runs: list[JsonObject]) -> dict[str, str]:
 def ask_question(caller: ApiClient, question: str, **fields: object) -> JsonObject:
     query: JsonObject = caller.call("POST", "/ai/ask", {"question": question, **fields})
     return query
+
+
+def get_text(query: JsonObject) -> str:
+    return str(query["answer"]).replace("\u00a0", " ")
+
+
+def get_bars(query: JsonObject) -> dict[str, str]:
+    bars = query["explanation"]["contributions"]
+    return {bar["label"]: bar["valueText"].replace("\u00a0", " ") for bar in bars}
 
 
 def list_cited_codes(query: JsonObject) -> list[str]:

@@ -2,7 +2,7 @@ import io
 import json
 import zipfile
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 
 from tests.ai.archives import ask_question, simulate_run, upload_runs
 from tests.support.classroom import Classroom
@@ -56,6 +56,27 @@ def test_explanation_is_withheld_after_removal_from_the_room(
     host.call("DELETE", f"/rooms/{classroom.id}/members/{observer.account.id}")
 
     assert_withheld(observer, query)
+
+
+def test_explanation_stored_without_follow_ups_still_opens(
+    student: ApiClient, context: AppContext
+) -> None:
+    upload_runs(student, [simulate_run("1A1A"), simulate_run("2B2B", temp_c=25)])
+    query = ask_question(student, QUESTION)
+    original_keys = [
+        "author",
+        "topic",
+        "cause",
+        "headline",
+        "segments",
+        "contributions",
+        "citations",
+    ]
+    with context.session_factory.begin() as session:
+        explanation = {key: query["explanation"][key] for key in original_keys}
+        session.execute(update(AiQuery).values(explanation=explanation))
+
+    assert student.call("GET", "/ai/queries")["items"][0]["answer"] == query["answer"]
 
 
 def test_one_query_is_deleted(student: ApiClient) -> None:

@@ -21,7 +21,7 @@ HEADLINE_PATTERNS = {
     "inertia": r"Reynolds|\bRe\b|雷诺数",
     "tracking": "tracking|跟踪",
     "mistypedDiameter": "diameter|直径",
-    "none": "No r|^Yes|agrees|sound|没有|定律成立|相符",
+    "none": "No r|holds\\.|agrees|sound|没有|定律成立|相符",
 }
 
 

@@ -1,13 +1,7 @@
-from datetime import date
-
 import pytest
 
-from viscope.ai.questions.parsing import Question, normalize_text, parse_question
+from tests.ai.wordings import parse_text
 from viscope.ai.questions.spelling import correct_spelling
-
-
-def parse_text(text: str) -> Question:
-    return parse_question(normalize_text(text), date(2026, 3, 4), has_names=False, has_origin=False)
 
 
 @pytest.mark.parametrize(
@@ -30,13 +24,39 @@ def parse_text(text: str) -> Question:
         ("terminal velocity for the 5mm ball", "result"),
         ("我上次测的结果是多少", "result"),
         ("export my last run", "other"),
-        ("what is viscosity", "other"),
+        ("what is viscosity", "definition"),
+        ("雷诺数是什么意思", "definition"),
+        ("why does the ball reach terminal velocity", "definition"),
+        ("wy do my resluts differ", "difference"),
+        ("did the camera lose the ball", "reliability"),
+        ("something looks off with my third measurement", "reliability"),
+        ("is my viscosity right for glycerol", "reference"),
+        ("what did i do wrong", "advice"),
+        ("v vs d squared, is it linear?", "effect"),
+        ("what's the class average", "result"),
+        ("who was george stokes", "other"),
+        ("why do we use glycerol", "other"),
+        ("how do I calculate the viscosity", "other"),
     ],
 )
 def test_intent_is_recognised(text: str, expected_intent: str) -> None:
     question = parse_text(text)
 
     assert (question.intent if question.is_in_scope else "other") == expected_intent
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_codes"),
+    [
+        ("does 4F2A pass?", ["4F2A"]),
+        ("4444 and run face", ["4444", "FACE"]),
+        ("实验 FACE 可靠吗", ["FACE"]),
+        ("I typed a density of 7800", []),
+        ("the table says 1410 cP", []),
+    ],
+)
+def test_only_a_code_is_required_to_name_a_run(text: str, expected_codes: list[str]) -> None:
+    assert parse_text(text).selection.codes == expected_codes
 
 
 def test_mention_of_the_ball_does_not_make_its_size_the_parameter() -> None:

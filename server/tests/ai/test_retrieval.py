@@ -40,6 +40,7 @@ def test_question_selects_the_runs_that_it_names(
         "for my last run": {"4444"},
         "我最近两次": {"3C3C", "4444"},
         "for my first run": {"1A1A"},
+        "for my second run": {"2B2B"},
         "for yesterday's run": {"4444"},
         "on 2 March 2026": {"3C3C"},
         "for the run with the bubble": {"1A1A"},
@@ -67,6 +68,8 @@ def test_dates_follow_the_users_clock(participant: ApiClient, run_ids: dict[str,
         ("last week", date(2026, 2, 23), date(2026, 3, 2)),
         ("上个月", date(2026, 2, 1), date(2026, 3, 1)),
         ("on monday", date(2026, 3, 2), date(2026, 3, 3)),
+        ("上周一", date(2026, 2, 23), date(2026, 2, 24)),
+        ("3 days ago", date(2026, 3, 1), date(2026, 3, 2)),
         ("dec 24th", date(2025, 12, 24), date(2025, 12, 25)),
         ("1月8日", date(2026, 1, 8), date(2026, 1, 9)),
         ("since february", date(2026, 2, 1), date(2026, 3, 5)),
@@ -91,6 +94,30 @@ def test_conditions_without_a_match_are_reported(
     query = ask_question(participant, "Why do the silicone oil runs differ?")
 
     assert query["answer"].startswith("No run matches that.")
+
+
+def test_word_that_describes_no_run_is_reported_as_ignored(
+    participant: ApiClient, run_ids: dict[str, str]
+) -> None:
+    query = ask_question(participant, "Why do the honey runs differ?")
+
+    assert "mention “honey”, so I ignored that word" in query["answer"]
+
+
+def test_position_beyond_the_archive_is_reported(
+    participant: ApiClient, run_ids: dict[str, str]
+) -> None:
+    assert "no analysed run #5" in ask_question(participant, "Is my fifth run good?")["answer"]
+
+
+def test_decimal_comma_is_read_where_the_user_writes_one(student: ApiClient) -> None:
+    upload_runs(student, [simulate_run("1A1A", temp_c=20), simulate_run("2B2B", temp_c=20.8)])
+
+    query = ask_question(
+        student, "What did I get at 20,8 °C?", numberStyle={"decimalSeparator": ","}
+    )
+
+    assert list_cited_codes(query) == ["2B2B"]
 
 
 def test_run_without_a_result_is_reported(student: ApiClient) -> None:

@@ -1,5 +1,9 @@
 """Questions by topic, in both languages."""
 
+from datetime import date
+
+from viscope.ai.questions.parsing import Question, normalize_text, parse_question
+
 WORDINGS = {
     "difference": [
         "Why do runs differ?",
@@ -65,3 +69,7 @@ WORDINGS = {
         "猫和狗有什么区别",
     ],
 }
+
+
+def parse_text(text: str) -> Question:
+    return parse_question(normalize_text(text), date(2026, 3, 4), has_names=False, has_origin=False)

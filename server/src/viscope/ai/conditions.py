@@ -51,15 +51,19 @@ def build_named_conditions(
     if question.intent != "effect" or question.parameter != "temperature":
         alternatives.append(
             [
-                TEMPERATURE_C.between(t - TEMPERATURE_TOLERANCE_C, t + TEMPERATURE_TOLERANCE_C)
-                for t in question.temperatures_c
+                TEMPERATURE_C.between(
+                    temp_c - TEMPERATURE_TOLERANCE_C, temp_c + TEMPERATURE_TOLERANCE_C
+                )
+                for temp_c in question.temperatures_c
             ]
         )
     if question.intent != "effect" or question.parameter == "temperature":
         alternatives.append(
             [
-                column.between(d * (1 - DIAMETER_TOLERANCE), d * (1 + DIAMETER_TOLERANCE))
-                for d in question.diameters_mm
+                column.between(
+                    diameter_mm * (1 - DIAMETER_TOLERANCE), diameter_mm * (1 + DIAMETER_TOLERANCE)
+                )
+                for diameter_mm in question.diameters_mm
                 for column in (BALL_DIAMETER_MM, CYLINDER_DIAMETER_MM)
             ]
         )

@@ -105,3 +105,5 @@ class Evidence:
     is_filtered: bool = False
     # Whether older runs were left out.
     is_truncated: bool = False
+    # A word that describes runs in the question, but occurs in no run's names or notes.
+    unmatched_qualifier: str | None = None

@@ -81,5 +81,13 @@ def get_own_query(session: Session, user_id: UUID, query_id: UUID) -> AiQuery:
     return query
 
 
+def find_explanation(session: Session, user_id: UUID, query_id: UUID) -> Explanation | None:
+    """None for a query that is deleted, withheld or another user's."""
+    query = session.get(AiQuery, query_id)
+    if query is None or query.user_id != user_id:
+        return None
+    return serialize_queries(session, user_id, [query])[0].explanation
+
+
 def delete_queries(session: Session, user_id: UUID) -> None:
     session.execute(delete(AiQuery).where(AiQuery.user_id == user_id))

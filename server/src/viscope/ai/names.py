@@ -7,7 +7,8 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from viscope.ai.questions.parsing import has_unknown_words, normalize_text
+from viscope.ai.questions.parsing import normalize_text
+from viscope.ai.questions.unknown_words import has_unknown_words
 from viscope.ai.questions.vocabulary import CONTAINER_WORDS
 from viscope.rooms.models import Room, RoomMember
 from viscope.tasks.models import Task

@@ -12,6 +12,12 @@ MAX_QUESTION_LENGTH = 500
 Language = Literal["en", "zh"]
 Author = Literal["engine", "model"]
 Topic = Literal["difference", "effect", "reliability", "stokes", "reference", "advice", "other"]
+Parameter = Literal[
+    "temperature", "cylinderDiameter", "liquidHeight", "ballDensity", "ballDiameter", "liquid"
+]
+Quantity = Literal["reynolds", "speed", "viscosity"]
+ViscosityUnit = Literal["Pa·s", "mPa·s", "cP"]
+LengthUnit = Literal["mm", "cm", "m"]
 Cause = Literal[
     "temperature",
     "wall",
@@ -50,12 +56,22 @@ CitedField = Literal[
 ]
 
 
+class NumberStyle(Schema):
+    viscosity_unit: ViscosityUnit = "Pa·s"
+    length_unit: LengthUnit = Field(default="mm", description="Of speeds, per second.")
+    decimal_separator: Literal[".", ","] = "."
+
+
 class AiQuestion(Schema):
     question: Annotated[
         str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_QUESTION_LENGTH)
     ]
     language: Language = Field(default="en", description="Of the answer.")
     run_id: UUID | None = Field(default=None, description="The run that the user came from.")
+    previous_query_id: UUID | None = Field(
+        default=None, description="The answer on screen, which the question can follow up."
+    )
+    number_style: NumberStyle = Field(default_factory=NumberStyle)
     utc_offset_minutes: int = Field(
         default=0, ge=-840, le=840, description="Of the user's clock, for dates in the question."
     )
@@ -93,6 +109,9 @@ class Explanation(Schema):
     segments: list[AnswerSegment] = Field(description="The text that follows the headline.")
     contributions: list[Contribution]
     citations: list[Citation]
+    parameter: Parameter | None = Field(default=None, description="Whose effect is explained.")
+    quantity: Quantity | None = Field(default=None, description="That the answer is about.")
+    follow_ups: list[str] = Field(default_factory=list, description="Questions to offer next.")
 
     def get_plain_text(self) -> str:
         return f"{self.headline} {''.join(segment.text for segment in self.segments)}"

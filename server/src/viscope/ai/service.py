@@ -29,7 +29,7 @@ def explain_with_engine(
     user = get_current_user(context, session, credentials)
     context.rate_limiter.consume(QUESTION_LIMIT, str(user.id))
     evidence = retrieve_evidence(session, user.id, body)
-    return user.id, evidence, write_explanation(evidence, body.language)
+    return user.id, evidence, write_explanation(evidence, body.language, body.number_style)
 
 
 async def answer_question(

@@ -3,12 +3,7 @@
 from viscope.ai.engine.comparison import compare_runs, compute_half_width, rank_causes
 from viscope.ai.engine.drag import find_drag_cause
 from viscope.ai.engine.formatting import format_percent, format_size_of_change, format_temperature
-from viscope.ai.engine.reference import (
-    describe_gap_cause,
-    describe_gap_total,
-    diagnose_gap_residual,
-    measure_gap,
-)
+from viscope.ai.engine.reference import describe_shared_offset
 from viscope.ai.engine.reliability import Assessment, assess_run, describe_problem
 from viscope.ai.engine.writer import AnswerWriter
 from viscope.ai.evidence import Evidence, RunEvidence
@@ -40,10 +35,8 @@ def describe_budget(writer: AnswerWriter, run: RunEvidence) -> None:
     if not sources:
         writer.add_sentence("advice.noBudget", run=run)
         return
-    action = writer.translate(f"remedy.{sources[0]}")
-    writer.add_sentence(
-        "advice.budget", run=run, size=format_percent(sizes[sources[0]]), action=action
-    )
+    writer.add_sentence(f"remedy.{sources[0]}", run=run, size=format_percent(sizes[sources[0]]))
+    writer.add_sentence("advice.bars")
     writer.cite_fields([run], "analysis.uncertainty")
     for source in sources:
         writer.add_fraction_bar(writer.translate(f"source.{source}"), sizes[source])
@@ -61,15 +54,6 @@ def find_largest_problems(assessments: list[Assessment]) -> dict[Cause, Assessme
             if cause not in largest or size > largest[cause].problems[cause]:
                 largest[cause] = Assessment(run, assessment.deviation, problems)
     return largest
-
-
-def describe_shared_offset(writer: AnswerWriter, run: RunEvidence, runs: list[RunEvidence]) -> None:
-    """Runs that agree with each other can still all miss the reference."""
-    gap = measure_gap(run)
-    if gap and (cause := diagnose_gap_residual(gap, runs)):
-        writer.set_headline(f"action.{cause}", cause)
-        describe_gap_total(writer, gap)
-        describe_gap_cause(writer, gap, cause, runs)
 
 
 def write_advice(writer: AnswerWriter, evidence: Evidence) -> None:
@@ -96,8 +80,8 @@ def write_advice(writer: AnswerWriter, evidence: Evidence) -> None:
             describe_problem(writer, largest[cause], cause)
         if cause == "tracking":
             writer.add_sentence("advice.tracking")
-    if not causes:
-        describe_shared_offset(writer, subject, evidence.runs)
+    if not causes and (offset_cause := describe_shared_offset(writer, subject, evidence.runs)):
+        writer.set_headline(f"action.{offset_cause}", offset_cause)
     describe_budget(writer, subject)
     if len(peers) < MIN_REPEAT_COUNT:
         writer.add_sentence("advice.repeat")

@@ -89,10 +89,6 @@ class Comparison:
     def temperature_step_c(self) -> float:
         return self.run.params.temp_c - self.base.params.temp_c
 
-    @property
-    def is_same_liquid(self) -> bool:
-        return self.run.liquid_key == self.base.liquid_key
-
 
 def compare_runs(run: RunEvidence, base: RunEvidence, comparison_count: int = 1) -> Comparison:
     total = compute_log_ratio(run.viscosity_pa_s, base.viscosity_pa_s)

@@ -29,6 +29,7 @@ DIAMETER_MATCH = 0.025
 MIN_GROSS_DEVIATION = 0.15
 MAX_TRACKING_DEVIATION = 0.4
 MIN_TEMPERATURE_STEP_C = 1
+MAX_PLAUSIBLE_TEMPERATURE_ERROR_C = 5
 # No common liquid thins faster.
 MAX_TEMPERATURE_SENSITIVITY = 0.12
 
@@ -95,11 +96,10 @@ def diagnose_residual(comparison: Comparison) -> Cause | None:
         return "temperature"
     if is_poorly_tracked and abs(residual) < max(MAX_TRACKING_DEVIATION, 2 * tolerance):
         return "tracking"
-    if abs(residual + comparison.temperature) < min(tolerance, abs(residual) / 3):
+    max_mismatch = min(tolerance, abs(residual) / 3)
+    if abs(residual + comparison.temperature) < max_mismatch:
         return "mistypedTemperature"
-    if abs(residual - compute_buoyancy_term(run, comparison.base)) < min(
-        tolerance, abs(residual) / 3
-    ):
+    if abs(residual - compute_buoyancy_term(run, comparison.base)) < max_mismatch:
         return "mistypedDensity"
     return "mistypedDiameter" if abs(residual) > MIN_GROSS_DEVIATION else "unexplained"
 
@@ -155,6 +155,6 @@ def describe_equivalent_temperature(
     writer: AnswerWriter, run: RunEvidence, residual: float
 ) -> None:
     temperature_sensitivity = compute_temperature_sensitivity(run)
-    if abs(residual) < 5 * temperature_sensitivity:
+    if abs(residual) < MAX_PLAUSIBLE_TEMPERATURE_ERROR_C * temperature_sensitivity:
         step = format_temperature(abs(residual) / temperature_sensitivity)
         writer.add_sentence("temperature.equivalent", step=step)

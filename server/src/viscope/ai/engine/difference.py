@@ -90,7 +90,7 @@ def attribute_extremes(runs: list[RunEvidence]) -> Attribution:
 
 def attribute_against_peers(run: RunEvidence, runs: list[RunEvidence]) -> Attribution:
     """Against the median peer, or else the farthest."""
-    peers = sorted((peer for peer in runs if peer is not run), key=lambda p: p.viscosity_pa_s)
+    peers = sorted((peer for peer in runs if peer is not run), key=lambda peer: peer.viscosity_pa_s)
     attribution = attribute_difference(run, peers[len(peers) // 2], runs)
     farthest = max(peers, key=lambda peer: abs(compare_runs(run, peer).total))
     return attribution if attribution.causes else attribute_difference(run, farthest, runs)
@@ -126,6 +126,7 @@ def describe_temperature(writer: AnswerWriter, comparison: Comparison) -> None:
     writer.add_sentence(
         "temperature.warmer" if step_c > 0 else "temperature.colder",
         run=comparison.run,
+        liquid=writer.get_liquid_name(comparison.run),
         step=format_temperature(abs(step_c)),
         rate=format_size_of_change(-abs(comparison.temperature / step_c)),
     )
@@ -139,7 +140,7 @@ def describe_cause(writer: AnswerWriter, attribution: Attribution, cause: Cause)
     elif cause == "temperature":
         describe_temperature(writer, comparison)
     elif cause == "liquid":
-        writer.add_sentence("liquid", change=format_change(comparison.liquid))
+        writer.add_sentence("differentLiquids", change=format_change(comparison.liquid))
         writer.cite_fields([comparison.run, comparison.base], "liquid")
     else:
         describe_drag(writer, get_biased_run(comparison))
@@ -149,20 +150,23 @@ def describe_total(writer: AnswerWriter, comparison: Comparison) -> None:
     run, base = comparison.run, comparison.base
     writer.cite_fields([run, base], "analysis.viscosityPaS")
     if not 0.1 < compute_factor(comparison.total) < 10:
-        value, base_value = (format_viscosity(each.viscosity_pa_s) for each in (run, base))
+        value, base_value = (
+            format_viscosity(each.viscosity_pa_s, writer.number_style) for each in (run, base)
+        )
         writer.add_sentence("total.values", run=run, base=base, value=value, base_value=base_value)
         return
     key = "total.more" if comparison.total > 0 else "total.less"
     writer.add_sentence(key, run=run, base=base, size=format_size_of_change(comparison.total))
 
 
-def add_bars(writer: AnswerWriter, comparison: Comparison) -> None:
-    terms = {"temperature": comparison.temperature, "drag": comparison.wall_and_inertia}
-    if not comparison.is_same_liquid:
-        terms["liquid"] = comparison.liquid
-    terms["residual"] = comparison.residual
-    for name, term in sorted(terms.items(), key=lambda item: -abs(item[1])):
-        writer.add_change_bar(writer.translate(f"label.{name}"), term)
+def add_bars(writer: AnswerWriter, attribution: Attribution) -> None:
+    comparison, finding = attribution.comparison, attribution.finding
+    terms = {
+        "temperature": comparison.temperature,
+        "drag": comparison.wall_and_inertia,
+        "liquid": comparison.liquid,
+    }
+    writer.add_contribution_bars(terms, comparison.residual, finding.cause if finding else None)
 
 
 def explain_difference(writer: AnswerWriter, evidence: Evidence) -> None:
@@ -186,6 +190,8 @@ def explain_difference(writer: AnswerWriter, evidence: Evidence) -> None:
     cause = attribution.causes[0] if attribution.causes else "none"
     writer.set_headline(f"headline.{cause}", cause)
     describe_total(writer, comparison)
+    if cause == "none" and others and not evidence.focus_runs:
+        writer.add_sentence("extremes", count=len(runs))
     for each_cause in attribution.causes:
         describe_cause(writer, attribution, each_cause)
     if attribution.finding is None:
@@ -199,4 +205,4 @@ def explain_difference(writer: AnswerWriter, evidence: Evidence) -> None:
         writer.add_sentence("otherLiquidsLeftOut")
     if len(runs) <= MAX_FULLY_CITED_RUN_COUNT:
         writer.cite_fields(others)
-    add_bars(writer, comparison)
+    add_bars(writer, attribution)

@@ -48,7 +48,7 @@ def describe_drag(writer: AnswerWriter, run: RunEvidence) -> None:
     elif run.leads_with_drag_correction:
         writer.add_sentence("drag.alreadyCorrected")
     else:
-        corrected = format_viscosity(run.corrected_viscosity_pa_s)
+        corrected = format_viscosity(run.corrected_viscosity_pa_s, writer.number_style)
         bias = format_size_of_change(run.log_bias)
         writer.add_sentence("drag.bias", bias=bias, corrected=corrected)
         writer.cite_fields([run], "analysis.dragCorrectedViscosityPaS")

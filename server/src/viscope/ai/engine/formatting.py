@@ -1,9 +1,15 @@
 import math
 
+from viscope.ai.schemas import LengthUnit, NumberStyle, ViscosityUnit
+
 # Stored values have no upper limits, so a logarithm is clamped before it is exponentiated.
 MAX_LOG_RATIO = 20.0
 # Above this factor a percentage is hard to read.
 MAX_PERCENT_FACTOR = 11
+# A smaller relative change rounds to 0.0 %.
+MIN_SHOWN_CHANGE = 0.0005
+UNITS_PER_PASCAL_SECOND: dict[ViscosityUnit, int] = {"Pa·s": 1, "mPa·s": 1000, "cP": 1000}
+UNITS_PER_METRE: dict[LengthUnit, int] = {"mm": 1000, "cm": 100, "m": 1}
 
 
 def compute_factor(log_ratio: float) -> float:
@@ -24,7 +30,7 @@ def format_change(log_ratio: float) -> str:
     factor = compute_factor(log_ratio)
     if factor > MAX_PERCENT_FACTOR:
         return f"×{format_number(factor, 2)}"
-    if abs(factor - 1) < 0.0005:
+    if abs(factor - 1) < MIN_SHOWN_CHANGE:
         return format_percent(0)
     return f"{'+' if factor > 1 else '−'}{format_percent(factor - 1)}"
 
@@ -45,10 +51,14 @@ def format_density(density_kg_m3: float) -> str:
     return f"{density_kg_m3:.0f}\u00a0kg/m³"
 
 
-def format_viscosity(viscosity_pa_s: float) -> str:
-    # Trailing zeros are significant in a result.
-    return f"{viscosity_pa_s:#.3g}".rstrip(".") + "\u00a0Pa·s"
+def format_viscosity(viscosity_pa_s: float, style: NumberStyle, digit_count: int = 3) -> str:
+    value = viscosity_pa_s * UNITS_PER_PASCAL_SECOND[style.viscosity_unit]
+    # Trailing zeros are significant in a result, but their format turns 1410 into 1.41e+03.
+    has_decimals = round(value) < 10 ** (digit_count - 1)
+    number = f"{value:#.{digit_count}g}" if has_decimals else format_number(value, digit_count)
+    return f"{number}\u00a0{style.viscosity_unit}"
 
 
-def format_speed(speed_m_per_s: float) -> str:
-    return f"{format_number(speed_m_per_s * 1000)}\u00a0mm/s"
+def format_speed(speed_m_per_s: float, style: NumberStyle) -> str:
+    value = speed_m_per_s * UNITS_PER_METRE[style.length_unit]
+    return f"{format_number(value)}\u00a0{style.length_unit}/s"

@@ -131,8 +131,9 @@ def describe_gap_total(writer: AnswerWriter, gap: ReferenceGap) -> None:
     writer.add_sentence(
         "reference.attached" if run.reference else "reference.liquidData",
         run=run,
-        value=format_viscosity(run.viscosity_pa_s),
-        reference=format_viscosity(gap.reference_pa_s),
+        value=format_viscosity(run.viscosity_pa_s, writer.number_style),
+        reference=format_viscosity(gap.reference_pa_s, writer.number_style),
+        liquid=writer.get_liquid_name(run),
         temperature=format_temperature(run.params.temp_c),
         change=format_change(gap.total),
     )
@@ -140,6 +141,18 @@ def describe_gap_total(writer: AnswerWriter, gap: ReferenceGap) -> None:
     writer.cite_fields([run], "params.tempC")
     if run.reference is None and not MIN_FITTED_TEMP_C <= run.params.temp_c <= MAX_FITTED_TEMP_C:
         writer.add_sentence("reference.extrapolated")
+
+
+def describe_shared_offset(
+    writer: AnswerWriter, run: RunEvidence, runs: list[RunEvidence]
+) -> Cause | None:
+    """Runs that agree with each other can still all miss the reference. Returns the cause."""
+    gap = measure_gap(run)
+    cause = diagnose_gap_residual(gap, runs) if gap else None
+    if gap and cause:
+        describe_gap_total(writer, gap)
+        describe_gap_cause(writer, gap, cause, runs)
+    return cause
 
 
 def explain_reference(writer: AnswerWriter, evidence: Evidence) -> None:
@@ -177,7 +190,5 @@ def explain_reference(writer: AnswerWriter, evidence: Evidence) -> None:
     if len(gaps) > 1 and run.reference is None:
         writer.add_sentence("reference.farthest", count=len(gaps))
 
-    if gap.temperature:
-        writer.add_change_bar(writer.translate("label.temperature"), gap.temperature)
-    writer.add_change_bar(writer.translate("label.drag"), run.log_bias)
-    writer.add_change_bar(writer.translate("label.residual"), gap.residual)
+    bars = {"temperature": gap.temperature, "drag": run.log_bias}
+    writer.add_contribution_bars(bars, gap.residual, residual_cause)

@@ -8,6 +8,7 @@ from viscope.ai.engine.comparison import rank_causes
 from viscope.ai.engine.diagnosis import Finding, describe_finding, find_deviation
 from viscope.ai.engine.drag import describe_drag, find_drag_cause, has_drag_warning
 from viscope.ai.engine.formatting import format_percent, format_size_of_change
+from viscope.ai.engine.reference import describe_shared_offset
 from viscope.ai.engine.tracking import describe_tracking, list_tracking_problems
 from viscope.ai.engine.writer import AnswerWriter
 from viscope.ai.evidence import Evidence, RunEvidence
@@ -77,36 +78,25 @@ def describe_problem(writer: AnswerWriter, assessment: Assessment, cause: Cause)
         describe_drag(writer, run)
 
 
-def explain_reliability(writer: AnswerWriter, evidence: Evidence) -> None:
-    question, focus_runs = evidence.question, evidence.focus_runs
-    is_ranking = len(focus_runs) != 1 or question.asks_for_ranking
-    candidates = evidence.runs if is_ranking and len(focus_runs) < 2 else focus_runs
-    assessments = [assess_run(run, evidence.runs) for run in candidates]
-    select = min if question.asks_for_best else max
-    assessment = select(assessments, key=lambda each: each.score)
-    run, cause = assessment.run, assessment.cause
-    is_single = len(candidates) == 1
-
-    if question.asks_for_best and not is_single:
-        writer.set_headline("headline.best")
-        writer.add_sentence("reliability.best", run=run, count=len(candidates))
-    elif cause == "none":
-        writer.set_headline("headline.sound" if is_single else "headline.allSound", cause)
-        key = "reliability.sound" if is_single else "reliability.allSound"
-        writer.add_sentence(key, run=run, count=len(candidates))
-        if is_single:
-            has_peers = sum(peer.liquid_key == run.liquid_key for peer in evidence.runs) > 1
-            writer.add_sentence("reliability.agrees" if has_peers else "reliability.noPeers")
+def describe_sound_runs(
+    writer: AnswerWriter, run: RunEvidence, candidate_count: int, runs: list[RunEvidence]
+) -> None:
+    """`run` ranks last of the candidates, none of which has a problem of its own."""
+    if candidate_count > 1:
+        writer.set_headline("headline.allSound", "none")
+        writer.add_sentence("reliability.allSound", run=run, count=candidate_count)
     else:
-        writer.set_headline(f"problem.{cause}", cause)
-        key = "reliability.doubtful" if is_single else "reliability.worst"
-        writer.add_sentence(key, run=run, count=len(candidates))
+        has_peers = sum(peer.liquid_key == run.liquid_key for peer in runs) > 1
+        writer.set_headline("headline.sound", "none")
+        writer.add_sentence("reliability.sound", run=run)
+        writer.add_sentence("reliability.agrees" if has_peers else "reliability.noPeers")
+    if offset_cause := describe_shared_offset(writer, run, runs):
+        writer.set_headline("headline.offReference", offset_cause)
 
-    for each_cause in rank_causes(assessment.problems):
-        describe_problem(writer, assessment, each_cause)
+
+def add_bars(writer: AnswerWriter, assessment: Assessment) -> None:
+    run = assessment.run
     if run.analysis.uncertainty is not None:
-        if not assessment.problems:
-            writer.add_sentence("halfWidth", half_width=format_percent(run.relative_half_width))
         writer.cite_fields([run], "analysis.uncertainty")
         writer.add_fraction_bar(writer.translate("label.uncertainty"), run.relative_half_width)
     if not run.is_outside_drag_table:
@@ -114,3 +104,30 @@ def explain_reliability(writer: AnswerWriter, evidence: Evidence) -> None:
     if assessment.deviation:
         residual = assessment.deviation.comparison.residual
         writer.add_change_bar(writer.translate("label.deviation"), residual)
+
+
+def explain_reliability(writer: AnswerWriter, evidence: Evidence) -> None:
+    question, focus_runs = evidence.question, evidence.focus_runs
+    is_about_all_runs = not focus_runs or (len(focus_runs) == 1 and question.asks_for_ranking)
+    candidates = evidence.runs if is_about_all_runs else focus_runs
+    assessments = [assess_run(run, evidence.runs) for run in candidates]
+    select = min if question.asks_for_best else max
+    assessment = select(assessments, key=lambda each: each.score)
+    run, cause = assessment.run, assessment.cause
+    is_single = len(candidates) == 1
+
+    if question.asks_for_best and not is_single:
+        writer.set_headline("headline.best", code=run.display_code)
+        writer.add_sentence("reliability.best", run=run, count=len(candidates))
+    elif cause == "none":
+        describe_sound_runs(writer, run, len(candidates), evidence.runs)
+    else:
+        writer.set_headline(f"problem.{cause}", cause)
+        key = "reliability.doubtful" if is_single else "reliability.worst"
+        writer.add_sentence(key, run=run, count=len(candidates))
+
+    for each_cause in rank_causes(assessment.problems):
+        describe_problem(writer, assessment, each_cause)
+    if run.analysis.uncertainty is not None and not assessment.problems:
+        writer.add_sentence("halfWidth", half_width=format_percent(run.relative_half_width))
+    add_bars(writer, assessment)

@@ -1,6 +1,7 @@
-"""The stored result of the runs that a question selects."""
+"""The stored results of the runs that a question selects."""
 
-from viscope.ai.engine.effect import QUANTITIES
+from statistics import mean, stdev
+
 from viscope.ai.engine.formatting import (
     format_length,
     format_number,
@@ -10,48 +11,108 @@ from viscope.ai.engine.formatting import (
     format_viscosity,
 )
 from viscope.ai.engine.reliability import assess_run, describe_problem
+from viscope.ai.engine.variables import DETERMINANTS, QUANTITIES, list_comparable_groups
 from viscope.ai.engine.writer import AnswerWriter
 from viscope.ai.evidence import Evidence, RunEvidence
+from viscope.ai.schemas import Quantity
 
-MAX_LISTED_RUN_COUNT = 5
+MAX_BAR_COUNT = 5
 
 
-def describe_result(writer: AnswerWriter, run: RunEvidence) -> None:
-    has_uncertainty = run.analysis.uncertainty is not None
+def describe_worst_problem(
+    writer: AnswerWriter, runs: list[RunEvidence], peers: list[RunEvidence]
+) -> None:
+    assessment = max((assess_run(run, peers) for run in runs), key=lambda each: each.score)
+    if assessment.problems:
+        writer.add_sentence("reliability.doubtful", run=assessment.run)
+        describe_problem(writer, assessment, assessment.cause)
+
+
+def add_run_bars(writer: AnswerWriter, runs: list[RunEvidence], quantity: Quantity) -> None:
+    variable, shown_runs = QUANTITIES[quantity], runs[:MAX_BAR_COUNT]
+    writer.cite_fields(shown_runs, variable.field)
+    for run in shown_runs:
+        value_text = variable.format_run(run, writer.number_style)
+        writer.add_bar(run.display_code, variable.get_value(run), value_text)
+    if len(runs) > MAX_BAR_COUNT:
+        writer.add_sentence("result.truncated", count=MAX_BAR_COUNT)
+
+
+def report_run(writer: AnswerWriter, run: RunEvidence, quantity: Quantity) -> None:
+    style = writer.number_style
+    value_text = QUANTITIES[quantity].format_run(run, style)
+    writer.set_headline(f"result.headline.{quantity}", value=value_text)
     writer.add_sentence(
-        "result.withUncertainty" if has_uncertainty else "result.withoutUncertainty",
+        "result.conditions",
         run=run,
-        value=format_viscosity(run.viscosity_pa_s),
-        half_width=format_percent(run.relative_half_width),
         temperature=format_temperature(run.params.temp_c),
         diameter=format_length(run.params.ball_diameter_mm),
     )
-    writer.cite_fields([run], "analysis.viscosityPaS", "params.tempC", "params.ballDiameterMm")
+    writer.add_sentence(
+        "result.values",
+        speed=format_speed(run.analysis.v_terminal, style),
+        viscosity=format_viscosity(run.viscosity_pa_s, style),
+        reynolds=format_number(run.analysis.reynolds),
+    )
+    writer.cite_fields([run], "params.tempC", "params.ballDiameterMm")
+    writer.cite_fields([run], *(variable.field for variable in QUANTITIES.values()))
+    if run.analysis.uncertainty is not None:
+        writer.add_sentence("halfWidth", half_width=format_percent(run.relative_half_width))
+        writer.cite_fields([run], "analysis.uncertainty")
+
+
+def report_range(writer: AnswerWriter, runs: list[RunEvidence], quantity: Quantity) -> None:
+    variable = QUANTITIES[quantity]
+    lowest, highest = min(runs, key=variable.get_value), max(runs, key=variable.get_value)
+    low, high = (variable.format_run(run, writer.number_style) for run in (lowest, highest))
+    if low == high:
+        writer.set_headline(f"result.headline.{quantity}", value=low)
+        writer.add_sentence("result.equal", count=len(runs))
+    else:
+        writer.set_headline(f"result.range.{quantity}", low=low, high=high)
+        writer.add_sentence("result.extremes", count=len(runs), lowest=lowest, highest=highest)
+        writer.cite_fields([lowest, highest], variable.field)
+
+
+def find_repeats(runs: list[RunEvidence], quantity: Quantity) -> list[RunEvidence]:
+    """The largest set of runs, none of them rejected, in which `quantity` should be the same."""
+    counted_runs = [run for run in runs if run.state != "rejected"]
+    return max(list_comparable_groups(counted_runs, DETERMINANTS[quantity]), key=len, default=[])
+
+
+def report_mean(writer: AnswerWriter, repeats: list[RunEvidence], quantity: Quantity) -> None:
+    variable = QUANTITIES[quantity]
+    values = [variable.get_value(run) for run in repeats]
+    mean_value = mean(values)
+    writer.set_headline(
+        f"result.mean.{quantity}", value=variable.format_value(mean_value, writer.number_style)
+    )
+    writer.add_sentence(
+        "result.scatter",
+        count=len(repeats),
+        liquid=writer.get_liquid_name(repeats[0]),
+        temperature=format_temperature(mean(run.params.temp_c for run in repeats)),
+        deviation=format_percent(stdev(values) / mean_value if mean_value else 0),
+    )
 
 
 def report_results(writer: AnswerWriter, evidence: Evidence) -> None:
     runs = evidence.focus_runs or evidence.runs
-    quantity = evidence.question.quantity or "viscosity"
-    variable = QUANTITIES[quantity]
-    if len(runs) > 1:
-        writer.set_headline("result.headline.several")
-        for run in runs[:MAX_LISTED_RUN_COUNT]:
-            describe_result(writer, run)
-            writer.cite_fields([run], variable.field)
-            value = variable.get_value(run)
-            writer.add_bar(run.display_code, value, variable.format_value(value))
-        if len(runs) > MAX_LISTED_RUN_COUNT:
-            writer.add_sentence("result.truncated", count=MAX_LISTED_RUN_COUNT)
+    quantity = writer.quantity = evidence.question.quantity or "viscosity"
+    if len(runs) == 1:
+        report_run(writer, runs[0], quantity)
+        describe_worst_problem(writer, runs, evidence.runs)
         return
 
-    run = runs[0]
-    value_text = variable.format_value(variable.get_value(run))
-    writer.set_headline(f"result.headline.{quantity}", value=value_text)
-    describe_result(writer, run)
-    speed, reynolds = format_speed(run.analysis.v_terminal), format_number(run.analysis.reynolds)
-    writer.add_sentence("result.flow", speed=speed, reynolds=reynolds)
-    writer.cite_fields([run], "analysis.vTerminal", "analysis.reynolds")
-    assessment = assess_run(run, evidence.runs)
-    if assessment.problems:
-        writer.add_sentence("reliability.doubtful", run=run)
-        describe_problem(writer, assessment, assessment.cause)
+    repeats = find_repeats(runs, quantity) if evidence.question.asks_for_average else []
+    if len(repeats) > 1:
+        report_mean(writer, repeats, quantity)
+        if len(repeats) < len(runs):
+            writer.add_sentence("result.excluded", count=len(runs) - len(repeats))
+        runs = repeats
+    else:
+        report_range(writer, runs, quantity)
+        if evidence.question.asks_for_average:
+            writer.add_sentence("result.noRepeats")
+    describe_worst_problem(writer, runs, evidence.runs)
+    add_run_bars(writer, runs, quantity)

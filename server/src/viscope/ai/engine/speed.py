@@ -7,12 +7,11 @@ from viscope.ai.engine.comparison import (
     select_notable_terms,
 )
 from viscope.ai.engine.diagnosis import compute_buoyancy_term, describe_finding, diagnose_comparison
-from viscope.ai.engine.formatting import format_change, format_percent, format_speed
+from viscope.ai.engine.formatting import compute_factor, format_number, format_percent, format_speed
 from viscope.ai.engine.writer import AnswerWriter
 from viscope.ai.evidence import Evidence, RunEvidence
 from viscope.ai.schemas import Cause, CitedField
 
-MIN_SHOWN_TERM = 0.0005
 FIELDS: dict[Cause, CitedField] = {
     "ballSize": "params.ballDiameterMm",
     "ballDensity": "params.ballDensityKgM3",
@@ -22,7 +21,7 @@ FIELDS: dict[Cause, CitedField] = {
 }
 
 
-def compare_speeds(run: RunEvidence, base: RunEvidence) -> float:
+def compute_speed_log_ratio(run: RunEvidence, base: RunEvidence) -> float:
     return compute_log_ratio(run.analysis.v_terminal, base.analysis.v_terminal)
 
 
@@ -35,10 +34,11 @@ def select_pair(evidence: Evidence) -> tuple[RunEvidence, RunEvidence]:
     fastest = max(runs, key=lambda run: run.analysis.v_terminal)
     run = evidence.focus_runs[0] if 0 < len(evidence.focus_runs) <= 2 else fastest
     peers = [peer for peer in runs if peer is not run]
-    return run, max(peers, key=lambda peer: abs(compare_speeds(run, peer)))
+    return run, max(peers, key=lambda peer: abs(compute_speed_log_ratio(run, peer)))
 
 
 def explain_speed_difference(writer: AnswerWriter, evidence: Evidence) -> None:
+    writer.quantity = "speed"
     run, base = select_pair(evidence)
     comparison = compare_runs(run, base)
     diameters_mm = run.params.ball_diameter_mm, base.params.ball_diameter_mm
@@ -49,15 +49,17 @@ def explain_speed_difference(writer: AnswerWriter, evidence: Evidence) -> None:
         "temperature": -comparison.temperature,
         "liquid": -comparison.liquid,
     }
-    total = compare_speeds(run, base)
+    total = compute_speed_log_ratio(run, base)
     finding = diagnose_comparison(comparison)
 
-    speed, base_speed = (format_speed(each.analysis.v_terminal) for each in (run, base))
+    speed, base_speed = (
+        format_speed(each.analysis.v_terminal, writer.number_style) for each in (run, base)
+    )
     writer.add_sentence("speed.total", run=run, base=base, speed=speed, base_speed=base_speed)
     writer.cite_fields([run, base], "analysis.vTerminal")
     sizes = select_notable_terms(terms, total, comparison.best_tolerance)
     for cause in rank_causes(sizes):
-        writer.add_sentence(f"speed.{cause}", change=format_change(terms[cause]))
+        writer.add_sentence(f"speed.{cause}", factor=format_number(compute_factor(terms[cause])))
         writer.cite_fields([run, base], FIELDS[cause])
     if finding is None:
         key = "withinUncertainty.residual" if sizes else "withinUncertainty.total"
@@ -68,9 +70,8 @@ def explain_speed_difference(writer: AnswerWriter, evidence: Evidence) -> None:
     main_cause = rank_causes(sizes)[0] if sizes else "none"
     writer.set_headline(f"headline.{main_cause}", main_cause)
 
-    for cause in rank_causes(terms):
-        if abs(terms[cause]) >= MIN_SHOWN_TERM:
-            label = writer.translate("label.drag" if cause == "wall" else f"label.{cause}")
-            writer.add_change_bar(label, terms[cause])
-    residual = total - sum(terms.values())
-    writer.add_change_bar(writer.translate("label.residual"), residual)
+    writer.add_contribution_bars(
+        {"drag" if cause == "wall" else cause: term for cause, term in terms.items()},
+        residual=total - sum(terms.values()),
+        residual_cause=finding.cause if finding else None,
+    )

@@ -18,7 +18,11 @@ def compute_ladenburg_bias(run: RunEvidence) -> float:
 def explain_stokes_validity(writer: AnswerWriter, evidence: Evidence) -> None:
     runs = sorted(
         evidence.focus_runs or evidence.runs,
-        key=lambda r: (has_drag_warning(r), r.is_outside_drag_table, compute_ladenburg_bias(r)),
+        key=lambda run: (
+            has_drag_warning(run),
+            run.is_outside_drag_table,
+            compute_ladenburg_bias(run),
+        ),
         reverse=True,
     )
     worst_run = runs[0]
@@ -29,6 +33,8 @@ def explain_stokes_validity(writer: AnswerWriter, evidence: Evidence) -> None:
         writer.set_headline(f"stokes.{extent}.{cause}", cause)
         describe_drag(writer, worst_run)
         writer.cite_fields([worst_run], "analysis.warnings")
+        if cause == "inertia" and not worst_run.is_outside_drag_table:
+            writer.add_sentence("stokes.laminar")
         if len(runs) > 1:
             valid_count = len(runs) - warned_count
             writer.add_sentence("stokes.count", valid_count=valid_count, count=len(runs))
@@ -40,6 +46,7 @@ def explain_stokes_validity(writer: AnswerWriter, evidence: Evidence) -> None:
             writer.set_headline("stokes.holds", "none")
         writer.add_sentence(
             "stokes.withinLimits" if len(runs) > 1 else "stokes.runWithinLimits",
+            run=worst_run,
             reynolds=format_number(max(run.analysis.reynolds for run in runs), 2),
             ratio=format_percent(max(run.diameter_ratio for run in runs)),
         )

@@ -10,6 +10,8 @@ from viscope.ai.schemas import CitedField
 MAX_RESIDUAL_MM = 0.6
 MIN_POINT_COUNT = 15
 MAX_FIT_UNCERTAINTY = 0.01
+MAX_DESCRIBED_PROBLEM_COUNT = 3
+LOSS_KINDS = {1: "lostOnce", 2: "lostTwice"}
 TRACKING_WARNINGS = ("windowNotSteady", "speedDrift", "ballOffAxis")
 
 
@@ -33,7 +35,7 @@ def list_tracking_problems(run: RunEvidence) -> list[TrackingProblem]:
         if warning in analysis.warnings
     ]
     if run.tracking_loss_count:
-        kind = "lostOnce" if run.tracking_loss_count == 1 else "lostRepeatedly"
+        kind = LOSS_KINDS.get(run.tracking_loss_count, "lostRepeatedly")
         problems.append(TrackingProblem(kind, "events", str(run.tracking_loss_count)))
     if (residual_mm := analysis.residual_rms_m * 1000) > MAX_RESIDUAL_MM:
         residual = format_length(residual_mm, 2)
@@ -50,7 +52,11 @@ def list_tracking_problems(run: RunEvidence) -> list[TrackingProblem]:
 
 
 def describe_tracking(writer: AnswerWriter, run: RunEvidence) -> None:
-    problems = list_tracking_problems(run)[:3]
-    clauses = [writer.translate(f"tracking.{p.kind}", value=p.value) for p in problems]
-    writer.add_sentence("tracking", run=run, problems=writer.translate("separator").join(clauses))
+    problems = list_tracking_problems(run)[:MAX_DESCRIBED_PROBLEM_COUNT]
+    clauses = [
+        writer.translate(f"tracking.{problem.kind}", value=problem.value) for problem in problems
+    ]
+    writer.add_sentence(
+        "tracking", run=run, problems=writer.translate("clauseSeparator").join(clauses)
+    )
     writer.cite_fields([run], *(problem.field for problem in problems))

@@ -14,7 +14,7 @@ UNITS = {
     "length": r"mm\b|millimet\w+|毫米",
     "viscosity": r"pa ?[·.*]? ?s",
     "density": r"kg/m",
-    # No evidence is stated in these.
+    # Each of these is a unit of its own.
     "other": r"mpa|cp\b|cst\b|[cm]?m\b|m?s\b|seconds?|g\b|秒|倍|×|x\b|fold",
 }
 UNIT = "|".join(f"(?P<{name}>{pattern})" for name, pattern in UNITS.items())
@@ -45,6 +45,7 @@ def find_figures(text: str) -> list[Figure]:
     for match in FIGURE.finditer(unicodedata.normalize("NFKC", text).lower()):
         number = match["number"].replace(",", ".")
         unit = next((name for name in UNITS if match[name]), None)
+        unit = match["other"] or unit
         figures.append(Figure(float(number), len(number.partition(".")[2]), unit))
     return figures
 

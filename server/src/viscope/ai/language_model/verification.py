@@ -9,7 +9,7 @@ from viscope.ai.engine.writer import RUN_MARKER, mark_run, split_segments
 from viscope.ai.evidence import RunEvidence
 from viscope.ai.language_model.figures import has_unsupported_figure
 from viscope.ai.language_model.prompt import describe_analysis, describe_measurements
-from viscope.ai.questions.parsing import RUN_ID
+from viscope.ai.questions.selection import RUN_ID
 from viscope.ai.schemas import CitedField, Explanation
 from viscope.schema import Schema
 
@@ -41,20 +41,25 @@ def mark_known_runs(text: str, runs: list[RunEvidence]) -> str:
     return text
 
 
-def names_unknown_run(sentence: str, runs: list[RunEvidence]) -> bool:
+def mentions_unknown_run(sentence: str, runs: list[RunEvidence]) -> bool:
     for run in runs:
         sentence = sentence.replace(mark_run(run), "")
-    patterns = (RUN_MARKER, UNMARKED_CODE)
-    return any(p.search(sentence) for p in patterns) or RUN_ID.search(sentence.lower()) is not None
+    return bool(
+        RUN_MARKER.search(sentence)
+        or UNMARKED_CODE.search(sentence)
+        or RUN_ID.search(sentence.lower())
+    )
 
 
 def verify_reply(
     reply: ModelReply, runs: list[RunEvidence], engine_answer: Explanation
 ) -> Explanation:
     sentences = SENTENCE_END.split(mark_known_runs(reply.text, runs))
-    text = "".join(s for s in sentences if not names_unknown_run(s, runs)).strip()
+    text = "".join(
+        sentence for sentence in sentences if not mentions_unknown_run(sentence, runs)
+    ).strip()
     headline = mark_known_runs(reply.headline, runs)
-    if not text or names_unknown_run(headline, runs):
+    if not text or mentions_unknown_run(headline, runs):
         raise UnsupportedReplyError("The reply is about runs outside the evidence")
 
     figures = [figure for run in runs for figure in describe_measurements(run).values()]
@@ -85,4 +90,7 @@ def verify_reply(
         segments=split_segments(text, runs),
         contributions=engine_answer.contributions if has_same_runs else [],
         citations=citations,
+        parameter=engine_answer.parameter,
+        quantity=engine_answer.quantity,
+        follow_ups=engine_answer.follow_ups,
     )

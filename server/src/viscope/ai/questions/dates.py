@@ -13,8 +13,8 @@ MONTH_NAMES = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "o
 WEEKDAY_NAMES = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
 CHINESE_WEEKDAYS = "一二三四五六日"
 MONTH = (
-    r"(?P<month>jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|"
-    r"sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)"
+    r"(?P<month>jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may(?! be| have| not)|"
+    r"june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)"
 )
 DAY_OF_MONTH = r"(?P<day>\d\d?)(?:st|nd|rd|th)?"
 YEAR = r"(?:,? (?P<year>20\d\d))?"
@@ -56,6 +56,14 @@ def read_weekday(match: re.Match[str], today: date) -> Period:
     return get_day(today - (today.weekday() - weekday) % 7 * DAY)
 
 
+def read_weekday_of_last_week(match: re.Match[str], today: date) -> Period:
+    return get_day(get_week(today - WEEK).start + CHINESE_WEEKDAYS.index(match[1]) * DAY)
+
+
+def read_days_ago(match: re.Match[str], today: date) -> Period:
+    return get_day(today - int(match[1] or match[2]) * DAY)
+
+
 def read_day_count(match: re.Match[str], today: date) -> Period:
     return Period(today - int(match[1] or match[2]) * DAY, today + DAY)
 
@@ -73,6 +81,8 @@ READERS: list[tuple[re.Pattern[str], Callable[[re.Match[str], date], Period]]] =
         compile_terms(r"(?:last|past) (\d{1,3}) days", r"(?:最近|过去) ?(\d{1,3}) ?天"),
         read_day_count,
     ),
+    (compile_terms(r"(\d{1,3}) days? ago", r"(\d{1,3}) ?天前"), read_days_ago),
+    (re.compile(f"上个?(?:周|星期)([{CHINESE_WEEKDAYS}])"), read_weekday_of_last_week),
     (
         compile_terms(
             f"(?:last )?({'|'.join(WEEKDAY_NAMES)})", f"(?:周|星期)([{CHINESE_WEEKDAYS}])"
@@ -122,5 +132,6 @@ def extract_periods(text: str, today: date) -> tuple[list[Period], str]:
                 periods.append(Period(today, today))
         text = pattern.sub(" ", text)
     if is_range and len(periods) == 2:
-        periods = [Period(min(p.start for p in periods), max(p.end for p in periods))]
+        first, second = periods
+        periods = [Period(min(first.start, second.start), max(first.end, second.end))]
     return periods, text
