@@ -1,5 +1,6 @@
 import { requireNativeModule, requireNativeView } from 'expo';
 import Constants from 'expo-constants';
+import { isDevice } from 'expo-device';
 import type { ViewProps } from 'react-native';
 
 import type { NativeSpatialSession } from '@/types/nativeSpatialSession';
@@ -26,6 +27,7 @@ export function createDeviceServices(): Services {
       native: requireNativeModule<NativeSpatialSession>(NATIVE_MODULE_NAME),
       CameraPreview: requireNativeView<ViewProps>(NATIVE_MODULE_NAME),
       fileStore,
+      isPhysicalDevice: isDevice,
     }),
     createDetector,
     fileStore,

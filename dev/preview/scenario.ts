@@ -9,6 +9,10 @@ export interface Scenario {
   cameraPermission: PermissionStatus;
   trackingState: TrackingState;
   isLightingChanged: boolean;
+  /** A card hides part of the column, so the ball is lost behind it. */
+  isTubeCovered: boolean;
+  /** The video is not finished until this is cleared, so that a test can see a run being saved. */
+  isEncoderStalled: boolean;
   isInterrupted: boolean;
   isStorageFull: boolean;
   viewpoint: 'first' | 'second';
@@ -29,6 +33,8 @@ const DEFAULT_SCENARIO: Scenario = {
   cameraPermission: 'granted',
   trackingState: 'normal',
   isLightingChanged: false,
+  isTubeCovered: false,
+  isEncoderStalled: false,
   isInterrupted: false,
   isStorageFull: false,
   viewpoint: 'first',

@@ -29,6 +29,7 @@ jest.mock('expo-camera', () => ({
   Camera: { getCameraPermissionsAsync: async () => ({ granted: true }) },
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-device', () => ({ isDevice: true }));
 jest.mock('expo-gl', () => ({ GLView: jest.requireActual('@/test/fakes/glView').FakeGLView }));
 // Android 14 appends the user's regional preferences to the tag.
 jest.mock('expo-localization', () => {

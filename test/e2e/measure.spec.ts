@@ -5,6 +5,7 @@ import { expect, test } from './support/fixtures';
 import {
   armAndPauseDrop,
   calibrateBase,
+  dragSurfaceHandle,
   fillSetup,
   getButton,
   getCaptureStatus,
@@ -65,10 +66,13 @@ test('an interruption keeps the run, and the next drop needs a new calibration',
   await expect(page.getByRole('heading', { name: 'Scan the bench' })).toBeVisible();
 });
 
-test('a run that is killed in mid-fall is in the archive at the next start', async ({ page }) => {
+test('a run that is killed in mid-fall is saved at the next start, which says that its video is lost', async ({
+  page,
+}) => {
   await openCapture(page);
   await armAndPauseDrop(page);
   await page.goto('/');
+  await expect(page.getByText(/its video is lost/)).toBeVisible();
   await expect(page.getByRole('button', { name: /Castor oil, 20 °C/ })).toBeVisible();
 });
 
@@ -107,12 +111,6 @@ test('dragging a scale handle off the surface lowers the quality', async ({ page
   await openSetup(page);
   await fillSetup(page);
   await placeBase(page);
-
-  const box = (await page.getByRole('radio', { name: 'Surface handle' }).boundingBox())!;
-  const grip = { x: box.x + box.width - 20, y: box.y + box.height / 2 };
-  await page.mouse.move(grip.x, grip.y);
-  await page.mouse.down();
-  await page.mouse.move(grip.x, grip.y + 120, { steps: 8 });
-  await page.mouse.up();
+  await dragSurfaceHandle(page, 120);
   await expect(page.getByText('Check the scale')).toBeVisible();
 });

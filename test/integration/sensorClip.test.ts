@@ -45,6 +45,7 @@ async function createPhoneTracker() {
     native,
     fileStore: createFakeFileStore(),
     CameraPreview: () => null,
+    isPhysicalDevice: true,
   });
   const { processFrame, getVelocity } = createTracker();
   session.subscribeToFrames((frame) => session.setCropRegion(processFrame(frame).cropRegion));

@@ -1,76 +1,68 @@
+import type { Page } from '@playwright/test';
+
 import { continueWithoutAccount } from '@/test/e2e/support/account';
 import {
   armAndPauseDrop,
   calibrateBase,
-  completeStep,
+  dragSurfaceHandle,
   fillSetup,
+  finishCalibration,
   getButton,
   getCaptureStatus,
   openSetup,
-  passGuide,
+  placeBase,
   resumeDrop,
-  tapBase,
-  typeSetupValues,
   waitForRunDetail,
 } from '@/test/e2e/support/measure';
 import { setScenario } from '@/test/e2e/support/scenario';
 
 import { expect, test } from './support/fixtures';
 
-test.beforeEach(({ page }) => continueWithoutAccount(page));
+const DROP_TIMEOUT = { timeout: 120_000 };
 
-test('guide and set-up', async ({ page, captureScene }) => {
-  await getButton(page, 'New real run').click();
-  await expect(page.getByText('Use a plain backdrop')).toBeVisible();
-  await captureScene('guide');
-  await page.getByText('Release the ball just above').scrollIntoViewIfNeeded();
-  await captureScene('guide-end');
-  await passGuide(page);
-  await captureScene('setup-empty');
-  await typeSetupValues(page);
-  await captureScene('setup');
+async function returnToSetup(page: Page) {
+  await getButton(page, /Change the set-up$/).click();
+  await expect(getButton(page, 'Open capture')).toBeVisible();
+}
 
-  await page.getByLabel('Liquid', { exact: true }).selectOption({ label: 'Unknown liquid' });
-  await page.getByLabel('Name (optional)').fill('Sample 7 from the cupboard above the fume hood');
-  await page.getByLabel('Liquid density').fill('9000');
-  await expect(page.getByText('Ball will not sink', { exact: true })).toBeVisible();
-  await captureScene('setup-invalid');
+test.beforeEach(async ({ page }) => {
+  await continueWithoutAccount(page);
+  await openSetup(page);
 });
 
-test('calibration and capture', async ({ page, captureScene }) => {
-  await openSetup(page);
+test('a drop', async ({ page, captureScene }) => {
   await fillSetup(page);
-  await expect(getButton(page, 'Next')).toBeEnabled();
-  await expect(page.locator('canvas')).toHaveCount(2);
-  await captureScene('calibration-scan');
-  await completeStep(page, 'Scan the bench');
-  await captureScene('calibration-base');
-  await tapBase(page);
-  await completeStep(page, 'Tap the base centre');
-  await captureScene('calibration-direction');
-  await completeStep(page, 'Drag the direction line');
-  await expect(page.getByTestId('loupe')).toBeVisible();
-  await captureScene('calibration-scale');
-  await completeStep(page, 'Set the scale');
-  await captureScene('calibration-reference');
-  await completeStep(page, 'Capture the reference image', 'Capture image');
-  await expect(getCaptureStatus(page)).toHaveText('Idle');
+  await calibrateBase(page);
   await captureScene('capture-idle');
-
   await armAndPauseDrop(page);
   await captureScene('capture-tracking');
+
+  await setScenario(page, { isTubeCovered: true, isEncoderStalled: true, pausedFrameIndex: 102 });
+  await expect(getCaptureStatus(page)).toHaveText('Lost', DROP_TIMEOUT);
+  await captureScene('capture-lost');
+  await setScenario(page, { isTubeCovered: false });
   await resumeDrop(page);
+  await expect(getCaptureStatus(page)).toHaveText('Done', DROP_TIMEOUT);
+  await captureScene('capture-done');
+  await setScenario(page, { isEncoderStalled: false });
   await waitForRunDetail(page);
 
   await getButton(page, 'Drop another').click();
   await expect(page.getByText('Confirm the temperature')).toBeVisible();
   await captureScene('capture-temperature');
+  await getButton(page, 'Confirm').click();
+
+  await armAndPauseDrop(page);
+  await setScenario(page, { isStorageFull: true });
+  await getButton(page, 'Stop').click();
+  await expect(page.getByText('The run is not saved yet')).toBeVisible();
+  await captureScene('capture-save-failed');
 });
 
-test('capture problems', async ({ page, captureScene }) => {
+test('capture problems, with a long name and without a depth sensor', async ({ page, captureScene }) => {
   await setScenario(page, { detector: 'noBall', hasDepthSensor: false });
-  await openSetup(page);
-  await fillSetup(page);
+  await page.getByLabel('Liquid', { exact: true }).selectOption({ label: 'Unknown liquid' });
+  await fillSetup(page, { 'Name (optional)': 'Sample 7 from the cupboard above the fume hood' });
   await calibrateBase(page);
   await getButton(page, 'Arm').click();
   await expect(getCaptureStatus(page)).toHaveText('Armed');
@@ -81,20 +73,36 @@ test('capture problems', async ({ page, captureScene }) => {
   await getButton(page, 'Discard').click();
   await expect(getCaptureStatus(page)).toHaveText('Idle');
 
-  await setScenario(page, { isInterrupted: true });
+  await setScenario(page, { isStorageFull: true });
+  await getButton(page, 'Arm').click();
+  await expect(page.getByText('Storage is full')).toBeVisible();
+  await captureScene('capture-storage-full');
+
+  await setScenario(page, { isStorageFull: false, trackingState: 'excessiveMotion' });
+  await expect(page.getByText('Waiting for steady tracking')).toBeVisible();
+  await captureScene('capture-limited-tracking');
+
+  await setScenario(page, { trackingState: 'normal', isInterrupted: true });
   await expect(page.getByText('Recalibrate base')).toBeVisible();
   await captureScene('capture-interrupted');
 });
 
-test('camera unavailable', async ({ page, captureScene }) => {
-  await setScenario(page, { cameraPermission: 'blocked' });
-  await openSetup(page);
+test('a poor calibration, and no camera permission', async ({ page, captureScene }) => {
   await fillSetup(page);
-  await expect(page.getByText('Camera access is off')).toBeVisible();
-  await captureScene('camera-blocked');
+  await placeBase(page);
+  await dragSurfaceHandle(page, 120);
+  await finishCalibration(page);
+  await expect(page.getByText('Recalibrate base')).toBeVisible();
+  await captureScene('capture-recalibrate');
 
-  await setScenario(page, { arAvailability: 'unsupported' });
-  await page.goto('/setup');
-  await expect(page.getByText('This phone does not support AR')).toBeVisible();
-  await captureScene('camera-unsupported');
+  await returnToSetup(page);
+  await captureScene('setup-calibrated');
+  await setScenario(page, { cameraPermission: 'undetermined' });
+  await getButton(page, 'Open capture').click();
+  await expect(getButton(page, 'Allow camera')).toBeVisible();
+  await captureScene('capture-camera-not-asked');
+  await setScenario(page, { cameraPermission: 'blocked' });
+  await getButton(page, 'Allow camera').click();
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await captureScene('capture-camera-denied');
 });

@@ -12,7 +12,7 @@ export interface PixelDetection extends Pixel {
   confidence: number;
 }
 
-function toPixelDetection({ frame, pixel, confidence }: BallDetection<ColumnFrame>): PixelDetection {
+function createPixelDetection({ frame, pixel, confidence }: BallDetection<ColumnFrame>): PixelDetection {
   return { tMs: frame.tMs, ...pixel, confidence };
 }
 
@@ -38,6 +38,6 @@ export class RegionTracker {
   processFrame(tMs: number, luma: LumaImage): PixelDetection[] {
     const detections = this.tracker.processFrame({ tMs, luma, projection: this.projection });
     while (this.tracker.hasBacklog()) detections.push(...this.tracker.measureBacklog());
-    return detections.map(toPixelDetection);
+    return detections.map(createPixelDetection);
   }
 }

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { AccessibilityInfo, Text } from 'react-native';
 
 import { createFakeCameraPermission } from '@/test/fakes/deviceServices';
 import { createFakeServices, type FakeServices } from '@/test/fakes/services';
@@ -36,6 +36,12 @@ test('a blocked camera links to Settings', async () => {
   await renderGate(services);
   fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
   await waitFor(() => expect(services.cameraPermission.openSettingsCount).toBe(1));
+});
+
+test('the screen reader hears why there is no camera', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await renderGate(createFakeServices({ cameraPermission: createFakeCameraPermission('blocked') }));
+  await waitFor(() => expect(announce).toHaveBeenLastCalledWith('Camera access is off'));
 });
 
 test('a missing AR service is installed first', async () => {

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -8,8 +8,9 @@ import { spacing } from '@/app/theme/tokens';
 
 import { ConfirmProvider } from '../ConfirmProvider';
 import { Text } from '../Text';
-import { CameraTopBar } from './CameraTopBar';
+import { useAnnouncement } from '../useAnnouncement';
 import { useCamera, useCameraState } from './CameraProvider';
+import { CameraTopBar } from './CameraTopBar';
 import { type CameraAlternative, CameraUnavailable } from './CameraUnavailable';
 import { useCameraAccess } from './useCameraAccess';
 import { useRetainedCamera } from './useRetainedCamera';
@@ -55,6 +56,7 @@ function RunningCamera({ alternative, children }: Omit<CameraGateProps, 'fallbac
 function CameraStarting(): ReactElement {
   const { t } = useTranslation('capture');
   const { colors } = useTheme();
+  useAnnouncement(t('camera.starting'));
   return (
     <View style={[styles.fill, styles.centred, { backgroundColor: colors.background }]}>
       <ActivityIndicator color={colors.primary} aria-hidden />

@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
 
-const CORNER_RADIUS = 24;
+/** Also the height by which the panel overlaps the image. */
+export const PANEL_CORNER_RADIUS = 24;
 
 /** The controls under a `CameraViewport`. Its rounded corners overlap the image. */
 export function CameraPanel({ children }: PropsWithChildren): ReactElement {
@@ -27,9 +28,9 @@ export function CameraPanel({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   panel: {
     maxHeight: '55%',
-    marginTop: -CORNER_RADIUS,
-    borderTopLeftRadius: CORNER_RADIUS,
-    borderTopRightRadius: CORNER_RADIUS,
+    marginTop: -PANEL_CORNER_RADIUS,
+    borderTopLeftRadius: PANEL_CORNER_RADIUS,
+    borderTopRightRadius: PANEL_CORNER_RADIUS,
   },
   content: { padding: spacing.lg, gap: spacing.md },
 });

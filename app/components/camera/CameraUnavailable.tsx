@@ -6,6 +6,7 @@ import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import type { IconName } from '../Icon';
 import { Screen } from '../Screen';
+import { useAnnouncement } from '../useAnnouncement';
 import type { CameraAccess } from './useCameraAccess';
 
 type Reason = Exclude<CameraAccess, 'checking' | 'granted'>;
@@ -33,6 +34,7 @@ interface CameraUnavailableProps {
 export function CameraUnavailable({ reason, alternative, onResolve }: CameraUnavailableProps): ReactElement {
   const { t } = useTranslation('capture', { keyPrefix: 'camera' });
   const isRoutine = reason === 'undetermined' || reason === 'needsInstall';
+  useAnnouncement(t(`${reason}.title`));
   return (
     <Screen title={t('title')}>
       <EmptyState

@@ -24,8 +24,8 @@ export interface Viewport {
   viewSize: Size;
   imageSize: Size;
   mapping: ViewMapping;
-  toView(pixel: Pixel): Pixel;
-  toImage(point: Pixel): Pixel;
+  mapToView(pixel: Pixel): Pixel;
+  mapToImage(point: Pixel): Pixel;
 }
 
 /** The image keeps its whole height, because the tube is tall: a wide area gets bars at the sides. */
@@ -37,8 +37,8 @@ export function createViewport(imageSize: Size, areaSize: Size): Viewport {
     viewSize,
     imageSize,
     mapping,
-    toView: (pixel) => mapImageToView(mapping, pixel),
-    toImage: (point) => mapViewToImage(mapping, point),
+    mapToView: (pixel) => mapImageToView(mapping, pixel),
+    mapToImage: (point) => mapViewToImage(mapping, point),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '../useAnnouncement';
 import { CameraPill } from './CameraPill';
 import { useCameraState } from './CameraProvider';
 
@@ -9,6 +10,8 @@ export function TrackingAdvice(): ReactElement | null {
   const { t } = useTranslation('capture');
   const { status, trackingState } = useCameraState();
   const problem = status === 'interrupted' ? status : trackingState;
-  if (problem === 'normal') return null;
-  return <CameraPill role="alert" icon="alert-circle" iconColor="warning" label={t(`tracking.${problem}`)} />;
+  const advice = problem === 'normal' ? null : t(`tracking.${problem}`);
+  useAnnouncement(advice);
+  if (advice === null) return null;
+  return <CameraPill role="alert" icon="alert-circle" iconColor="warning" label={advice} />;
 }

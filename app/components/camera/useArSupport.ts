@@ -1,14 +1,26 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/app/services/ServicesProvider';
-import type { SpatialCapabilities } from '@/types/spatialSession';
+import type { SpatialCapabilities, SpatialSession } from '@/types/spatialSession';
 
-/** Null until the query has answered. A failed query is left to `CameraGate`, which offers a retry. */
+/** Leads a phone whose query failed on to `CameraGate`, which reports the failure and offers a retry. */
+const ASSUMED_CAPABILITIES: SpatialCapabilities = { availability: 'supported', hasDepthSensor: false };
+
+/** Lets later screens render the previous answer at once. An install or a permission can change it. */
+const cachedCapabilities = new WeakMap<SpatialSession, SpatialCapabilities>();
+
+/** Null until the app's first query has settled. */
 export function useCapabilities(): SpatialCapabilities | null {
   const { spatialSession } = useServices();
-  const [capabilities, setCapabilities] = useState<SpatialCapabilities | null>(null);
+  const [capabilities, setCapabilities] = useState(cachedCapabilities.get(spatialSession) ?? null);
   useEffect(() => {
-    spatialSession.getCapabilities().then(setCapabilities, () => setCapabilities(null));
+    void spatialSession
+      .getCapabilities()
+      .catch(() => ASSUMED_CAPABILITIES)
+      .then((result) => {
+        cachedCapabilities.set(spatialSession, result);
+        setCapabilities(result);
+      });
   }, [spatialSession]);
   return capabilities;
 }

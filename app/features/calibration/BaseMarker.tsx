@@ -36,7 +36,7 @@ export function ProjectedBaseMarker(props: BaseMarkerProps & { view: CameraView 
 
   const projectToView = (point: Vector3): Pixel | null => {
     const pixel = projectPoint(view, point);
-    return pixel && viewport.toView(pixel);
+    return pixel && viewport.mapToView(pixel);
   };
   const centre = projectToView(ZERO_VECTOR);
   if (!centre) return null;
@@ -82,23 +82,6 @@ export function ProjectedBaseMarker(props: BaseMarkerProps & { view: CameraView 
   );
 }
 
-export function Crosshair({ x, y }: Pixel): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <View aria-hidden style={[styles.crosshair, { left: x - 24, top: y - 24 }]}>
-      <Svg width={48} height={48} viewBox="-24 -24 48 48">
-        <G stroke={colors.onCamera} strokeWidth={2} strokeLinecap="round">
-          <Circle r={14} fill={colors.cameraPanel} fillOpacity={0.25} />
-          {[0, 90, 180, 270].map((angleDeg) => (
-            <Line key={angleDeg} x1={8} x2={21} transform={`rotate(${angleDeg})`} />
-          ))}
-        </G>
-      </Svg>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  crosshair: { position: 'absolute', pointerEvents: 'none' },
 });

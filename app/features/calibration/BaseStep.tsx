@@ -11,9 +11,9 @@ import type { RunParameters } from '@/types/parameters';
 import { createAnchorPose } from '@/utils/geometry/pose';
 import { rotateVector } from '@/utils/geometry/quaternion';
 
-import { BaseMarker, Crosshair } from './BaseMarker';
+import { BaseMarker } from './BaseMarker';
 import { CameraChip } from './CameraChip';
-import { getCrosshairPixel } from './crosshair';
+import { Crosshair, getCrosshairPixel } from './Crosshair';
 import { StepLayout, type StepProps } from './StepLayout';
 import { TouchSurface } from './TouchSurface';
 import { useLatestFrameRef } from './useLatestFrameRef';
@@ -34,23 +34,23 @@ export function BaseStep(props: BaseStepProps): ReactElement {
   const { t } = useTranslation('calibration');
   const { spatialSession, crashReporter } = useServices();
   const camera = useCamera();
-  const { imageSize, anchorId: currentAnchorId } = useCameraState();
+  const { imageSize, anchorId: currentAnchorId, trackingState } = useCameraState();
   const frameRef = useLatestFrameRef();
-  const [hasMissed, setHasMissed] = useState(false);
+  const [failure, setFailure] = useState<'missed' | 'notTracking' | null>(null);
   const isPlaced = currentAnchorId === anchorId;
 
   async function placeBase(pixel: Pixel): Promise<void> {
     try {
       const centre = await spatialSession.raycast(pixel);
       const frame = frameRef.current;
-      setHasMissed(!centre);
-      if (!centre) return;
+      if (!centre) return setFailure(trackingState === 'normal' ? 'missed' : 'notTracking');
+      setFailure(null);
       const directionUnit = frame ? rotateVector(frame.cameraPose.orientation, CAMERA_RIGHT) : CAMERA_RIGHT;
       await camera.setAnchor(anchorId, createAnchorPose({ centre, directionUnit }));
       void selectionAsync();
     } catch (error) {
       crashReporter.reportError(error);
-      setHasMissed(true);
+      setFailure('notTracking');
     }
   }
 
@@ -65,11 +65,11 @@ export function BaseStep(props: BaseStepProps): ReactElement {
       <CameraOverlay>
         {(viewport) => (
           <>
-            <TouchSurface mode="release" onPoint={(point) => void placeBase(viewport.toImage(point))} />
+            <TouchSurface mode="release" onPoint={(point) => void placeBase(viewport.mapToImage(point))} />
             {isPlaced ? (
               <BaseMarker viewport={viewport} params={params} />
             ) : (
-              <Crosshair {...viewport.toView(getCrosshairPixel(viewport.imageSize))} />
+              <Crosshair {...viewport.mapToView(getCrosshairPixel(viewport.imageSize))} />
             )}
           </>
         )}
@@ -78,7 +78,7 @@ export function BaseStep(props: BaseStepProps): ReactElement {
         {...stepProps}
         title={t('base.title')}
         hint={t(isPlaced ? 'base.placed' : 'base.hint')}
-        problem={hasMissed ? t('base.missed') : problem}
+        problem={failure ? t(`base.${failure}`) : problem}
         action={isPlaced ? nextAction : crosshairAction}
       >
         {children}

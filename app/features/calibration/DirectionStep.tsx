@@ -71,7 +71,7 @@ export function DirectionStep(props: DirectionStepProps): ReactElement {
       <CameraOverlay>
         {(viewport) => (
           <>
-            <TouchSurface mode="drag" onPoint={(point) => pointLineAt(viewport.toImage(point))} />
+            <TouchSurface mode="drag" onPoint={(point) => pointLineAt(viewport.mapToImage(point))} />
             <BaseMarker viewport={viewport} params={params} directionEnd={end} />
           </>
         )}

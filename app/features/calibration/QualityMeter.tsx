@@ -8,17 +8,13 @@ import { getAnchorView, useLatestFrame } from '@/app/components/camera/useCamera
 import { ProgressBar } from '@/app/components/ProgressBar';
 import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
-import { useFormat } from '@/app/i18n/useFormat';
 import type { CalibrationAssessment } from '@/types/detector';
 import type { Conditions } from '@/types/parameters';
 import { assessView, MIN_CALIBRATION_QUALITY } from '@/utils/vision/calibrationQuality';
 
-const LIVE_INTERVAL_MS = 250;
+import { useQualityText } from './useQualityText';
 
-/** Rounds down, so that a quality which blocks Arm never reads as 0.60. */
-export function useQualityText(quality: number): string {
-  return useFormat().number(Math.floor(quality * 100 + 1e-9) / 100, 2);
-}
+const LIVE_INTERVAL_MS = 250;
 
 export function QualityMeter({ quality, advice }: CalibrationAssessment): ReactElement {
   const { t } = useTranslation('calibration');

@@ -6,7 +6,7 @@ import { CameraOverlay } from '@/app/components/camera/CameraViewport';
 import { useServices } from '@/app/services/ServicesProvider';
 
 import { CameraChip } from './CameraChip';
-import { getCrosshairPixel } from './crosshair';
+import { getCrosshairPixel } from './Crosshair';
 import { MeshOverlay } from './MeshOverlay';
 import { StepLayout, type StepProps } from './StepLayout';
 import type { MeshToggle } from './useMeshToggle';

@@ -1,6 +1,6 @@
-import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/app/components/Button';
 import { CameraPanel } from '@/app/components/camera/CameraPanel';
@@ -8,6 +8,7 @@ import { CameraTopBar } from '@/app/components/camera/CameraTopBar';
 import { TrackingAdvice } from '@/app/components/camera/TrackingAdvice';
 import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
+import { useAnnouncement } from '@/app/components/useAnnouncement';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { radius, typography } from '@/app/theme/tokens';
 
@@ -31,7 +32,7 @@ interface StepLayoutProps extends StepProps, PropsWithChildren {
 export function StepLayout(props: StepLayoutProps): ReactElement {
   const { progress, onBack, title, hint, problem, action, leading, children } = props;
   const { t } = useTranslation();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(problem ?? title), [problem, title]);
+  useAnnouncement(`${title}\n${problem ?? hint}`);
 
   return (
     <>

@@ -8,6 +8,7 @@ import { CAMERA_FONT_SCALE } from '@/app/components/camera/CameraPill';
 import { Icon } from '@/app/components/Icon';
 import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
+import { useAnnouncement } from '@/app/components/useAnnouncement';
 import { useFormat } from '@/app/i18n/useFormat';
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from '@/app/theme/tokens';
 import type { Conditions } from '@/types/parameters';
@@ -78,6 +79,7 @@ export function CapturePanel(props: CapturePanelProps): ReactElement {
 }
 
 function ProblemNotice({ title, message, action }: CaptureProblem): ReactElement {
+  useAnnouncement(`${title}\n${message}`);
   return (
     <Stack role="alert" gap="sm">
       <Stack direction="row" gap="sm" align="flex-start">

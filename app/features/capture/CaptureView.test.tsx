@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Profiler, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { CameraGate } from '@/app/components/camera/CameraGate';
 import { useCamera } from '@/app/components/camera/CameraProvider';
@@ -79,20 +80,36 @@ async function renderArmedCapture(entryFrameCount: number) {
     return onRender.mock.calls.length;
   }
   await countRenders(30);
-  return countRenders;
+  return { session, countRenders };
 }
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('frames render nothing while armed', async () => {
-  const countRenders = await renderArmedCapture(Infinity);
+  const { countRenders } = await renderArmedCapture(Infinity);
   expect(screen.getByTestId('cylinder-box', { includeHiddenElements: true })).toBeTruthy();
   expect(await countRenders(120)).toBe(0);
 });
 
 test('a falling ball renders its figures at most five times a second', async () => {
-  const countRenders = await renderArmedCapture(0);
+  const { countRenders } = await renderArmedCapture(0);
   expect(screen.getByText('Steady')).toBeTruthy();
   expect(await countRenders(120)).toBeLessThanOrEqual(10);
+});
+
+test('the screen reader hears each status of a drop', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await renderArmedCapture(10);
+  expect(announce.mock.calls.flat()).toEqual(
+    expect.arrayContaining(['Idle.', 'Armed. Drop the ball.', 'Tracking the ball.']),
+  );
+});
+
+test('the screen reader hears that the camera is paused', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  const { session } = await renderArmedCapture(Infinity);
+  announce.mockClear();
+  await act(async () => session.emitEvent({ kind: 'interrupted' }));
+  expect(announce).toHaveBeenCalledWith('Camera paused');
 });

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQualityText } from '@/app/features/calibration/QualityMeter';
+import { useQualityText } from '@/app/features/calibration/useQualityText';
 import { type CalibratedBase, type RunSetup, selectBench } from '@/app/features/setup/benchSlice';
 import { confirmSetup } from '@/app/features/setup/lastConditions';
 import { getRunStepHref } from '@/app/features/setup/runRoutes';
@@ -12,8 +12,8 @@ import { useErrorMessage } from '@/app/services/api/useErrorMessage';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
 
 import { CapturePanel, type CaptureProblem, PanelLink } from './CapturePanel';
+import { DropCounter } from './DropCounter';
 import type { ShutterButtonProps } from './ShutterButton';
-import { DropCounter } from './SpeedCard';
 import { TemperatureSheet } from './TemperatureSheet';
 import { TrackingLayers } from './TrackingLayers';
 import { useBaseProblem } from './useBaseProblem';

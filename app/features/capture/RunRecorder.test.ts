@@ -23,7 +23,7 @@ const HEADER: RunHeader = {
 const VIDEO_PATH = getRunVideoPath(HEADER.id);
 const JOURNAL_PATH = getJournalPath('local');
 
-function createBench(detectorOptions?: Parameters<typeof createFakeDetector>[0]) {
+function createFixture(detectorOptions?: Parameters<typeof createFakeDetector>[0]) {
   const services = createFakeServices();
   const { spatialSession: session, fileStore } = services;
   const tracker = new DropTracker(session, () => createFakeDetector(detectorOptions));
@@ -56,7 +56,7 @@ afterEach(() => jest.useRealTimers());
 
 describe('recording', () => {
   test('a drop ends by itself at the bottom, with track and video on one clock', async () => {
-    const { record, emitFrames } = createBench();
+    const { record, emitFrames } = createFixture();
     const outcome = record();
     await emitFrames(43);
     const { track, events, video } = (await outcome).drop;
@@ -68,7 +68,7 @@ describe('recording', () => {
   });
 
   test('a drop that is left armed ends at the time limit, with its video', async () => {
-    const { record, emitFrames } = createBench({ entryFrameCount: Infinity });
+    const { record, emitFrames } = createFixture({ entryFrameCount: Infinity });
     const outcome = record();
     await emitFrames(10);
     await jest.advanceTimersByTimeAsync(MAX_RECORDING_MS);
@@ -80,7 +80,7 @@ describe('recording', () => {
   });
 
   test('the camera is locked only during the drop', async () => {
-    const { session, record, emitFrames } = createBench();
+    const { session, record, emitFrames } = createFixture();
     const outcome = record();
     await emitFrames(10);
     expect(session.isCameraLocked).toBe(true);
@@ -90,7 +90,7 @@ describe('recording', () => {
   });
 
   test('the crop region is requested once while it does not change', async () => {
-    const { session, emitFrames } = createBench();
+    const { session, emitFrames } = createFixture();
     expect(session.cropRegion).toEqual(FAKE_CROP_REGION);
     const setCropRegion = jest.spyOn(session, 'setCropRegion');
     await emitFrames(10);
@@ -98,7 +98,7 @@ describe('recording', () => {
   });
 
   test('observers are called outside the frame callback, once for many frames', async () => {
-    const { session, recorder, record, emitFrames } = createBench();
+    const { session, recorder, record, emitFrames } = createFixture();
     void record();
     await emitFrames(0);
     const listener = jest.fn();
@@ -110,7 +110,7 @@ describe('recording', () => {
   });
 
   test('ten minutes armed leave the frames on disk and none in memory', async () => {
-    const { tracker, journal, record, emitFrames } = createBench({ entryFrameCount: Infinity });
+    const { tracker, journal, record, emitFrames } = createFixture({ entryFrameCount: Infinity });
     const getRetainedSize = () =>
       JSON.stringify([tracker, journal], (key, value) =>
         ['session', 'fileStore'].includes(key) ? null : value,
@@ -127,7 +127,7 @@ describe('recording', () => {
   test.each([{ kind: 'interrupted' }, { kind: 'failed', message: 'Camera lost' }] as const)(
     'the $kind event ends the drop and keeps its points',
     async (event) => {
-      const { session, record, emitFrames } = createBench();
+      const { session, record, emitFrames } = createFixture();
       const outcome = record();
       await emitFrames(20);
       session.emitEvent(event);
@@ -139,7 +139,7 @@ describe('recording', () => {
   );
 
   test('an abort while the camera is starting releases it', async () => {
-    const { session, abortController, record } = createBench();
+    const { session, abortController, record } = createFixture();
     const outcome = record();
     abortController.abort();
     await outcome;
@@ -147,14 +147,14 @@ describe('recording', () => {
   });
 
   test('too little free space refuses to arm', async () => {
-    const { fileStore, tracker, record } = createBench();
+    const { fileStore, tracker, record } = createFixture();
     fileStore.freeBytes = MIN_FREE_BYTES - 1;
     await expect(record()).rejects.toBeInstanceOf(StorageFullError);
     expect(tracker.getStatus()).toBe('idle');
   });
 
   test('storage that fills in mid-fall costs the video but no point', async () => {
-    const { session, fileStore, record, emitFrames } = createBench();
+    const { session, fileStore, record, emitFrames } = createFixture();
     const outcome = record();
     await emitFrames(10);
     fileStore.freeBytes = 0;
@@ -169,7 +169,7 @@ describe('recording', () => {
 
 describe('saving', () => {
   test('a finished drop becomes an analysed run, and its journal is removed', async () => {
-    const { fileStore, journal, record, emitFrames, openStore } = createBench();
+    const { fileStore, journal, record, emitFrames, openStore } = createFixture();
     const outcome = record();
     await emitFrames(43);
     const store = await openStore();
@@ -182,7 +182,7 @@ describe('saving', () => {
   });
 
   test('a failed track is saved with the video and camera path that manual timing needs', async () => {
-    const { tracker, journal, record, emitFrames, openStore } = createBench({ entryFrameCount: Infinity });
+    const { tracker, journal, record, emitFrames, openStore } = createFixture({ entryFrameCount: Infinity });
     const outcome = record();
     await emitFrames(30);
     tracker.stop();
@@ -197,24 +197,24 @@ describe('saving', () => {
   });
 
   test('a killed app recovers the points so far, past a half-written line', async () => {
-    const { fileStore, record, emitFrames, openStore } = createBench();
+    const { fileStore, record, emitFrames, openStore } = createFixture();
     void record();
     await emitFrames(23);
     await fileStore.append(JOURNAL_PATH, '\n{"kind":"track","observ');
     await fileStore.write(VIDEO_PATH, 'an MP4 without its index');
 
     const store = await openStore();
-    expect(await store.dispatch(recoverDrop())).toBe(true);
+    expect(await store.dispatch(recoverDrop())).toMatchObject({ video: null });
     expect((await store.dispatch(loadRunTrack(HEADER.id))).points).toHaveLength(20);
     expect((await store.dispatch(loadRun(HEADER.id))).events.at(-1)?.kind).toBe('stop');
     expect(await fileStore.getSize(VIDEO_PATH)).toBeNull();
   });
 
   test('an app that was killed before the ball entered leaves nothing behind', async () => {
-    const { fileStore, record, emitFrames, openStore } = createBench();
+    const { fileStore, record, emitFrames, openStore } = createFixture();
     void record();
     await emitFrames(2);
-    expect(await (await openStore()).dispatch(recoverDrop())).toBe(false);
+    expect(await (await openStore()).dispatch(recoverDrop())).toBeNull();
     expect(await fileStore.getSize(JOURNAL_PATH)).toBeNull();
   });
 });

@@ -63,22 +63,6 @@ export function SpeedCard({ subscribe }: { subscribe: SubscribeToDrop }): ReactE
   );
 }
 
-export function DropCounter({ subscribe }: { subscribe: SubscribeToDrop }): ReactElement {
-  const { t } = useTranslation('capture');
-  const format = useFormat();
-  const { elapsedMs, pointCount } = useDropReadout(subscribe);
-  return (
-    <>
-      <Text variant="bodyStrong" align="right" maxFontSizeMultiplier={CAMERA_FONT_SCALE}>
-        {t('elapsed', { seconds: format.number(elapsedMs / 1000, 1) })}
-      </Text>
-      <Text variant="caption" color="textMuted" align="right" maxFontSizeMultiplier={CAMERA_FONT_SCALE}>
-        {t('pointCount', { count: pointCount })}
-      </Text>
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   column: { maxWidth: CARD_WIDTH, marginTop: '45%' },
   card: { width: CARD_WIDTH, gap: 2 },

@@ -1,9 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CAMERA_FONT_SCALE, CameraCard } from '@/app/components/camera/CameraPill';
 import { Text } from '@/app/components/Text';
+import { useAnnouncement } from '@/app/components/useAnnouncement';
 import type { ColorName } from '@/app/theme/colors';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/app/theme/tokens';
@@ -20,8 +21,7 @@ const DOT_COLORS: Record<CaptureStatus, ColorName> = {
 export function StatusChip({ status }: { status: CaptureStatus }): ReactElement {
   const { t } = useTranslation('capture');
   const { colors } = useTheme();
-  const announcement = t(`announcements.${status}`);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useAnnouncement(t(`announcements.${status}`));
   return (
     <CameraCard accessible role="status" testID="capture-status" style={styles.chip}>
       <View style={[styles.dot, { backgroundColor: colors[DOT_COLORS[status]] }]} />

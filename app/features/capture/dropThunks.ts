@@ -65,14 +65,14 @@ export function isDropEmpty({ track, video }: RecordedDrop): boolean {
   return track.points.length === 0 && video === null;
 }
 
-/** Turns the journal of a killed app or a failed save into a run. Resolves to whether there was one. */
-export function recoverDrop(): AppThunk<boolean> {
+/** Turns the journal of a killed app or a failed save into a run. Resolves to the saved drop, if any. */
+export function recoverDrop(): AppThunk<RecordedDrop | null> {
   return async (dispatch, getState, { fileStore }) => {
     const journal = new RunJournal(fileStore, getJournalPath(selectProfileKey(getState())));
     const drop = await journal.read();
-    if (!drop) return false;
+    if (!drop) return null;
     const isEmpty = isDropEmpty(drop);
     await dispatch(isEmpty ? discardDrop(drop.header.id, journal) : saveDrop(drop, journal));
-    return !isEmpty;
+    return isEmpty ? null : drop;
   };
 }

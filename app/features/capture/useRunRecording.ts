@@ -84,8 +84,8 @@ export function useRunRecording(tracker: DropTracker, rules?: RecordingRules): R
       return setState({ kind: 'saveFailed', retry: () => void saveOutcome(outcome, signal) });
     }
     dispatch(dropSaved());
-    if (wasInterrupted || signal.aborted) showToast('info', t('notices.interrupted'));
-    else if (videoFailure) showToast('error', t(`notices.${videoFailure}`));
+    if (videoFailure) showToast('error', t(`notices.${videoFailure}`));
+    else if (wasInterrupted || signal.aborted) showToast('info', t('notices.interrupted'));
     else if (hasTimedOut) showToast('info', t('notices.timedOut', { minutes: MAX_RECORDING_MS / 60_000 }));
     if (!signal.aborted) router.replace({ pathname: '/runs/[runId]', params: { runId: drop.header.id } });
   }

@@ -17,7 +17,8 @@ export function useRunRecovery(): void {
 
   const startRecovery = useEffectEvent(() => {
     dispatch(recoverDrop()).then(
-      (wasRecovered) => wasRecovered && showToast('info', t('notices.recovered')),
+      (drop) =>
+        drop && showToast('info', t(drop.video ? 'notices.recovered' : 'notices.recoveredWithoutVideo')),
       (error: unknown) => crashReporter.reportError(error),
     );
   });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/app/components/ListGroup';
 import { ListRow } from '@/app/components/ListRow';
-import { useQualityText } from '@/app/features/calibration/QualityMeter';
+import { useQualityText } from '@/app/features/calibration/useQualityText';
 import { useFormat } from '@/app/i18n/useFormat';
 import type { RestoreOutcome } from '@/types/restore';
 import { MIN_EXACT_CONFIDENCE } from '@/utils/vision/restore/restoreCalibration';

@@ -15,11 +15,13 @@ import { ScanStep } from '@/app/features/calibration/ScanStep';
 import { StepLayout, type StepProps } from '@/app/features/calibration/StepLayout';
 import { baseRestored, selectBench, setupRepeated } from '@/app/features/setup/benchSlice';
 import { getRunStepHref, getWatchHref } from '@/app/features/setup/runRoutes';
+import { selectIsOnline } from '@/app/features/sync/syncSlice';
 import { useErrorToast } from '@/app/services/api/useErrorMessage';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
 import type { RoomDetail, SharedAnchor } from '@/types/room';
 
 import { MatchStep } from './MatchStep';
+import { RestoreOffline } from './RestoreOffline';
 import { RestoreResult } from './RestoreResult';
 import { reportRestore, type RestoreAttempt } from './restoreThunks';
 import { SavedImage } from './SavedImage';
@@ -46,6 +48,7 @@ export function RestoreFlow({ room, anchor }: { room: RoomDetail; anchor: Shared
   const dispatch = useAppDispatch();
   const showErrorToast = useErrorToast();
   const currentSetup = useAppSelector(selectBench).setup;
+  const isOnline = useAppSelector(selectIsOnline);
   const [anchorId] = useState(randomUUID);
   const [step, setStep] = useState<Step>({ name: 'scan' });
   const [wasAnchorLost, setWasAnchorLost] = useState(false);
@@ -167,6 +170,7 @@ export function RestoreFlow({ room, anchor }: { room: RoomDetail; anchor: Shared
     }
   }
 
+  if (step.name === 'scan' && !isOnline) return <RestoreOffline room={room} conditions={setup.conditions} />;
   if (step.name === 'result') {
     return (
       <RestoreResult

@@ -13,6 +13,7 @@ import { Screen } from '@/app/components/Screen';
 import { Stack } from '@/app/components/Stack';
 import { SwitchRow } from '@/app/components/SwitchRow';
 import { Text } from '@/app/components/Text';
+import { useAnnouncement } from '@/app/components/useAnnouncement';
 import { useCalibrationMesh } from '@/app/features/library/hooks';
 import { useRoomAccess } from '@/app/features/rooms/roomHooks';
 import { roomsApi } from '@/app/features/rooms/roomsApi';
@@ -58,6 +59,7 @@ export function RestoreResult(props: RestoreResultProps): ReactElement {
   const isHost = room.myRole === 'host';
   const isConfirmable = isHeadingKnown(outcome.reasons);
   const alignment = isExact ? 'exact' : 'confirmed';
+  useAnnouncement(t(isAligned ? `${alignment}.title` : 'review.title'));
 
   const footer = isAligned ? (
     <Button label={t('setScale')} onPress={onContinue} />

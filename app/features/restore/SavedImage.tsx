@@ -18,13 +18,18 @@ export function SavedImage({
   const { t } = useTranslation('restore');
   const format = useFormat();
   const { calibration, conditions } = anchor;
+  const { data: uri, error } = useReferenceImageUri(calibration.id);
   return (
     <AnchoredImage
-      uri={useReferenceImageUri(calibration.id).data}
+      uri={uri}
       view={calibration.referenceView}
       params={conditions.params}
       mesh={mesh}
-      label={t('images.saved', { date: format.relativeDate(calibration.createdAt) })}
+      label={
+        error
+          ? t('images.notLoaded')
+          : t('images.saved', { date: format.relativeDate(calibration.createdAt) })
+      }
       description={t('images.savedDescription')}
     />
   );

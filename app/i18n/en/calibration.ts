@@ -36,6 +36,7 @@ export const calibration = {
     hint: 'Tap where the cylinder’s axis meets the bench, or aim the crosshair there.',
     placed: 'The dashed line should run up the middle of the tube. Tap again to move it.',
     missed: 'That point is not on the bench. Tap lower, or go back and scan a little more.',
+    notTracking: 'The phone is not tracking the bench yet. Move it slowly, then tap again.',
     lost: 'The camera was interrupted, so the base is no longer located. Tap it again.',
     useCrosshair: 'Use the crosshair',
     clear: 'Clear',

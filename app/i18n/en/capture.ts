@@ -101,6 +101,7 @@ export const capture = {
   notices: {
     timedOut: 'The recording reached its limit of {{minutes}} minutes, and the run was saved.',
     recovered: 'A run that was cut short has been saved.',
+    recoveredWithoutVideo: 'The app closed during a run. Its points are saved, but its video is lost.',
     interrupted: 'The run was cut short. Everything up to then is saved.',
     storageFull: 'Storage ran out, so the run is saved without its video.',
     encoder: 'The video failed, so the run is saved without it.',

@@ -1,6 +1,7 @@
 export const restore = {
   title: 'Restore {{room}}',
   loadingTitle: 'Restore room',
+  offline: 'Aligning this phone with the room continues as soon as you are back online.',
   watch: 'Just watch',
   check: 'Check alignment',
   matching: {
@@ -23,6 +24,7 @@ export const restore = {
   },
   images: {
     saved: 'Saved {{date}}',
+    notLoaded: 'Picture not loaded',
     now: 'Now',
     savedDescription: 'The saved reference image, with the shared anchor drawn on it',
     nowDescription: 'The bench now, with this phone’s anchor drawn on it',

@@ -32,6 +32,7 @@ export const calibration: typeof english = {
     hint: '点按量筒轴线与台面的交点，或将准星对准该处。',
     placed: '虚线应沿量筒中轴向上。再次点按可调整位置。',
     missed: '该点不在台面上。请点按更低的位置，或返回再扫描一会儿。',
+    notTracking: '手机尚未跟踪到台面。请缓慢移动手机后再点按。',
     lost: '相机被中断，底座位置已丢失。请重新点按。',
     useCrosshair: '使用准星位置',
     clear: '清除',

@@ -85,6 +85,7 @@ export const capture: typeof english = {
   notices: {
     timedOut: '录制已达到 {{minutes}} 分钟上限，本次实验已保存。',
     recovered: '已保存一次被中断的实验。',
+    recoveredWithoutVideo: '应用在实验过程中被关闭。轨迹点已保存，但视频已丢失。',
     interrupted: '实验被中断，此前的数据均已保存。',
     storageFull: '存储空间不足，实验已保存，但不含视频。',
     encoder: '视频录制失败，实验已保存，但不含视频。',

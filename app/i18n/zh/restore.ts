@@ -3,6 +3,7 @@ import type { restore as english } from '../en/restore';
 export const restore: typeof english = {
   title: '恢复 {{room}}',
   loadingTitle: '恢复房间',
+  offline: '网络恢复后，将继续让本机与房间对齐。',
   watch: '仅观看',
   check: '检查对齐',
   matching: {
@@ -25,6 +26,7 @@ export const restore: typeof english = {
   },
   images: {
     saved: '保存于 {{date}}',
+    notLoaded: '图像未能加载',
     now: '现在',
     savedDescription: '已保存的参考图像，标有共享锚点',
     nowDescription: '当前的台面，标有本机的锚点',

@@ -14,10 +14,10 @@ import { BUFFER_FRAME_CAPACITY } from './FrameReader';
 const IPHONE_FORMAT: SensorFormat = { width: 1920, height: 1440, rotationDegrees: 90 };
 const VIDEO_PATH = 'runs/1/video.mp4';
 
-async function startSession(format?: SensorFormat) {
+async function startSession(format?: SensorFormat, isPhysicalDevice = true) {
   const native = new FakeNativeSpatialSession(format);
   const fileStore = createFakeFileStore();
-  const session = createSpatialSession({ native, fileStore, CameraPreview: () => null });
+  const session = createSpatialSession({ native, fileStore, CameraPreview: () => null, isPhysicalDevice });
   const frames: CameraFrame[] = [];
   const events: SpatialSessionEvent[] = [];
   session.subscribeToFrames((frame) => frames.push(frame));
@@ -229,4 +229,9 @@ describe('mesh', () => {
 test('a platform without an install flow reports whether AR is supported', async () => {
   const { session } = await startSession();
   expect(await session.requestInstall()).toBe(true);
+});
+
+test('an emulator has no AR, whatever the native module reports', async () => {
+  const { session } = await startSession(undefined, false);
+  expect((await session.getCapabilities()).availability).toBe('unsupported');
 });

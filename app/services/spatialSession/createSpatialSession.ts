@@ -2,7 +2,7 @@ import type { CameraFrame } from '@/types/camera';
 import type { Rectangle, Size } from '@/types/geometry';
 import type { NativeSpatialSession, SensorFormat } from '@/types/nativeSpatialSession';
 import type { FileStore } from '@/types/services';
-import type { SpatialSession, SpatialSessionEvent } from '@/types/spatialSession';
+import type { SpatialCapabilities, SpatialSession, SpatialSessionEvent } from '@/types/spatialSession';
 import { getUprightSize } from '@/utils/camera/sensorOrientation';
 import { scaleIntrinsics, unprojectPixel } from '@/utils/geometry/projection';
 
@@ -12,11 +12,14 @@ import { decodeCameraState, decodeVector, encodePose, encodeVector } from './nat
 import { MAX_VIDEO_DIMENSION_PX, VideoRecorder } from './VideoRecorder';
 
 const JPEG_QUALITY = 0.85;
+const NO_CAPABILITIES: SpatialCapabilities = { availability: 'unsupported', hasDepthSensor: false };
 
 interface Dependencies {
   native: NativeSpatialSession;
   CameraPreview: SpatialSession['CameraPreview'];
   fileStore: FileStore;
+  /** False in an emulator, where ARCore offers a virtual room that holds no cylinder. */
+  isPhysicalDevice: boolean;
 }
 
 /** What belongs to one world frame. */
@@ -35,7 +38,8 @@ function getOutputSize(format: SensorFormat, maxDimensionPx: number): Size {
 }
 
 /** Adapts modules/spatial-session to `SpatialSession`. It lives as long as the app. */
-export function createSpatialSession({ native, CameraPreview, fileStore }: Dependencies): SpatialSession {
+export function createSpatialSession(dependencies: Dependencies): SpatialSession {
+  const { native, CameraPreview, fileStore, isPhysicalDevice } = dependencies;
   const frameListeners = new Set<(frame: CameraFrame) => void>();
   const eventListeners = new Set<(event: SpatialSessionEvent) => void>();
   const videoRecorder = new VideoRecorder(native, fileStore, emitEvent);
@@ -75,7 +79,7 @@ export function createSpatialSession({ native, CameraPreview, fileStore }: Depen
 
   return {
     CameraPreview,
-    getCapabilities: () => native.getCapabilities(),
+    getCapabilities: async () => (isPhysicalDevice ? native.getCapabilities() : NO_CAPABILITIES),
     requestInstall: async () =>
       native.requestInstall?.() ?? (await native.getCapabilities()).availability === 'supported',
 

@@ -21,6 +21,7 @@ const CHOICES = [
 const SWITCHES = [
   { field: 'hasDepthSensor', label: 'Depth sensor' },
   { field: 'isLightingChanged', label: 'Lighting changed' },
+  { field: 'isTubeCovered', label: 'Tube partly covered' },
   { field: 'isInterrupted', label: 'Incoming call' },
   { field: 'isStorageFull', label: 'Storage full' },
 ] as const;

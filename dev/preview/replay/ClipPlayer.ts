@@ -1,12 +1,12 @@
 import { BufferSource, Input, MP4, VideoSampleSink } from 'mediabunny';
 
 import { getScenario } from '../scenario';
-import { createContext, dimImage } from './canvasImages';
+import { coverTube, createContext, dimImage } from './canvasImages';
 import type { ReplayClip } from './replayClips';
 
 const HELD_FRAME_INTERVAL_MS = 100;
 
-function sleep(durationMs: number): Promise<void> {
+export function sleep(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
@@ -68,6 +68,7 @@ export class ClipPlayer {
       sample.close();
       if (signal.aborted) return;
       if (getScenario().isLightingChanged) dimImage(this.context);
+      if (getScenario().isTubeCovered) coverTube(this.context);
       this.frameIndex = frameIndex;
       this.tMs = startMs + clip.frames[frameIndex].tMs;
       this.listener.onFrame(true);

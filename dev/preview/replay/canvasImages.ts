@@ -47,3 +47,10 @@ export function dimImage(context: OffscreenCanvasRenderingContext2D): void {
   context.fillStyle = gradient;
   context.fillRect(0, 0, width, height);
 }
+
+/** Draws a card in front of the middle of the tube. */
+export function coverTube(context: OffscreenCanvasRenderingContext2D): void {
+  const { width, height } = context.canvas;
+  context.fillStyle = '#d9d4c7';
+  context.fillRect(0.38 * width, 0.46 * height, 0.62 * width, 0.14 * height);
+}

@@ -10,11 +10,12 @@ import { expandRectangle, intersectRectangles } from '@/utils/geometry/rectangle
 import { getScenario, subscribeToScenario } from '../scenario';
 import { createBenchMesh } from './benchMesh';
 import { decodeLuma, encodeJpeg, readLuma } from './canvasImages';
-import { ClipPlayer } from './ClipPlayer';
+import { ClipPlayer, sleep } from './ClipPlayer';
 import { createPreviewSurface } from './createPreviewSurface';
 import { loadReplayClip } from './replayClips';
 
 const WORLD_UP = { x: 0, y: 1, z: 0 };
+const STALL_POLL_INTERVAL_MS = 100;
 
 function getCurrentView({ source: { clip }, frameIndex }: ClipPlayer): CameraView {
   const { position, orientation } = clip.frames[frameIndex];
@@ -146,6 +147,7 @@ export function createReplaySession({ fileStore }: { fileStore: FileStore }): Sp
       const { source, tMs } = getPlayer();
       recording = null;
       if (tMs < startMs) return null;
+      while (getScenario().isEncoderStalled) await sleep(STALL_POLL_INTERVAL_MS);
       await fileStore.write(path, source.video);
       const clipDurationMs = source.clip.frames[source.clip.frames.length - 1].tMs;
       return { startMs, durationMs: Math.min(tMs - startMs, clipDurationMs) };

@@ -25,10 +25,10 @@ export function getCaptureStatus(page: Page) {
 /** From Home to the set-up form, past the guide if this is the first run. */
 export async function openSetup(page: Page) {
   await getButton(page, 'New real run').click();
-  await passGuide(page);
+  await skipGuide(page);
 }
 
-export async function passGuide(page: Page) {
+export async function skipGuide(page: Page) {
   const guideButton = getButton(page, 'Set up the run');
   const formTitle = page.getByRole('heading', { name: 'Set up the run' });
   await expect(guideButton.or(formTitle)).toBeVisible();
@@ -71,6 +71,15 @@ export async function placeBase(page: Page) {
   await tapBase(page);
   await completeStep(page, 'Tap the base centre');
   await completeStep(page, 'Drag the direction line');
+}
+
+export async function dragSurfaceHandle(page: Page, offsetY: number) {
+  const box = (await page.getByRole('radio', { name: 'Surface handle' }).boundingBox())!;
+  const grip = { x: box.x + box.width - 20, y: box.y + box.height / 2 };
+  await page.mouse.move(grip.x, grip.y);
+  await page.mouse.down();
+  await page.mouse.move(grip.x, grip.y + offsetY, { steps: 8 });
+  await page.mouse.up();
 }
 
 /** The last two steps, with the handles where they are; ends on the capture screen. */

@@ -18,8 +18,11 @@ function locateAxis(
   { bearingRad, halfWidthRad }: Silhouette,
   radiusM: number,
 ): Vector3 {
-  const toCamera = rotateVector(createRotation(UP, -bearingRad), getHorizontalDirection(pose.position));
-  return subtractVectors(pose.position, scaleVector(toCamera, radiusM / Math.sin(halfWidthRad)));
+  const cameraDirection = rotateVector(
+    createRotation(UP, -bearingRad),
+    getHorizontalDirection(pose.position),
+  );
+  return subtractVectors(pose.position, scaleVector(cameraDirection, radiusM / Math.sin(halfWidthRad)));
 }
 
 /**

@@ -16,7 +16,7 @@ import type { RoomDetail } from '@/types/room';
 import { MIN_WINDOW_POINT_COUNT } from '@/utils/analysis/steadyRange';
 
 import { CapturePanel, type CaptureProblem } from '../CapturePanel';
-import { DropCounter } from '../SpeedCard';
+import { DropCounter } from '../DropCounter';
 import { TrackingLayers } from '../TrackingLayers';
 import { useBaseProblem } from '../useBaseProblem';
 import { useCaptureObservers } from '../useCaptureObservers';
