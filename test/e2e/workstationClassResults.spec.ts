@@ -4,9 +4,9 @@ import type { Page } from '@playwright/test';
 
 import { fetchAllRuns } from '@/app/services/api/runRequests';
 
-import { createAccount, createClassWithRuns, joinRoom } from './support/classData';
+import { buildClipRun, createAccount, createClassWithRuns, joinRoom, uploadRun } from './support/classData';
 import { expect, test } from './support/fixtures';
-import { signInToWorkstation } from './support/workstation';
+import { openArchivedRun, signInToWorkstation } from './support/workstation';
 
 function getRunRow(page: Page, displayCode: string) {
   return page.getByRole('table', { name: 'Runs' }).getByRole('row', { name: new RegExp(displayCode) });
@@ -51,4 +51,27 @@ test('a student sees the room’s results without the actions of its host', asyn
 
   await expect(workstation.getByRole('button', { name: 'Replay run A001' })).toBeVisible();
   await expect(workstation.getByRole('button', { name: 'Accept run A001' })).toBeHidden();
+});
+
+test('a teacher accepts a run from its replay', async ({ workstation, server }) => {
+  const { teacher } = await createClassWithRuns(server, 1);
+  await signInToWorkstation(workstation, server, teacher);
+  await openArchivedRun(workstation, 'A001');
+
+  await workstation.getByRole('button', { name: 'Accept run A001' }).click();
+  await workstation.getByRole('dialog').getByRole('button', { name: 'Accept' }).click();
+
+  await expect(workstation.getByText('Accepted', { exact: true })).toBeVisible();
+});
+
+test('a replay says so when the stored result does not recompute', async ({ workstation, server }) => {
+  const teacher = await createAccount(server, 'Teacher');
+  const { run, track } = buildClipRun({ displayCode: 'A001' });
+  const analysis = { ...run.analysis!, viscosityPaS: 0.9 * run.analysis!.viscosityPaS };
+  await uploadRun(teacher.client, { run: { ...run, analysis }, track });
+  await signInToWorkstation(workstation, server, teacher);
+
+  await openArchivedRun(workstation, 'A001');
+
+  await expect(workstation.getByText('The stored result differs')).toBeVisible();
 });

@@ -50,7 +50,8 @@ test('Compare overlays the built-in reference, and then a second run', async ({ 
   await workstation.getByRole('combobox', { name: 'Overlay' }).selectOption({ label: 'Another run…' });
   await workstation.getByRole('dialog').getByRole('button', { name: /B0B0/ }).click();
 
-  await expect(workstation.getByRole('columnheader', { name: 'Run B0B0' })).toBeVisible();
+  await expect(workstation.getByRole('columnheader', { name: 'Other run' })).toBeVisible();
+  await expect(workstation.getByRole('row', { name: /^Exact correction/ })).toContainText(/−20\.\d\s%/);
   await expect(workstation.getByRole('row', { name: /speed/i })).toContainText('+25.0 %');
   await expect(getTwin(workstation)).toContainText('Run B0B0');
 });

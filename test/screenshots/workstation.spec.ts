@@ -1,51 +1,264 @@
-import { createClassWithRuns, uploadClipRunWithVideo } from '@/test/e2e/support/classData';
+import type { Page } from '@playwright/test';
+
+import { unwrap } from '@/app/services/api/client';
+import {
+  buildClipRun,
+  createAccount,
+  createClassWithRuns,
+  createRoom,
+  joinRoom,
+  uploadClipRunWithVideo,
+  uploadRun,
+} from '@/test/e2e/support/classData';
+import { getButton } from '@/test/e2e/support/measure';
+import { breakRequests } from '@/test/e2e/support/requestFaults';
 import { streamHalfOfFall } from '@/test/e2e/support/scriptedPhone';
 import {
+  closeSheet,
+  disableWebGl,
+  enterNetworkAddress,
   getTwin,
+  interceptSockets,
   openArchivedRun,
+  openOverLan,
+  openSheet,
   readPairingAddress,
+  selectView,
   signInToWorkstation,
 } from '@/test/e2e/support/workstation';
 
 import { expect, test } from './support/fixtures';
 
-test('workstation', async ({ workstation, server, captureScene }) => {
-  const { teacher } = await createClassWithRuns(server, 5);
-  await uploadClipRunWithVideo(teacher.client, 'C0DE');
-  const header = workstation.getByRole('banner');
-  await expect(workstation.getByRole('button', { name: 'Send me a code' })).toBeVisible();
+const LONG_NAME = 'Student with a very long double-barrelled family name from the exchange programme';
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+async function seekToMiddle(workstation: Page) {
+  await workstation.getByRole('slider', { name: 'Time' }).click();
+  await getTwin(workstation).click();
+}
+
+test('workstation sign-in', async ({ workstation, server, captureScene }) => {
+  await expect(getButton(workstation, 'Send me a code')).toBeVisible();
   await captureScene('workstation-sign-in', workstation);
 
-  await signInToWorkstation(workstation, server, teacher);
+  await workstation.getByLabel('Email', { exact: true }).fill('teacher@example.com');
+  const restoreRequests = await breakRequests(workstation, /^\/auth\/code$/, 'offline');
+  await getButton(workstation, 'Send me a code').click();
+  await expect(workstation.getByText('Needs connection')).toBeVisible();
+  await captureScene('workstation-sign-in-offline', workstation);
+
+  restoreRequests();
+  await workstation.route('**/auth/code', (route) =>
+    route.fulfill({ status: 502, json: { code: 'mail_failed' } }),
+  );
+  await getButton(workstation, 'Send me a code').click();
+  await expect(workstation.getByText('This server could not send the email')).toBeVisible();
+  await captureScene('workstation-sign-in-operator-code', workstation);
+
+  await openOverLan(workstation, server);
+  await expect(workstation.getByText('Signing in here needs HTTPS')).toBeVisible();
+  await captureScene('workstation-sign-in-refused', workstation);
+});
+
+test('workstation of a new account', async ({ workstation, server, captureScene }) => {
+  const restorePairing = await breakRequests(workstation, /^\/workstations$/, 'hang');
+  await signInToWorkstation(workstation, server);
+  await captureScene('workstation-waiting-loading', workstation);
+  restorePairing();
   await expect(workstation.getByTestId('pairing-address')).toBeVisible();
+  await captureScene('workstation-waiting-no-address', workstation);
+
+  await openSheet(workstation, 'Open a run');
+  await expect(workstation.getByText('No runs yet')).toBeVisible();
+  await captureScene('workstation-archive-empty', workstation);
+  await closeSheet(workstation);
+
+  await openSheet(workstation, 'Follow a room');
+  await workstation.getByLabel('Join code of another room').fill('AAAAAA');
+  await getButton(workstation, 'Join as observer').click();
+  await expect(workstation.getByText('No open room has this code')).toBeVisible();
+  await captureScene('workstation-follow-room-empty', workstation);
+  await closeSheet(workstation);
+
+  await selectView(workstation, 'Compare');
+  await captureScene('workstation-compare-empty', workstation);
+
+  await selectView(workstation, 'Class results');
+  await expect(workstation.getByText('No tasks yet')).toBeVisible();
+  await captureScene('workstation-class-results-empty', workstation);
+
+  await openSheet(workstation, 'Menu');
+  await captureScene('workstation-menu', workstation);
+  await getButton(workstation, 'Keyboard shortcuts').click();
+  await captureScene('workstation-shortcuts', workstation);
+});
+
+test('workstation live', async ({ workstation, server, captureScene }) => {
+  const disconnectSockets = await interceptSockets(workstation);
+  await signInToWorkstation(workstation, server);
+  const address = await readPairingAddress(workstation);
+  await enterNetworkAddress(workstation, '192.168.1.20');
   await captureScene('workstation-waiting', workstation);
 
-  await streamHalfOfFall(workstation, await readPairingAddress(workstation));
+  await streamHalfOfFall(workstation, address);
   await expect(workstation.getByRole('group', { name: /^Second phone agrees/ })).toBeVisible();
-  await captureScene('workstation-live', workstation);
+  await captureScene('workstation-live-reference', workstation);
 
-  await header.getByRole('button', { name: 'Follow a room' }).click();
-  await expect(workstation.getByRole('checkbox', { name: /Bench 4/ })).toBeVisible();
+  await openSheet(workstation, 'Pair a phone');
+  await captureScene('workstation-pairing', workstation);
+  await closeSheet(workstation);
+
+  await disconnectSockets();
+  await expect(workstation.getByText('Interrupted')).toBeVisible();
+  await captureScene('workstation-live-offline', workstation);
+
+  await workstation.reload();
+  await expect(workstation.getByText('Needs connection')).toBeVisible();
+  await captureScene('workstation-waiting-offline', workstation);
+});
+
+test('workstation in a room', async ({ workstation, server, captureScene }) => {
+  const teacher = await createAccount(server, 'Teacher');
+  const room = await createRoom(teacher.client);
+  const student = await createAccount(server, 'Student 1');
+  await joinRoom(student.client, room.joinCode);
+  await signInToWorkstation(workstation, server, student);
+  await enterNetworkAddress(workstation, '192.168.1.20');
+
+  await selectView(workstation, 'Class results');
+  await expect(workstation.getByText('No runs for this task yet')).toBeVisible();
+  await captureScene('workstation-class-results-no-runs', workstation);
+
+  await openSheet(workstation, 'Follow a room');
+  await expect(workstation.getByText('Bench 4')).toBeVisible();
   await captureScene('workstation-follow-room', workstation);
-  await workstation.getByRole('button', { name: 'Close' }).click();
+  await workstation.getByText('Bench 4').click();
+  await expect(workstation.getByText(/^Following Bench 4/)).toBeVisible();
 
-  await header.getByRole('button', { name: 'Open a run' }).click();
-  await expect(workstation.getByRole('button', { name: /C0DE/ })).toBeVisible();
+  const { id: userId } = await unwrap(student.client.GET('/users/me'));
+  await teacher.client.DELETE('/rooms/{roomId}/members/{userId}', {
+    params: { path: { roomId: room.id, userId } },
+  });
+  await expect(workstation.getByText('Needs permission')).toBeVisible();
+  await captureScene('workstation-waiting-no-permission', workstation);
+});
+
+test('workstation replay and results', async ({ workstation, server, captureScene }) => {
+  const { teacher } = await createClassWithRuns(server, 5);
+  await uploadClipRunWithVideo(teacher.client, 'C0DE');
+  await signInToWorkstation(workstation, server, teacher);
+
+  await openSheet(workstation, 'Open a run');
+  await expect(getButton(workstation, /C0DE/)).toBeVisible();
   await captureScene('workstation-archive', workstation);
-  await workstation.getByRole('button', { name: 'Close' }).click();
 
-  await openArchivedRun(workstation, 'C0DE');
-  await getTwin(workstation).click();
-  await workstation.keyboard.press('Home');
-  await workstation.keyboard.press('ArrowRight');
-  for (let stepIndex = 0; stepIndex < 7; stepIndex += 1) await workstation.keyboard.press('Shift+ArrowRight');
+  const restoreTrack = await breakRequests(workstation, /\/track$/, 'hang');
+  await getButton(workstation, /C0DE/).click();
+  await captureScene('workstation-replay-loading', workstation);
+  restoreTrack();
+  await seekToMiddle(workstation);
   await captureScene('workstation-replay', workstation);
 
-  await workstation.getByRole('tab', { name: 'Compare' }).click();
+  await selectView(workstation, 'Compare');
   await expect(workstation.getByRole('table')).toBeVisible();
   await captureScene('workstation-compare', workstation);
 
-  await workstation.getByRole('tab', { name: 'Class results' }).click();
-  await expect(workstation.getByRole('button', { name: 'Export CSV' })).toBeVisible();
+  await selectView(workstation, 'Class results');
+  await expect(getButton(workstation, 'Export CSV')).toBeVisible();
   await captureScene('workstation-class-results', workstation);
+  await getButton(workstation, 'Reject run A002').click();
+  await captureScene('workstation-reject', workstation);
+  await closeSheet(workstation);
+
+  await openSheet(workstation, 'Menu');
+  await getButton(workstation, 'Units and display').click();
+  await workstation.getByRole('combobox', { name: /^Viscosity/ }).selectOption('mPa·s');
+  await workstation.getByRole('combobox', { name: /^Length/ }).selectOption('cm');
+  await captureScene('workstation-display', workstation);
+  await closeSheet(workstation);
+  await selectView(workstation, 'Twin');
+  await seekToMiddle(workstation);
+  await captureScene('workstation-replay-units', workstation);
+
+  await disableWebGl(workstation);
+  await workstation.keyboard.press('o');
+  await getButton(workstation, /C0DE/).click();
+  await expect(workstation.getByText('This browser cannot show 3D')).toBeVisible();
+  await captureScene('workstation-replay-no-webgl', workstation);
+});
+
+test('workstation with failing requests', async ({ workstation, server, captureScene }) => {
+  const { teacher } = await createClassWithRuns(server, 1);
+  await signInToWorkstation(workstation, server, teacher);
+
+  const restoreTrack = await breakRequests(workstation, /\/track$/, 403);
+  await openSheet(workstation, 'Open a run');
+  await getButton(workstation, /A001/).click();
+  await expect(workstation.getByText('Needs permission')).toBeVisible();
+  await captureScene('workstation-replay-no-permission', workstation);
+  restoreTrack();
+
+  const restoreRuns = await breakRequests(workstation, /^\/runs$/, 'hang');
+  await selectView(workstation, 'Class results');
+  await expect(workstation.getByRole('heading', { name: 'Viscosity of castor oil' })).toBeVisible();
+  await captureScene('workstation-class-results-loading', workstation);
+  restoreRuns();
+  await expect(getButton(workstation, 'Export CSV')).toBeVisible();
+
+  await breakRequests(workstation, /^\/runs$/, 'offline');
+  await selectView(workstation, 'Compare');
+  await selectView(workstation, 'Class results');
+  await expect(workstation.getByText('Needs connection')).toBeVisible();
+  await captureScene('workstation-class-results-offline', workstation);
+
+  await selectView(workstation, 'Compare');
+  await breakRequests(workstation, /^\/runs$/, 500);
+  await openSheet(workstation, 'Open a run');
+  await expect(workstation.getByText('Server problem')).toBeVisible();
+  await captureScene('workstation-archive-error', workstation);
+});
+
+test('workstation with long names', async ({ workstation, server, captureScene }) => {
+  const teacher = await createAccount(server, 'Teacher');
+  await createRoom(teacher.client);
+  const room = await createRoom(teacher.client, {
+    name: 'The bench by the window in the second-floor fluids laboratory',
+    className: 'Experimental Physics for Engineers, Thursday afternoon, group 12',
+    taskTitle: 'Temperature dependence of the viscosity of castor oil and of glycerol between 15 and 45 °C',
+  });
+  const student = await createAccount(server, LONG_NAME);
+  await joinRoom(student.client, room.joinCode);
+  await joinRoom((await createAccount(server, 'Student 2')).client, room.joinCode);
+  const { run, track } = buildClipRun({ displayCode: 'A001', roomId: room.id, source: 'importedVideo' });
+  const edit = { editedAt: run.startedAt, field: 'params.ballDiameterMm', previousValue: 4.5, value: 9 };
+  const notes =
+    'A bubble clung to the ball for the first centimetres, and the thermometer was read a minute after the drop.';
+  await uploadRun(student.client, {
+    run: { ...run, params: { ...run.params, ballDiameterMm: edit.value }, parameterEdits: [edit], notes },
+    track,
+  });
+  const shortTrack = { ...track, points: track.points.slice(0, 6) };
+  const shortRun = buildClipRun({ displayCode: 'A002', roomId: room.id }).run;
+  await uploadRun(student.client, {
+    run: { ...shortRun, analysis: null, state: 'recorded' },
+    track: shortTrack,
+  });
+  await signInToWorkstation(workstation, server, teacher);
+
+  await selectView(workstation, 'Class results');
+  await workstation.getByRole('combobox', { name: 'Task' }).selectOption(room.task.id);
+  await expect(getButton(workstation, 'Export CSV')).toBeVisible();
+  await captureScene('workstation-class-results-long-names', workstation);
+
+  await openArchivedRun(workstation, 'A001');
+  await expect(workstation.getByText('The stored result differs')).toBeVisible();
+  await captureScene('workstation-replay-long-names', workstation);
+  await getButton(workstation, 'Run details').click();
+  await captureScene('workstation-run-details', workstation);
+  await closeSheet(workstation);
+
+  await openArchivedRun(workstation, 'A002');
+  await expect(workstation.getByText('Insufficient steady data')).toBeVisible();
+  await captureScene('workstation-replay-no-result', workstation);
 });

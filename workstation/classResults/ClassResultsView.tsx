@@ -3,15 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/app/components/EmptyState';
-import { ListGroup } from '@/app/components/ListGroup';
-import { SelectRow } from '@/app/components/SelectRow';
+import { Stack } from '@/app/components/Stack';
+import { Text } from '@/app/components/Text';
 import { spacing } from '@/app/theme/tokens';
 
-import { QueryFallback } from '../shell/QueryFallback';
+import { PillSelect } from '../components/PillSelect';
+import { QueryFallback } from '../components/QueryFallback';
 import { useWorkstationDispatch, useWorkstationSelector } from '../store/hooks';
 import { serverApi } from '../store/serverApi';
 import { settingsChanged } from '../store/settingsSlice';
 import { TaskResults } from './TaskResults';
+
+const TASK_SELECT_WIDTH = 360;
 
 export function ClassResultsView(): ReactElement {
   const { t } = useTranslation('workstation');
@@ -33,18 +36,28 @@ export function ClassResultsView(): ReactElement {
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <ListGroup>
-        <SelectRow
-          icon="school-outline"
-          label={t('results.task')}
-          options={tasks.map(({ id, title, schoolClass }) => ({
-            value: id,
-            label: `${schoolClass.name} · ${title}`,
-          }))}
-          value={task.id}
-          onChange={(value) => dispatch(settingsChanged({ taskId: value }))}
-        />
-      </ListGroup>
+      <Stack direction="row" gap="xl">
+        <Stack flex gap="none">
+          <Text role="heading" variant="title" numberOfLines={2}>
+            {task.title}
+          </Text>
+          <Text color="textMuted" numberOfLines={1}>
+            {task.schoolClass.name}
+          </Text>
+        </Stack>
+        {tasks.length > 1 && (
+          <PillSelect
+            maxWidth={TASK_SELECT_WIDTH}
+            label={t('results.task')}
+            options={tasks.map(({ id, title, schoolClass }) => ({
+              value: id,
+              label: `${schoolClass.name} · ${title}`,
+            }))}
+            value={task.id}
+            onChange={(value) => dispatch(settingsChanged({ taskId: value }))}
+          />
+        )}
+      </Stack>
       <TaskResults task={task} />
     </ScrollView>
   );

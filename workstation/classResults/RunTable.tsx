@@ -2,17 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RunStateBadge } from '@/app/components/runs/RunStateBadge';
+import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { useFormat } from '@/app/i18n/useFormat';
 import type { ServerRun } from '@/app/services/api/runRequests';
+import { MIN_TOUCH_SIZE } from '@/app/theme/tokens';
 import type { LeadingResult } from '@/types/run';
 import { getViscosityResult } from '@/utils/analysis/leadingResult';
 
-import { ReviewActions } from './ReviewActions';
-import { type Column, Table } from './Table';
-
-const NO_VALUE = '–';
+import { NO_VALUE } from '../components/noValue';
+import { RunBadges } from '../components/RunBadges';
+import { type Column, Table } from '../components/Table';
+import { ToolButton } from '../components/ToolButton';
+import { ReviewActions } from '../review/ReviewActions';
+import { useWorkstationDispatch } from '../store/hooks';
+import { recordingOpened } from '../store/viewSlice';
 
 function TwoLineCell({ title, caption }: { title: string; caption: string }): ReactElement {
   return (
@@ -35,11 +39,12 @@ export function RunTable({
 }): ReactElement {
   const { t } = useTranslation(['workstation', 'common']);
   const format = useFormat();
+  const dispatch = useWorkstationDispatch();
 
   function createViscosityColumn(kind: LeadingResult): Column<ServerRun> {
     return {
       title: t(`common:results.${kind}`),
-      weight: 1.7,
+      size: { flex: 1.7 },
       align: 'right',
       renderCell: ({ analysis }) => {
         const result = analysis && getViscosityResult(analysis, kind);
@@ -55,7 +60,7 @@ export function RunTable({
   const columns: Column<ServerRun>[] = [
     {
       title: t('results.recordedBy'),
-      weight: 2.1,
+      size: { flex: 2.1 },
       renderCell: (run) => (
         <TwoLineCell
           title={run.ownerName || NO_VALUE}
@@ -67,36 +72,45 @@ export function RunTable({
     },
     {
       title: t('results.conditions'),
-      weight: 1.5,
+      size: { flex: 1.5 },
       renderCell: (run) => <TwoLineCell title={format.runTitle(run)} caption={format.ball(run.params)} />,
     },
     createViscosityColumn('ladenburg'),
     createViscosityColumn('dragCorrected'),
     {
       title: t('results.reynolds'),
-      weight: 0.5,
+      size: { width: 48 },
       align: 'right',
       renderCell: ({ analysis }) => (analysis ? format.significant(analysis.reynolds, 2) : NO_VALUE),
     },
     {
       title: t('results.status'),
-      weight: 1.1,
-      renderCell: ({ state, analysis }) => (
-        <>
-          <RunStateBadge state={state} />
-          {analysis?.warnings.map((warning) => (
+      size: { flex: 1.5 },
+      renderCell: (run) => (
+        <Stack gap="xs" align="flex-start" style={{ maxWidth: '100%' }}>
+          <RunBadges run={run} />
+          {run.analysis?.warnings.map((warning) => (
             <Text key={warning} variant="caption" color="warning">
               {t(`common:warnings.${warning}.title`)}
             </Text>
           ))}
-        </>
+        </Stack>
       ),
     },
     {
       title: t('results.actions'),
-      weight: 1.5,
+      size: { width: 3 * MIN_TOUCH_SIZE },
       align: 'right',
-      renderCell: (run) => <ReviewActions run={run} />,
+      renderCell: (run) => (
+        <Stack direction="row" gap="none">
+          <ReviewActions run={run} />
+          <ToolButton
+            icon="play-circle-outline"
+            label={t('results.replayRun', { code: run.displayCode })}
+            onPress={() => dispatch(recordingOpened({ kind: 'archive', runId: run.id }))}
+          />
+        </Stack>
+      ),
     },
   ];
 

@@ -10,10 +10,11 @@ import { Stack } from '@/app/components/Stack';
 import { Stat } from '@/app/components/Stat';
 import { Text } from '@/app/components/Text';
 import { useFormat } from '@/app/i18n/useFormat';
+import type { ServerRun } from '@/app/services/api/runRequests';
 import { spacing } from '@/app/theme/tokens';
 import { writeResultsCsv } from '@/utils/formats/csvExport';
 
-import { ErrorBanner, QueryFallback } from '../shell/QueryFallback';
+import { ErrorBanner, QueryFallback } from '../components/QueryFallback';
 import { type Schemas, serverApi } from '../store/serverApi';
 import { downloadFile } from './downloadFile';
 import { RunTable } from './RunTable';
@@ -22,7 +23,7 @@ import { RunTable } from './RunTable';
 const POLLING_OPTIONS = { pollingInterval: 10_000, refetchOnMountOrArgChange: true };
 
 export function TaskResults({ task }: { task: Schemas['TaskSummary'] }): ReactElement {
-  const { t } = useTranslation('workstation');
+  const { t, i18n } = useTranslation('workstation');
   const format = useFormat();
   const runsQuery = serverApi.useListTaskRunsQuery(task.id, POLLING_OPTIONS);
   const submissions = serverApi.useGetTaskQuery(task.id, POLLING_OPTIONS).currentData?.submissions ?? [];
@@ -33,7 +34,7 @@ export function TaskResults({ task }: { task: Schemas['TaskSummary'] }): ReactEl
   if (runs.length === 0)
     return <EmptyState title={t('results.noRunsTitle')} message={t('results.noRunsMessage')} />;
 
-  const countRuns = (state: string): string => String(runs.filter((run) => run.state === state).length);
+  const countRuns = (state: ServerRun['state']): number => runs.filter((run) => run.state === state).length;
   const missingNames = submissions
     .filter(({ status }) => status === 'notSubmitted')
     .map(({ displayName }) => displayName);
@@ -47,9 +48,9 @@ export function TaskResults({ task }: { task: Schemas['TaskSummary'] }): ReactEl
       <Card style={styles.table}>
         <ErrorBanner error={runsQuery.error} />
         <Stack direction="row" gap="xxl">
-          <Stat label={t('results.runs')} value={String(runs.length)} />
-          <Stat label={t('results.toReview')} value={countRuns('analysed')} />
-          <Stat label={t('results.accepted')} value={countRuns('accepted')} />
+          <Stat label={t('results.runs')} value={format.number(runs.length, 0)} />
+          <Stat label={t('results.toReview')} value={format.number(countRuns('analysed'), 0)} />
+          <Stat label={t('results.accepted')} value={format.number(countRuns('accepted'), 0)} />
           <Stack flex align="flex-end">
             <Button
               isCompact
@@ -62,7 +63,9 @@ export function TaskResults({ task }: { task: Schemas['TaskSummary'] }): ReactEl
         </Stack>
         <RunTable runs={runs} leadingResult={task.leadingResult} />
         {missingNames.length > 0 && (
-          <Text color="textMuted">{t('results.notSubmitted', { names: missingNames.join(', ') })}</Text>
+          <Text color="textMuted">
+            {t('results.notSubmitted', { names: new Intl.ListFormat(i18n.language).format(missingNames) })}
+          </Text>
         )}
       </Card>
       <Stack style={styles.series}>

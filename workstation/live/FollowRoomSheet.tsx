@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
 import { FormTextField } from '@/app/components/FormFields';
 import { ListGroup } from '@/app/components/ListGroup';
@@ -13,7 +14,7 @@ import { Text } from '@/app/components/Text';
 import { hasErrorKind } from '@/app/services/api/errors';
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
 
-import { QueryFallback } from '../shell/QueryFallback';
+import { QueryFallback } from '../components/QueryFallback';
 import { useWorkstationDispatch, useWorkstationSelector } from '../store/hooks';
 import { serverApi } from '../store/serverApi';
 import { settingsChanged } from '../store/settingsSlice';
@@ -52,6 +53,7 @@ export function FollowRoomSheet({ onClose }: { onClose(): void }): ReactElement 
     <Sheet isVisible title={t('room.title')} onClose={onClose}>
       <Text color="textMuted">{t('room.explanation')}</Text>
       {!openRooms && <QueryFallback query={roomsQuery} />}
+      {openRooms?.length === 0 && <Banner tone="neutral" message={t('room.noRooms')} />}
       {openRooms && openRooms.length > 0 && (
         <ListGroup>
           {openRooms.map(({ id, name, task, onlineCount }) => (

@@ -4,7 +4,7 @@ import { serverApi } from '../store/serverApi';
 import { settingsChanged } from '../store/settingsSlice';
 import type { WorkstationThunk } from '../store/store';
 import { liveOpened, recordingOpened } from '../store/viewSlice';
-import { messageReceived } from './liveSlice';
+import { messageReceived, roomRefused } from './liveSlice';
 
 type MessageOf<Type> = Extract<ServerMessage, { type: Type }>;
 
@@ -19,13 +19,13 @@ function followReplays({ workstation }: MessageOf<'workstation:state'>): Worksta
       if (!known) {
         dispatch(recordingOpened({ kind: 'sent', workstationId: workstation.id, replayId: id }));
       } else if (hasVideo && !known.hasVideo) {
-        dispatch(serverApi.util.invalidateTags([{ type: 'Replay', id }]));
+        dispatch(serverApi.util.invalidateTags([{ type: 'Recording', id }]));
       }
     }
   };
 }
 
-/** A phone that sent a run and then arms again wants the twin back; a run that the user opened stays. */
+/** A phone that sent a run and then arms again returns the twin to live; a run that the user opened stays. */
 function followArming({ status }: MessageOf<'run:state'>): WorkstationThunk {
   return (dispatch, getState) => {
     const { tab, source, sheet } = getState().view;
@@ -38,7 +38,10 @@ function followArming({ status }: MessageOf<'run:state'>): WorkstationThunk {
 function forgetChannel({ channelId }: MessageOf<'error:role'>): WorkstationThunk {
   return (dispatch, getState) => {
     const { pairing, followedRoomId } = getState().settings;
-    if (channelId === followedRoomId) dispatch(settingsChanged({ followedRoomId: null }));
+    if (channelId === followedRoomId) {
+      dispatch(settingsChanged({ followedRoomId: null }));
+      dispatch(roomRefused());
+    }
     if (channelId === pairing?.workstationId) dispatch(settingsChanged({ pairing: null }));
   };
 }
@@ -48,7 +51,8 @@ export function handleMessage(message: ServerMessage): WorkstationThunk {
     if (message.type === 'workstation:state') dispatch(followReplays(message));
     if (message.type === 'run:state') dispatch(followArming(message));
     if (message.type === 'error:role') dispatch(forgetChannel(message));
-    if (message.type === 'run:changed') dispatch(serverApi.util.invalidateTags(['Run']));
+    if (message.type === 'run:changed')
+      dispatch(serverApi.util.invalidateTags(['Run', { type: 'Recording', id: message.runId }]));
     dispatch(messageReceived(message));
   };
 }

@@ -29,6 +29,8 @@ export interface LiveState {
   isReconnecting: boolean;
   workstation: Schemas['WorkstationDetail'] | null;
   room: Schemas['RoomDetail'] | null;
+  /** The server refused the room that was followed last. */
+  isRoomRefused: boolean;
   streams: PhoneStream[];
   /** The phone whose drop the twin shows. */
   shownDeviceId: string | null;
@@ -38,6 +40,7 @@ const initialState: LiveState = {
   isReconnecting: false,
   workstation: null,
   room: null,
+  isRoomRefused: false,
   streams: [],
   shownDeviceId: null,
 };
@@ -89,6 +92,9 @@ export const liveSlice = createSlice({
     phoneChosen(state, { payload }: PayloadAction<string>) {
       state.shownDeviceId = payload;
     },
+    roomRefused(state) {
+      state.isRoomRefused = true;
+    },
     roomUnfollowed(state) {
       state.room = null;
       const pairedIds = getOnlineDeviceIds(state);
@@ -106,6 +112,7 @@ export const liveSlice = createSlice({
             break;
           case 'room:state':
             state.room = message.room;
+            state.isRoomRefused = false;
             break;
           case 'run:state':
           case 'run:points':
@@ -125,6 +132,13 @@ export const liveSlice = createSlice({
     },
   },
   selectors: {
+    /** Why no drop can be expected now. */
+    selectLiveObstacle({ isReconnecting, isRoomRefused, room }) {
+      if (isReconnecting) return 'offline';
+      if (isRoomRefused) return 'roomRefused';
+      if (room?.state === 'closed') return 'roomClosed';
+      return room?.pauseReason ? 'roomPaused' : null;
+    },
     selectShownStream: (state) => state.streams.find(({ deviceId }) => deviceId === state.shownDeviceId),
     /** The phones that have streamed and are still connected. */
     selectOnlineStreams: createSelector(
@@ -141,5 +155,6 @@ export const liveSlice = createSlice({
   },
 });
 
-export const { connectionChanged, phoneChosen, roomUnfollowed, messageReceived } = liveSlice.actions;
-export const { selectShownStream, selectOnlineStreams } = liveSlice.selectors;
+export const { connectionChanged, phoneChosen, roomRefused, roomUnfollowed, messageReceived } =
+  liveSlice.actions;
+export const { selectLiveObstacle, selectShownStream, selectOnlineStreams } = liveSlice.selectors;

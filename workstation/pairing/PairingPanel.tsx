@@ -1,8 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
@@ -10,47 +8,19 @@ import { ButtonRow } from '@/app/components/ButtonRow';
 import { useConfirm } from '@/app/components/ConfirmProvider';
 import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
-import { TextField } from '@/app/components/TextField';
 import { showToast } from '@/app/components/toast';
 import { toApiError } from '@/app/services/api/errors';
 import { useErrorToast } from '@/app/services/api/useErrorMessage';
-import { radius, spacing } from '@/app/theme/tokens';
 import { formatPairingAddress } from '@/utils/formats/pairingAddress';
+import { isLoopbackUrl } from '@/utils/formats/privateNetwork';
 
 import { NETWORK_SERVER_URL } from '../session/session';
-import { QueryFallback } from '../shell/QueryFallback';
+import { QueryFallback } from '../components/QueryFallback';
 import { useWorkstationDispatch, useWorkstationSelector } from '../store/hooks';
-import { type Settings, settingsChanged } from '../store/settingsSlice';
-import { parseNetworkAddress } from './networkAddress';
+import type { Settings } from '../store/settingsSlice';
+import { NetworkAddressField } from './NetworkAddressField';
+import { PairingCode } from './PairingCode';
 import { pairingApi, renewPairing, takeOverOldestPairing } from './pairingRequests';
-
-const QR_SIZE = 208;
-const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
-
-/** A page opened on the server's own PC cannot know the address under which phones reach it. */
-function NetworkAddressField(): ReactElement {
-  const { t } = useTranslation('workstation');
-  const dispatch = useWorkstationDispatch();
-  const networkServerUrl = useWorkstationSelector((state) => state.settings.networkServerUrl);
-  const [text, setText] = useState(networkServerUrl ?? '');
-
-  function changeText(newText: string): void {
-    setText(newText);
-    dispatch(settingsChanged({ networkServerUrl: parseNetworkAddress(newText, NETWORK_SERVER_URL) }));
-  }
-
-  return (
-    <TextField
-      label={t('pairing.networkAddress')}
-      hint={t('pairing.networkAddressHint')}
-      error={text.trim() && !networkServerUrl ? t('pairing.networkAddressError') : undefined}
-      placeholder="192.168.1.20"
-      autoCapitalize="none"
-      value={text}
-      onChangeText={changeText}
-    />
-  );
-}
 
 function PairingAddress({ workstationId, pairingToken }: NonNullable<Settings['pairing']>): ReactElement {
   const { t } = useTranslation('workstation');
@@ -78,16 +48,14 @@ function PairingAddress({ workstationId, pairingToken }: NonNullable<Settings['p
   return (
     <Stack>
       <Text color="textMuted">{t('pairing.instructions')}</Text>
-      <View role="img" aria-label={t('pairing.qrCode')} style={styles.qrCode}>
-        <QRCode value={address} size={QR_SIZE} quietZone={spacing.lg} />
-      </View>
+      {isLoopbackUrl(NETWORK_SERVER_URL) && <NetworkAddressField />}
+      <PairingCode address={address} />
       <Text testID="pairing-address" variant="captionStrong" align="center" selectable>
         {address}
       </Text>
       <Text role="status" variant="caption" color={phoneCount > 0 ? 'success' : 'textMuted'} align="center">
         {phoneCount > 0 ? t('pairing.phoneCount', { count: phoneCount }) : t('pairing.noPhone')}
       </Text>
-      {LOOPBACK_HOSTNAMES.includes(new URL(NETWORK_SERVER_URL).hostname) && <NetworkAddressField />}
       <ButtonRow>
         <Button
           isCompact
@@ -117,22 +85,36 @@ export function PairingPanel(): ReactElement {
   // Signing out deletes the pairing, which must not be replaced.
   const isSigningOut = useWorkstationSelector((state) => state.view.isSigningOut);
   const creation = pairingApi.useCreatePairingQuery(undefined, { skip: pairing !== null || isSigningOut });
+  const latestIssuedAt = useWorkstationSelector(({ live }) =>
+    live.workstation?.id === pairing?.workstationId ? live.workstation?.tokenIssuedAt : undefined,
+  );
 
+  if (
+    pairing?.tokenIssuedAt &&
+    latestIssuedAt &&
+    Date.parse(latestIssuedAt) > Date.parse(pairing.tokenIssuedAt)
+  ) {
+    const renewAddress = (): void => void dispatch(renewPairing(pairing.workstationId)).catch(showErrorToast);
+    return (
+      <Banner
+        tone="warning"
+        title={t('pairing.replacedTitle')}
+        message={t('pairing.replacedMessage')}
+        action={{ label: t('pairing.renew'), onPress: renewAddress }}
+      />
+    );
+  }
   if (pairing) return <PairingAddress {...pairing} />;
   if (creation.error && toApiError(creation.error).code === 'too_many_workstations') {
-    const takeOver = (): void => void dispatch(takeOverOldestPairing()).catch(showErrorToast);
+    const takeOverPairing = (): void => void dispatch(takeOverOldestPairing()).catch(showErrorToast);
     return (
       <Banner
         tone="warning"
         title={t('pairing.tooManyTitle')}
         message={t('pairing.tooManyMessage')}
-        action={{ label: t('pairing.takeOver'), onPress: takeOver }}
+        action={{ label: t('pairing.takeOver'), onPress: takeOverPairing }}
       />
     );
   }
   return <QueryFallback query={creation} />;
 }
-
-const styles = StyleSheet.create({
-  qrCode: { alignSelf: 'center', borderRadius: radius.md, overflow: 'hidden' },
-});

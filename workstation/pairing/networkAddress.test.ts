@@ -1,14 +1,24 @@
 import { parseNetworkAddress } from './networkAddress';
 
+const SERVER_URL = 'http://localhost:8000';
+
 describe('parseNetworkAddress', () => {
   it.each([
     [' 192.168.1.20 ', 'http://192.168.1.20:8000'],
-    ['lab-pc.local:9000', 'http://lab-pc.local:9000'],
+    ['Lab-PC.local:9000', 'http://lab-pc.local:9000'],
     ['https://lab.example.com/', 'https://lab.example.com'],
-    ['', null],
-    ['lab pc', null],
-    ['ftp://lab-pc', null],
-  ])('reads "%s" as %s', (text, expected) => {
-    expect(parseNetworkAddress(text, 'http://localhost:8000')).toBe(expected);
+  ])('reads "%s" as %s', (text, url) => {
+    expect(parseNetworkAddress(text, SERVER_URL)).toEqual({ url });
+  });
+
+  it.each([
+    ['', 'invalid'],
+    ['lab pc', 'invalid'],
+    ['ftp://lab-pc', 'invalid'],
+    ['192.168.1', 'invalid'],
+    ['localhost', 'loopback'],
+    ['203.0.113.7', 'insecure'],
+  ])('refuses "%s" as %s', (text, problem) => {
+    expect(parseNetworkAddress(text, SERVER_URL)).toEqual({ problem });
   });
 });

@@ -1,4 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { sort } from 'd3-array';
 
 import { baseApi } from '@/app/services/api/baseApi';
 import { unwrap } from '@/app/services/api/client';
@@ -10,8 +11,12 @@ import { signOutStarted } from '../store/viewSlice';
 
 const WORKSTATION_NAME = 'Viscope workstation';
 
-function createPairingAction({ id, pairingToken }: Schemas['WorkstationPairing']): UnknownAction {
-  return settingsChanged({ pairing: { workstationId: id, pairingToken } });
+function createPairingAction({
+  id,
+  pairingToken,
+  tokenIssuedAt,
+}: Schemas['WorkstationPairing']): UnknownAction {
+  return settingsChanged({ pairing: { workstationId: id, pairingToken, tokenIssuedAt } });
 }
 
 /** A query rather than a mutation, so that two panels on screen share one request. */
@@ -45,7 +50,8 @@ export function renewPairing(workstationId: string): WorkstationThunk<Promise<vo
 /** For an account at its limit of workstations, which browsers that were never signed out use up. */
 export function takeOverOldestPairing(): WorkstationThunk<Promise<void>> {
   return async (dispatch, _getState, { session: { client } }) => {
-    const [oldest] = await unwrap(client.GET('/workstations'));
+    const workstations = await unwrap(client.GET('/workstations'));
+    const [oldest] = sort(workstations, ({ tokenIssuedAt }) => Date.parse(tokenIssuedAt));
     await dispatch(renewPairing(oldest.id));
   };
 }

@@ -7,6 +7,7 @@ import { DataTable } from '@/app/components/DataTable';
 import { describeComparisonTable } from '@/app/components/reference/describeComparison';
 import { Text } from '@/app/components/Text';
 import { useReportFormat } from '@/app/i18n/useReportFormat';
+import { spacing } from '@/app/theme/tokens';
 import type { Analysis } from '@/types/analysis';
 
 import type { Overlay } from './useOverlay';
@@ -30,12 +31,16 @@ export function ComparisonCard({ analysis, overlay }: ComparisonCardProps): Reac
     );
   }
 
-  // A second run's viscosity is Ladenburg's, which the drag-corrected one must not be compared with.
-  const compared = overlay.id === 'secondRun' ? { ...analysis, dragCorrectedViscosityPaS: null } : analysis;
-  const table = describeComparisonTable(reportFormat, compared, overlay.values);
+  const table = describeComparisonTable(reportFormat, analysis, overlay.values);
   return (
     <Card style={styles.card}>
-      <DataTable {...table} header={table.header.with(2, overlay.label)} />
+      <Text role="heading" variant="bodyStrong" numberOfLines={1}>
+        {t('compare.title', { overlay: overlay.label })}
+      </Text>
+      <DataTable
+        {...table}
+        header={overlay.id === 'secondRun' ? table.header.with(2, t('compare.otherRun')) : table.header}
+      />
       <Text variant="caption" color="textMuted">
         {t('compare.note')}
       </Text>
@@ -43,4 +48,4 @@ export function ComparisonCard({ analysis, overlay }: ComparisonCardProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ card: { flex: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({ card: { flex: 1, justifyContent: 'center', gap: spacing.sm } });

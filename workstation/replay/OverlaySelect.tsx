@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SelectRow } from '@/app/components/SelectRow';
-
+import { PillSelect } from '../components/PillSelect';
 import { useWorkstationDispatch } from '../store/hooks';
 import { overlayChosen, sheetChanged } from '../store/viewSlice';
 import type { OverlayChoice } from './useOverlay';
@@ -15,8 +14,7 @@ export function OverlaySelect({ overlays, selected }: OverlayChoice): ReactEleme
   const dispatch = useWorkstationDispatch();
 
   return (
-    <SelectRow
-      isFlush
+    <PillSelect
       label={t('overlay.label')}
       options={[
         { value: NONE, label: t('overlay.none') },

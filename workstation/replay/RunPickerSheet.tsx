@@ -12,7 +12,7 @@ import { TextField } from '@/app/components/TextField';
 import { useFormat } from '@/app/i18n/useFormat';
 import { getLeadingViscosity } from '@/utils/analysis/leadingResult';
 
-import { ErrorBanner, QueryFallback } from '../shell/QueryFallback';
+import { ErrorBanner, QueryFallback } from '../components/QueryFallback';
 import { useWorkstationSelector } from '../store/hooks';
 import { serverApi } from '../store/serverApi';
 import type { RecordingSource } from '../store/viewSlice';
@@ -48,13 +48,15 @@ function SentRuns({ onPick }: PickerProps): ReactElement | null {
 }
 
 function ArchivedRuns({ searchText, onPick }: PickerProps & { searchText: string }): ReactElement {
-  const { t } = useTranslation(['workstation', 'common']);
+  const { t } = useTranslation(['workstation', 'common', 'runs']);
   const format = useFormat();
   const query = serverApi.useSearchRunsInfiniteQuery(searchText);
   const runs = query.data?.pages.flatMap(({ items }) => items);
-  if (!runs) return <QueryFallback query={query} />;
+  if (!runs || (query.error && !query.currentData)) return <QueryFallback query={query} />;
   if (runs.length === 0) {
-    return (
+    return searchText ? (
+      <EmptyState icon="search" title={t('picker.noMatchTitle')} message={t('picker.noMatchMessage')} />
+    ) : (
       <EmptyState icon="archive-outline" title={t('picker.emptyTitle')} message={t('picker.emptyMessage')} />
     );
   }
@@ -70,6 +72,7 @@ function ArchivedRuns({ searchText, onPick }: PickerProps & { searchText: string
             run.ownerName,
             format.ball(run.params),
             format.relativeDate(run.startedAt),
+            run.source !== 'tracked' && t(`runs:result.${run.source}`),
           ];
           return (
             <ListRow
@@ -110,6 +113,7 @@ export function RunPickerSheet({
       <SectionHeader title={t('picker.archive')} />
       <TextField
         isLabelHidden
+        autoFocus
         icon="search"
         label={t('picker.search')}
         placeholder={t('picker.search')}

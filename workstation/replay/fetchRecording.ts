@@ -1,17 +1,18 @@
 import { range } from 'd3-array';
 
 import { type ApiClient, unwrap } from '@/app/services/api/client';
-import { collectTrack, fetchRun, fetchTrack } from '@/app/services/api/runRequests';
+import { collectTrack, fetchRun, fetchTrack, type ServerRun } from '@/app/services/api/runRequests';
 import type { TriangleMesh } from '@/types/geometry';
 import type { Run, RunAttachments, RunTrack } from '@/types/run';
-import type { AnalysableRun } from '@/utils/analysis/analyseRun';
 
 import { SERVER_URL } from '../session/session';
 import type { RecordingSource } from '../store/viewSlice';
 
 /** Everything that a replay shows. */
 export interface Recording extends RunAttachments {
-  run: AnalysableRun & Pick<Run, 'displayCode' | 'analysis' | 'leadingResult' | 'video'>;
+  run: Omit<Run, 'ownerId' | 'revision'>;
+  /** `run` with what its review needs; null for a run that a phone sent. */
+  archivedRun: ServerRun | null;
   recorderName: string;
   track: RunTrack;
   mesh: TriangleMesh | null;
@@ -37,10 +38,11 @@ async function fetchArchivedRun(client: ApiClient, runId: string): Promise<Recor
   const [{ track }, attachments, mesh, videoUri] = await Promise.all([
     fetchTrack(client, runId),
     unwrap(client.GET('/runs/{runId}/attachments', { params })),
-    run.calibrationId ? fetchMesh(client, run.calibrationId) : null,
+    // The mesh is optional: a run still replays when its calibration cannot be read.
+    run.calibrationId ? fetchMesh(client, run.calibrationId).catch(() => null) : null,
     run.video?.key ? fetchVideoUri(client, run.video.key) : null,
   ]);
-  return { ...attachments, run, recorderName: run.ownerName ?? '', track, mesh, videoUri };
+  return { ...attachments, run, archivedRun: run, recorderName: run.ownerName ?? '', track, mesh, videoUri };
 }
 
 async function fetchSentRun(
@@ -60,7 +62,15 @@ async function fetchSentRun(
     ),
   );
   const videoUri = videoUrl && SERVER_URL + videoUrl.path;
-  return { ...attachments, run, recorderName: senderName, track: collectTrack(batches), mesh, videoUri };
+  return {
+    ...attachments,
+    run,
+    archivedRun: null,
+    recorderName: senderName,
+    track: collectTrack(batches),
+    mesh,
+    videoUri,
+  };
 }
 
 export function fetchRecording(client: ApiClient, source: RecordingSource): Promise<Recording> {

@@ -1,15 +1,22 @@
 import type { ReferenceValues } from '@/types/analysis';
 import type { KeyEvent, TrackPoint } from '@/types/run';
+import type { ComparedValues } from '@/utils/analysis/comparison';
 import { alignAtEntry, getMeasuredTrajectory } from '@/utils/analysis/trajectory';
 import { MIN_CONFIDENCE } from '@/utils/analysis/samples';
 
 import type { Recording } from './fetchRecording';
 
 /** A run in the form of a reference; null for a run without a result. */
-export function convertRunToReference({ run, track }: Recording): ReferenceValues | null {
+export function convertRunToReference({ run, track }: Recording): ComparedValues | null {
   if (!run.analysis) return null;
-  const { vTerminal, viscosityPaS, reynolds } = run.analysis;
-  return { vTerminal, viscosityPaS, reynolds, trajectory: getMeasuredTrajectory(track.points, run.events) };
+  const { vTerminal, viscosityPaS, dragCorrectedViscosityPaS, reynolds } = run.analysis;
+  return {
+    vTerminal,
+    viscosityPaS,
+    dragCorrectedViscosityPaS,
+    reynolds,
+    trajectory: getMeasuredTrajectory(track.points, run.events),
+  };
 }
 
 /** `trajectory` on the tube's axis and on the run's clock, so that both balls start together. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ReferenceValues } from '@/types/analysis';
 import type { TrackPoint } from '@/types/run';
+import type { ComparedValues } from '@/utils/analysis/comparison';
 import { getMeasuredTrajectory } from '@/utils/analysis/trajectory';
 import { solveBuiltInReference } from '@/utils/analysis/references';
 
@@ -16,7 +17,7 @@ export interface Overlay {
   id: string;
   label: string;
   /** Null for a second run without a result. */
-  values: ReferenceValues | null;
+  values: ComparedValues | null;
   points: TrackPoint[];
 }
 

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CodeForm } from '@/app/components/account/CodeForm';
 import { EmailForm } from '@/app/components/account/EmailForm';
@@ -13,9 +13,10 @@ import { toApiError } from '@/app/services/api/errors';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
 import type { Account } from '@/types/account';
-import { isSafeForAccountToken } from '@/utils/formats/privateNetwork';
 
-import { requestSignInCode, SERVER_URL, verifySignInCode } from './session';
+import { CentredColumns } from '../components/CentredColumns';
+import { InsecurePageNotice } from './InsecurePageNotice';
+import { IS_SIGN_IN_ALLOWED, requestSignInCode, SERVER_URL, verifySignInCode } from './session';
 
 /** In `operatorCode` the server cannot send mail, so its operator issues the code. */
 type Step = 'email' | 'mailedCode' | 'operatorCode';
@@ -51,9 +52,6 @@ function SignInSteps({ onSignedIn }: SignInProps): ReactElement {
           message={t('signIn.noMailMessage', { email })}
         />
       )}
-      {!window.isSecureContext && (
-        <Banner tone="warning" title={t('signIn.insecureTitle')} message={t('signIn.insecureMessage')} />
-      )}
       {step === 'email' ? (
         <EmailForm
           initialTarget={{ email, serverUrl: SERVER_URL }}
@@ -80,40 +78,23 @@ function SignInSteps({ onSignedIn }: SignInProps): ReactElement {
 export function SignInPage({ onSignedIn }: SignInProps): ReactElement {
   const { t } = useTranslation('workstation');
   const { colors } = useTheme();
-  // The page counts as much as the API: a script that was altered in transit could read the tokens.
-  const isAllowed = [window.location.href, SERVER_URL].every(isSafeForAccountToken);
 
   return (
-    <ScrollView
-      role="main"
-      style={{ backgroundColor: colors.background }}
-      contentContainerStyle={styles.page}
-    >
-      <TubeIllustration height={380} />
-      <Card style={styles.card}>
-        <Text role="heading" variant="largeTitle">
-          {t('title')}
-        </Text>
-        {isAllowed ? (
-          <SignInSteps onSignedIn={onSignedIn} />
-        ) : (
-          <Banner tone="danger" title={t('signIn.refusedTitle')} message={t('signIn.refusedMessage')} />
-        )}
-      </Card>
-    </ScrollView>
+    <View role="main" style={[styles.page, { backgroundColor: colors.background }]}>
+      <CentredColumns>
+        <TubeIllustration height={380} />
+        <Card style={styles.card}>
+          <Text role="heading" variant="largeTitle">
+            {t('title')}
+          </Text>
+          {IS_SIGN_IN_ALLOWED ? <SignInSteps onSignedIn={onSignedIn} /> : <InsecurePageNotice />}
+        </Card>
+      </CentredColumns>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  page: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'center',
-    gap: 2 * spacing.xxl,
-    padding: spacing.xl,
-  },
+  page: { flex: 1 },
   card: { width: 460, maxWidth: '100%', padding: spacing.xxl, gap: spacing.lg },
 });

@@ -22,3 +22,10 @@ export function readRecord<Value>(key: string, schema: z.ZodType<Value>): Value 
 export function writeRecord(key: string, value: object | null): void {
   localStorage.setItem(KEY_PREFIX + key, JSON.stringify(value));
 }
+
+/** Removes every record and token whose key starts with one of `keyPrefixes`. */
+export function removeRecords(...keyPrefixes: string[]): void {
+  Object.keys(localStorage)
+    .filter((key) => keyPrefixes.some((prefix) => key.startsWith(KEY_PREFIX + prefix)))
+    .forEach((key) => localStorage.removeItem(key));
+}

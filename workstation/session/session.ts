@@ -3,14 +3,18 @@ import { z } from 'zod';
 import { type ApiClient, createApiClient, unwrap } from '@/app/services/api/client';
 import { saveTokens, TokenSession } from '@/app/services/api/tokenSession';
 import type { Account } from '@/types/account';
+import { isSafeForAccountToken } from '@/utils/formats/privateNetwork';
 
-import { browserTokenStore, readRecord, writeRecord } from './browserStorage';
+import { browserTokenStore, readRecord, removeRecords, writeRecord } from './browserStorage';
 
 /** The server that serves this page, unless the build names another. */
 export const SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin;
 
 /** The server's address as phones reach it, where the build knows one. */
 export const NETWORK_SERVER_URL = process.env.EXPO_PUBLIC_NETWORK_SERVER_URL ?? SERVER_URL;
+
+/** The page counts as much as the API: a script that was altered in transit could read the tokens. */
+export const IS_SIGN_IN_ALLOWED = [window.location.href, SERVER_URL].every(isSafeForAccountToken);
 
 const ACCOUNT_KEY = 'account';
 const accountSchema = z.object({
@@ -28,7 +32,12 @@ export interface Session {
   signOut(): Promise<void>;
 }
 
-export function loadAccount(): Account | null {
+/** The account that this browser is signed in to. Where sign-in is refused, stored tokens are erased unsent. */
+export function restoreAccount(): Account | null {
+  if (!IS_SIGN_IN_ALLOWED) {
+    removeRecords(ACCOUNT_KEY, 'tokens.');
+    return null;
+  }
   return readRecord(ACCOUNT_KEY, accountSchema);
 }
 

@@ -89,6 +89,7 @@ export function ActiveSheet(): ReactElement | null {
       return <DisplaySheet onClose={close} />;
     case 'shortcuts':
       return <ShortcutsSheet onClose={close} />;
+    case 'rejectRun':
     case null:
       return null;
   }

@@ -19,6 +19,7 @@ import { useLanguage } from '@/app/i18n/useLanguage';
 import { DEFAULT_UNITS, LENGTH_UNITS, VISCOSITY_UNITS } from '@/utils/units/scales';
 
 import { readRecord, writeRecord } from '../session/browserStorage';
+import { usePageStyle } from './usePageStyle';
 
 const STORAGE_KEY = 'display';
 
@@ -40,6 +41,7 @@ function loadPreferences(): Preferences {
 export function DisplayProviders({ children }: PropsWithChildren): ReactElement {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [preferences, setPreferences] = useState(loadPreferences);
+  usePageStyle(scheme);
   const language = useLanguage(preferences.language);
 
   useLayoutEffect(() => {

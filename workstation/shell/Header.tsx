@@ -1,11 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/app/components/Badge';
 import { Chip } from '@/app/components/Chip';
-import { IconButton } from '@/app/components/IconButton';
 import { SegmentedControl } from '@/app/components/SegmentedControl';
 import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
@@ -13,13 +12,16 @@ import { useFormat } from '@/app/i18n/useFormat';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
 
+import { ToolButton } from '../components/ToolButton';
 import { selectOnlineStreams, selectShownStream } from '../live/liveSlice';
 import { useWorkstationDispatch, useWorkstationSelector } from '../store/hooks';
 import { serverApi } from '../store/serverApi';
 import { liveOpened, sheetChanged, TABS, tabSelected } from '../store/viewSlice';
 import { toggleFullScreen } from './fullScreen';
 
-const TAB_WIDTH = 112;
+const TAB_WIDTH = 100;
+/** In a narrower window the subtitle goes under the title. */
+const MIN_WIDTH_FOR_INLINE_SUBTITLE = 1400;
 const SHEET_BUTTONS = [
   { sheet: 'openRun', icon: 'archive-outline', labelKey: 'openRun' },
   { sheet: 'followRoom', icon: 'people-outline', labelKey: 'room.title' },
@@ -42,27 +44,42 @@ function useSubtitle(): string {
   return [origin, ...details].filter(Boolean).join(' · ');
 }
 
-function LiveStatus(): ReactElement | null {
+function LiveStatus(): ReactElement {
   const { t } = useTranslation('workstation');
   const dispatch = useWorkstationDispatch();
   const isReconnecting = useWorkstationSelector((state) => state.live.isReconnecting);
   const phoneCount = useWorkstationSelector((state) => selectOnlineStreams(state).length);
   const isReplaying = useWorkstationSelector((state) => state.view.source !== null);
 
+  if (isReplaying) {
+    return <Chip icon="radio-outline" label={t('live.goLive')} onPress={() => dispatch(liveOpened())} />;
+  }
   return (
-    <>
-      <View role="status">
-        {isReconnecting && (
-          <Badge tone="warning" icon="cloud-offline-outline" label={t('live.reconnecting')} />
-        )}
-        {!isReconnecting && phoneCount > 0 && (
-          <Badge tone="success" icon="radio-button-on" label={t('live.phoneCount', { count: phoneCount })} />
-        )}
-      </View>
-      {isReplaying && (
-        <Chip icon="radio-outline" label={t('live.goLive')} onPress={() => dispatch(liveOpened())} />
+    <View role="status">
+      {isReconnecting && <Badge tone="warning" icon="cloud-offline-outline" label={t('live.reconnecting')} />}
+      {!isReconnecting && phoneCount > 0 && (
+        <Badge tone="success" icon="radio-button-on" label={t('live.phoneCount', { count: phoneCount })} />
       )}
-    </>
+    </View>
+  );
+}
+
+function Title(): ReactElement {
+  const { t } = useTranslation('workstation');
+  const subtitle = useSubtitle();
+  const isInline = useWindowDimensions().width >= MIN_WIDTH_FOR_INLINE_SUBTITLE;
+
+  return (
+    <Stack direction={isInline ? 'row' : 'column'} gap={isInline ? 'md' : 'none'} style={styles.title}>
+      <Text role="heading" variant="heading" style={styles.name}>
+        {t('title')}
+      </Text>
+      {subtitle ? (
+        <Text variant={isInline ? 'body' : 'caption'} color="textMuted" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </Stack>
   );
 }
 
@@ -71,16 +88,10 @@ export function Header(): ReactElement {
   const { colors } = useTheme();
   const dispatch = useWorkstationDispatch();
   const tab = useWorkstationSelector((state) => state.view.tab);
-  const subtitle = useSubtitle();
 
   return (
     <Stack role="banner" direction="row" wrap style={[styles.header, { borderColor: colors.border }]}>
-      <Text role="heading" variant="heading">
-        {t('title')}
-      </Text>
-      <Text color="textMuted" numberOfLines={1} style={styles.subtitle}>
-        {subtitle}
-      </Text>
+      <Title />
       <LiveStatus />
       <View style={styles.tabs}>
         <SegmentedControl
@@ -92,15 +103,15 @@ export function Header(): ReactElement {
       </View>
       <Stack direction="row" gap="none">
         {SHEET_BUTTONS.map(({ sheet, icon, labelKey }) => (
-          <IconButton
+          <ToolButton
             key={sheet}
             icon={icon}
             label={t(labelKey)}
             onPress={() => dispatch(sheetChanged(sheet))}
           />
         ))}
-        <IconButton icon="expand-outline" label={t('fullScreen')} onPress={toggleFullScreen} />
-        <IconButton
+        <ToolButton icon="expand-outline" label={t('fullScreen')} onPress={toggleFullScreen} />
+        <ToolButton
           icon="ellipsis-horizontal"
           label={t('menu')}
           onPress={() => dispatch(sheetChanged('menu'))}
@@ -117,6 +128,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingVertical: spacing.sm,
   },
-  subtitle: { flex: 1 },
+  title: { flex: 1, minWidth: 170 },
+  name: { flexShrink: 0 },
   tabs: { width: TAB_WIDTH * TABS.length },
 });

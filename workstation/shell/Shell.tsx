@@ -10,13 +10,15 @@ import { ClassResultsView } from '../classResults/ClassResultsView';
 import { LiveView } from '../live/LiveView';
 import { useLiveConnection } from '../live/useLiveConnection';
 import { RecordingView } from '../replay/RecordingView';
+import { RejectRunSheet } from '../review/RejectRunSheet';
 import { useWorkstationDispatch, useWorkstationSelector } from '../store/hooks';
 import { liveOpened, sheetChanged } from '../store/viewSlice';
 import { VideoAnalysisView } from '../videoAnalysis/VideoAnalysisView';
 import { ActiveSheet } from './ActiveSheet';
+import { ErrorBoundary } from './ErrorBoundary';
 import { toggleFullScreen } from './fullScreen';
 import { Header } from './Header';
-import { useKeyboardShortcuts } from './useKeyboardShortcuts';
+import { useKeyboardShortcuts, useSpaceActivation } from './useKeyboardShortcuts';
 
 function ActiveView(): ReactElement | null {
   const { t } = useTranslation('workstation');
@@ -42,8 +44,9 @@ function ActiveView(): ReactElement | null {
 export function Shell(): ReactElement {
   const { colors } = useTheme();
   const dispatch = useWorkstationDispatch();
-  const isVideoShown = useWorkstationSelector((state) => state.view.tab === 'video');
+  const { tab, source } = useWorkstationSelector((state) => state.view);
   useLiveConnection();
+  useSpaceActivation();
   useKeyboardShortcuts({
     f: toggleFullScreen,
     l: () => dispatch(liveOpened()),
@@ -55,13 +58,18 @@ export function Shell(): ReactElement {
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       <Header />
       <View role="main" style={styles.fill}>
-        <ActiveView />
+        <ErrorBoundary resetKey={JSON.stringify([tab, source])}>
+          <ActiveView />
+        </ErrorBoundary>
         {/* It stays mounted, so that marks and typed values survive a look at another view. */}
-        <View style={isVideoShown ? styles.fill : styles.hidden}>
-          <VideoAnalysisView />
+        <View style={tab === 'video' ? styles.fill : styles.hidden}>
+          <ErrorBoundary>
+            <VideoAnalysisView />
+          </ErrorBoundary>
         </View>
       </View>
       <ActiveSheet />
+      <RejectRunSheet />
     </View>
   );
 }

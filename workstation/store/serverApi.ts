@@ -1,16 +1,24 @@
 import { baseApi } from '@/app/services/api/baseApi';
 import { fetchAllRuns, type ServerRun } from '@/app/services/api/runRequests';
 import type { components } from '@/types/api';
+import type { Preset } from '@/types/parameters';
 
 import { fetchRecording, type Recording } from '../replay/fetchRecording';
-import type { RecordingSource } from './viewSlice';
+import { getRecordingId, type RecordingSource } from './viewSlice';
 
 export type Schemas = components['schemas'];
 
+export interface RunReview {
+  run: ServerRun;
+  decision: 'accepted' | 'rejected';
+  comment?: string;
+}
+
 const ARCHIVE_PAGE_SIZE = 30;
+const MAX_PRESET_COUNT = 200;
 
 export const serverApi = baseApi
-  .enhanceEndpoints({ addTagTypes: ['Run', 'Room', 'Replay'] })
+  .enhanceEndpoints({ addTagTypes: ['Run', 'Room', 'Recording'] })
   .injectEndpoints({
     endpoints: (build) => ({
       searchRuns: build.infiniteQuery<
@@ -32,8 +40,7 @@ export const serverApi = baseApi
       }),
       getRecording: build.query<Recording, RecordingSource>({
         query: (source) => async (client) => ({ data: await fetchRecording(client, source) }),
-        providesTags: (_result, _error, source) =>
-          source.kind === 'sent' ? [{ type: 'Replay', id: source.replayId }] : [],
+        providesTags: (_result, _error, source) => [{ type: 'Recording', id: getRecordingId(source) }],
         // The video's URL expires.
         keepUnusedDataFor: 0,
       }),
@@ -48,10 +55,7 @@ export const serverApi = baseApi
         query: (taskId) => async (client) => ({ data: await fetchAllRuns(client, { taskId }) }),
         providesTags: ['Run'],
       }),
-      reviewRun: build.mutation<
-        ServerRun,
-        { run: ServerRun; decision: 'accepted' | 'rejected'; comment?: string }
-      >({
+      reviewRun: build.mutation<ServerRun, RunReview>({
         query:
           ({ run: { id, revision }, decision, comment }) =>
           (client) =>
@@ -59,7 +63,11 @@ export const serverApi = baseApi
               params: { path: { runId: id } },
               body: { decision, revision, comment },
             }),
-        invalidatesTags: ['Run'],
+        invalidatesTags: (_result, _error, { run }) => ['Run', { type: 'Recording', id: run.id }],
+      }),
+      listPresets: build.query<{ items: Preset[] }, void>({
+        query: () => (client) => client.GET('/presets', { params: { query: { limit: MAX_PRESET_COUNT } } }),
+        keepUnusedDataFor: 0,
       }),
       listRooms: build.query<Schemas['RoomSummary'][], void>({
         query: () => (client) => client.GET('/rooms'),

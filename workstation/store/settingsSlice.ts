@@ -9,7 +9,9 @@ import { readRecord, writeRecord } from '../session/browserStorage';
 const settingsSchema = z.object({
   deviceId: z.string(),
   /** The server keeps only a hash of the token, so this is the only copy that can be shown again. */
-  pairing: z.object({ workstationId: z.string(), pairingToken: z.string() }).nullable(),
+  pairing: z
+    .object({ workstationId: z.string(), pairingToken: z.string(), tokenIssuedAt: z.string().optional() })
+    .nullable(),
   /** The server's address as phones reach it, where it differs from this page's. */
   networkServerUrl: z.string().nullable(),
   followedRoomId: z.string().nullable(),

@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { ServerRun } from '@/app/services/api/runRequests';
+
 export const TABS = ['twin', 'compare', 'classResults', 'video'] as const;
 export type Tab = (typeof TABS)[number];
 
@@ -7,8 +9,12 @@ export type Tab = (typeof TABS)[number];
 export type RecordingSource =
   { kind: 'archive'; runId: string } | { kind: 'sent'; workstationId: string; replayId: string };
 
+export function getRecordingId(source: RecordingSource): string {
+  return source.kind === 'archive' ? source.runId : source.replayId;
+}
+
 export type SheetName =
-  'openRun' | 'overlayRun' | 'pairing' | 'followRoom' | 'menu' | 'display' | 'shortcuts';
+  'openRun' | 'overlayRun' | 'pairing' | 'followRoom' | 'menu' | 'display' | 'shortcuts' | 'rejectRun';
 
 interface ViewState {
   tab: Tab;
@@ -19,6 +25,8 @@ interface ViewState {
   /** `builtIn`, `secondRun`, the id of an attached reference, or `none`; null until the user chooses. */
   overlayId: string | null;
   sheet: SheetName | null;
+  /** As it was when its sheet opened, so that an edit made meanwhile is not rejected unseen. */
+  runToReject: ServerRun | null;
   isSigningOut: boolean;
 }
 
@@ -28,8 +36,13 @@ const initialState: ViewState = {
   secondSource: null,
   overlayId: null,
   sheet: null,
+  runToReject: null,
   isSigningOut: false,
 };
+
+function showSource(state: ViewState, tab: Tab, source: RecordingSource | null): ViewState {
+  return { ...state, tab, source, secondSource: null, overlayId: null, sheet: null };
+}
 
 export const viewSlice = createSlice({
   name: 'view',
@@ -38,12 +51,13 @@ export const viewSlice = createSlice({
     tabSelected(state, { payload }: PayloadAction<Tab>) {
       state.tab = payload;
     },
-    recordingOpened: (state, { payload }: PayloadAction<RecordingSource>): ViewState => ({
-      ...initialState,
-      tab: state.tab === 'compare' ? 'compare' : 'twin',
-      source: payload,
-    }),
-    liveOpened: () => initialState,
+    recordingOpened: (state, { payload }: PayloadAction<RecordingSource>) =>
+      showSource(state, state.tab === 'compare' ? 'compare' : 'twin', payload),
+    liveOpened: (state) => showSource(state, 'twin', null),
+    rejectionStarted(state, { payload }: PayloadAction<ServerRun>) {
+      state.runToReject = payload;
+      state.sheet = 'rejectRun';
+    },
     secondRunChosen(state, { payload }: PayloadAction<RecordingSource>) {
       state.secondSource = payload;
       state.overlayId = 'secondRun';
@@ -65,6 +79,7 @@ export const {
   tabSelected,
   recordingOpened,
   liveOpened,
+  rejectionStarted,
   secondRunChosen,
   overlayChosen,
   signOutStarted,

@@ -18,9 +18,8 @@ import {
   type ViscosityResult,
 } from '@/utils/analysis/leadingResult';
 
+import { NO_VALUE } from '../components/noValue';
 import type { RunningEstimate } from '../live/liveResult';
-
-const NO_VALUE = '–';
 
 interface FiguresProps {
   speed: number | undefined;
@@ -33,7 +32,7 @@ function Figures({ speed, reynolds, secondViewDifference = null }: FiguresProps)
   const { t } = useTranslation(['workstation', 'common']);
   const format = useFormat();
   return (
-    <Stack direction="row" gap="xl" wrap>
+    <Stack direction="row" gap="xl" wrap style={styles.figures}>
       <Stat
         label={t('common:quantities.speed')}
         {...(speed === undefined ? { value: NO_VALUE } : format.speedParts(speed))}
@@ -92,7 +91,7 @@ interface ResultCardProps extends Pick<FiguresProps, 'secondViewDifference'> {
 
 /** The result of a finished run, with the viscosity of the other method under it. */
 export function ResultCard({ analysis, leadingResult, secondViewDifference }: ResultCardProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'workstation']);
   const format = useFormat();
   const leading = getLeadingViscosity({ analysis, leadingResult });
   if (!analysis || !leading) {
@@ -100,6 +99,9 @@ export function ResultCard({ analysis, leadingResult, secondViewDifference }: Re
       <Card style={[styles.card, styles.centred]}>
         <Text variant="heading" align="center">
           {t('results.insufficientData')}
+        </Text>
+        <Text variant="caption" color="textMuted" align="center">
+          {t('workstation:result.insufficientAdvice')}
         </Text>
       </Card>
     );
@@ -123,16 +125,19 @@ export function ResultCard({ analysis, leadingResult, secondViewDifference }: Re
         reynolds={analysis.reynolds}
         secondViewDifference={secondViewDifference}
       />
-      <Stack direction="row" gap="xs" wrap>
-        {analysis.warnings.map((warning) => (
-          <Badge key={warning} tone="warning" icon="warning" label={t(`warnings.${warning}.title`)} />
-        ))}
-      </Stack>
+      {analysis.warnings.length > 0 && (
+        <Stack direction="row" gap="xs" wrap>
+          {analysis.warnings.map((warning) => (
+            <Badge key={warning} tone="warning" icon="warning" label={t(`warnings.${warning}.title`)} />
+          ))}
+        </Stack>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: spacing.lg },
+  card: { flex: 1, justifyContent: 'space-between', gap: spacing.md },
+  figures: { rowGap: spacing.md },
   centred: { justifyContent: 'center' },
 });

@@ -1,17 +1,21 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/app/components/Card';
 import { TrackChart } from '@/app/components/charts/TrackChart';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
+import { clamp } from '@/utils/geometry/scalar';
 
-export const SUMMARY_HEIGHT = 300;
-const MIN_CHART_HEIGHT = 120;
-/** The header, the summary row, and the padding, titles and legends of two chart cards. */
-const FIXED_HEIGHT = SUMMARY_HEIGHT + 260;
+const MIN_CHART_HEIGHT = 90;
+/** The padding, border and title of a chart's card. */
+const CHART_FRAME_HEIGHT = 48;
+const CHART_LEGEND_HEIGHT = 22;
+const SIDE_SPACING = 2 * spacing.lg + 2 * spacing.md;
 
 interface TwinLayoutProps {
+  /** Above the scene. */
+  toolbar?: ReactNode;
   scene: ReactNode;
   /** Under the scene. */
   controls: ReactNode;
@@ -20,22 +24,41 @@ interface TwinLayoutProps {
   chart: Omit<ComponentProps<typeof TrackChart>, 'quantity' | 'height'>;
 }
 
+/** The least height of the row with the video and the figures. */
+export function useMinSummaryHeight(): number {
+  return clamp(0.35 * useWindowDimensions().height, 240, 400);
+}
+
 /** The scene on the left; the video, the figures and both charts on the right. */
-export function TwinLayout({ scene, controls, summary, chart }: TwinLayoutProps): ReactElement {
+export function TwinLayout({ toolbar, scene, controls, summary, chart }: TwinLayoutProps): ReactElement {
   const { colors } = useTheme();
-  const chartHeight = Math.max((useWindowDimensions().height - FIXED_HEIGHT) / 2, MIN_CHART_HEIGHT);
+  const minSummaryHeight = useMinSummaryHeight();
+  const [sideHeight, setSideHeight] = useState(0);
+  const [summaryHeight, setSummaryHeight] = useState(minSummaryHeight);
+  const cardHeight = Math.floor((sideHeight - summaryHeight - SIDE_SPACING) / 2);
+  const frameHeight = CHART_FRAME_HEIGHT + (chart.overlay ? CHART_LEGEND_HEIGHT : 0);
+  const chartHeight = Math.max(cardHeight - frameHeight, MIN_CHART_HEIGHT);
 
   return (
     <View style={styles.layout}>
       <View style={styles.main}>
+        {toolbar}
         {scene}
         <View style={[styles.controls, { backgroundColor: colors.surface, borderColor: colors.border }]}>
           {controls}
         </View>
       </View>
-      <View style={[styles.side, { borderColor: colors.border }]}>
+      <View
+        style={[styles.side, { borderColor: colors.border }]}
+        onLayout={({ nativeEvent }) => setSideHeight(nativeEvent.layout.height)}
+      >
         <ScrollView contentContainerStyle={styles.sideContent}>
-          <View style={styles.summary}>{summary}</View>
+          <View
+            style={[styles.summary, { minHeight: minSummaryHeight }]}
+            onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)}
+          >
+            {summary}
+          </View>
           {(['height', 'velocity'] as const).map((quantity) => (
             <Card key={quantity} style={styles.chartCard}>
               <TrackChart {...chart} quantity={quantity} height={chartHeight} />
@@ -50,9 +73,9 @@ export function TwinLayout({ scene, controls, summary, chart }: TwinLayoutProps)
 const styles = StyleSheet.create({
   layout: { flex: 1, flexDirection: 'row' },
   main: { flex: 1 },
-  controls: { borderTopWidth: 1, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
-  side: { width: '36%', minWidth: 470, borderLeftWidth: 1 },
+  controls: { borderTopWidth: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  side: { width: '36%', minWidth: 450, borderLeftWidth: 1 },
   sideContent: { padding: spacing.lg, gap: spacing.md },
-  summary: { minHeight: SUMMARY_HEIGHT, flexDirection: 'row', gap: spacing.md },
+  summary: { flexDirection: 'row', gap: spacing.md },
   chartCard: { paddingVertical: spacing.md },
 });

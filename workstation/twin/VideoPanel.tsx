@@ -6,15 +6,16 @@ import { Text } from '@/app/components/Text';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { radius, spacing } from '@/app/theme/tokens';
 
-import { SUMMARY_HEIGHT } from './TwinLayout';
+import { useMinSummaryHeight } from './TwinLayout';
 
 const PORTRAIT_ASPECT_RATIO = 9 / 16;
 
 /** The frame of the video; it shows `emptyText` while there are no `children`. */
 export function VideoPanel({ emptyText, children }: PropsWithChildren<{ emptyText: string }>): ReactElement {
   const { colors } = useTheme();
+  const width = useMinSummaryHeight() * PORTRAIT_ASPECT_RATIO;
   return (
-    <View style={[styles.panel, { backgroundColor: colors.surfaceVariant }]}>
+    <View style={[styles.panel, { width, backgroundColor: colors.surfaceVariant }]}>
       {children ?? (
         <View style={styles.empty}>
           <Icon name="videocam-off-outline" size={28} color="textMuted" />
@@ -28,6 +29,6 @@ export function VideoPanel({ emptyText, children }: PropsWithChildren<{ emptyTex
 }
 
 const styles = StyleSheet.create({
-  panel: { width: SUMMARY_HEIGHT * PORTRAIT_ASPECT_RATIO, borderRadius: radius.lg, overflow: 'hidden' },
+  panel: { borderRadius: radius.lg, overflow: 'hidden' },
   empty: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.md },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/app/components/Banner';
@@ -10,7 +10,7 @@ import { useSession, useWorkstationDispatch } from '../store/hooks';
 import { serverApi } from '../store/serverApi';
 import { recordingOpened } from '../store/viewSlice';
 import { ResultCard } from '../twin/ResultCard';
-import { type ImportedRun, saveImportedRun } from './importedRun';
+import { createRunUpload, type ImportedRun, type RunUpload, saveImportedRun } from './importedRun';
 import { TaskErrorBanner, TaskProgress } from './TaskFeedback';
 import { useVideoTask } from './useVideoTask';
 
@@ -26,7 +26,9 @@ export function AnalysisOutcome({ file, importedRun, onSaved }: AnalysisOutcomeP
   const session = useSession();
   const dispatch = useWorkstationDispatch();
   const task = useVideoTask();
-  const { run, track, cameraMotion } = importedRun;
+  const createUpload = (): RunUpload => createRunUpload(importedRun, session.account.userId);
+  const [upload, setUpload] = useState(createUpload);
+  const { fields, track, cameraMotion } = importedRun;
   const shift = Math.round(cameraMotion.shiftPx);
 
   if (cameraMotion.kind === 'moved')
@@ -38,12 +40,17 @@ export function AnalysisOutcome({ file, importedRun, onSaved }: AnalysisOutcomeP
 
   const saveRun = (): Promise<void> =>
     task.start(async (control) => {
-      await saveImportedRun(session, file, importedRun, control);
+      await saveImportedRun(session, file, { ...importedRun, ...upload }, control);
       showToast('success', t('saved'));
       dispatch(serverApi.util.invalidateTags(['Run']));
-      dispatch(recordingOpened({ kind: 'archive', runId: run.id }));
+      dispatch(recordingOpened({ kind: 'archive', runId: upload.run.id }));
       onSaved();
     });
+
+  function cancelSave(): void {
+    task.cancel();
+    setUpload(createUpload());
+  }
 
   return (
     <>
@@ -55,13 +62,13 @@ export function AnalysisOutcome({ file, importedRun, onSaved }: AnalysisOutcomeP
         />
       )}
       <Stack direction="row">
-        <ResultCard analysis={run.analysis} leadingResult={run.leadingResult} />
+        <ResultCard analysis={fields.analysis} leadingResult={fields.leadingResult} />
       </Stack>
       <TaskErrorBanner error={task.error} />
       {task.fraction === null ? (
         <Button icon="archive-outline" label={t('save')} onPress={saveRun} />
       ) : (
-        <TaskProgress label={t('saving')} fraction={task.fraction} onCancel={task.cancel} />
+        <TaskProgress label={t('saving')} fraction={task.fraction} onCancel={cancelSave} />
       )}
     </>
   );

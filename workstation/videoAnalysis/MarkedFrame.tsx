@@ -6,7 +6,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colorsByScheme } from '@/app/theme/colors';
 import { fonts, MIN_TOUCH_SIZE, radius } from '@/app/theme/tokens';
@@ -79,6 +79,13 @@ export function MarkedFrame({ uri, imageSize, marks, trackPixels }: MarkedFrameP
 
   return (
     <View style={styles.frame} onLayout={({ nativeEvent }) => setViewSize(nativeEvent.layout)}>
+      {!uri && (
+        <ActivityIndicator
+          aria-label={t('decoding')}
+          color={colors.primary}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <div
         style={{ ...FILL_STYLE, cursor: 'crosshair', touchAction: 'none', userSelect: 'none' }}
         onPointerDown={startDrag}

@@ -7,7 +7,7 @@ import { ProgressBar } from '@/app/components/ProgressBar';
 import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 
-import { ErrorBanner } from '../shell/QueryFallback';
+import { ErrorBanner } from '../components/QueryFallback';
 import { VideoError } from './videoTasks';
 
 /** Names the cause of a decoding failure or of a failed request. A null `error` shows nothing. */

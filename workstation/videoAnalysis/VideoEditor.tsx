@@ -8,7 +8,6 @@ import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
 import { ConditionsFields } from '@/app/components/conditions/ConditionsFields';
 import { useConditionsForm } from '@/app/components/conditions/useConditionsForm';
-import { Slider } from '@/app/components/Slider';
 import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { useFormat } from '@/app/i18n/useFormat';
@@ -17,7 +16,8 @@ import { sampleEvenly } from '@/utils/analysis/sampleEvenly';
 import { BALL_DENSITIES_KG_M3 } from '@/utils/physics/balls';
 import { BUILT_IN_LIQUIDS } from '@/utils/physics/liquids';
 
-import { useSession } from '../store/hooks';
+import { RangeInput } from '../components/RangeInput';
+import { serverApi } from '../store/serverApi';
 import { AnalysisOutcome } from './AnalysisOutcome';
 import { planAnalysis } from './analysisPlan';
 import { CameraCard } from './CameraCard';
@@ -44,15 +44,19 @@ interface VideoEditorProps {
   file: File;
   details: VideoDetails;
   onClose(): void;
+  onSaved(): void;
 }
 
 /** One video, from marking it to saving its run. */
-export function VideoEditor({ file, details, onClose }: VideoEditorProps): ReactElement {
+export function VideoEditor({ file, details, onClose, onSaved }: VideoEditorProps): ReactElement {
   const { t } = useTranslation('videoAnalysis');
   const format = useFormat();
-  const { userId } = useSession().account;
+  const presets = serverApi.useListPresetsQuery().data?.items ?? [];
   const { imageSize, frameRateHz, durationMs } = details;
-  const [positionMs, setPositionMs] = useState(0);
+  const [frameIndex, setFrameIndex] = useState(0);
+  const frameCount = Math.round((durationMs * frameRateHz) / 1000);
+  // The middle of the frame, so that a rounded timestamp cannot select its neighbour.
+  const positionMs = (1000 * (frameIndex + 0.5)) / frameRateHz;
   const frame = useFrameImage(file, positionMs);
   const marks = useMarks(imageSize);
   const conditionsForm = useConditionsForm(INITIAL_CONDITIONS);
@@ -70,22 +74,28 @@ export function VideoEditor({ file, details, onClose }: VideoEditorProps): React
   });
   // A result belongs to the marks and values that it was computed from.
   const importedRun = JSON.stringify(latestRun?.plan) === JSON.stringify(plan) ? latestRun : null;
-  const positionText = `${format.number(positionMs / 1000, 2)} s`;
+  const positionText = `${format.number(frameIndex / frameRateHz, 2)} s`;
   const observations = sampleEvenly(importedRun?.track.observations ?? [], MAX_DRAWN_POINT_COUNT);
+
+  function selectFrame(index: number): void {
+    setFrameIndex(index);
+    // The camera's motion is measured from the marked frame, so another frame may give a result.
+    if (latestRun?.cameraMotion.kind === 'moved') setLatestRun(null);
+  }
 
   function analyseVideo(): void {
     if ('blocker' in plan) return;
     const { setup, timeScale } = plan;
     void task.start(async (control) => {
       const trackedVideo = await runVideoTask('trackBall', { file, setup, timeScale, positionMs }, control);
-      setLatestRun(createImportedRun(file.name, plan, trackedVideo, userId));
+      setLatestRun(createImportedRun(file.name, plan, trackedVideo));
     });
   }
 
   function renderAction(): ReactElement {
     if (task.fraction !== null)
       return <TaskProgress label={t('analysing')} fraction={task.fraction} onCancel={task.cancel} />;
-    if (importedRun) return <AnalysisOutcome file={file} importedRun={importedRun} onSaved={onClose} />;
+    if (importedRun) return <AnalysisOutcome file={file} importedRun={importedRun} onSaved={onSaved} />;
     return (
       <>
         {'blocker' in plan && (
@@ -107,27 +117,29 @@ export function VideoEditor({ file, details, onClose }: VideoEditorProps): React
           uri={frame.uri}
           trackPixels={observations.map(({ pixel }) => pixel)}
         />
-        <Text variant="caption" color="textMuted">
-          {`${t('position')} · ${positionText}`}
-        </Text>
-        <Slider
-          label={t('position')}
-          valueText={positionText}
-          value={positionMs}
-          min={0}
-          max={durationMs}
-          onChange={(value) => {
-            setPositionMs(value);
-            // The camera's motion is measured from the marked frame, so another frame may give a result.
-            if (latestRun?.cameraMotion.kind === 'moved') setLatestRun(null);
-          }}
-        />
+        <Stack direction="row">
+          <Text variant="caption" color="textMuted">
+            {t('position')}
+          </Text>
+          <Stack flex>
+            <RangeInput
+              label={t('position')}
+              valueText={positionText}
+              value={frameIndex}
+              min={0}
+              max={frameCount - 1}
+              step={1}
+              onChange={selectFrame}
+            />
+          </Stack>
+          <Text variant="bodyStrong">{positionText}</Text>
+        </Stack>
       </Stack>
       <Stack style={styles.sidebar}>
         <ScrollView contentContainerStyle={styles.fields}>
           <MarksCard {...{ imageSize, marks }} uri={frame.uri} />
           <CameraCard form={cameraForm} frameRateHz={frameRateHz} />
-          <ConditionsFields form={conditionsForm} presets={[]} />
+          <ConditionsFields form={conditionsForm} presets={presets} />
         </ScrollView>
         {'setup' in plan && plan.conflictingDiameterMm !== null && (
           <Banner

@@ -1,13 +1,12 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/app/components/Badge';
-import { useConfirm } from '@/app/components/ConfirmProvider';
-import { IconButton } from '@/app/components/IconButton';
+import { Banner } from '@/app/components/Banner';
 import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { useFormat } from '@/app/i18n/useFormat';
 
+import { ToolButton } from '../components/ToolButton';
 import type { VideoDetails } from './videoTasks';
 
 interface VideoHeadingProps {
@@ -16,44 +15,33 @@ interface VideoHeadingProps {
   onClose(): void;
 }
 
-/** Names the open video. Closing it, or leaving the page, asks first. */
+/** Names the open video, and says when its end is missing. */
 export function VideoHeading({ fileName, details, onClose }: VideoHeadingProps): ReactElement {
   const { t } = useTranslation('videoAnalysis');
   const format = useFormat();
-  const confirm = useConfirm();
-
-  useEffect(() => {
-    const askBeforeUnload = (event: BeforeUnloadEvent): void => event.preventDefault();
-    window.addEventListener('beforeunload', askBeforeUnload);
-    return () => window.removeEventListener('beforeunload', askBeforeUnload);
-  }, []);
-
-  async function closeVideo(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('close.question'),
-      message: t('close.message'),
-      confirmLabel: t('close.label'),
-      isDestructive: true,
-    });
-    if (isConfirmed) onClose();
-  }
+  const { imageSize, frameRateHz, durationMs, missingDurationMs } = details;
+  const duration = format.duration(durationMs);
 
   return (
-    <Stack direction="row">
-      <Stack flex gap="none">
-        <Text role="heading" variant="bodyStrong" numberOfLines={1}>
-          {fileName}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {t('summary', {
-            ...details.imageSize,
-            frameRate: format.significant(details.frameRateHz, 4),
-            duration: format.duration(details.durationMs),
-          })}
-        </Text>
+    <>
+      <Stack direction="row">
+        <Stack flex gap="none">
+          <Text role="heading" variant="bodyStrong" numberOfLines={1}>
+            {fileName}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {t('summary', { ...imageSize, frameRate: format.trimmed(frameRateHz, 2), duration })}
+          </Text>
+        </Stack>
+        <ToolButton icon="close" label={t('close.label')} onPress={onClose} />
       </Stack>
-      <Badge tone="primary" icon="videocam-outline" label={t('fixedCamera.title')} />
-      <IconButton icon="close" label={t('close.label')} onPress={closeVideo} />
-    </Stack>
+      {missingDurationMs > 0 && (
+        <Banner
+          tone="warning"
+          title={t('truncated.title')}
+          message={t('truncated.message', { missingDuration: format.duration(missingDurationMs) })}
+        />
+      )}
+    </>
   );
 }

@@ -8,9 +8,9 @@ import { MARK_NAMES } from './useMarks';
 
 const { imageSize, cameraDistanceMm, cameraHeightMm, ...pixels } = getClipVideoMarks(clip);
 
-function planWith({ camera = {}, params = {}, placedNames = [...MARK_NAMES] }) {
+function planClipAnalysis({ camera = {}, params = {}, placedNames = [...MARK_NAMES] }) {
   return planAnalysis(
-    { imageSize, frameRateHz: 30, durationMs: 5000 },
+    { imageSize, frameRateHz: 30 },
     { pixels, placedNames },
     {
       conditions: {
@@ -23,28 +23,28 @@ function planWith({ camera = {}, params = {}, placedNames = [...MARK_NAMES] }) {
 }
 
 test('a real-time video keeps its clock, whatever capture rate was typed before', () => {
-  expect(planWith({ camera: { captureRateHz: 240 } })).toMatchObject({
+  expect(planClipAnalysis({ camera: { captureRateHz: 240 } })).toMatchObject({
     timeScale: 1,
     conflictingDiameterMm: null,
   });
 });
 
 test('a slowed-down video is rescaled by its playback rate over its capture rate', () => {
-  expect(planWith({ camera: { speed: 'slowedDown', captureRateHz: 240 } })).toMatchObject({
+  expect(planClipAnalysis({ camera: { speed: 'slowedDown', captureRateHz: 240 } })).toMatchObject({
     timeScale: 1 / 8,
   });
 });
 
 test('a slowed-down video needs its capture rate', () => {
-  expect(planWith({ camera: { speed: 'slowedDown' } })).toEqual({ blocker: 'invalidFields' });
+  expect(planClipAnalysis({ camera: { speed: 'slowedDown' } })).toEqual({ blocker: 'invalidFields' });
 });
 
 test('a mark at its starting position blocks the analysis', () => {
-  expect(planWith({ placedNames: MARK_NAMES.slice(1) })).toEqual({ blocker: 'unplacedMarks' });
+  expect(planClipAnalysis({ placedNames: MARK_NAMES.slice(1) })).toEqual({ blocker: 'unplacedMarks' });
 });
 
 test('a wrong liquid height shows as a conflicting diameter', () => {
-  expect(planWith({ params: { liquidHeightMm: 180 } })).toMatchObject({
+  expect(planClipAnalysis({ params: { liquidHeightMm: 180 } })).toMatchObject({
     conflictingDiameterMm: expect.any(Number),
   });
 });

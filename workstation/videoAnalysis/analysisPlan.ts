@@ -22,7 +22,7 @@ export type AnalysisBlocker = 'unplacedMarks' | 'invalidFields' | VideoCameraErr
 
 /** Turns the marks and the unvalidated values of both forms into the detector's input. */
 export function planAnalysis(
-  { imageSize, frameRateHz }: VideoDetails,
+  { imageSize, frameRateHz }: Pick<VideoDetails, 'imageSize' | 'frameRateHz'>,
   marks: Pick<Marks, 'pixels' | 'placedNames'>,
   values: { conditions: unknown; camera: unknown },
 ): AnalysisPlan | { blocker: AnalysisBlocker } {

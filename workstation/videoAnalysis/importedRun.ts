@@ -6,6 +6,7 @@ import {
   uploadMedia,
   uploadRunVersion,
 } from '@/app/services/api/uploadRequests';
+import type { NewRun } from '@/types/library';
 import type { Run } from '@/types/run';
 import { analyseRun } from '@/utils/analysis/analyseRun';
 import { DEFAULT_INSTRUMENT_UNCERTAINTIES } from '@/utils/analysis/instrumentUncertainties';
@@ -21,9 +22,13 @@ const CLIP_MARGIN_MS = 1000;
 
 export interface ImportedRun extends Omit<TrackedVideo, 'events'> {
   /** Without its video, which is cut when the run is saved. */
-  run: Run;
+  fields: NewRun & Pick<Run, 'analysis' | 'leadingResult'>;
   plan: AnalysisPlan;
-  /** The same for every attempt to save, so that a retry resumes. */
+}
+
+/** A retry with the same value resumes the upload. A cancelled one is deleted, so its ids cannot be used again. */
+export interface RunUpload {
+  run: Run;
   uploadId: string;
 }
 
@@ -31,7 +36,6 @@ export function createImportedRun(
   fileName: string,
   plan: AnalysisPlan,
   { track, events, cameraMotion }: TrackedVideo,
-  ownerId: string,
 ): ImportedRun {
   const fields = {
     ...plan.setup,
@@ -40,19 +44,23 @@ export function createImportedRun(
     manualTiming: null,
     window: null,
     instrumentUncertainties: DEFAULT_INSTRUMENT_UNCERTAINTIES,
+    leadingResult: 'ladenburg' as const,
     notes: fileName,
   };
   const { points, analysis } = analyseRun(fields, track);
   const state = analysis ? 'analysed' : 'recorded';
-  const run = completeRun({ ...fields, analysis, state }, crypto.randomUUID(), ownerId);
-  return { run, track: { ...track, points }, cameraMotion, plan, uploadId: crypto.randomUUID() };
+  return { fields: { ...fields, analysis, state }, track: { ...track, points }, cameraMotion, plan };
 }
 
-/** Uploads the run, and then the part of `file` that shows the fall. */
+export function createRunUpload({ fields }: ImportedRun, ownerId: string): RunUpload {
+  return { run: completeRun(fields, crypto.randomUUID(), ownerId), uploadId: crypto.randomUUID() };
+}
+
+/** Uploads the run, and then the part of `file` that shows the fall. Cancelling leaves nothing in the archive. */
 export async function saveImportedRun(
   { account, client, tokens }: Session,
   file: File,
-  { run, track, plan, uploadId }: ImportedRun,
+  { run, uploadId, track, plan }: ImportedRun & RunUpload,
   { signal, onProgress }: Required<TaskControl>,
 ): Promise<void> {
   const range = {
@@ -71,17 +79,20 @@ export async function saveImportedRun(
   });
   const clients = { client, transferClient };
   const version = { uploadId, run: { ...run, video }, track: { ...track, cameraPath } };
-  await uploadRunVersion(clients, version, () => onProgress(0));
-
   const source: ChunkSource = {
     sizeBytes: blob.size,
     readBytes: async ({ offset, length }) =>
       new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
     computeSha256,
   };
-  await uploadMedia(clients, { purpose: 'video', parentId: run.id, contentType: blob.type }, source, {
-    shouldPause: () => signal.aborted,
-    onChunkSent: onProgress,
-  });
+  try {
+    await uploadRunVersion(clients, version, () => onProgress(0));
+    await uploadMedia(clients, { purpose: 'video', parentId: run.id, contentType: blob.type }, source, {
+      shouldPause: () => signal.aborted,
+      onChunkSent: onProgress,
+    });
+  } finally {
+    if (signal.aborted) await client.DELETE('/runs/{runId}', { params: { path: { runId: run.id } } });
+  }
   signal.throwIfAborted();
 }

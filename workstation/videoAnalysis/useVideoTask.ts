@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { TaskControl } from './runVideoTask';
 
-interface VideoTask {
+export interface VideoTask {
   /** Null while no task runs. */
   fraction: number | null;
   /** Of the latest task; a cancelled one has none. */

@@ -10,12 +10,12 @@ export const MAX_FILE_SIZE_BYTES = 1_000_000_000;
 export const MAX_FRAME_COUNT = 100_000;
 
 export type VideoProblem =
-  | 'insecureContext'
   | 'unsupportedBrowser'
   | 'unsupportedCodec'
   | 'unknownFormat'
   | 'noVideoTrack'
   | 'tooLarge'
+  | 'incomplete'
   | 'damaged'
   | 'workerFailed';
 
@@ -36,6 +36,8 @@ export interface VideoDetails {
   /** Of playback. */
   frameRateHz: number;
   durationMs: number;
+  /** How much shorter a truncated file is than its header declares; otherwise 0. */
+  missingDurationMs: number;
 }
 
 export interface TrackedVideo {

@@ -2,6 +2,8 @@ export const videoAnalysis = {
   pick: {
     title: 'Analyse a video file',
     message: 'Drop a video of a falling ball here, from any camera.',
+    release: 'Release to open it',
+    reading: 'Reading the file…',
     button: 'Choose a video',
     limits: 'MP4, MOV, WebM or MKV, up to {{size}} and {{frameCount}} frames.',
   },
@@ -16,6 +18,12 @@ export const videoAnalysis = {
     message: 'Its marks and its unsaved result will be lost.',
   },
   frame: 'Video frame',
+  decoding: 'Decoding the frame',
+  truncated: {
+    title: 'This file is cut short',
+    message:
+      'Its last {{missingDuration}} are missing. Copy it from the camera again, unless what is left shows the whole fall.',
+  },
   position: 'Frame to mark',
   marks: {
     title: 'Mark the tube',
@@ -83,10 +91,6 @@ export const videoAnalysis = {
       'The tube shifts by {{shift}} pixels during the fall. The result may be further off than its uncertainty says.',
   },
   problems: {
-    insecureContext: {
-      title: 'This page cannot decode video',
-      message: 'Browsers decode video only on HTTPS pages and on localhost. Open the workstation that way.',
-    },
     unsupportedBrowser: {
       title: 'This browser cannot decode video',
       message: 'It lacks WebCodecs. Use a current Chrome, Edge, Firefox or Safari.',
@@ -99,11 +103,19 @@ export const videoAnalysis = {
       title: 'This is not a video file that can be read',
       message: 'Choose an MP4, MOV, WebM or MKV file.',
     },
-    noVideoTrack: { title: 'This file has no video', message: 'It holds only sound, or it is cut short.' },
+    noVideoTrack: {
+      title: 'This file has no video',
+      message: 'It holds only sound. Choose the file with the pictures.',
+    },
+    incomplete: {
+      title: 'This file is cut short',
+      message:
+        'The part that lists its frames is missing, so none can be read. Copy it from the camera again.',
+    },
     tooLarge: { title: 'This video is too large', message: 'Trim it to the drop and try again.' },
     damaged: {
       title: 'The video could not be decoded',
-      message: 'The file may be damaged or incomplete. Copy it from the camera again.',
+      message: 'The file may be damaged. Copy it from the camera again.',
     },
     workerFailed: {
       title: 'The video decoder did not start',

@@ -9,17 +9,26 @@ export const workstation = {
   phoneNumber: 'Phone {{number}}',
   playbackSpeed: 'Playback speed',
   noVideo: 'No video for this run',
+  videoPending: 'The video has not arrived yet',
+  noWebGl: {
+    title: 'This browser cannot show 3D',
+    message:
+      'Turn on its graphics acceleration (WebGL 2), or use another browser. The video, figures and charts still work.',
+  },
   signIn: {
     tagline: 'Watch a drop live in 3D, replay it, and review the class’s results.',
     noMailTitle: 'This server could not send the email',
     noMailMessage:
       'Ask its operator to run “python -m viscope issue-code {{email}}”, then enter the code here.',
-    refusedTitle: 'Signing in here needs HTTPS',
-    refusedMessage:
-      'This connection is not encrypted, and its address is not on a private network. Open this page over HTTPS, or by the server’s address on the lab’s network, such as 192.168.1.20.',
-    insecureTitle: 'This connection is not encrypted',
-    insecureMessage:
-      'Others on this network could read your sign-in. Open this page over HTTPS, or as localhost on the server’s own PC.',
+    refused: {
+      title: 'Signing in here needs HTTPS',
+      message: 'This connection is not encrypted, so others on the network could take over your account.',
+      serverPcTitle: 'On the PC that runs the server',
+      serverPcMessage:
+        'Open the address below instead. Phones can still pair with it over the lab’s network.',
+      otherPcTitle: 'On any other PC',
+      otherPcMessage: 'Ask the server’s operator for an address that starts with https.',
+    },
   },
   signOut: {
     action: 'Sign out',
@@ -29,7 +38,7 @@ export const workstation = {
   },
   pairing: {
     title: 'Pair a phone',
-    instructions: 'On the phone, open Settings, then “LAN workstation address”, and scan this code.',
+    instructions: 'On the phone, open Settings, then “3D workstation”, and scan this code.',
     qrCode: 'QR code of this workstation’s address',
     noPhone: 'No phone is connected',
     phoneCount_one: '{{count}} phone connected',
@@ -40,9 +49,18 @@ export const workstation = {
     revoke: 'Revoke',
     revokeTitle: 'Revoke this address?',
     revokeMessage: 'Phones that use it are disconnected at once. You get a new address for them to scan.',
-    networkAddress: 'This PC’s network address',
-    networkAddressHint: 'Phones cannot reach “localhost”. Enter this PC’s address on the lab’s network.',
-    networkAddressError: 'Enter an address such as 192.168.1.20',
+    networkAddress: {
+      label: 'This PC’s network address',
+      placeholder: 'For example 192.168.1.20',
+      required: 'Enter the address that this PC’s network settings show, and the code appears here.',
+      invalid: 'Enter an address such as 192.168.1.20',
+      loopback: 'Phones cannot reach this address. Enter the one on the lab’s network.',
+      insecure: 'Outside a private network, the address must start with https.',
+    },
+    replacedTitle: 'This address no longer works',
+    replacedMessage:
+      'Another window or PC has replaced it. A new one disconnects the phones that are paired there.',
+    renew: 'Get a new address',
     tooManyTitle: 'This account has too many workstations',
     tooManyMessage:
       'Sign out on one that you no longer use, or replace the oldest, which disconnects its phones.',
@@ -52,6 +70,7 @@ export const workstation = {
     title: 'Follow a room',
     explanation:
       'The workstation watches as an observer: it shows every drop in the room and changes nothing.',
+    noRooms: 'You are in no open room. Enter the code that its host shows.',
     onlineCount_one: '{{count}} online',
     onlineCount_other: '{{count}} online',
     code: 'Join code of another room',
@@ -73,21 +92,59 @@ export const workstation = {
     video: 'Live video from the phone',
     waitingForVideo: 'Waiting for video',
     phoneGone: 'The phone has disconnected',
-    statuses: { idle: 'Idle', armed: 'Armed', tracking: 'Tracking', lost: 'Lost', done: 'Done' },
+    statuses: {
+      idle: 'Idle',
+      armed: 'Armed',
+      tracking: 'Tracking',
+      lost: 'Lost',
+      done: 'Done',
+      interrupted: 'Interrupted',
+    },
+    progress: 'Progress of the fall',
+    shownPhone: 'Phone to show',
+    obstacles: {
+      offline: {
+        title: 'Needs connection',
+        message: 'The server cannot be reached. The workstation keeps trying.',
+      },
+      roomRefused: {
+        title: 'Needs permission',
+        message: 'You are no longer a member of the room that you followed. Ask its host.',
+      },
+      roomClosed: {
+        title: 'The room is closed',
+        message: 'No more drops can start there. Its runs are under Class results.',
+      },
+      roomPaused: { title: 'The room is paused', message: 'No drop can start until its host is back.' },
+    },
   },
-  result: { soFar: 'Viscosity so far', secondPhone: 'Second phone agrees within' },
+  result: {
+    soFar: 'Viscosity so far',
+    secondPhone: 'Second phone agrees within',
+    insufficientAdvice: 'A result needs at least 10 points at a steady speed.',
+  },
+  details: {
+    title: 'Run details',
+    corrected: 'Corrected',
+    reviewComment: 'Why it was rejected',
+    cylinder: 'Cylinder {{diameter}} across inside',
+    liquidHeight: '{{height}} of liquid',
+    notes: 'Notes',
+  },
   picker: {
     sent: 'Sent from phones',
     archive: 'Archive',
     search: 'Search the archive',
     more: 'Show more',
-    emptyTitle: 'No runs found',
+    noMatchTitle: 'No run matches',
+    noMatchMessage: 'Try a run’s code, a liquid or a word from its notes.',
+    emptyTitle: 'No runs yet',
     emptyMessage:
       'Runs appear here once they are uploaded. A phone can also send one with “Send to 3D workstation”.',
   },
   overlay: {
     label: 'Overlay',
-    none: 'None',
+    none: 'No overlay',
     builtIn: 'Reference',
     chooseRun: 'Another run…',
     pickerTitle: 'Overlay a run',
@@ -95,7 +152,9 @@ export const workstation = {
   compare: {
     emptyTitle: 'Open a run to compare',
     emptyMessage: 'Then overlay a numerical reference or a second run on it.',
-    chooseOverlay: 'Choose a reference or another run under “Overlay”.',
+    title: 'Compared with: {{overlay}}',
+    otherRun: 'Other run',
+    chooseOverlay: 'Choose a reference or another run in the list above the 3D view.',
     note: 'A comparison never changes the measured result.',
   },
   results: {
@@ -110,16 +169,18 @@ export const workstation = {
     status: 'Status',
     actions: 'Actions',
     notSubmitted: 'Nothing submitted yet: {{names}}',
-    accept: 'Accept',
-    acceptRun: 'Accept run {{code}}',
-    rejectRun: 'Reject run {{code}}',
     replayRun: 'Replay run {{code}}',
-    acceptTitle: 'Accept run {{code}}?',
-    acceptMessage: 'Acceptance is final: the run’s parameters and result can no longer be changed.',
     noTasksTitle: 'No tasks yet',
     noTasksMessage: 'Create a room with a task in the phone app. Its runs appear here.',
     noRunsTitle: 'No runs for this task yet',
     noRunsMessage: 'They appear here as the class uploads them.',
+  },
+  review: {
+    accept: 'Accept',
+    acceptRun: 'Accept run {{code}}',
+    rejectRun: 'Reject run {{code}}',
+    acceptTitle: 'Accept run {{code}}?',
+    acceptMessage: 'Acceptance is final: the run’s parameters and result can no longer be changed.',
   },
   shortcuts: {
     title: 'Keyboard shortcuts',

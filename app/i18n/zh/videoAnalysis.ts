@@ -4,6 +4,8 @@ export const videoAnalysis: typeof english = {
   pick: {
     title: '分析视频文件',
     message: '把落球视频拖到这里，任何相机拍摄的都可以。',
+    release: '松开即可打开',
+    reading: '正在读取文件…',
     button: '选择视频',
     limits: '支持 MP4、MOV、WebM 和 MKV，最大 {{size}}、{{frameCount}} 帧。',
   },
@@ -11,6 +13,11 @@ export const videoAnalysis: typeof english = {
   summary: '{{width}} × {{height}} · {{frameRate}} 帧/秒 · {{duration}}',
   close: { label: '关闭视频', question: '要关闭此视频吗？', message: '标记和未保存的结果将会丢失。' },
   frame: '视频画面',
+  decoding: '正在解码画面',
+  truncated: {
+    title: '此文件不完整',
+    message: '缺少最后 {{missingDuration}}。如果剩余部分没有完整的下落过程，请从相机重新复制。',
+  },
   position: '用于标记的画面',
   marks: {
     title: '标记量筒',
@@ -67,10 +74,6 @@ export const videoAnalysis: typeof english = {
     message: '下落过程中量筒偏移了 {{shift}} 像素。结果的误差可能大于给出的不确定度。',
   },
   problems: {
-    insecureContext: {
-      title: '此页面无法解码视频',
-      message: '浏览器只在 HTTPS 页面和 localhost 上解码视频。请用这两种方式之一打开工作站。',
-    },
     unsupportedBrowser: {
       title: '此浏览器无法解码视频',
       message: '它不支持 WebCodecs。请使用较新的 Chrome、Edge、Firefox 或 Safari。',
@@ -80,9 +83,10 @@ export const videoAnalysis: typeof english = {
       message: '请把视频转换为 H.264，或换一个浏览器。',
     },
     unknownFormat: { title: '这不是可读取的视频文件', message: '请选择 MP4、MOV、WebM 或 MKV 文件。' },
-    noVideoTrack: { title: '此文件没有视频', message: '它只有声音，或者不完整。' },
+    noVideoTrack: { title: '此文件没有视频', message: '它只有声音。请选择带画面的文件。' },
+    incomplete: { title: '此文件不完整', message: '文件缺少帧索引，无法读取任何画面。请从相机重新复制。' },
     tooLarge: { title: '视频太大', message: '请剪辑到落球的片段后重试。' },
-    damaged: { title: '无法解码视频', message: '文件可能已损坏或不完整。请从相机重新复制。' },
+    damaged: { title: '无法解码视频', message: '文件可能已损坏。请从相机重新复制。' },
     workerFailed: { title: '视频解码器未能启动', message: '请检查与服务器的连接，然后重试。' },
   },
 };

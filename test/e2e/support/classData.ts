@@ -23,14 +23,12 @@ export async function createAccount(server: TestServer, displayName: string) {
   return { ...user, tokens, client: createApiClient({ baseUrl: server.url, tokens }) };
 }
 
-export function createRoom(client: ApiClient) {
-  const newTask = {
-    title: 'Viscosity of castor oil',
-    dueDate: null,
-    conditions: null,
-    leadingResult: 'ladenburg' as const,
-  };
-  const body = { name: 'Bench 4', newSchoolName: 'School of Physics', newClassName: 'Physics 1B', newTask };
+export function createRoom(
+  client: ApiClient,
+  { name = 'Bench 4', className = 'Physics 1B', taskTitle = 'Viscosity of castor oil' } = {},
+) {
+  const newTask = { title: taskTitle, dueDate: null, conditions: null, leadingResult: 'ladenburg' as const };
+  const body = { name, newSchoolName: 'School of Physics', newClassName: className, newTask };
   return unwrap(client.POST('/rooms', { body }));
 }
 

@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { expect, type Page } from '@playwright/test';
 
 import type { Clip } from '@/dev/clips/clip';
@@ -19,7 +21,22 @@ export async function chooseVideo(workstation: Page, file: Parameters<Page['setI
   await workstation.locator('input[type="file"]').setInputFiles(file);
 }
 
-export async function typeValues(workstation: Page, values: Record<string, number>) {
+/** Holds a file over the page, as a drag from the desktop does. The returned function drops it. */
+export async function dragFile(workstation: Page, filePath: string) {
+  const devTools = await workstation.context().newCDPSession(workstation);
+  const data = { items: [], files: [path.resolve(filePath)], dragOperationsMask: 1 };
+  const dispatchDrag = (type: 'dragEnter' | 'dragOver' | 'drop') =>
+    devTools.send('Input.dispatchDragEvent', { type, x: 300, y: 300, data });
+  await dispatchDrag('dragEnter');
+  await dispatchDrag('dragOver');
+  return () => dispatchDrag('drop');
+}
+
+export function getVideoFrame(workstation: Page) {
+  return workstation.getByRole('img', { name: 'Video frame' });
+}
+
+async function typeValues(workstation: Page, values: Record<string, number>) {
   for (const [name, value] of Object.entries(values)) {
     await workstation.getByRole('textbox', { name, exact: true }).fill(String(value));
   }

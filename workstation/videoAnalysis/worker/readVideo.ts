@@ -3,6 +3,7 @@ import {
   BlobSource,
   CanvasSink,
   Input,
+  type InputTrack,
   type InputVideoTrack,
   UnsupportedInputFormatError,
   type VideoCodec,
@@ -16,7 +17,15 @@ import {
   VideoError,
 } from '../videoTasks';
 
-const CODEC_NAMES: Partial<Record<VideoCodec, string>> = { avc: 'H.264', hevc: 'HEVC (H.265)' };
+/** Keyed by mediabunny's name of a codec, or by the container's where it has none. */
+const CODEC_NAMES: Partial<Record<string, string>> = {
+  avc: 'H.264',
+  hevc: 'HEVC (H.265)',
+  prores: 'ProRes',
+  mp4v: 'MPEG-4 Part 2',
+};
+/** A whole file can declare a little more than it holds, such as the last packet of its sound. */
+const DURATION_TOLERANCE_S = 0.25;
 
 export interface OpenVideo {
   track: InputVideoTrack;
@@ -26,29 +35,42 @@ export interface OpenVideo {
   endS: number;
 }
 
-async function findVideoTrack(file: File): Promise<InputVideoTrack | null> {
+async function listTracks(file: File): Promise<InputTrack[]> {
   try {
-    return await new Input({ source: new BlobSource(file), formats: ALL_FORMATS }).getPrimaryVideoTrack();
+    return await new Input({ source: new BlobSource(file), formats: ALL_FORMATS }).getTracks();
   } catch (error) {
-    throw error instanceof UnsupportedInputFormatError
-      ? new VideoError('unknownFormat', error.message)
-      : error;
+    // A camera writes the index of an MP4 or MOV file last, so truncation leaves a known format without tracks.
+    const problem = error instanceof UnsupportedInputFormatError ? 'unknownFormat' : 'incomplete';
+    throw new VideoError(problem, String(error));
   }
+}
+
+async function findVideoTrack(file: File): Promise<InputVideoTrack> {
+  const [firstTrack] = await listTracks(file);
+  if (!firstTrack) throw new VideoError('incomplete', `"${file.name}" has no track`);
+  const track = await firstTrack.input.getPrimaryVideoTrack();
+  if (!track) throw new VideoError('noVideoTrack', `"${file.name}" has no video track`);
+  return track;
+}
+
+/** Over all tracks, because Matroska declares only the duration of the longest. */
+async function measureMissingDurationS(input: Input): Promise<number> {
+  const declaredS = (await input.getDurationFromMetadata()) ?? 0;
+  const missingS = declaredS - (await input.computeDuration());
+  return missingS > DURATION_TOLERANCE_S ? missingS : 0;
 }
 
 /** Rejects with a `VideoError` that names why `file` cannot be decoded here. */
 export async function openVideo(file: File): Promise<OpenVideo> {
-  if (!self.isSecureContext) throw new VideoError('insecureContext', 'WebCodecs needs a secure context');
   if (!('VideoDecoder' in self)) throw new VideoError('unsupportedBrowser', 'VideoDecoder is undefined');
   if (file.size > MAX_FILE_SIZE_BYTES)
     throw new VideoError('tooLarge', `file.size is ${file.size}; the limit is ${MAX_FILE_SIZE_BYTES}`);
 
   const track = await findVideoTrack(file);
-  if (!track) throw new VideoError('noVideoTrack', `"${file.name}" has no video track`);
   const codec = await track.getCodec();
   if (!codec || !(await track.canDecode())) {
-    const name =
-      (codec && CODEC_NAMES[codec]) ?? String(codec ?? (await track.getInternalCodecId())).toUpperCase();
+    const codecId = String(codec ?? (await track.getInternalCodecId()));
+    const name = CODEC_NAMES[codecId] ?? codecId.toUpperCase();
     throw new VideoError('unsupportedCodec', `No decoder supports codec ${name}`, name);
   }
   // Frames with negative timestamps were trimmed off, and remain only because later frames depend on them.
@@ -59,12 +81,14 @@ export async function openVideo(file: File): Promise<OpenVideo> {
 export async function readDetails({ file }: TaskRequest<'readDetails'>): Promise<VideoDetails> {
   const { track, startS, endS } = await openVideo(file);
   const { packetCount } = await track.computePacketStats(MAX_FRAME_COUNT + 1);
+  if (packetCount === 0) throw new VideoError('incomplete', `"${file.name}" has no frame`);
   if (packetCount > MAX_FRAME_COUNT)
     throw new VideoError('tooLarge', `"${file.name}" has more than ${MAX_FRAME_COUNT} frames`);
   return {
     imageSize: { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() },
     frameRateHz: (await track.computeFrameRateMetrics()).bestGuessFrameRate,
     durationMs: 1000 * (endS - startS),
+    missingDurationMs: 1000 * (await measureMissingDurationS(track.input)),
   };
 }
 

@@ -7,8 +7,8 @@ import { spacing } from '@/app/theme/tokens';
 
 export interface Column<Row> {
   title: string;
-  /** Share of the table's width. */
-  weight: number;
+  /** A share of the table's width, or a fixed width. */
+  size: { flex: number } | { width: number };
   align?: 'left' | 'right';
   /** A string is set as text. */
   renderCell(row: Row): ReactNode;
@@ -27,8 +27,8 @@ export function Table<Row>({ label, columns, rows, getRowKey }: TableProps<Row>)
   return (
     <View role="table" aria-label={label}>
       <View role="row" style={styles.row}>
-        {columns.map(({ title, weight, align }, index) => (
-          <View key={index} role="columnheader" style={{ flex: weight }}>
+        {columns.map(({ title, size, align }, index) => (
+          <View key={index} role="columnheader" style={size}>
             <Text variant="caption" color="textMuted" align={align} numberOfLines={2}>
               {title}
             </Text>
@@ -41,13 +41,13 @@ export function Table<Row>({ label, columns, rows, getRowKey }: TableProps<Row>)
           role="row"
           style={[styles.row, styles.bodyRow, { borderColor: colors.border }]}
         >
-          {columns.map(({ weight, align, renderCell }, index) => {
+          {columns.map(({ size, align, renderCell }, index) => {
             const cell = renderCell(row);
             return (
               <View
                 key={index}
                 role="cell"
-                style={{ flex: weight, alignItems: align === 'right' ? 'flex-end' : 'flex-start' }}
+                style={{ ...size, alignItems: align === 'right' ? 'flex-end' : 'flex-start' }}
               >
                 {typeof cell === 'string' ? <Text align={align}>{cell}</Text> : cell}
               </View>

@@ -9,18 +9,22 @@ import { spacing } from '@/app/theme/tokens';
 
 interface QueryFallbackProps {
   query: { error?: unknown; isFetching: boolean; refetch(): unknown };
+  /** Replaces the skeleton of a list. */
+  skeleton?: ReactElement;
 }
 
 /** What stands in for the data of a query: a skeleton, or its error with a retry. */
-export function QueryFallback({ query }: QueryFallbackProps): ReactElement {
+export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactElement {
   const getErrorMessage = useErrorMessage();
   if (query.error && !query.isFetching) {
-    return <ErrorState {...getErrorMessage(query.error)} onRetry={query.refetch} />;
+    return <ErrorState {...getErrorMessage(query.error)} onRetry={() => query.refetch()} />;
   }
   return (
-    <View style={styles.skeleton}>
-      <SkeletonList rowCount={4} />
-    </View>
+    skeleton ?? (
+      <View style={styles.skeleton}>
+        <SkeletonList rowCount={4} />
+      </View>
+    )
   );
 }
 
