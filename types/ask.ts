@@ -6,5 +6,3 @@ export type AiQuestion = Schemas['AiQuestion'];
 export type AiQuery = Schemas['AiQueryDetail'];
 export type Explanation = Schemas['Explanation'];
 export type Citation = Schemas['Citation'];
-export type CitedField = Citation['fields'][number];
-export type Topic = Explanation['topic'];

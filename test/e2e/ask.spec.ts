@@ -1,5 +1,5 @@
 import { openTab } from './support/account';
-import { askQuestion, getAnswer, getCitation, openAskWithRuns } from './support/ask';
+import { askQuestion, getAnswer, getCitation, getQuestionBox, openAskWithRuns } from './support/ask';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/measure';
 import { getDialogButton } from './support/rooms';
@@ -15,7 +15,48 @@ test('"Ask AI" on a run makes it the subject until it is cleared', async ({ page
   await expect(page.getByText(/^About run 7B10/)).toBeVisible();
   await expect(getAnswer(page)).toContainText('This run looks sound. Run 7B10');
   await getButton(page, 'Ask about all runs').click();
-  await expect(getButton(page, 'Why do runs differ?')).toBeVisible();
+  await expect(page.getByText(/^About run/)).toBeHidden();
+});
+
+test('an offered follow-up asks about the run of the answer', async ({ page, server }) => {
+  await openAskWithRuns(page, server);
+  await askQuestion(page, 'Why do runs differ?');
+
+  await getButton(page, 'Does run 4F2A match the reference?').click();
+
+  await expect(getAnswer(page)).toContainText(/Run 4F2A gave .* expected for castor oil/);
+});
+
+test('"it" in a typed question means the run of the answer on screen', async ({ page, server }) => {
+  await openAskWithRuns(page, server);
+  await askQuestion(page, 'What did I get in 7B10?');
+  await expect(getAnswer(page)).toBeVisible();
+
+  await askQuestion(page, 'Is it reliable?');
+
+  await expect(getAnswer(page)).toContainText('This run looks sound. Run 7B10');
+});
+
+test('a question about a deleted run can be asked about all runs', async ({ page, server }) => {
+  const { account, runs } = await openAskWithRuns(page, server);
+  await account.client.DELETE('/runs/{runId}', { params: { path: { runId: runs[1].id } } });
+  await page.goto(`/ask?runId=${runs[1].id}`);
+  await askQuestion(page, 'Why do runs differ?');
+
+  await page.getByText('Ask about all runs').click();
+
+  await expect(getAnswer(page)).toContainText('Mostly temperature.');
+});
+
+test('a question over the length limit is kept and not sent', async ({ page, server }) => {
+  await openAskWithRuns(page, server);
+  const question = 'Why? '.repeat(101).trim();
+
+  await getQuestionBox(page).fill(question);
+
+  await expect(page.getByText('Too long: 504 of 500 characters')).toBeVisible();
+  await expect(getButton(page, 'Send question')).toBeDisabled();
+  await expect(getQuestionBox(page)).toHaveValue(question);
 });
 
 test('history survives a restart, and can be cleared', async ({ page, server }) => {
@@ -26,7 +67,7 @@ test('history survives a restart, and can be cleared', async ({ page, server }) 
   await page.reload();
   await page.getByRole('button', { name: /^Was the flow laminar/ }).click();
 
-  await expect(getAnswer(page)).toContainText('Yes, Stokes’ law holds.');
+  await expect(getAnswer(page)).toContainText('Stokes’ law holds.');
   await getButton(page, 'History').click();
   await getButton(page, 'Clear').click();
   await getDialogButton(page, 'Delete').click();
@@ -51,7 +92,7 @@ test('an answer is withheld once a run that it cites is deleted', async ({ page,
 
 test('offline, it says "Needs connection" and keeps the typed question', async ({ page, server }) => {
   await openAskWithRuns(page, server);
-  await page.getByRole('textbox', { name: 'Your question' }).fill('Why do runs differ?');
+  await getQuestionBox(page).fill('Why do runs differ?');
 
   await openTab(page, 'Home');
   await page.context().setOffline(true);
@@ -81,5 +122,5 @@ test('the answer is in the app’s language, whatever the question’s', async (
   await page.getByRole('textbox', { name: '你的问题' }).fill('Why do runs differ?');
   await getButton(page, '发送问题').click();
 
-  await expect(getAnswer(page)).toContainText('主要是温度。');
+  await expect(getAnswer(page)).toContainText('主要原因是温度。');
 });

@@ -1,16 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
-import { Banner } from '@/app/components/Banner';
 import { IconButton } from '@/app/components/IconButton';
 import { Screen } from '@/app/components/Screen';
 import { Stack } from '@/app/components/Stack';
-import { selectUserId } from '@/app/features/account/accountSlice';
+import { selectIsSessionExpired, selectUserId } from '@/app/features/account/accountSlice';
+import { useRun } from '@/app/features/library/hooks';
 import { selectIsOnline } from '@/app/features/sync/syncSlice';
-import { toApiError } from '@/app/services/api/errors';
 import { useAppSelector } from '@/app/store/hooks';
+import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
 
 import { askApi } from './askApi';
@@ -19,6 +19,7 @@ import { ExchangeView } from './ExchangeView';
 import { HistoryList } from './HistoryList';
 import { Introduction } from './Introduction';
 import { QuestionBox } from './QuestionBox';
+import { StatusBanner } from './StatusBanner';
 import { SubjectRun } from './SubjectRun';
 import { Suggestions } from './Suggestions';
 import { useConversation } from './useConversation';
@@ -26,14 +27,27 @@ import { useConversation } from './useConversation';
 function AskContent(): ReactElement {
   const { t } = useTranslation(['ask', 'common']);
   const runId = useLocalSearchParams<{ runId?: string }>().runId || undefined;
+  const { colors } = useTheme();
+  const { data: subjectRun } = useRun(runId);
   const isOnline = useAppSelector(selectIsOnline);
+  const isSessionExpired = useAppSelector(selectIsSessionExpired);
+  const [isRefreshing, setIsRefreshing] = useState(false);
   const history = askApi.useListAiQueriesInfiniteQuery();
   const { data: hasRuns = true } = askApi.useCheckForAnalysedRunsQuery();
   const queries = history.data?.pages.flatMap(({ items }) => items) ?? [];
-  const { exchange, isWaiting, askQuestion, openQuery, closeExchange } = useConversation(runId, queries);
-  const canAsk = isOnline && !isWaiting;
-  // A phone can have a network that does not reach the server.
-  const isUnreachable = history.isError && toApiError(history.error).kind === 'offline';
+  const { exchange, isWaiting, askQuestion, askAboutAllRuns, openQuery, closeExchange } = useConversation(
+    runId,
+    queries,
+  );
+  const isSubjectUnsynced = subjectRun?.serverDetails === null;
+  const canAsk = isOnline && !isSessionExpired && !isSubjectUnsynced && !isWaiting;
+  const hasSuggestions = exchange ? exchange.query !== undefined : hasRuns || runId !== undefined;
+
+  async function refreshHistory(): Promise<void> {
+    setIsRefreshing(true);
+    await history.refetch();
+    setIsRefreshing(false);
+  }
 
   if (!history.data) {
     return (
@@ -56,30 +70,33 @@ function AskContent(): ReactElement {
         key={exchange?.question}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={() => void refreshHistory()}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+          />
+        }
         contentContainerStyle={styles.content}
       >
-        {(!isOnline || isUnreachable) && !exchange?.error && (
-          <Banner
-            tone="warning"
-            icon="cloud-offline-outline"
-            title={t('common:states.needsConnection')}
-            message={t('offline')}
-            action={{ label: t('common:actions.retry'), onPress: history.refetch }}
-          />
+        {!exchange?.error && (
+          <StatusBanner subjectRun={subjectRun} historyError={history.error} onRetry={history.refetch} />
         )}
         {exchange ? (
           <ExchangeView
             exchange={exchange}
             onRetry={() => askQuestion(exchange.question)}
+            onAskAboutAllRuns={askAboutAllRuns}
             onDeleted={closeExchange}
           />
         ) : (
           <Introduction hasRuns={hasRuns || runId !== undefined} isCompact={queries.length > 0} />
         )}
-        {(hasRuns || runId) && !isWaiting && (
+        {hasSuggestions && (
           <Suggestions
             isAboutRun={runId !== undefined}
-            answeredTopic={exchange?.query?.explanation?.topic}
+            explanation={exchange?.query?.explanation}
             disabled={!canAsk}
             onSelect={askQuestion}
           />
@@ -94,7 +111,7 @@ function AskContent(): ReactElement {
         )}
       </ScrollView>
       <Stack gap="xs" style={styles.footer}>
-        {runId && <SubjectRun runId={runId} onClear={() => router.setParams({ runId: '' })} />}
+        {runId && <SubjectRun run={subjectRun} onClear={() => router.setParams({ runId: '' })} />}
         <QuestionBox canSend={canAsk} onSend={askQuestion} />
       </Stack>
     </Screen>

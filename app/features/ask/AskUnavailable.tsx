@@ -35,8 +35,9 @@ export function AskUnavailable({ error, onRetry }: AskUnavailableProps): ReactEl
     );
   }
   if (kind === 'signedOut' || kind === 'unauthorized') {
+    const key = kind === 'signedOut' ? 'signedOut' : 'sessionExpired';
     return (
-      <EmptyState icon="sparkles-outline" title={t('signedOut.title')} message={t('signedOut.message')}>
+      <EmptyState icon="sparkles-outline" title={t(`${key}.title`)} message={t(`${key}.message`)}>
         <Button
           label={t('signedOut.signIn')}
           onPress={() => router.push({ pathname: '/sign-in', params: { next: '/ask' } })}

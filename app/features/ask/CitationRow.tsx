@@ -10,19 +10,27 @@ import { TubeThumbnail } from '@/app/components/TubeIllustration';
 import { useFormat } from '@/app/i18n/useFormat';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 import type { Citation } from '@/types/ask';
 
-/** Narrower than this, in points at the default text size, the row has no room for its thumbnail. */
+/** Narrower than this, in points, the row has no room for its thumbnail. */
 const THUMBNAIL_MIN_WIDTH = 350;
 
 export function CitationRow({ citation }: { citation: Citation }): ReactElement {
   const { t } = useTranslation('ask');
   const { colors } = useTheme();
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { runId, displayCode, fields, params, viscosityPaS, halfWidthPaS, state } = citation;
   const viscosity = format.viscosityParts(viscosityPaS, halfWidthPaS ?? undefined);
   const fieldNames = fields.map((field) => t(`evidence.fields.${field}`));
+  const result = (
+    <>
+      <Text variant="bodyStrong">{`${viscosity.value} ${viscosity.unit}`}</Text>
+      <RunStateBadge state={state} />
+    </>
+  );
 
   return (
     <Pressable
@@ -32,20 +40,24 @@ export function CitationRow({ citation }: { citation: Citation }): ReactElement 
       style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.surfaceVariant }]}
     >
       <Stack direction="row">
-        {width / fontScale >= THUMBNAIL_MIN_WIDTH && <TubeThumbnail />}
+        {!isLargeText && width >= THUMBNAIL_MIN_WIDTH && <TubeThumbnail />}
         <Stack flex gap="none">
           <Text variant="bodyStrong">{t('evidence.run', { code: displayCode })}</Text>
           <Text variant="caption" color="textMuted">
             {`${format.temperature(params.tempC)} · ${format.ball(params)}`}
           </Text>
         </Stack>
-        <Stack gap="xs" align="flex-end" style={styles.result}>
-          <Text variant="bodyStrong" align="right">
-            {`${viscosity.value} ${viscosity.unit}`}
-          </Text>
-          <RunStateBadge state={state} />
-        </Stack>
+        {!isLargeText && (
+          <Stack gap="xs" align="flex-end" style={styles.result}>
+            {result}
+          </Stack>
+        )}
       </Stack>
+      {isLargeText && (
+        <Stack direction="row" gap="sm" wrap>
+          {result}
+        </Stack>
+      )}
       <Text variant="caption" color="textMuted">
         {t('evidence.citedFields', {
           liquid: format.liquidName(citation),

@@ -10,8 +10,7 @@ import { ListGroup } from '@/app/components/ListGroup';
 import { SectionHeader } from '@/app/components/SectionHeader';
 import { Skeleton } from '@/app/components/Skeleton';
 import { Text } from '@/app/components/Text';
-import { toApiError } from '@/app/services/api/errors';
-import { useErrorMessage, useErrorToast } from '@/app/services/api/useErrorMessage';
+import { useErrorToast } from '@/app/services/api/useErrorMessage';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { radius, spacing } from '@/app/theme/tokens';
 import type { AiQuery } from '@/types/ask';
@@ -19,11 +18,13 @@ import type { AiQuery } from '@/types/ask';
 import { AnswerCard } from './AnswerCard';
 import { askApi } from './askApi';
 import { CitationRow } from './CitationRow';
+import { FailedAnswer } from './FailedAnswer';
 import type { Exchange } from './useConversation';
 
 interface ExchangeViewProps {
   exchange: Exchange;
   onRetry(): void;
+  onAskAboutAllRuns(): void;
   onDeleted(): void;
 }
 
@@ -39,16 +40,6 @@ function PendingAnswer(): ReactElement {
       <Skeleton height={16} width="60%" />
     </Card>
   );
-}
-
-function FailedAnswer({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
-  const { t } = useTranslation(['ask', 'common']);
-  const getErrorMessage = useErrorMessage();
-  const isRunMissing = toApiError(error).kind === 'notFound';
-  const text = isRunMissing
-    ? { title: t('unsynced.title'), message: t('unsynced.message') }
-    : getErrorMessage(error);
-  return <Banner tone="warning" {...text} action={{ label: t('common:actions.retry'), onPress: onRetry }} />;
 }
 
 function Answer({ query, onDeleted }: { query: AiQuery; onDeleted(): void }): ReactElement {
@@ -99,7 +90,12 @@ function Answer({ query, onDeleted }: { query: AiQuery; onDeleted(): void }): Re
   );
 }
 
-export function ExchangeView({ exchange, onRetry, onDeleted }: ExchangeViewProps): ReactElement {
+export function ExchangeView({
+  exchange,
+  onRetry,
+  onAskAboutAllRuns,
+  onDeleted,
+}: ExchangeViewProps): ReactElement {
   const { colors } = useTheme();
   const { question, query, error } = exchange;
   return (
@@ -110,7 +106,12 @@ export function ExchangeView({ exchange, onRetry, onDeleted }: ExchangeViewProps
         </Text>
       </View>
       {query && <Answer query={query} onDeleted={onDeleted} />}
-      {!query && (error ? <FailedAnswer error={error} onRetry={onRetry} /> : <PendingAnswer />)}
+      {!query &&
+        (error ? (
+          <FailedAnswer error={error} onRetry={onRetry} onAskAboutAllRuns={onAskAboutAllRuns} />
+        ) : (
+          <PendingAnswer />
+        ))}
     </>
   );
 }

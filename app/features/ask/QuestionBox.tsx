@@ -1,18 +1,17 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import { z } from 'zod';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
-import { FormTextField } from '@/app/components/FormFields';
+import { FieldMessage } from '@/app/components/FieldMessage';
 import { IconButton } from '@/app/components/IconButton';
 import { Stack } from '@/app/components/Stack';
-import { CONTROL_HEIGHT } from '@/app/theme/tokens';
+import { Text } from '@/app/components/Text';
+import { useTheme } from '@/app/theme/ThemeProvider';
+import { CONTROL_HEIGHT, fonts, MIN_TOUCH_SIZE, spacing } from '@/app/theme/tokens';
 
 const MAX_QUESTION_LENGTH = 500;
-
-const questionSchema = z.object({ question: z.string().trim().min(1, 'required') });
+const MAX_LINE_COUNT = 4;
+const BORDER_WIDTH = 1.5;
 
 interface QuestionBoxProps {
   canSend: boolean;
@@ -21,40 +20,94 @@ interface QuestionBoxProps {
 
 export function QuestionBox({ canSend, onSend }: QuestionBoxProps): ReactElement {
   const { t } = useTranslation('ask');
-  const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(questionSchema),
-    defaultValues: { question: '' },
-  });
-  const submit = handleSubmit(({ question }) => {
-    if (!canSend) return;
+  const { colors, scheme } = useTheme();
+  const [text, setText] = useState('');
+  const [isFocused, setIsFocused] = useState(false);
+  const [isBlankSubmitted, setIsBlankSubmitted] = useState(false);
+  const question = text.trim();
+  // `maxLength` would cut a pasted question off without notice.
+  const isTooLong = question.length > MAX_QUESTION_LENGTH;
+  const blankError = isBlankSubmitted && question === '' ? t('question.required') : undefined;
+  const error = isTooLong
+    ? t('question.tooLong', { length: question.length, maxLength: MAX_QUESTION_LENGTH })
+    : blankError;
+  const validBorderColor = isFocused ? colors.primary : colors.border;
+
+  function submitQuestion(): void {
+    setIsBlankSubmitted(question === '');
+    if (!canSend || question === '' || isTooLong) return;
     Keyboard.dismiss();
     onSend(question);
-    reset();
-  });
+    setText('');
+  }
+
   return (
-    <Stack direction="row" gap="sm" align="flex-start">
-      <Stack flex>
-        <FormTextField
-          control={control}
-          name="question"
-          isLabelHidden
-          label={t('question.label')}
-          placeholder={t('question.placeholder')}
-          translateError={() => t('question.required')}
-          maxLength={MAX_QUESTION_LENGTH}
-          returnKeyType="send"
-          onSubmitEditing={() => void submit()}
-        />
-      </Stack>
-      <Stack justify="center" style={{ height: CONTROL_HEIGHT }}>
+    <Stack gap="xs">
+      <View
+        style={[
+          styles.box,
+          { backgroundColor: colors.surface, borderColor: error ? colors.danger : validBorderColor },
+        ]}
+      >
+        <View style={styles.field}>
+          {/* An invisible copy of the text sets the field's height. */}
+          <Text aria-hidden numberOfLines={MAX_LINE_COUNT} style={[styles.text, styles.sizer]}>
+            {text || t('question.placeholder')}
+          </Text>
+          <TextInput
+            multiline
+            aria-label={t('question.label')}
+            placeholder={t('question.placeholder')}
+            placeholderTextColor={colors.textMuted}
+            cursorColor={colors.primary}
+            keyboardAppearance={scheme}
+            maxFontSizeMultiplier={2}
+            returnKeyType="send"
+            submitBehavior="submit"
+            value={text}
+            onChangeText={setText}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            onSubmitEditing={submitQuestion}
+            style={[StyleSheet.absoluteFill, styles.text, styles.input, { color: colors.text }]}
+          />
+        </View>
         <IconButton
           variant="filled"
           icon="arrow-up"
           label={t('question.send')}
-          disabled={!canSend}
-          onPress={() => void submit()}
+          disabled={!canSend || isTooLong}
+          onPress={submitQuestion}
         />
-      </Stack>
+      </View>
+      <FieldMessage error={error} />
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    padding: (CONTROL_HEIGHT - MIN_TOUCH_SIZE) / 2,
+    paddingLeft: spacing.lg,
+    borderRadius: CONTROL_HEIGHT / 2 + BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+  },
+  field: { flex: 1 },
+  text: {
+    paddingVertical: spacing.md,
+    paddingHorizontal: 0,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    lineHeight: 20,
+  },
+  sizer: { opacity: 0 },
+  input: {
+    textAlignVertical: 'top',
+    // The box's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

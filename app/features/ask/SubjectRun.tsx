@@ -6,17 +6,22 @@ import { Icon } from '@/app/components/Icon';
 import { IconButton } from '@/app/components/IconButton';
 import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
-import { useRun } from '@/app/features/library/hooks';
 import { useFormat } from '@/app/i18n/useFormat';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { radius, spacing } from '@/app/theme/tokens';
+import type { LibraryRun } from '@/types/library';
+
+interface SubjectRunProps {
+  /** Undefined while it loads, and when it cannot be read. */
+  run: LibraryRun | undefined;
+  onClear(): void;
+}
 
 /** Names the run that the user came from, which questions are about until it is cleared. */
-export function SubjectRun({ runId, onClear }: { runId: string; onClear(): void }): ReactElement {
+export function SubjectRun({ run, onClear }: SubjectRunProps): ReactElement {
   const { t } = useTranslation('ask');
   const { colors } = useTheme();
   const format = useFormat();
-  const { data: run } = useRun(runId);
   return (
     <Stack direction="row" gap="sm" style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}>
       <Icon name="flask-outline" size={18} color="primary" />

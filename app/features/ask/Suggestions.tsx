@@ -4,27 +4,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/app/components/Chip';
 import { spacing } from '@/app/theme/tokens';
-import type { Topic } from '@/types/ask';
+import type { Explanation } from '@/types/ask';
 
 const TOPICS = ['difference', 'reliability', 'stokes', 'reference', 'advice', 'effect'] as const;
 
 interface SuggestionsProps {
   isAboutRun: boolean;
-  answeredTopic: Topic | undefined;
+  /** The answer on screen. Its follow-up questions replace the opening ones. */
+  explanation: Explanation | null | undefined;
   disabled: boolean;
   onSelect(question: string): void;
 }
 
-export function Suggestions({
-  isAboutRun,
-  answeredTopic,
-  disabled,
-  onSelect,
-}: SuggestionsProps): ReactElement {
+export function Suggestions({ isAboutRun, explanation, disabled, onSelect }: SuggestionsProps): ReactElement {
   const { t } = useTranslation('ask');
-  const questions = TOPICS.filter((topic) => topic !== answeredTopic).map((topic) =>
+  const openingQuestions = TOPICS.filter((topic) => topic !== explanation?.topic).map((topic) =>
     t(`suggestions.${isAboutRun ? 'run' : 'archive'}.${topic}`),
   );
+  const questions = explanation?.followUps?.length ? explanation.followUps : openingQuestions;
   return (
     <View role="group" aria-label={t('suggestions.title')} style={styles.chips}>
       {questions.map((question) => (

@@ -1,9 +1,11 @@
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { synchronize } from '@/app/features/sync/syncThunks';
+import { useUnits } from '@/app/i18n/UnitsProvider';
+import { useFormat } from '@/app/i18n/useFormat';
 import { useAppDispatch } from '@/app/store/hooks';
 import type { AiQuery } from '@/types/ask';
 
@@ -12,6 +14,8 @@ import { askApi } from './askApi';
 /** A question on screen: waiting for its answer, failed, or answered. */
 export interface Exchange {
   question: string;
+  /** The latest earlier answer that cited a run, to which "it" in a question refers. */
+  previousQueryId?: string;
   query?: AiQuery;
   error?: unknown;
 }
@@ -20,6 +24,8 @@ export interface Conversation {
   exchange: Exchange | null;
   isWaiting: boolean;
   askQuestion(question: string): void;
+  /** Repeats the question on screen without the subject run. */
+  askAboutAllRuns(): void;
   openQuery(query: AiQuery): void;
   closeExchange(): void;
 }
@@ -28,6 +34,8 @@ export interface Conversation {
 export function useConversation(runId: string | undefined, history: AiQuery[]): Conversation {
   const { i18n } = useTranslation();
   const dispatch = useAppDispatch();
+  const units = useUnits();
+  const format = useFormat();
   const [sendQuestion] = askApi.useAskQuestionMutation();
   const [exchange, setExchange] = useState<Exchange | null>(null);
   const [previousRunId, setPreviousRunId] = useState(runId);
@@ -39,22 +47,27 @@ export function useConversation(runId: string | undefined, history: AiQuery[]): 
   // Runs are added and deleted on other tabs while this one stays mounted, and may still be queued.
   useFocusEffect(
     useCallback(() => {
-      const refresh = (): unknown => dispatch(askApi.util.invalidateTags(['AiEvidence']));
-      refresh();
-      void dispatch(synchronize()).then(refresh);
+      const invalidateEvidence = (): unknown => dispatch(askApi.util.invalidateTags(['AiEvidence']));
+      invalidateEvidence();
+      void dispatch(synchronize()).then(invalidateEvidence);
     }, [dispatch]),
   );
 
-  async function askQuestion(question: string): Promise<void> {
-    const pending = { question };
+  async function askQuestion(question: string, subjectRunId: string | undefined): Promise<void> {
+    const previousQueryId = exchange?.query?.citedRunIds.length
+      ? exchange.query.id
+      : exchange?.previousQueryId;
+    const pending = { question, previousQueryId };
     setExchange(pending);
     const { data: query, error } = await sendQuestion({
       question,
-      runId,
+      runId: subjectRunId,
+      previousQueryId,
+      numberStyle: { ...units, decimalSeparator: format.number(0, 1).includes(',') ? ',' : '.' },
       language: i18n.resolvedLanguage === 'zh' ? 'zh' : 'en',
       utcOffsetMinutes: -new Date().getTimezoneOffset(),
     });
-    setExchange((current) => (current === pending ? { question, query, error } : current));
+    setExchange((current) => (current === pending ? { ...pending, query, error } : current));
     if (query) AccessibilityInfo.announceForAccessibility(query.answer);
   }
 
@@ -62,7 +75,11 @@ export function useConversation(runId: string | undefined, history: AiQuery[]): 
   return {
     exchange: exchange && { ...exchange, query },
     isWaiting: exchange !== null && !exchange.query && !exchange.error,
-    askQuestion: (question) => void askQuestion(question),
+    askQuestion: (question) => void askQuestion(question, runId),
+    askAboutAllRuns: () => {
+      router.setParams({ runId: '' });
+      if (exchange) void askQuestion(exchange.question, undefined);
+    },
     openQuery: (opened) => setExchange({ question: opened.question, query: opened }),
     closeExchange: () => setExchange(null),
   };

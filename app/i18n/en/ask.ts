@@ -14,14 +14,34 @@ export const ask = {
     signIn: 'Sign in',
   },
   offline: 'Explanations come from the server. You can ask again when it is within reach.',
+  sessionExpired: {
+    title: 'Sign in again',
+    message: 'Your sign-in has expired. Your questions and answers are kept.',
+  },
+  rateLimited: {
+    title: 'Too many questions',
+    message: 'You can ask 60 in 10 minutes. Wait a few minutes, then try again.',
+  },
   unsynced: {
+    run: {
+      title: 'This run hasn’t synced yet',
+      message: 'Answers use the server’s copy, so you can ask about it once it has uploaded.',
+    },
+    edits: {
+      title: 'Your changes haven’t synced yet',
+      message: 'Until they do, answers use the earlier version of this run.',
+    },
+    upload: 'Upload now',
+  },
+  missingRun: {
     title: 'This run isn’t on the server',
-    message: 'Wait until it has synced, or ask about all runs.',
+    message: 'It was deleted, or it is no longer shared with you.',
   },
   question: {
     label: 'Your question',
     placeholder: 'Ask about your runs',
     required: 'Type a question first',
+    tooLong: 'Too long: {{length}} of {{maxLength}} characters',
     send: 'Send question',
   },
   subject: { run: 'About run {{code}} · {{title}}', unknown: 'About one run', clear: 'Ask about all runs' },
@@ -31,7 +51,7 @@ export const ask = {
       difference: 'Why do runs differ?',
       reliability: 'Which run is least reliable?',
       stokes: 'Is Stokes’ law valid?',
-      reference: 'Do I match the table?',
+      reference: 'Do I match the reference?',
       advice: 'What should I change next time?',
       effect: 'How does temperature affect viscosity?',
     },

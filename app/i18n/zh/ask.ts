@@ -1,7 +1,7 @@
 import type { ask as english } from '../en/ask';
 
 export const ask: typeof english = {
-  introduction: { title: '就你的实验提问', message: '回答来自你档案中的实验，并会列出所依据的实验。' },
+  introduction: { title: '问问你的实验', message: '回答根据你档案中的实验得出，并会列出依据。' },
   empty: {
     title: '还没有可解释的内容',
     message: '先测量一两次。同步之后，就可以问结果为什么不同。',
@@ -13,16 +13,29 @@ export const ask: typeof english = {
     signIn: '登录',
   },
   offline: '解释由服务器生成。连上服务器后即可继续提问。',
-  unsynced: { title: '服务器上没有这次实验', message: '请等它同步完成，或改为就全部实验提问。' },
-  question: { label: '你的问题', placeholder: '就你的实验提问', required: '请先输入问题', send: '发送问题' },
-  subject: { run: '关于实验 {{code}} · {{title}}', unknown: '关于一次实验', clear: '就全部实验提问' },
+  sessionExpired: { title: '请重新登录', message: '登录已过期。你的提问和回答都还在。' },
+  rateLimited: { title: '提问过于频繁', message: '每 10 分钟最多可提问 60 次。请过几分钟再试。' },
+  unsynced: {
+    run: { title: '这次实验尚未同步', message: '回答依据的是服务器上的数据，上传完成后即可提问。' },
+    edits: { title: '你的修改尚未同步', message: '同步之前，回答依据的仍是修改前的数据。' },
+    upload: '立即上传',
+  },
+  missingRun: { title: '服务器上没有这次实验', message: '它已被删除，或不再与你共享。' },
+  question: {
+    label: '你的问题',
+    placeholder: '问问你的实验',
+    required: '请先输入问题',
+    tooLong: '问题太长：已输入 {{length}} 字，最多 {{maxLength}} 字',
+    send: '发送问题',
+  },
+  subject: { run: '关于实验 {{code}} · {{title}}', unknown: '关于一次实验', clear: '改问全部实验' },
   suggestions: {
     title: '推荐问题',
     archive: {
       difference: '实验结果为什么不同？',
       reliability: '哪次实验最不可靠？',
       stokes: '斯托克斯定律成立吗？',
-      reference: '为什么偏离参考值？',
+      reference: '结果与参考值相符吗？',
       advice: '下次该改进什么？',
       effect: '温度如何影响黏度？',
     },
@@ -36,7 +49,7 @@ export const ask: typeof english = {
     },
   },
   answer: {
-    label: '这是解释，不是测量',
+    label: '仅为解释，并非测量结果',
     pending: '正在查阅你的实验…',
     authors: { engine: '由证据引擎撰写', model: '由语言模型撰写；其中的数字均见于你的实验' },
   },

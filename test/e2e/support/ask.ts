@@ -35,8 +35,12 @@ export async function openAskWithRuns(page: Page, server: TestServer) {
   return { account, runs };
 }
 
+export function getQuestionBox(page: Page) {
+  return page.getByRole('textbox', { name: 'Your question' });
+}
+
 export async function askQuestion(page: Page, question: string) {
-  await page.getByRole('textbox', { name: 'Your question' }).fill(question);
+  await getQuestionBox(page).fill(question);
   await getButton(page, 'Send question').click();
 }
 

@@ -53,7 +53,9 @@ def find_concept(text: str) -> Concept | None:
 
 def has_lab_subject(text: str) -> bool:
     patterns = [vocabulary.LAB_WORDS, vocabulary.DECIMAL_NUMBER]
-    return find_quantity(text) is not None or any(terms.search(text) for terms in patterns)
+    patterns += [vocabulary.PEERS, *vocabulary.CONCEPTS.values()]
+    has_relation = bool(find_quantity(text) and find_parameter(text))
+    return has_relation or any(terms.search(text) for terms in patterns)
 
 
 def is_definition_request(text: str) -> bool:

@@ -23,6 +23,7 @@ OFFSET = compile_terms(
 )
 STOKES = compile_terms(
     r"stoke'?s?'?|laminar|creeping|turbulen\w*|assumptions?|regime|negligible|"
+    r"correction (?:\w+ )?(?:enough|valid|needed|sufficient)|"
     r"(?:ignor|neglect)\w* (?:the )?walls?|wall effects? matter|flow (?:is )?smooth|"
     r"drag\b.*\blinear|linear drag|enough for the (?:formula|equation|law)|"
     r"(?:formula|equation|law|model|approximation)\b.*\b"
@@ -34,13 +35,15 @@ STOKES = compile_terms(
     r"(?:fall\w*|ball\w*) (?:\w+ )?(?:too (?:fast|big|large)|(?:slow|small)\w* enough)",
     "斯托克斯|层流|[湍紊]流|蠕动|假设|适用|成立|公式|惯性|"
     "(?:雷诺数|re).*(?:够|太|过|小于|大于|超|问题)|"
-    "球.{0,4}太[大快]|壁.*(?:忽略|大不大|严重)",
+    "球.{0,8}太[大快]|壁.*(?:忽略|大不大|严重)",
 )
 ADVICE = compile_terms(
     r"next (?:time|run|drop|lab|lesson|attempt|experiment|trial)|improv\w*|advi[cs]e|tips?|"
     r"(?:should|could|would) (?:i|we|you) (?:use|try|choose|pick)|(?:be|been|made|done) better|"
     r"better way|get rid of|prevent|what (?:next|now)|next steps?|pointers|"
     r"(?:best|ideal|optimal) (?:ball|size|way|tube|cylinder|temperature)|would help|"
+    r"(?:ball|size|tube|cylinder) (?:is|works|would be) (?:the )?(?:best|ideal|optimal)|"
+    r"(?:error|uncertainty) comes? from|"
     r"how (?:do i|do we|can i|can we|to) (?:stop|get|make|keep)|"
     r"recommend\w*|suggest\w*|differently|fix|optimi[sz]e|"
     r"(?:get|do|make|obtain|achieve)\b.*\b"
@@ -57,7 +60,8 @@ ADVICE = compile_terms(
 )
 RELIABILITY = compile_terms(
     r"(?:un)?reliab\w*|(?:un|dis)?trust\w*|worst|best|outliers?|suspic\w*|suspect|dubious|"
-    r"doubt\w*|questionable|dodg\w*|discard\w*|exclude|throw|reject|redo|re-?run|retake|"
+    r"doubt\w*|questionable|dodg\w*|discard\w*|exclude|throw|reject|"
+    r"accept|approve|redo|re-?run|retake|"
     r"(?:i|we|to) repeat(?! it)|repeat(?:ed|ing)? (?:which|any)|(?:be|needs?) repeat\w*|"
     r"nois(?:y|ier|iest)|weakest|poorest|bad|faulty|anomal\w*|odd one|stands? out|quality|believe|"
     r"fishy|rubbish|junk|garbage|useless|iffy|wonky|legit\w*|keeper|should \w+ count|"
@@ -70,7 +74,7 @@ RELIABILITY = compile_terms(
     r"(?:largest|biggest|highest|smallest|lowest) (?:error|uncertaint)\w*|"
     r"which\b.*\b(?:wrong|remove|delete|drop|leave|problem\w*)",
     "可靠|可信|靠谱|最差|最好|最不?准|异常|离群|剔除|舍弃|排除|重做|重测|可疑|有问题|相信|"
-    "(?:误差|不确定度)最|不太对|准不准|准吗|能用吗|能不能用|[去删扔]掉|"
+    "(?:误差|不确定度)最|不太对|准不准|准吗|能用吗|能不能用|[去删扔舍丢]掉|"
     "靠[得不]住|行不行|行吗|离谱|作废",
 )
 TRACKING = compile_terms(
@@ -117,6 +121,7 @@ DIFFERENCE = compile_terms(
     r"spread|same|(?:mis)?match\w*|compar\w*|gaps?|discrepan\w*|deviat\w*|diverg\w*|apart|"
     r"fluctuat\w*|jump\w*|all over the (?:place|map)|line up|identical|equal|similar|"
     r"reproduc\w*|repeat\w*|conflict\w*|contradict\w*|(?:each|every) time|drift\w*|"
+    r"(?:isn'?t|not) what (?:i|we) (?:got|had|measured)|"
     r"tally\w*|constant|(?:un)?stable|uneven|noise|chance",
     "不同|不一样|一样|相同|(?<!误)差|一致|对不上|区别|比较|对比|波动|分散|"
     "离散|不符|吻合|偏差|出入|不稳定|重复性|每次|忽[高快大]|时[高快大]时|一回事",

@@ -38,7 +38,7 @@ KNOWN_TERMS = [
     *(topic_terms.EXPLANATION_REQUEST, topic_terms.LOOKUP, topic_terms.PAST_TENSE),
     *(topic_terms.AVERAGE, topic_terms.EXTREME, topic_terms.DEFINITION),
     *(vocabulary.LAB_WORDS, vocabulary.RESULT_WORDS, vocabulary.OWN, vocabulary.OTHERS),
-    *(vocabulary.CONTAINER_WORDS, selection.LATEST, selection.ORDINAL, STOP_WORDS),
+    *(vocabulary.PEERS, vocabulary.CONTAINER_WORDS, selection.LATEST, selection.ORDINAL, STOP_WORDS),
     *vocabulary.PARAMETERS.values(),
     *vocabulary.QUANTITIES.values(),
     *vocabulary.CONCEPTS.values(),

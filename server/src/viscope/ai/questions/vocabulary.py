@@ -25,7 +25,7 @@ PARAMETERS: dict[Parameter, re.Pattern[str]] = {
         r"heights?|depth|deep\w*|tall(?:er)?|fill level", "高度|深度|液面"
     ),
     "cylinderDiameter": compile_terms(
-        r"cylinders?|tubes?|walls?|containers?|vessel|wider|narrow\w*", "量筒|管|内径|容器|壁"
+        r"cylinders?|tubes?|walls?|containers?|vessel|wider|narrow\w*", "量筒|管|内径|容器|(?<!隔)壁"
     ),
     "ballDensity": compile_terms(
         r"densit\w*|dense\w*|heav\w*|light(?:er)?|mass|weight|materials?|"
@@ -79,9 +79,14 @@ LAB_WORDS = compile_terms(
     r"densit\w*|formula|equation|calibrat\w*|videos?|"
     r"literature|(?:hand|text)book|tabulated|outliers?|fall\w*|recordings?|repeats|law|"
     r"drag|scatter|spread|turbulen\w*|warnings?|sink\w*|sank|oils?|evaluation|average|mean|"
-    r"(?:this|that) one",
-    "实验|试验|数据|数值|误差|不确定度|精度|准确|斯托克斯|定律|层流|惯性|参考|理论|文献|"
+    r"(?:this|that) one|results?|viscous|speeds?|velocit\w*|eta|variation|discrepanc\w*|ladenburg",
+    "结果|速[度率]|η|查表|标准值|实验|试验|数据|数值|误差|不确定度|精度|准确|斯托克斯|定律|层流|惯性|参考|理论|文献|"
     "测|球|结论|[湍紊]流|管|哪一?[组个]|每次|警告|温度|直径|量筒|液体|密度|公式|跟踪|追踪|下落|记录|哪一?次|[这那每几两三]次",
+)
+# Those whose results a user compares with their own.
+PEERS = compile_terms(
+    r"(?:lab )?partners?|classmates?|cohort|(?:other|my|our) groups?|(?:group|bench) \d+|the class",
+    "同桌|同学|全班|(?:我们|别的|其他|隔壁|各)组",
 )
 DECIMAL_NUMBER = re.compile(r"\d\.\d")
 # Each is a prefix of built-in liquid ids. The first pattern that matches a word wins.
