@@ -147,8 +147,8 @@ def student(client: TestClient, create_account: AccountFactory) -> ApiClient:
 
 
 @pytest.fixture
-def stranger(client: TestClient, create_account: AccountFactory) -> ApiClient:
-    return ApiClient(client, create_account("Stranger"))
+def other_user(client: TestClient, create_account: AccountFactory) -> ApiClient:
+    return ApiClient(client, create_account("Other user"))
 
 
 @pytest.fixture

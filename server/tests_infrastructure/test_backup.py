@@ -3,12 +3,13 @@
 import os
 import re
 import subprocess
+import sys
 from pathlib import Path
 
 from tests_infrastructure.lab_session import TRACK, VIDEO, run_lab_session
 from viscope_dev.api_client import ApiClient
 from viscope_dev.databases import convert_to_libpq_url, open_empty_database
-from viscope_dev.server_process import ServerProcess
+from viscope_dev.server_process import ServerProcess, build_server_environment
 
 DOCUMENT = (Path(__file__).parents[2] / "docs" / "deployment.md").read_text()
 
@@ -17,13 +18,9 @@ def run_documented_commands(
     heading: str, database_url: str, media_directory: Path, working_directory: Path
 ) -> None:
     script = re.findall(r"```sh\n(.*?)```", DOCUMENT.split(f"## {heading}\n")[1], re.DOTALL)[0]
-    settings = {
-        "DATABASE_URL": convert_to_libpq_url(database_url),
-        "MEDIA_DIRECTORY": str(media_directory),
-    }
-    subprocess.run(
-        ["sh", "-ec", script], cwd=working_directory, env=os.environ | settings, check=True
-    )
+    environment = build_server_environment(convert_to_libpq_url(database_url), media_directory)
+    environment["PATH"] = f"{Path(sys.executable).parent}{os.pathsep}{environment['PATH']}"
+    subprocess.run(["sh", "-ec", script], cwd=working_directory, env=environment, check=True)
 
 
 def test_backup_of_a_busy_server_restores_every_earlier_run(
@@ -46,4 +43,6 @@ def test_backup_of_a_busy_server_restores_every_earlier_run(
             assert all(host.send("GET", f"/media/{key}").content == VIDEO for key in video_keys)
             student = ApiClient(restored_server.http, session.student.account)
             new_run = student.upload_run()
-            assert student.call("GET", "/changes", cursor=later_cursor)["runs"] == [new_run]
+            changes = student.call("GET", "/changes", cursor=later_cursor)
+            assert changes["runs"] == [new_run]
+            assert changes["restoredAt"] is not None

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from viscope.auth.codes import issue_code
 from viscope.auth.schemas import CodeRequest
+from viscope.changes.restores import record_restore
 from viscope.database import create_database_engine
 from viscope.errors import UnavailableError
 from viscope.logs import configure_logging
@@ -26,6 +27,7 @@ def parse_arguments() -> argparse.Namespace:
     commands = parser.add_subparsers(dest="command", required=True)
     commands.add_parser("serve", help="serve the API")
     commands.add_parser("migrate", help="create or upgrade the database schema")
+    commands.add_parser("finish-restore", help="migrate a restored backup and notify the phones")
     code_parser = commands.add_parser("issue-code", help="print a sign-in code for an address")
     code_parser.add_argument("email", type=parse_email)
     return parser.parse_args()
@@ -52,6 +54,12 @@ def serve_api(settings: Settings) -> None:
     run_server(settings, "viscope.serve:create_production_app")
 
 
+def finish_restore(settings: Settings) -> None:
+    migrate_database(settings.database_url)
+    with Session(create_database_engine(settings.database_url)) as session, session.begin():
+        record_restore(session)
+
+
 def print_code(settings: Settings, email: str) -> None:
     with Session(create_database_engine(settings.database_url)) as session, session.begin():
         code = issue_code(session, settings, email)
@@ -67,6 +75,8 @@ def main() -> None:
             serve_api(settings)
         elif arguments.command == "migrate":
             migrate_database(settings.database_url)
+        elif arguments.command == "finish-restore":
+            finish_restore(settings)
         else:
             print_code(settings, arguments.email)
     except UnavailableError as error:

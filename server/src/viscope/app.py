@@ -26,6 +26,7 @@ from viscope.media.router import router as media_router
 from viscope.media.store import MediaStore
 from viscope.organizations.router import router as organizations_router
 from viscope.presets.router import router as presets_router
+from viscope.quotas.data_quota import DataQuota
 from viscope.rate_limits.service import RateLimiter
 from viscope.realtime.hub import run_hub
 from viscope.realtime.openapi import RealtimeApi
@@ -94,6 +95,7 @@ def create_app(settings: Settings, mailer: Mailer, media_store: MediaStore) -> F
         mail_thread_limiter=CapacityLimiter(MAIL_THREAD_COUNT),
         media_store=media_store,
         rate_limiter=RateLimiter(session_factory, settings.secret_key),
+        data_quota=DataQuota(settings),
     )
     app.add_middleware(BodyLimitMiddleware, settings.secret_key)
     app.add_middleware(RequestLogMiddleware)

@@ -8,6 +8,7 @@ from starlette.requests import HTTPConnection
 
 from viscope.auth.mailer import Mailer
 from viscope.media.store import MediaStore
+from viscope.quotas.data_quota import DataQuota
 from viscope.rate_limits.service import RateLimiter
 from viscope.settings import Settings
 
@@ -23,6 +24,7 @@ class AppContext:
     mail_thread_limiter: CapacityLimiter
     media_store: MediaStore
     rate_limiter: RateLimiter
+    data_quota: DataQuota
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:

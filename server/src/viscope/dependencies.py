@@ -1,7 +1,7 @@
 from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.concurrency import contextmanager_in_threadpool
 from sqlalchemy.orm import Session
 from starlette.requests import HTTPConnection
@@ -19,6 +19,10 @@ async def open_session(context: Context) -> AsyncIterator[Session]:
         yield session
 
 
+async def read_body(request: Request) -> bytes:
+    return await request.body()
+
+
 async def get_client_address(connection: HTTPConnection) -> str:
     return connection.client.host if connection.client else "unknown"
 
@@ -26,3 +30,5 @@ async def get_client_address(connection: HTTPConnection) -> str:
 # The function scope commits before the response is sent, so an acknowledged write is durable.
 DatabaseSession = Annotated[Session, Depends(open_session, scope="function")]
 ClientAddress = Annotated[str, Depends(get_client_address)]
+# Must be a route's first dependency, so that a slow sender holds no database connection.
+RequestBody = Annotated[bytes, Depends(read_body)]

@@ -54,6 +54,10 @@ class PayloadTooLargeError(ApiError):
     code = "payload_too_large"
 
 
+class QuotaExceededError(PayloadTooLargeError):
+    code = "quota_exceeded"
+
+
 class InvalidInputError(ApiError):
     status_code = 422
     code = "invalid_input"

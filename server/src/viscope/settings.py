@@ -1,7 +1,7 @@
 from pathlib import Path
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal, Self, TypeVar
 
-from pydantic import BeforeValidator, Field, SecretStr, model_validator
+from pydantic import BeforeValidator, DirectoryPath, Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 
@@ -11,7 +11,10 @@ def split_commas(value: object) -> object:
     return value
 
 
-CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_commas)]
+ItemT = TypeVar("ItemT")
+
+CommaSeparated = Annotated[list[ItemT], NoDecode, BeforeValidator(split_commas)]
+Domain = Annotated[str, Field(pattern=r"^[\w-]+(\.[\w-]+)+$")]
 Port = Annotated[int, Field(ge=1, le=65535)]
 
 
@@ -27,11 +30,11 @@ class Settings(BaseSettings):
     port: Port = 8000
     worker_count: int = Field(default=1, ge=1)
     redis_url: str | None = Field(default=None, pattern=r"^(rediss?|unix)://", repr=False)
-    trusted_proxies: CommaSeparated = []
-    cors_origins: CommaSeparated = []
-    workstation_directory: Path | None = None
+    trusted_proxies: CommaSeparated[str] = []
+    cors_origins: CommaSeparated[str] = []
+    workstation_directory: DirectoryPath | None = None
 
-    allowed_email_domains: CommaSeparated = []
+    allowed_email_domains: CommaSeparated[Domain] = []
     smtp_host: str | None = None
     smtp_port: Port = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
@@ -41,11 +44,12 @@ class Settings(BaseSettings):
 
     media_directory: Path | None = None
     s3_bucket: str | None = None
-    s3_endpoint_url: str | None = None
+    s3_endpoint_url: str | None = Field(default=None, pattern=r"^https?://")
     s3_region: str = "us-east-1"
     s3_access_key_id: str | None = None
     s3_secret_access_key: SecretStr = SecretStr("")
     storage_quota_bytes: int = Field(default=5_000_000_000, gt=0)
+    data_quota_bytes: int = Field(default=5_000_000_000, gt=0)
 
     ai_base_url: str | None = Field(default=None, pattern=r"^https?://", repr=False)
     ai_model: str = ""

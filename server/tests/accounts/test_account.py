@@ -26,8 +26,8 @@ def test_user_lists_their_organizations(participant: ApiClient, classroom: Class
     assert classroom.class_id in participant.call("GET", "/users/me")["orgIds"]
 
 
-def test_export_holds_the_callers_data_and_media(student: ApiClient, stranger: ApiClient) -> None:
-    stranger.upload_run()
+def test_export_holds_the_callers_data_and_media(student: ApiClient, other_user: ApiClient) -> None:
+    other_user.upload_run()
     preset = student.call("PUT", f"/presets/{uuid4()}", build_preset())
     run_id = student.upload_run()["id"]
     video_key = student.upload_media(run_id, b"video")

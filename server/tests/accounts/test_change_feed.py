@@ -1,12 +1,17 @@
 from uuid import uuid4
 
+from tests.support.database import advance_time
+from viscope.changes.restores import record_restore
+from viscope.context import AppContext
 from viscope.database import JsonObject
 from viscope_dev.api_client import ApiClient
 from viscope_dev.payloads import build_preset, build_simulation
 
 
-def test_feed_starts_with_everything_of_the_caller(student: ApiClient, stranger: ApiClient) -> None:
-    stranger.upload_run()
+def test_feed_starts_with_everything_of_the_caller(
+    student: ApiClient, other_user: ApiClient
+) -> None:
+    other_user.upload_run()
     run = student.upload_run()
     preset = student.call("PUT", f"/presets/{uuid4()}", build_preset())
     simulation = student.call("PUT", f"/simulations/{uuid4()}", build_simulation())
@@ -54,3 +59,28 @@ def test_finished_video_reaches_other_devices(student: ApiClient) -> None:
     key = student.upload_media(run["id"], b"video")
 
     assert student.call("GET", "/changes", cursor=cursor)["runs"][0]["video"]["key"] == key
+
+
+def test_feed_reports_the_latest_restore(student: ApiClient, context: AppContext) -> None:
+    restore_times = [student.call("GET", "/changes")["restoredAt"]]
+
+    for minutes in (1, 2):
+        with advance_time(minutes=minutes), context.session_factory.begin() as session:
+            record_restore(session)
+        restore_times.append(student.call("GET", "/changes")["restoredAt"])
+
+    assert restore_times[0] is None
+    assert restore_times[1] < restore_times[2]
+
+
+def test_change_after_a_restore_follows_a_cursor_that_the_backup_lacks(
+    student: ApiClient, context: AppContext
+) -> None:
+    student.upload_run()
+    later_cursor = student.call("GET", "/changes")["cursor"] + 100
+
+    with advance_time(minutes=5), context.session_factory.begin() as session:
+        record_restore(session)
+    run = student.upload_run()
+
+    assert student.call("GET", "/changes", cursor=later_cursor)["runs"] == [run]

@@ -87,13 +87,13 @@ def test_one_query_is_deleted(student: ApiClient) -> None:
     assert student.call("GET", "/ai/queries")["items"] == [kept]
 
 
-def test_clearing_history_leaves_other_users(student: ApiClient, stranger: ApiClient) -> None:
+def test_clearing_history_leaves_other_users(student: ApiClient, other_user: ApiClient) -> None:
     ask_question(student, QUESTION)
-    kept = ask_question(stranger, QUESTION)
+    kept = ask_question(other_user, QUESTION)
 
     student.call("DELETE", "/ai/queries")
 
-    assert (export_queries(student), export_queries(stranger)) == ([], [kept])
+    assert (export_queries(student), export_queries(other_user)) == ([], [kept])
 
 
 def test_account_deletion_removes_history(student: ApiClient, context: AppContext) -> None:
@@ -106,12 +106,12 @@ def test_account_deletion_removes_history(student: ApiClient, context: AppContex
 
 
 def test_questions_are_rate_limited_per_user(
-    student: ApiClient, stranger: ApiClient, context: AppContext
+    student: ApiClient, other_user: ApiClient, context: AppContext
 ) -> None:
     for _ in range(QUESTION_LIMIT.max_count):
         context.rate_limiter.consume(QUESTION_LIMIT, str(student.account.id))
 
-    responses = [c.send("POST", "/ai/ask", {"question": QUESTION}) for c in (student, stranger)]
+    responses = [c.send("POST", "/ai/ask", {"question": QUESTION}) for c in (student, other_user)]
 
     assert [response.status_code for response in responses] == [429, 200]
 

@@ -50,9 +50,9 @@ def test_model_answers_a_free_form_question(
 
 
 def test_invented_and_foreign_ids_are_dropped(
-    student: ApiClient, stranger: ApiClient, model: MockModel, ids: dict[str, str]
+    student: ApiClient, other_user: ApiClient, model: MockModel, ids: dict[str, str]
 ) -> None:
-    invented_id, foreign_id = str(uuid4()), stranger.upload_run()["id"]
+    invented_id, foreign_id = str(uuid4()), other_user.upload_run()["id"]
     text = f"Run 4F2A gave 29 % less. See [[{invented_id}]]. Run BEEF agrees. So does {foreign_id}."
     model.set_reply(text, [invented_id, foreign_id, "run-7", ids["4F2A"]])
 
@@ -142,9 +142,9 @@ def test_prompt_holds_notes_as_data_and_no_email_address(
 
 
 def test_prompt_holds_no_run_of_another_user(
-    student: ApiClient, stranger: ApiClient, model: MockModel, ids: dict[str, str]
+    student: ApiClient, other_user: ApiClient, model: MockModel, ids: dict[str, str]
 ) -> None:
-    stranger.upload_run(simulate_run("7A7A", notes="Secret honey sample"))
+    other_user.upload_run(simulate_run("7A7A", notes="Secret honey sample"))
 
     ask_question(student, "Why does the honey run differ?")
 

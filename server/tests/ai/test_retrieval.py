@@ -129,12 +129,12 @@ def test_run_without_a_result_is_reported(student: ApiClient) -> None:
 
 
 def test_another_users_runs_are_never_retrieved(
-    stranger: ApiClient, run_ids: dict[str, str], classroom: Classroom
+    other_user: ApiClient, run_ids: dict[str, str], classroom: Classroom
 ) -> None:
-    own_ids = upload_runs(stranger, [simulate_run("7A7A"), simulate_run("8B8B")])
+    own_ids = upload_runs(other_user, [simulate_run("7A7A"), simulate_run("8B8B")])
     phrases = ["", "1A1A", run_ids["5E5E"], "with bubbles", "at 25 °C", "Bench 1", "Teacher"]
 
-    queries = [ask_question(stranger, f"Why do runs differ {phrase}?") for phrase in phrases]
+    queries = [ask_question(other_user, f"Why do runs differ {phrase}?") for phrase in phrases]
 
     assert {id_ for query in queries for id_ in query["citedRunIds"]} == set(own_ids.values())
 

@@ -131,7 +131,7 @@ ROUTE_RULES: dict[str, Rule] = {
     "get_organization": Rule(RESOURCE),
     "update_organization": Rule(RESOURCE, {"name": "Physics 1C"}),
     "delete_organization": Rule(RESOURCE, refusal_status=409),
-    "add_organization_member": Rule(RESOURCE, {"email": "{outsiderEmail}", "isAdmin": False}),
+    "add_organization_member": Rule(RESOURCE, {"email": "{nonMemberEmail}", "isAdmin": False}),
     "update_organization_member": Rule(RESOURCE, {"isAdmin": True}),
     "remove_organization_member": Rule(RESOURCE),
     "list_tasks": Rule(CALLER),

@@ -54,7 +54,7 @@ def create_sample_resources(classroom: Classroom) -> SampleResources:
         "classId": classroom.class_id,
         "key": host.upload_media(run["id"], VIDEO),
         "organizationId": classroom.class_id,
-        "outsiderEmail": classroom.outsider.email,
+        "nonMemberEmail": classroom.non_member.email,
         "presetId": host.call("PUT", f"/presets/{uuid4()}", build_preset())["id"],
         "proposedCalibrationId": proposal["calibration"]["id"],
         "referenceId": reference_id,

@@ -1,14 +1,19 @@
 import json
+import re
+from collections.abc import Iterable
 from pathlib import Path
 
 import psycopg
+import pytest
 from alembic import command
 from fastapi.testclient import TestClient
+from psycopg.rows import dict_row
 from sqlalchemy import select
 
 from tests.support.mailer import FakeMailer
 from viscope.app import create_app
 from viscope.auth.tokens import start_session
+from viscope.database import JsonObject
 from viscope.migrate import create_alembic_config, migrate_database
 from viscope.serve import create_media_store
 from viscope.settings import Settings
@@ -34,14 +39,28 @@ def assert_contains(actual: object, expected: object) -> None:
         assert actual == expected
 
 
-def test_database_of_revision_0002_is_upgraded_and_readable(settings: Settings) -> None:
-    expected_responses = json.loads((FIXTURE_DIRECTORY / "responses_0002.json").read_text())
+def read_rows(database_url: str, tables: Iterable[str]) -> dict[str, list[JsonObject]]:
+    with psycopg.connect(convert_to_libpq_url(database_url), row_factory=dict_row) as connection:
+        return {
+            table: connection.execute(f"SELECT * FROM {table} ORDER BY {table}").fetchall()
+            for table in tables
+        }
+
+
+@pytest.mark.parametrize("revision", ["0002", "0004"])
+def test_earlier_database_is_upgraded_whole(settings: Settings, revision: str) -> None:
+    dump = (FIXTURE_DIRECTORY / f"database_{revision}.sql").read_bytes()
+    tables = set(re.findall(r"INSERT INTO public\.(\w+)", dump.decode()))
+    expected_responses = json.loads((FIXTURE_DIRECTORY / f"responses_{revision}.json").read_bytes())
     with open_empty_database() as database_url:
-        migrate_database(database_url, "0002")
+        migrate_database(database_url, revision)
         with psycopg.connect(convert_to_libpq_url(database_url)) as connection:
-            connection.execute((FIXTURE_DIRECTORY / "database_0002.sql").read_bytes())
+            connection.execute(dump)
+        expected_rows = read_rows(database_url, tables)
+
         migrate_database(database_url)
 
+        assert_contains(read_rows(database_url, tables), expected_rows)
         fixture_settings = settings.model_copy(
             update={"database_url": database_url, "media_directory": FIXTURE_DIRECTORY / "media"}
         )

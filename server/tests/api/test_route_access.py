@@ -56,15 +56,18 @@ def test_missing_or_invalid_token_gets_401(
 
 
 def test_another_users_id_gets_404_and_changes_nothing(
-    context: AppContext, resources: SampleResources, stranger: ApiClient, subtests: pytest.Subtests
+    context: AppContext,
+    resources: SampleResources,
+    other_user: ApiClient,
+    subtests: pytest.Subtests,
 ) -> None:
-    pairing_token = create_workstation(stranger).pairing_token
+    pairing_token = create_workstation(other_user).pairing_token
     snapshot = take_snapshot(context)
     for operation in OPERATIONS:
         if operation.rule.access in (Access.RESOURCE, Access.PAIRED_RESOURCE):
-            token = pairing_token if operation.is_paired else stranger.account.token
+            token = pairing_token if operation.is_paired else other_user.account.token
 
-            response = operation.send(stranger.http, operation.build_request(resources), token)
+            response = operation.send(other_user.http, operation.build_request(resources), token)
 
             with subtests.test(operation.name):
                 assert response.status_code == 404
@@ -72,18 +75,21 @@ def test_another_users_id_gets_404_and_changes_nothing(
 
 
 def test_callers_own_routes_reveal_nothing_of_others(
-    context: AppContext, resources: SampleResources, stranger: ApiClient, subtests: pytest.Subtests
+    context: AppContext,
+    resources: SampleResources,
+    other_user: ApiClient,
+    subtests: pytest.Subtests,
 ) -> None:
-    pairing_token = create_workstation(stranger).pairing_token
+    pairing_token = create_workstation(other_user).pairing_token
     host = resources.classroom.host
     private_values = [*resources.ids.values(), str(host.id), host.email, "Teacher"]
     snapshot = take_snapshot(context)
     for operation in OPERATIONS:
         if operation.rule.access in (Access.CALLER, Access.PAIRED_CALLER):
-            token = pairing_token if operation.is_paired else stranger.account.token
+            token = pairing_token if operation.is_paired else other_user.account.token
             request = operation.build_request(resources)
 
-            response = operation.send(stranger.http, request, token)
+            response = operation.send(other_user.http, request, token)
 
             with subtests.test(operation.name):
                 assert response.is_success

@@ -26,6 +26,9 @@ def load_settings(monkeypatch: pytest.MonkeyPatch, **environment: str) -> Settin
         ({"MEDIA_DIRECTORY": ""}, "exactly one"),
         ({"MEDIA_DIRECTORY": "", "S3_BUCKET": "media"}, "requires S3_ACCESS_KEY_ID"),
         ({"SMTP_HOST": "mail.example.com"}, "requires MAIL_FROM"),
+        ({"S3_ENDPOINT_URL": "s3.example.com"}, "s3_endpoint_url"),
+        ({"WORKSTATION_DIRECTORY": "absent-directory"}, "workstation_directory"),
+        ({"ALLOWED_EMAIL_DOMAINS": "example.com,@example.org"}, "allowed_email_domains"),
     ],
 )
 def test_unusable_settings_are_refused(

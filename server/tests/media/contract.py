@@ -96,6 +96,14 @@ class MediaStoreContract:
         assert student.put_chunk(key, 0, CHUNKS[0]).status_code == 404
         assert student.send("GET", f"/media/{complete_key}").content == b"other"
 
+    def test_unreadable_file_is_reported_before_the_download_starts(
+        self, student: ApiClient, run_id: str, context: AppContext
+    ) -> None:
+        key = student.upload_media(run_id, b"video")
+        context.media_store.delete_chunks(UUID(key))
+
+        assert get_error(student.send("GET", f"/media/{key}")) == (503, "unavailable")
+
     def test_deleting_an_absent_file_succeeds(self, context: AppContext) -> None:
         context.media_store.delete_chunks(UUID(int=1))
 

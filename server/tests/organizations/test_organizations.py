@@ -7,7 +7,9 @@ from tests.support.classroom import Classroom, read_json
 
 def test_creator_manages_a_new_school(client: TestClient, classroom: Classroom) -> None:
     body = {"kind": "school", "name": "Chemistry"}
-    school = read_json(client.post("/organizations", json=body, headers=classroom.outsider.headers))
+    school = read_json(
+        client.post("/organizations", json=body, headers=classroom.non_member.headers)
+    )
 
     assert school["canManage"]
     assert [member["isAdmin"] for member in school["members"]] == [True]
@@ -27,14 +29,14 @@ def test_only_admins_see_the_members(client: TestClient, classroom: Classroom) -
 
     assert client.get(url, headers=classroom.participant.headers).json()["members"] == []
     assert len(client.get(url, headers=classroom.admin.headers).json()["members"]) == 3
-    assert client.get(url, headers=classroom.outsider.headers).status_code == 404
+    assert client.get(url, headers=classroom.non_member.headers).status_code == 404
 
 
 def test_adding_a_class_needs_school_membership(client: TestClient, classroom: Classroom) -> None:
     body = {"kind": "class", "name": "Physics 2", "parentId": classroom.school_id}
     statuses = [
         client.post("/organizations", json=body, headers=account.headers).status_code
-        for account in (classroom.admin, classroom.participant, classroom.outsider)
+        for account in (classroom.admin, classroom.participant, classroom.non_member)
     ]
 
     assert statuses == [201, 403, 404]

@@ -22,7 +22,7 @@ RestAction = Callable[[Classroom, Account], Response]
 Outcomes = tuple[str | None, ...]
 
 # The host acts last, so that every refusal meets the room in its initial state.
-ROLES = ("outsider", "admin", "observer", "participant", "host")
+ROLES = ("non_member", "admin", "observer", "participant", "host")
 READERS: Outcomes = ("not_found", None, None, None, None)
 MEMBERS: Outcomes = ("not_found", "forbidden", None, None, None)
 RECORDERS: Outcomes = ("not_found", "forbidden", "forbidden", None, None)

@@ -12,6 +12,7 @@ from viscope.database import get_current_time
 from viscope.realtime.events import publish_run_change
 from viscope.rooms.models import Room
 from viscope_dev.api_client import ApiClient
+from viscope_dev.payloads import build_run
 from viscope_dev.realtime_payloads import (
     build_frame,
     build_mesh,
@@ -69,6 +70,30 @@ def test_a_late_reference_image_reaches_the_room(classroom: Classroom, observer:
     assert (
         observer.wait_for("room:state")["room"]["anchor"]["calibration"]["referenceImageKey"] == key
     )
+
+
+def test_the_review_count_follows_uploads_reviews_and_deletions(
+    classroom: Classroom, observer: Socket, host: ApiClient, participant: ApiClient
+) -> None:
+    def wait_for_review_count(count: int) -> None:
+        observer.wait_for("room:state", lambda event: event["room"]["pendingReviewCount"] == count)
+
+    runs = [participant.upload_run(build_run(roomId=classroom.id)) for _ in range(2)]
+    wait_for_review_count(2)
+
+    host.review_run(runs[0])
+    wait_for_review_count(1)
+
+    participant.call("DELETE", f"/runs/{runs[1]['id']}")
+    wait_for_review_count(0)
+
+
+def test_a_new_display_name_reaches_the_room(observer: Socket, host: ApiClient) -> None:
+    observer.wait_for("member:join")
+
+    host.call("PATCH", "/users/me", {"displayName": "Teacher 2"})
+
+    assert observer.wait_for("room:state")["room"]["host"]["displayName"] == "Teacher 2"
 
 
 def test_the_host_leaving_is_announced(classroom: Classroom, observer: Socket) -> None:

@@ -115,9 +115,9 @@ def test_a_pairing_token_joins_no_other_channel(phone: Socket, classroom: Classr
 
 
 def test_only_the_owner_watches_a_workstation(
-    open_socket: SocketFactory, workstation: PairedWorkstation, stranger: ApiClient
+    open_socket: SocketFactory, workstation: PairedWorkstation, other_user: ApiClient
 ) -> None:
-    socket = open_socket().authenticate(stranger.account)
+    socket = open_socket().authenticate(other_user.account)
 
     socket.send({"type": "workstation:join", "channelId": workstation.id})
 

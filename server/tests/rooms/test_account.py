@@ -1,6 +1,6 @@
 from tests.support.classroom import Classroom
 from viscope.context import AppContext
-from viscope.rooms.account import export_memberships
+from viscope.users.membership_export import export_memberships
 from viscope_dev.accounts import Account
 from viscope_dev.api_client import ApiClient
 
@@ -16,8 +16,13 @@ def test_another_admin_takes_over_from_a_deleted_host(classroom: Classroom) -> N
     assert (room["myRole"], room["pauseReason"]) == ("host", "hostLeft")
 
 
-def test_the_room_closes_when_no_admin_remains(classroom: Classroom) -> None:
+def test_the_room_closes_when_its_class_has_no_member_left(
+    classroom: Classroom, host: ApiClient
+) -> None:
     delete_account(classroom, classroom.admin)
+    for student in (classroom.participant, classroom.observer):
+        host.call("DELETE", f"/organizations/{classroom.class_id}/members/{student.id}")
+
     delete_account(classroom, classroom.host)
 
     room = classroom.get_detail(classroom.participant)

@@ -30,7 +30,7 @@ def test_members_read_the_anchor_calibration(classroom: Classroom) -> None:
     url = f"/calibrations/{room['anchor']['calibration']['id']}"
 
     assert classroom.client.get(url, headers=classroom.observer.headers).status_code == 200
-    assert classroom.client.get(url, headers=classroom.outsider.headers).status_code == 404
+    assert classroom.client.get(url, headers=classroom.non_member.headers).status_code == 404
 
 
 def test_a_poor_calibration_is_refused(classroom: Classroom) -> None:
@@ -38,7 +38,7 @@ def test_a_poor_calibration_is_refused(classroom: Classroom) -> None:
 
 
 def test_a_foreign_calibration_is_refused(classroom: Classroom) -> None:
-    calibration_id = upload_calibration(classroom.client, classroom.outsider)
+    calibration_id = upload_calibration(classroom.client, classroom.non_member)
     body = {
         "calibrationId": calibration_id,
         "conditions": build_conditions(),
@@ -76,10 +76,10 @@ def test_a_superseded_proposal_is_not_approved(classroom: Classroom) -> None:
 
 
 def test_of_two_first_anchors_one_becomes_a_proposal(classroom: Classroom) -> None:
-    classroom.join(classroom.outsider)
+    classroom.join(classroom.non_member)
 
     with ThreadPoolExecutor() as pool:
-        list(pool.map(classroom.submit_anchor, [classroom.participant, classroom.outsider]))
+        list(pool.map(classroom.submit_anchor, [classroom.participant, classroom.non_member]))
 
     room = classroom.get_detail()
     assert room["anchor"]["setBy"] != room["anchorProposal"]["setBy"]

@@ -35,7 +35,7 @@ def test_linking_a_room_needs_class_membership(client: TestClient, classroom: Cl
     body = {"name": "Bench 2", "taskId": classroom.task_id}
     statuses = [
         client.post("/rooms", json=body, headers=account.headers).status_code
-        for account in (classroom.participant, classroom.admin, classroom.outsider)
+        for account in (classroom.participant, classroom.admin, classroom.non_member)
     ]
 
     assert statuses == [201, 201, 404]

@@ -16,14 +16,14 @@ def test_join_codes_have_no_look_alike_characters(classroom: Classroom) -> None:
 def test_a_code_is_read_in_any_case_and_spacing(classroom: Classroom) -> None:
     typed_code = f" {classroom.join_code[:3]}-{classroom.join_code[3:]} ".lower()
 
-    assert replace(classroom, join_code=typed_code).join(classroom.outsider).status_code == 200
+    assert replace(classroom, join_code=typed_code).join(classroom.non_member).status_code == 200
 
 
 def test_wrong_guesses_are_rate_limited(classroom: Classroom) -> None:
     for _ in range(USER_GUESS_LIMIT.max_count):
-        assert replace(classroom, join_code="000000").join(classroom.outsider).status_code == 404
+        assert replace(classroom, join_code="000000").join(classroom.non_member).status_code == 404
 
-    assert classroom.join(classroom.outsider).status_code == 429
+    assert classroom.join(classroom.non_member).status_code == 429
 
 
 def test_correct_codes_are_not_rate_limited(classroom: Classroom) -> None:
@@ -34,16 +34,16 @@ def test_correct_codes_are_not_rate_limited(classroom: Classroom) -> None:
 def test_a_renewed_code_replaces_the_old_one(classroom: Classroom) -> None:
     new_code = read_json(classroom.request(classroom.host, "POST", "/join-code"))["joinCode"]
 
-    assert classroom.join(classroom.outsider).json()["code"] == "unknown_join_code"
-    assert replace(classroom, join_code=new_code).join(classroom.outsider).status_code == 200
+    assert classroom.join(classroom.non_member).json()["code"] == "unknown_join_code"
+    assert replace(classroom, join_code=new_code).join(classroom.non_member).status_code == 200
 
 
 def test_a_closed_room_admits_nobody_until_it_reopens(classroom: Classroom) -> None:
     classroom.request(classroom.host, "PATCH", body={"state": "closed"})
-    assert classroom.join(classroom.outsider).json()["code"] == "room_closed"
+    assert classroom.join(classroom.non_member).json()["code"] == "room_closed"
 
     classroom.request(classroom.host, "PATCH", body={"state": "open"})
-    assert classroom.join(classroom.outsider).status_code == 200
+    assert classroom.join(classroom.non_member).status_code == 200
 
 
 def test_a_role_survives_leaving_and_rejoining(classroom: Classroom) -> None:
@@ -101,7 +101,7 @@ def test_concurrent_handovers_leave_exactly_one_host(
 
 def test_concurrent_joins_of_one_user_make_one_member(classroom: Classroom) -> None:
     with ThreadPoolExecutor(4) as pool:
-        responses = pool.map(classroom.join, [classroom.outsider] * 4)
+        responses = pool.map(classroom.join, [classroom.non_member] * 4)
 
     assert {response.status_code for response in responses} == {200}
     assert classroom.get_detail()["memberCount"] == 4

@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.classroom import Classroom
 from viscope.database import JsonObject
+from viscope.runs import word_search
 from viscope_dev.api_client import ApiClient
 from viscope_dev.payloads import build_analysis, build_conditions, build_run
 
@@ -62,6 +63,18 @@ def test_search_matches_every_word_literally(host: ApiClient) -> None:
     expected = {"PURE 甘油": "1", "student castor": "2", "bench 4": "4", "%": "1", "' OR 1=1": ""}
 
     assert {text: list_codes(host, q=text) for text in expected} == expected
+
+
+@pytest.mark.parametrize("max_rare_count", [0, 10], ids=["common", "rare"])
+def test_short_word_matches_adjacent_characters(
+    student: ApiClient, monkeypatch: pytest.MonkeyPatch, max_rare_count: int
+) -> None:
+    monkeypatch.setattr(word_search, "MAX_RARE_WORD_MATCH_COUNT", max_rare_count)
+    student.upload_run(build_run(displayCode="7", notes="有气泡\nQZ a\\b"))
+    student.upload_run(build_run(displayCode="8", notes="气温 泡"))
+    expected = {"气泡": "7", "温": "8", "泡气": "", "qZ": "7", "泡q": "", "\\b": "7", "_": "78"}
+
+    assert {word: "".join(sorted(list_codes(student, q=word))) for word in expected} == expected
 
 
 def test_runs_of_the_same_instant_appear_once_each(student: ApiClient) -> None:

@@ -79,10 +79,10 @@ def test_deletion_stops_an_upload_that_is_under_way(student: ApiClient) -> None:
 
 
 def test_another_users_tombstone_does_not_block_an_upload(
-    student: ApiClient, stranger: ApiClient
+    student: ApiClient, other_user: ApiClient
 ) -> None:
     run_id = str(uuid4())
-    stranger.call("DELETE", f"/runs/{run_id}")
+    other_user.call("DELETE", f"/runs/{run_id}")
 
     assert student.upload_run(run_id=run_id)["id"] == run_id
 

@@ -147,8 +147,8 @@ def test_calibration_must_be_uploaded_first(student: ApiClient) -> None:
     assert (response.status_code, response.json()["field"]) == (422, "run.calibrationId")
 
 
-def test_unreadable_calibration_is_unlinked(student: ApiClient, stranger: ApiClient) -> None:
-    run = student.upload_run(build_run(calibrationId=stranger.upload_calibration()))
+def test_unreadable_calibration_is_unlinked(student: ApiClient, other_user: ApiClient) -> None:
+    run = student.upload_run(build_run(calibrationId=other_user.upload_calibration()))
 
     assert run["calibrationId"] is None
 
@@ -174,3 +174,11 @@ def test_abandoned_upload_is_purged(student: ApiClient, context: AppContext) -> 
 def test_edit_of_an_unknown_run_must_bring_its_track(student: ApiClient) -> None:
     assert student.put_run(RUN_ID, build_run(revision=2)).status_code == 404
     assert student.upload_run(build_run(revision=2), run_id=RUN_ID)["pointCount"] == 3
+
+
+def test_id_of_another_users_run_is_named_as_the_cause(
+    student: ApiClient, other_user: ApiClient
+) -> None:
+    other_user.upload_run(run_id=RUN_ID)
+
+    assert student.put_run(RUN_ID, build_run(), 0).json()["field"] == "runId"

@@ -28,7 +28,7 @@ def upload_calibration(client: Client, account: Account, quality: float = 0.9) -
 
 @dataclass(frozen=True)
 class Classroom:
-    """`admin` manages the school and is no member of the room; `outsider` has no link to it."""
+    """`admin` manages the school and is no member of the room; `non_member` has no link to it."""
 
     client: Client
     id: str
@@ -40,7 +40,7 @@ class Classroom:
     participant: Account
     observer: Account
     admin: Account
-    outsider: Account
+    non_member: Account
 
     def request(
         self, account: Account, method: str, path: str = "", body: Json | None = None
@@ -99,7 +99,7 @@ def create_classroom(client: Client, create_account: AccountFactory) -> Classroo
         participant=create_account("Student 1"),
         observer=create_account("Student 2"),
         admin=create_account("Admin"),
-        outsider=create_account("Outsider"),
+        non_member=create_account("Non-member"),
     )
     read_json(classroom.join(classroom.participant))
     read_json(classroom.join(classroom.observer, "observer"))

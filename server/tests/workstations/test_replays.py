@@ -52,12 +52,12 @@ def test_a_pairing_token_is_no_account_token_and_the_reverse(
 
 
 def test_replays_belong_to_one_workstation(
-    workstation: PairedWorkstation, stranger: ApiClient
+    workstation: PairedWorkstation, other_user: ApiClient
 ) -> None:
     replay_id = workstation.start_replay()
 
-    assert stranger.send("GET", workstation.get_replay_path(replay_id)).status_code == 404
-    assert create_workstation(stranger).put_batch(replay_id).status_code == 404
+    assert other_user.send("GET", workstation.get_replay_path(replay_id)).status_code == 404
+    assert create_workstation(other_user).put_batch(replay_id).status_code == 404
 
 
 def test_input_past_the_limits_is_refused(workstation: PairedWorkstation) -> None:

@@ -5,6 +5,7 @@ from viscope.calibrations import service
 from viscope.calibrations.schemas import CalibrationDetail, CalibrationInput
 from viscope.dependencies import DatabaseSession
 from viscope.path_parameters import CalibrationId
+from viscope.quotas.dependencies import DATA_QUOTA
 
 router = APIRouter(prefix="/calibrations/{calibrationId}", tags=["calibrations"])
 
@@ -17,7 +18,7 @@ def get_calibration(
     return CalibrationDetail.model_validate(calibration)
 
 
-@router.put("")
+@router.put("", dependencies=[DATA_QUOTA])
 def put_calibration(
     session: DatabaseSession,
     user: CurrentUser,

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
@@ -22,3 +23,11 @@ class Change(Base):
     resource_id: Mapped[UUID] = mapped_column(primary_key=True)
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     is_deleted: Mapped[bool]
+
+
+class DatabaseRestore(Base):
+    """A restore from a backup, after which clients must resend what the backup lacks."""
+
+    __tablename__ = "database_restores"
+
+    restored_at: Mapped[datetime] = mapped_column(primary_key=True)

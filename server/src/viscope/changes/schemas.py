@@ -5,7 +5,7 @@ from pydantic import Field
 from viscope.changes.models import ResourceKind
 from viscope.presets.schemas import PresetDetail
 from viscope.runs.schemas import RunDetail
-from viscope.schema import Schema
+from viscope.schema import Instant, Schema
 from viscope.simulations.schemas import SimulationDetail
 
 
@@ -26,3 +26,7 @@ class ChangePage(Schema):
     deletions: list[Deletion]
     cursor: int
     has_more: bool
+    restored_at: Instant | None = Field(
+        description="When the database was last restored from a backup. After it changes, read "
+        "the feed from cursor 0 and resend what is missing."
+    )

@@ -1,5 +1,6 @@
 import re
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
+from itertools import chain
 from uuid import UUID
 
 from fastapi import Request, Response
@@ -60,5 +61,9 @@ def create_download_response(
     }
     if requested_range:
         headers["Content-Range"] = f"bytes {byte_range.start}-{byte_range.stop - 1}/{size_bytes}"
-    content = read_byte_range(store, key, byte_range) if request.method == "GET" else iter([])
+    content: Iterable[bytes] = []
+    if request.method == "GET":
+        chunks = read_byte_range(store, key, byte_range)
+        # Reading one chunk before the headers leave makes a failed store a 503, not a broken 200.
+        content = chain([next(chunks)], chunks)
     return StreamingResponse(content, 206 if requested_range else 200, headers, content_type)

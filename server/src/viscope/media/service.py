@@ -10,7 +10,12 @@ from sqlalchemy.orm import Session
 
 from viscope.context import AppContext
 from viscope.database import JsonObject, acquire_lock, get_current_time
-from viscope.errors import ConflictError, InvalidInputError, PayloadTooLargeError
+from viscope.errors import (
+    ConflictError,
+    InvalidInputError,
+    PayloadTooLargeError,
+    QuotaExceededError,
+)
 from viscope.jobs.service import enqueue_job
 from viscope.media.models import Media, MediaChunk, MediaPurpose
 from viscope.media.schemas import CHUNK_SIZE_BYTES, MEDIA_LIMITS, MediaUploadStatus
@@ -19,10 +24,6 @@ from viscope.settings import Settings
 
 DELETE_CHUNKS_JOB = "delete_media_chunks"
 UPLOAD_IDLE_TIMEOUT = timedelta(days=7)
-
-
-class QuotaExceededError(PayloadTooLargeError):
-    code = "quota_exceeded"
 
 
 class ChecksumMismatchError(InvalidInputError):

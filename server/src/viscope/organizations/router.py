@@ -1,8 +1,7 @@
 from datetime import timedelta
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 from sqlalchemy.orm import Session
 
 from viscope.auth.dependencies import CurrentUser
@@ -18,14 +17,14 @@ from viscope.organizations.schemas import (
     OrganizationSummary,
     OrganizationUpdate,
 )
+from viscope.path_parameters import OrganizationId, UserId
+from viscope.quotas.dependencies import DATA_QUOTA
 from viscope.rate_limits.service import RateLimit
 from viscope.rooms.notifications import publish_organization_change
 
 # An unknown address gets its own error, so this bounds the probing for accounts.
 UNKNOWN_EMAIL_LIMIT = RateLimit("unknown_member_email", 30, timedelta(hours=1))
 
-OrganizationId = Annotated[UUID, Path(alias="organizationId")]
-UserId = Annotated[UUID, Path(alias="userId")]
 
 router = APIRouter(prefix="/organizations", tags=["organizations"])
 
@@ -47,7 +46,7 @@ def list_organizations(session: DatabaseSession, user: CurrentUser) -> list[Orga
     return service.list_organizations(session, user.id)
 
 
-@router.post("", status_code=201)
+@router.post("", status_code=201, dependencies=[DATA_QUOTA])
 def create_organization(
     creation: OrganizationCreation, session: DatabaseSession, user: CurrentUser
 ) -> OrganizationDetail:

@@ -108,10 +108,14 @@ def create_organization(
     return organization
 
 
-def delete_organization(session: Session, user_id: UUID, organization_id: UUID) -> None:
-    organization = get_managed_organization(session, user_id, organization_id)
+def has_classes_or_rooms(session: Session, organization_id: UUID) -> bool:
     has_classes = exists().where(Organization.parent_id == organization_id)
     has_rooms = exists().where(Room.task_id == Task.id, Task.class_id == organization_id)
-    if session.scalar(select(or_(has_classes, has_rooms))):
+    return session.scalars(select(or_(has_classes, has_rooms))).one()
+
+
+def delete_organization(session: Session, user_id: UUID, organization_id: UUID) -> None:
+    organization = get_managed_organization(session, user_id, organization_id)
+    if has_classes_or_rooms(session, organization_id):
         raise NotEmptyError(f"Organization {organization_id} still has classes or rooms")
     session.delete(organization)

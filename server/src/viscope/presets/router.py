@@ -10,6 +10,7 @@ from viscope.path_parameters import PresetId
 from viscope.presets.models import Preset
 from viscope.presets.schemas import PresetDetail, PresetInput
 from viscope.presets.service import PRESETS, save_preset
+from viscope.quotas.dependencies import DATA_QUOTA, DELETION_RATE_LIMIT
 
 router = APIRouter(prefix="/presets", tags=["presets"])
 
@@ -29,7 +30,7 @@ def get_preset(session: DatabaseSession, user: CurrentUser, preset_id: PresetId)
     return PresetDetail.model_validate(PRESETS.get_row(session, user.id, preset_id))
 
 
-@router.put("/{presetId}")
+@router.put("/{presetId}", dependencies=[DATA_QUOTA])
 def put_preset(
     session: DatabaseSession, user: CurrentUser, preset_id: PresetId, body: PresetInput
 ) -> PresetDetail:
@@ -37,6 +38,6 @@ def put_preset(
     return PresetDetail.model_validate(save_preset(session, user.id, preset_id, body))
 
 
-@router.delete("/{presetId}", status_code=204)
+@router.delete("/{presetId}", status_code=204, dependencies=[DELETION_RATE_LIMIT])
 def delete_preset(session: DatabaseSession, user: CurrentUser, preset_id: PresetId) -> None:
     PRESETS.delete_row(session, user.id, preset_id)

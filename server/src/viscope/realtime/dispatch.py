@@ -2,6 +2,7 @@
 
 from pydantic import ValidationError
 from pydantic_core import from_json
+from sqlalchemy.exc import SQLAlchemyError
 
 from viscope.errors import ApiError, ForbiddenError, InvalidInputError, PayloadTooLargeError
 from viscope.realtime.client_messages import (
@@ -13,7 +14,7 @@ from viscope.realtime.client_messages import (
     WorkstationJoinMessage,
     client_message_adapter,
 )
-from viscope.realtime.connection import Connection, PairingCredential, Subscription
+from viscope.realtime.connection import CloseCode, Connection, PairingCredential, Subscription
 from viscope.realtime.hub import Hub
 from viscope.realtime.relay import relay_message
 from viscope.realtime.server_messages import MessageErrorEvent, RoleErrorEvent
@@ -56,6 +57,9 @@ async def dispatch_message(hub: Hub, connection: Connection, payload: str | byte
                 await _handle_channel_message(hub, connection, message)
     except (InvalidInputError, PayloadTooLargeError) as error:
         connection.send(MessageErrorEvent(code=error.code, message=error.message))
+    except SQLAlchemyError:
+        # The client repeats its run's state and points after reconnecting.
+        connection.close(CloseCode.TRY_AGAIN_LATER)
 
 
 async def _handle_channel_message(

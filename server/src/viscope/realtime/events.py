@@ -39,6 +39,8 @@ def publish_run_change(
         type="run:changed", channel_id=room_id, run_id=run_id, state=state, revision=revision
     )
     _queue_event(session, Broadcast(room_id, message.model_dump_json()))
+    # The room's state includes the number of runs that await review.
+    publish_channel_change(session, room_id)
 
 
 def publish_channel_change(session: Session, channel_id: UUID) -> None:

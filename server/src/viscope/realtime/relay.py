@@ -1,8 +1,10 @@
 """Checks a phone's stream messages against its role, and passes them to the channel."""
 
+from functools import partial
+
 from viscope.errors import ForbiddenError, NotFoundError
 from viscope.realtime.bus_events import Broadcast, LossyStream
-from viscope.realtime.client_messages import StreamMessage
+from viscope.realtime.client_messages import RunStateMessage, StreamMessage
 from viscope.realtime.connection import Connection
 from viscope.realtime.hub import Hub
 from viscope.realtime.live_stream import LiveStream
@@ -13,10 +15,13 @@ from viscope.rooms.recording import (
     require_right_to_arm,
 )
 from viscope.rooms.schemas import RoomDetail
+from viscope.runs.reservations import reserve_id
 
 
 async def relay_message(hub: Hub, connection: Connection, message: StreamMessage) -> None:
     subscription = connection.subscriptions.get(message.channel_id)
+    if subscription and message.type == "run:state":
+        await _reserve_new_run_id(hub, connection, message)
     # Arm is decided on the latest state; the frequent messages must not wait for the database.
     if subscription and (message.type == "run:state" or not subscription.is_verified):
         await hub.wait_until_current(message.channel_id)
@@ -45,6 +50,13 @@ async def relay_message(hub: Hub, connection: Connection, message: StreamMessage
         case "run:points":
             _open_stream(connection, message).record_points(message, text)
     hub.bus.publish(Broadcast(message.channel_id, text, connection.id, None, lossy_stream))
+
+
+async def _reserve_new_run_id(hub: Hub, connection: Connection, message: RunStateMessage) -> None:
+    user_id, stream = connection.sender.user_id, connection.live_stream
+    is_new = stream is None or not stream.is_current_run(message.run_id)
+    if is_new and user_id is not None and message.run_id is not None:
+        await hub.database.run(partial(reserve_id, owner_id=user_id, reserved_id=message.run_id))
 
 
 def _open_stream(connection: Connection, message: StreamMessage) -> LiveStream:

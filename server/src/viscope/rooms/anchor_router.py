@@ -1,13 +1,11 @@
-from typing import Annotated
-from uuid import UUID
-
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from viscope.auth.dependencies import CurrentUser
 from viscope.dependencies import DatabaseSession
+from viscope.path_parameters import RestoreStateId, RoomId
+from viscope.quotas.dependencies import DATA_QUOTA
 from viscope.rooms import anchors, restore
 from viscope.rooms.details import get_room_detail
-from viscope.rooms.router import RoomId
 from viscope.rooms.schemas import (
     AnchorApproval,
     AnchorSubmission,
@@ -16,8 +14,6 @@ from viscope.rooms.schemas import (
     RoomDetail,
 )
 from viscope.rooms.service import lock_hosted_room, require_readable_room
-
-StateId = Annotated[UUID, Path(alias="stateId")]
 
 router = APIRouter(prefix="/rooms/{roomId}", tags=["rooms"])
 
@@ -48,7 +44,7 @@ def discard_anchor_proposal(
     return get_room_detail(session, user.id, room_id)
 
 
-@router.put("/restore-state")
+@router.put("/restore-state", dependencies=[DATA_QUOTA])
 def report_restore(
     room_id: RoomId, report: RestoreReport, session: DatabaseSession, user: CurrentUser
 ) -> RoomDetail:
@@ -58,7 +54,7 @@ def report_restore(
 
 @router.post("/restore-states/{stateId}/confirmation")
 def confirm_restore(
-    room_id: RoomId, state_id: StateId, session: DatabaseSession, user: CurrentUser
+    room_id: RoomId, state_id: RestoreStateId, session: DatabaseSession, user: CurrentUser
 ) -> RoomDetail:
     lock_hosted_room(session, user.id, room_id)
     restore.confirm_restore(restore.get_restore_state(session, room_id, state_id))
@@ -67,7 +63,7 @@ def confirm_restore(
 
 @router.get("/restore-states/{stateId}/image")
 def get_restore_image(
-    room_id: RoomId, state_id: StateId, session: DatabaseSession, user: CurrentUser
+    room_id: RoomId, state_id: RestoreStateId, session: DatabaseSession, user: CurrentUser
 ) -> RestoreImage:
     """What the device saw, for the host to compare with the reference image."""
     require_readable_room(session, user.id, room_id)

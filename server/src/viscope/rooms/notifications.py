@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from viscope.organizations.models import Organization
 from viscope.realtime.events import publish_channel_change
 from viscope.realtime.models import Presence
+from viscope.rooms.access import select_joined_room_ids
 from viscope.rooms.models import Room, RoomAnchor
 from viscope.tasks.models import Task
 
@@ -15,6 +16,10 @@ from viscope.tasks.models import Task
 def publish_calibration_change(session: Session, calibration_id: UUID) -> None:
     room_ids = select(RoomAnchor.room_id).where(RoomAnchor.calibration_id == calibration_id)
     _publish_room_changes(session, Room.id.in_(room_ids))
+
+
+def publish_user_change(session: Session, user_id: UUID) -> None:
+    _publish_room_changes(session, Room.id.in_(select_joined_room_ids(user_id)))
 
 
 def publish_task_change(session: Session, task_id: UUID) -> None:

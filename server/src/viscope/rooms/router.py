@@ -1,12 +1,13 @@
 from datetime import timedelta
 from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Query
 
 from viscope.auth.dependencies import CurrentUser
 from viscope.context import Context
 from viscope.dependencies import ClientAddress, DatabaseSession
+from viscope.path_parameters import RoomId, UserId
+from viscope.quotas.dependencies import DATA_QUOTA
 from viscope.rate_limits.service import RateLimit
 from viscope.rooms import creation, members, service
 from viscope.rooms.details import get_room_detail
@@ -28,8 +29,6 @@ from viscope.rooms.summaries import list_joined_rooms
 USER_GUESS_LIMIT = RateLimit("join_guess_user", 10, timedelta(minutes=10))
 ADDRESS_GUESS_LIMIT = RateLimit("join_guess_address", 200, timedelta(minutes=10))
 
-RoomId = Annotated[UUID, Path(alias="roomId")]
-UserId = Annotated[UUID, Path(alias="userId")]
 
 router = APIRouter(prefix="/rooms", tags=["rooms"])
 
@@ -45,7 +44,7 @@ def list_rooms(
     return list_joined_rooms(session, user.id, limit, offset)
 
 
-@router.post("", status_code=201)
+@router.post("", status_code=201, dependencies=[DATA_QUOTA])
 def create_room(body: RoomCreation, session: DatabaseSession, user: CurrentUser) -> RoomDetail:
     return get_room_detail(session, user.id, creation.create_room(session, user.id, body))
 

@@ -15,6 +15,7 @@ from viscope.runs.attachment_schemas import (
 )
 from viscope.runs.models import Run, RunReference, RunView
 from viscope.runs.notifications import announce_change
+from viscope.runs.reservations import is_reserved_by_other_user
 from viscope.schema import NumericSchema
 
 MAX_ATTACHMENT_COUNT = 10
@@ -77,6 +78,8 @@ def save_view(
     if run.owner_id != user_id and not is_member:
         raise ForbiddenError("Only members of the run's room may add a view")
     if session.get(RunView, (run_id, view_id)) is None:
+        if is_reserved_by_other_user(session, user_id, view_id):
+            raise ForbiddenError(f"Another user recorded view {view_id}", "viewId")
         check_attachment_count(session, RunView, run_id, view_id)
         session.add(RunView(run_id=run_id, id=view_id, recorded_by=user_id, **body.dump_columns()))
         announce_change(session, run)

@@ -5,9 +5,7 @@ serialised again for storage. That takes over twice as long, during which no pos
 """
 
 from dataclasses import dataclass
-from typing import Annotated
 
-from fastapi import Depends, Request
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
 from pydantic_core import from_json
@@ -27,14 +25,6 @@ BATCH_BODY_OPENAPI = {
 class ValidatedBatch:
     content: str
     point_count: int
-
-
-async def read_body(request: Request) -> bytes:
-    return await request.body()
-
-
-# Must be a route's first dependency, so that a slow sender holds no database connection.
-BatchBody = Annotated[bytes, Depends(read_body)]
 
 
 def parse_batch(content: str | bytes) -> RunTrackBatch:

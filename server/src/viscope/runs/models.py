@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from viscope.database import Base, JsonObject, get_current_time
-from viscope.runs.search_keys import INDEXED_SQL, SEARCH_VECTOR_SQL
+from viscope.runs.search_keys import INDEXED_SQL, SEARCH_VECTOR_SQL, SHORT_SUBSTRINGS_SQL
 
 RunState = Literal["draft", "recording", "recorded", "analysed", "accepted", "rejected"]
 RunSource = Literal["tracked", "manual", "importedTable", "importedVideo"]
@@ -34,12 +34,18 @@ class Run(Base):
         *(Index(f"ix_runs_{name}", text(sql)) for name, sql in INDEXED_SQL.items()),
         Index(None, "started_at"),
         Index(None, "search_vector", postgresql_using="gin"),
-        # A search scans this index once for each room, and each scan would read the pending list.
+        # A search scans these once for each room, and each scan would read the pending list.
         Index(
             None,
             "search_text",
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
+            postgresql_with={"fastupdate": "off"},
+        ),
+        Index(
+            "ix_runs_short_substrings",
+            text(SHORT_SUBSTRINGS_SQL),
+            postgresql_using="gin",
             postgresql_with={"fastupdate": "off"},
         ),
     )
@@ -100,6 +106,16 @@ class RunCoAuthor(Base):
     user_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )
+
+
+class IdReservation(Base):
+    """The id of a live run or view, which its room learns before `owner_id` uploads it."""
+
+    __tablename__ = "id_reservations"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 
 class PendingUpload(Base):

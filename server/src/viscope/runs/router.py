@@ -3,15 +3,16 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Response
 
 from viscope.auth.dependencies import CurrentUser
-from viscope.dependencies import DatabaseSession
+from viscope.dependencies import DatabaseSession, RequestBody
 from viscope.pagination import Page
 from viscope.path_parameters import BatchIndex, ReferenceId, RunId, UploadId, ViewId
+from viscope.quotas.dependencies import DATA_QUOTA, DELETION_RATE_LIMIT
 from viscope.runs import attachments, review, tracks, uploads
 from viscope.runs.access import get_readable_run, lock_readable_run
 from viscope.runs.analysis_schemas import Analysis
 from viscope.runs.archive import RunQuery, search_runs
 from viscope.runs.attachment_schemas import ReferenceResultInput, RunAttachments, RunViewInput
-from viscope.runs.batch_body import BATCH_BODY_OPENAPI, BatchBody, validate_batch
+from viscope.runs.batch_body import BATCH_BODY_OPENAPI, validate_batch
 from viscope.runs.deletion import remove_run
 from viscope.runs.schemas import (
     BulkReview,
@@ -40,7 +41,7 @@ def get_run(session: DatabaseSession, user: CurrentUser, run_id: RunId) -> RunDe
     return serialize_run(session, user.id, get_readable_run(session, user.id, run_id))
 
 
-@router.put("/runs/{runId}")
+@router.put("/runs/{runId}", dependencies=[DATA_QUOTA])
 def put_run(
     session: DatabaseSession, user: CurrentUser, run_id: RunId, body: RunUpload
 ) -> RunUploadStatus:
@@ -49,10 +50,12 @@ def put_run(
 
 
 @router.put(
-    "/runs/{runId}/uploads/{uploadId}/batches/{batchIndex}", openapi_extra=BATCH_BODY_OPENAPI
+    "/runs/{runId}/uploads/{uploadId}/batches/{batchIndex}",
+    openapi_extra=BATCH_BODY_OPENAPI,
+    dependencies=[DATA_QUOTA],
 )
 def put_track_batch(
-    body: BatchBody,
+    body: RequestBody,
     session: DatabaseSession,
     user: CurrentUser,
     run_id: RunId,
@@ -64,7 +67,7 @@ def put_track_batch(
     )
 
 
-@router.delete("/runs/{runId}", status_code=204)
+@router.delete("/runs/{runId}", status_code=204, dependencies=[DELETION_RATE_LIMIT])
 def delete_run(
     session: DatabaseSession, user: CurrentUser, run_id: RunId, revision: int | None = None
 ) -> None:
@@ -128,7 +131,7 @@ def get_attachments(session: DatabaseSession, user: CurrentUser, run_id: RunId) 
     return Response(attachments.dump_attachments(session, run.id), media_type="application/json")
 
 
-@router.put("/runs/{runId}/references/{referenceId}", status_code=204)
+@router.put("/runs/{runId}/references/{referenceId}", status_code=204, dependencies=[DATA_QUOTA])
 def put_reference(
     session: DatabaseSession,
     user: CurrentUser,
@@ -146,7 +149,7 @@ def delete_reference(
     attachments.remove_reference(session, user.id, run_id, reference_id)
 
 
-@router.put("/runs/{runId}/views/{viewId}", status_code=204)
+@router.put("/runs/{runId}/views/{viewId}", status_code=204, dependencies=[DATA_QUOTA])
 def put_view(
     session: DatabaseSession, user: CurrentUser, run_id: RunId, view_id: ViewId, body: RunViewInput
 ) -> None:

@@ -1,4 +1,4 @@
-"""Indexed expressions by which questions select runs. A query must repeat them exactly."""
+"""Indexed expressions by which searches and questions select runs. A query must repeat them."""
 
 DISPLAY_CODE_SQL = "upper(display_code)"
 LIQUID_ID_SQL = "(params ->> 'liquidId')"
@@ -19,6 +19,12 @@ def build_vector_sql(text_sql: str) -> str:
 LIQUID_NAME_SQL = "liquid ->> 'name'"
 SEARCH_VECTOR_SQL = (
     f"setweight({build_vector_sql(LIQUID_NAME_SQL)}, 'A') || {build_vector_sql('notes')}"
+)
+
+# Every substring of one or two characters, which a trigram index cannot find: "abc" becomes
+# "a a ab b bc c c" and is split at the spaces.
+SHORT_SUBSTRINGS_SQL = (
+    r"string_to_array(regexp_replace(lower(search_text), '\S', '\& \& \&', 'g'), ' ')"
 )
 
 INDEXED_SQL = {

@@ -8,11 +8,12 @@ from sqlalchemy.orm import Session
 
 from viscope.changes.service import check_not_deleted
 from viscope.database import acquire_lock, get_current_time
-from viscope.errors import ConflictError, InvalidInputError, NotFoundError
-from viscope.runs.access import lock_own_run
+from viscope.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
+from viscope.runs.access import find_readable_run
 from viscope.runs.batch_body import ValidatedBatch
 from viscope.runs.models import PendingUpload, Run, TrackBatch
 from viscope.runs.notifications import announce_change
+from viscope.runs.reservations import is_reserved_by_other_user
 from viscope.runs.schemas import RunInput, RunUpload, RunUploadStatus
 from viscope.runs.serialization import serialize_run
 from viscope.runs.tracks import delete_pending_uploads
@@ -22,12 +23,17 @@ UPLOAD_IDLE_TIMEOUT = timedelta(days=7)
 
 
 def lock_upload_target(session: Session, user_id: UUID, run_id: UUID) -> Run | None:
-    """Returns None for a run that does not exist yet."""
+    """Returns None for a run that does not exist yet. Another user's id names the field `runId`."""
     acquire_lock(session, user_id)
-    if session.get(Run, run_id) is not None:
-        return lock_own_run(session, user_id, run_id)
+    run = session.get(Run, run_id)
+    if run is not None and run.owner_id == user_id:
+        return run
     check_not_deleted(session, user_id, "run", run_id)
-    return None
+    if run is None and not is_reserved_by_other_user(session, user_id, run_id):
+        return None
+    if find_readable_run(session, user_id, run_id) is None:
+        raise NotFoundError(f"No run has id {run_id}", "runId")
+    raise ForbiddenError("Only its owner may change a run", "runId")
 
 
 def start_upload(

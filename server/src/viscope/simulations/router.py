@@ -7,6 +7,7 @@ from viscope.auth.dependencies import CurrentUser
 from viscope.dependencies import DatabaseSession
 from viscope.pagination import Page, PageQuery, SortOrder, fetch_page
 from viscope.path_parameters import SimulationId
+from viscope.quotas.dependencies import DATA_QUOTA, DELETION_RATE_LIMIT
 from viscope.simulations.models import Simulation
 from viscope.simulations.schemas import SimulationDetail, SimulationInput
 from viscope.simulations.service import SIMULATIONS, save_simulation
@@ -31,14 +32,14 @@ def get_simulation(
     return SimulationDetail.model_validate(SIMULATIONS.get_row(session, user.id, simulation_id))
 
 
-@router.put("/{simulationId}")
+@router.put("/{simulationId}", dependencies=[DATA_QUOTA])
 def put_simulation(
     session: DatabaseSession, user: CurrentUser, simulation_id: SimulationId, body: SimulationInput
 ) -> SimulationDetail:
     return SimulationDetail.model_validate(save_simulation(session, user.id, simulation_id, body))
 
 
-@router.delete("/{simulationId}", status_code=204)
+@router.delete("/{simulationId}", status_code=204, dependencies=[DELETION_RATE_LIMIT])
 def delete_simulation(
     session: DatabaseSession, user: CurrentUser, simulation_id: SimulationId
 ) -> None:

@@ -1,11 +1,13 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Query
 from sqlalchemy.orm import Session
 
 from viscope.auth.dependencies import CurrentUser
 from viscope.dependencies import DatabaseSession
+from viscope.path_parameters import TaskId
+from viscope.quotas.dependencies import DATA_QUOTA
 from viscope.rooms.creation import create_rooms
 from viscope.rooms.schemas import BenchRoomsCreation, RoomSummary
 from viscope.rooms.summaries import list_task_rooms, summarize_rooms
@@ -13,8 +15,6 @@ from viscope.tasks import service
 from viscope.tasks.models import Task
 from viscope.tasks.schemas import Submission, TaskCreation, TaskFields, TaskSummary
 from viscope.tasks.submissions import list_submissions
-
-TaskId = Annotated[UUID, Path(alias="taskId")]
 
 router = APIRouter(prefix="/tasks", tags=["tasks"])
 
@@ -44,7 +44,7 @@ def list_tasks(
     return service.list_tasks(session, user.id, class_id)
 
 
-@router.post("", status_code=201)
+@router.post("", status_code=201, dependencies=[DATA_QUOTA])
 def create_task(creation: TaskCreation, session: DatabaseSession, user: CurrentUser) -> TaskDetail:
     task = service.create_task(session, user.id, creation.class_id, creation)
     return _build_detail(session, user.id, task)
@@ -67,7 +67,7 @@ def delete_task(task_id: TaskId, session: DatabaseSession, user: CurrentUser) ->
     service.delete_task(session, user.id, task_id)
 
 
-@router.post("/{taskId}/rooms", status_code=201)
+@router.post("/{taskId}/rooms", status_code=201, dependencies=[DATA_QUOTA])
 def create_bench_rooms(
     task_id: TaskId, creation: BenchRoomsCreation, session: DatabaseSession, user: CurrentUser
 ) -> list[RoomSummary]:

@@ -9,11 +9,13 @@ from viscope.calibrations.service import build_in_use_condition
 from viscope.database import acquire_lock
 from viscope.media.models import Media
 from viscope.media.service import delete_media
+from viscope.organizations.account import remove_admin
 from viscope.realtime.events import publish_run_change, publish_sign_out
-from viscope.rooms.account import release_account
+from viscope.rooms.account import remove_from_rooms
 from viscope.runs.models import PendingUpload, Run, RunView
 from viscope.runs.tracks import delete_pending_uploads, delete_tracks
 from viscope.users.models import User
+from viscope.workstations.service import announce_revocation, list_workstations
 
 IS_ACCEPTED_IN_ROOM = (Run.state == "accepted") & Run.room_id.is_not(None)
 
@@ -21,7 +23,10 @@ IS_ACCEPTED_IN_ROOM = (Run.state == "accepted") & Run.room_id.is_not(None)
 def delete_account(session: Session, user: User) -> None:
     """Anonymises what a room depends on, and removes everything else."""
     acquire_lock(session, user.id)
-    release_account(session, user.id)
+    remove_admin(session, user.id)
+    remove_from_rooms(session, user.id)
+    for workstation in list_workstations(session, user.id):
+        announce_revocation(session, workstation.id)
     delete_unaccepted_runs(session, user.id)
     transfer_to_anonymous_owner(session, user.id)
     delete_media(session, Media.owner_id == user.id)

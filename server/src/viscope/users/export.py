@@ -18,13 +18,13 @@ from viscope.media.models import Media
 from viscope.media.schemas import FILE_EXTENSIONS
 from viscope.presets.models import Preset
 from viscope.presets.schemas import PresetDetail
-from viscope.rooms.account import export_memberships
 from viscope.runs.attachments import dump_attachments
 from viscope.runs.models import Run
 from viscope.runs.serialization import serialize_run
 from viscope.runs.tracks import read_batch_content
 from viscope.simulations.models import Simulation
 from viscope.simulations.schemas import SimulationDetail
+from viscope.users.membership_export import export_memberships
 from viscope.users.models import User
 from viscope.users.service import serialize_user
 

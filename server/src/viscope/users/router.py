@@ -5,6 +5,8 @@ from viscope.auth.dependencies import CurrentUser
 from viscope.context import Context
 from viscope.dependencies import DatabaseSession
 from viscope.media.service import get_used_bytes
+from viscope.quotas.measurement import measure_data_bytes
+from viscope.rooms.notifications import publish_user_change
 from viscope.users.deletion import delete_account
 from viscope.users.export import stream_account_export
 from viscope.users.schemas import StorageUse, UserDetail, UserUpdate
@@ -21,11 +23,13 @@ def get_user(session: DatabaseSession, user: CurrentUser) -> UserDetail:
 @router.patch("")
 def update_user(session: DatabaseSession, user: CurrentUser, body: UserUpdate) -> UserDetail:
     user.display_name = body.display_name
+    publish_user_change(session, user.id)
     return serialize_user(session, user)
 
 
 @router.delete("", status_code=204)
 def delete_user(session: DatabaseSession, user: CurrentUser) -> None:
+    """Refused with `last_admin` while other members depend on the caller as their only admin."""
     delete_account(session, user)
 
 
@@ -34,6 +38,8 @@ def get_storage_use(context: Context, session: DatabaseSession, user: CurrentUse
     return StorageUse(
         used_bytes=get_used_bytes(session, user.id),
         quota_bytes=context.settings.storage_quota_bytes,
+        data_used_bytes=measure_data_bytes(session, user.id),
+        data_quota_bytes=context.settings.data_quota_bytes,
     )
 
 

@@ -15,5 +15,9 @@ class UserUpdate(Schema):
 
 
 class StorageUse(Schema):
+    """The first two fields count media files, and the other two database rows."""
+
     used_bytes: int
     quota_bytes: int
+    data_used_bytes: int
+    data_quota_bytes: int

@@ -7,13 +7,13 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from viscope.context import Context
 from viscope.database import acquire_lock
-from viscope.dependencies import DatabaseSession
+from viscope.dependencies import DatabaseSession, RequestBody
 from viscope.errors import NotFoundError, UnauthorizedError
 from viscope.media.schemas import ChunkBody, ChunkChecksum, MediaUploadStatus
 from viscope.media.service import find_media, get_upload_status, start_upload, store_chunk
 from viscope.path_parameters import BatchIndex, ChunkIndex
 from viscope.realtime.events import publish_channel_change
-from viscope.runs.batch_body import BATCH_BODY_OPENAPI, BatchBody, validate_batch
+from viscope.runs.batch_body import BATCH_BODY_OPENAPI, validate_batch
 from viscope.workstations import replays
 from viscope.workstations.details import build_pairing_status
 from viscope.workstations.models import Workstation
@@ -59,7 +59,7 @@ def create_replay(
     "/replays/{replayId}/batches/{batchIndex}", status_code=204, openapi_extra=BATCH_BODY_OPENAPI
 )
 def put_replay_batch(
-    body: BatchBody,
+    body: RequestBody,
     replay_id: ReplayId,
     batch_index: BatchIndex,
     session: DatabaseSession,
