@@ -97,10 +97,10 @@ def test_repeated_code_means_the_run_that_the_previous_answer_cited(student: Api
     assert query["citedRunIds"] == [cited_id]
 
 
-def test_another_users_query_is_not_followed_up(student: ApiClient, stranger: ApiClient) -> None:
+def test_another_users_query_is_not_followed_up(student: ApiClient, other_user: ApiClient) -> None:
     upload_runs(student, PLANTED_ARCHIVES["wall"])
     foreign_query = ask_question(student, "Which run is least reliable?")
 
-    query = ask_question(stranger, "Was it laminar?", previousQueryId=foreign_query["id"])
+    query = ask_question(other_user, "Was it laminar?", previousQueryId=foreign_query["id"])
 
     assert query["answer"].startswith("There are no results to explain yet.")
