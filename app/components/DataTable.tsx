@@ -13,7 +13,6 @@ import { Text } from './Text';
 
 /** Four columns of figures share a phone's width, so they grow less than running text. */
 const MAX_GRID_FONT_SCALE = 1.15;
-const NO_BREAK_SPACE = '\u00a0';
 
 /** The first column names each row, and the last holds its conclusion. */
 export function DataTable(table: TableModel): ReactElement {
@@ -78,7 +77,7 @@ function GridTable({ label, header, rows }: TableModel): ReactElement {
               maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
               style={styles.figureCell}
             >
-              {figure.replace(' ', NO_BREAK_SPACE)}
+              {figure}
             </Text>
           ))}
         </View>

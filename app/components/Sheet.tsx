@@ -61,7 +61,11 @@ function OpenSheet({ title, onClose, footer, children }: Omit<SheetProps, 'isVis
             styles.panel,
             panelStyle,
             isCentred && styles.centredPanel,
-            { backgroundColor: colors.background, paddingBottom: Math.max(insets.bottom, spacing.lg) },
+            {
+              backgroundColor: colors.background,
+              borderColor: colors.border,
+              paddingBottom: Math.max(insets.bottom, spacing.lg),
+            },
           ]}
         >
           <View style={styles.header}>
@@ -98,12 +102,13 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_WIDTH,
     flexShrink: 1,
+    borderTopWidth: 1,
     borderTopLeftRadius: CORNER_RADIUS,
     borderTopRightRadius: CORNER_RADIUS,
   },
-  centredPanel: { borderRadius: CORNER_RADIUS, marginBottom: spacing.xl },
+  centredPanel: { borderWidth: 1, borderRadius: CORNER_RADIUS, marginBottom: spacing.xl },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   body: { flexGrow: 0 },
   content: { paddingHorizontal: spacing.lg, gap: spacing.md },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, gap: spacing.sm },

@@ -47,4 +47,16 @@ export function SkeletonList({ rowCount = 4 }: { rowCount?: number }): ReactElem
   );
 }
 
+/** Stands for a screen of cards with these heights. */
+export function SkeletonCards({ heights }: { heights: number[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Stack accessible role="progressbar" aria-label={t('states.loading')}>
+      {heights.map((height, index) => (
+        <Skeleton key={index} height={height} />
+      ))}
+    </Stack>
+  );
+}
+
 const styles = StyleSheet.create({ row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md } });

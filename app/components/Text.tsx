@@ -4,6 +4,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import type { ColorName } from '@/app/theme/colors';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { typography, type TextVariant } from '@/app/theme/tokens';
+import { attachUnits } from '@/utils/units/attachUnits';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -20,7 +21,14 @@ const DISPLAY_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 };
 export const MAX_FONT_SCALE = 2;
 
-export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  children,
+  ...props
+}: TextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <NativeText
@@ -28,12 +36,14 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
       style={[
         typography[variant],
         styles.text,
-        hasFigures(props.children) && styles.figures,
+        hasFigures(children) && styles.figures,
         { color: colors[color], textAlign: align },
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? attachUnits(children) : children}
+    </NativeText>
   );
 }
 

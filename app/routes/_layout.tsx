@@ -1,4 +1,4 @@
-export { CrashScreen as ErrorBoundary } from '@/app/features/shell/CrashScreen';
+export { RootCrashScreen as ErrorBoundary } from '@/app/features/shell/CrashScreen';
 export { RootLayout as default } from '@/app/features/shell/RootLayout';
 
 // A screen that a link opens has the tabs behind it.

@@ -25,7 +25,7 @@ test('the archive searches, filters and sorts offline', async ({ page, server })
   await getButton(page, 'Newest').click();
   await confirmDialog(page, 'Lowest viscosity');
 
-  await expect(rows).toHaveText([/35 °C/, /30 °C/, /20 °C/, /15 °C/]);
+  await expect(rows).toHaveText([/35\s°C/, /30\s°C/, /20\s°C/, /15\s°C/]);
 });
 
 test('the archive loads further pages while it is scrolled', async ({ page, server }) => {

@@ -94,7 +94,7 @@ test('runs that cannot be pooled are rejected until the differing run is deselec
 
 test('a temperature series is saved as a liquid preset', async ({ page }) => {
   await importSeries(page, [{ tempC: 20 }, { tempC: 25 }, { tempC: 30 }]);
-  await expect(getStat(page, 'Arrhenius B')).toContainText(/7\d{3} ± /);
+  await expect(getStat(page, 'Arrhenius B')).toContainText(/7\d{3} ±/);
   await page.getByRole('button', { name: 'Save as liquid preset' }).click();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);

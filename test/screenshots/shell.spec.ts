@@ -6,17 +6,19 @@ import { breakStorageReads } from './support/storageFaults';
 
 test('a crash and unreadable settings', async ({ page, captureScene }) => {
   await continueWithoutAccount(page);
-  const simulationWithoutLiquid = { item: { id: 'broken', params: {} }, pending: null };
+  const presetWithoutLiquid = { item: { id: 'broken', name: 'Oil' }, pending: null };
   await page.evaluate(
     ([ids, entry]) => {
-      localStorage.setItem('profiles/local/simulations/ids', ids);
-      localStorage.setItem('profiles/local/simulations/items/broken', entry);
+      localStorage.setItem('profiles/local/presets/ids', ids);
+      localStorage.setItem('profiles/local/presets/items/broken', entry);
     },
-    [encodeValue(['broken']), encodeValue(simulationWithoutLiquid)],
+    [encodeValue(['broken']), encodeValue(presetWithoutLiquid)],
   );
-  await page.goto('/simulation?simulationId=broken');
+  await page.goto('/simulation');
   await page.getByText('This screen hit a problem').waitFor();
   await captureScene('crash');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('heading', { name: 'Home' }).waitFor();
 
   await breakStorageReads(page, 'settings', 'fail');
   await page.getByText('Viscope could not read its data').waitFor();

@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: MIN_TOUCH_SIZE / 2 + BORDER_WIDTH,
     borderWidth: BORDER_WIDTH,
   },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: 4 * MIN_TOUCH_SIZE + 2 * BORDER_WIDTH + 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: 2 * MIN_TOUCH_SIZE + 2 * BORDER_WIDTH + 1 },
 });

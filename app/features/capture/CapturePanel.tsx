@@ -40,7 +40,7 @@ export function CapturePanel(props: CapturePanelProps): ReactElement {
   const format = useFormat();
   const { tempC, ballDiameterMm } = conditions.params;
   const name = format.liquidName(conditions);
-  const details = `${format.temperature(tempC)} · ${format.trimmed(ballDiameterMm, 2)}\u00a0mm`;
+  const details = `${format.temperature(tempC)} · ${format.trimmed(ballDiameterMm, 2)} mm`;
 
   return (
     <CameraPanel>

@@ -9,6 +9,8 @@ import { BackgroundTasks } from '@/app/features/sync/BackgroundTasks';
 import { useAppSelector } from '@/app/store/hooks';
 import { useTheme } from '@/app/theme/ThemeProvider';
 
+import { CrashScreen } from './CrashScreen';
+
 /** A join link opens before sign-in, so that it can bring its server's address along. */
 const PUBLIC_ROUTES = ['sign-in', 'join', '+not-found'];
 
@@ -22,6 +24,7 @@ export function RootLayout(): ReactElement {
     <>
       <BackgroundTasks />
       <Stack
+        unstable_screenErrorBoundary={CrashScreen}
         screenOptions={{
           headerShown: false,
           // From iOS 26 a swipe anywhere goes back by default, which competes with sliders and drag handles.

@@ -30,7 +30,7 @@ export function PinControl(): ReactElement {
   const isPinned = pinnedConditions !== null && pinnedFall !== null;
 
   return (
-    <Stack direction={isLargeText ? 'column' : 'row'} gap="sm">
+    <Stack direction={isLargeText ? 'column' : 'row'} gap="sm" align={isLargeText ? 'flex-start' : 'center'}>
       <Text
         variant="caption"
         color={isPinned ? 'reference' : 'textMuted'}

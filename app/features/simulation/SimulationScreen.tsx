@@ -7,7 +7,7 @@ import { Button } from '@/app/components/Button';
 import { EmptyState } from '@/app/components/EmptyState';
 import { ErrorState } from '@/app/components/ErrorState';
 import { Screen } from '@/app/components/Screen';
-import { SkeletonList } from '@/app/components/Skeleton';
+import { SkeletonCards } from '@/app/components/Skeleton';
 import { useSimulations } from '@/app/features/library/hooks';
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
 import type { Conditions } from '@/types/parameters';
@@ -34,7 +34,7 @@ export function SimulationScreen(): ReactElement {
 
   return (
     <Screen title={t('title')} headerActions={<Badge tone="warning" label={t('trendOnly')} />}>
-      {isLoading && <SkeletonList rowCount={5} />}
+      {isLoading && <SkeletonCards heights={[320, 360]} />}
       {error && <ErrorState {...getErrorMessage(error)} onRetry={refetch} />}
       {!isLoading && !error && (
         <EmptyState title={t('missing.title')} message={t('missing.message')}>

@@ -92,7 +92,7 @@ export function VelocityChart({ elapsedMs, height }: VelocityChartProps): ReactE
       series={series}
       xDomain={xDomain}
       yDomain={series.length === 0 ? EMPTY_DOMAIN : undefined}
-      playheadX={playheadX}
+      playheadX={fall ? playheadX : undefined}
       height={height}
     />
   );

@@ -76,7 +76,7 @@ export const simulation = {
     placeAhead: 'Place in front of me',
     noSurface: 'No surface there yet. Move the phone slowly over the bench, then try again.',
     showOrbit: 'View in 3D',
-    unavailable: 'Shown in 3D, because AR or the camera is not available.',
+    unavailable: 'AR or the camera is not available.',
     cameraDescription: 'Camera view',
     placedDescription: 'Camera view with the virtual cylinder',
   },

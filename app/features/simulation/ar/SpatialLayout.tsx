@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   passThrough: { pointerEvents: 'box-none' },
   topBar: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
   panel: { flexGrow: 0, maxHeight: '45%' },
-  panelContent: { padding: spacing.lg, gap: spacing.sm },
+  panelContent: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, gap: spacing.sm },
 });
