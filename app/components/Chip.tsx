@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
+    paddingVertical: spacing.xs,
     justifyContent: 'center',
   },
   dimmed: { opacity: PRESSED_OPACITY },

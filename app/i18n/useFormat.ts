@@ -30,11 +30,16 @@ export interface Format extends QuantityFormat {
   ball(params: RunParameters): string;
 }
 
+const ENGLISH_DATE_PATTERNS = { date: 'PP', time: 'p', dateTime: 'PPp' };
+/** date-fns gives Chinese a 12-hour clock, but mainland China writes 24 hours. */
+const CHINESE_DATE_PATTERNS = { date: 'PPP', time: 'HH:mm', dateTime: 'PPP HH:mm' };
+
 const deviceLocale = getLocales()[0].languageTag;
 
 function createFormat(t: TFunction, language: string, units: Units): Format {
   const isChinese = language === 'zh';
   const englishDateLocale = deviceLocale.startsWith('en-US') ? enUS : enGB;
+  const patterns = isChinese ? CHINESE_DATE_PATTERNS : ENGLISH_DATE_PATTERNS;
   const quantities = createQuantityFormat(units, isChinese ? 'zh-CN' : getLatinDigitLocale(deviceLocale));
 
   function formatIsoDate(isoDate: string, pattern: string): string {
@@ -53,11 +58,13 @@ function createFormat(t: TFunction, language: string, units: Units): Format {
 
   return {
     ...quantities,
-    date: (isoDate) => formatIsoDate(isoDate, 'PP'),
-    dateTime: (isoDate) => formatIsoDate(isoDate, 'PPp'),
+    date: (isoDate) => formatIsoDate(isoDate, patterns.date),
+    dateTime: (isoDate) => formatIsoDate(isoDate, patterns.dateTime),
     relativeDate: (isoDate) => {
       const date = parseISO(isoDate);
-      return isYesterday(date) ? t('yesterday') : formatIsoDate(isoDate, isToday(date) ? 'p' : 'PP');
+      return isYesterday(date)
+        ? t('yesterday')
+        : formatIsoDate(isoDate, isToday(date) ? patterns.time : patterns.date);
     },
     liquidName: getLiquidName,
     runTitle: (conditions) =>

@@ -62,10 +62,8 @@ function measureScrollOverflow(page: Page) {
   });
 }
 
-/** Returns null when the screen does not scroll. */
 async function captureFullLength(page: Page, { fontScale }: Variant) {
   const overflow = await measureScrollOverflow(page);
-  if (overflow === 0) return null;
   const { width, height } = page.viewportSize();
   await page.setViewportSize({ width, height: Math.min(height + overflow, MAX_FULL_LENGTH_HEIGHT) });
   if (fontScale) await setFontScale(page, fontScale);
@@ -88,13 +86,21 @@ export async function saveScreenshots(page: Page, name: string) {
   const images: Buffer[] = [];
   const fullLengthImages: Buffer[] = [];
   await waitForPaint(page);
-  for (const variant of page.viewportSize().width <= MAX_PHONE_WIDTH ? PHONE_VARIANTS : DESKTOP_VARIANTS) {
+  const variants = page.viewportSize().width <= MAX_PHONE_WIDTH ? PHONE_VARIANTS : DESKTOP_VARIANTS;
+  const scrollingVariants: Variant[] = [];
+  for (const variant of variants) {
     await captureInVariant(page, variant, async () => {
       const imageName = `${name}.${variant.name}`;
       images.push(await page.screenshot({ path: `${OUTPUT_DIRECTORY}/variants/${imageName}.png` }));
       for (const defect of await findTextDefects(page)) console.warn(`${imageName}: ${defect}`);
-      const fullLengthImage = variant.hasFullLengthImage && (await captureFullLength(page, variant));
-      if (fullLengthImage) fullLengthImages.push(fullLengthImage);
+      if (variant.hasFullLengthImage && (await measureScrollOverflow(page)) > 0)
+        scrollingVariants.push(variant);
+    });
+  }
+  // Last, because a taller window resets the scroll position.
+  for (const variant of scrollingVariants) {
+    await captureInVariant(page, variant, async () => {
+      fullLengthImages.push(await captureFullLength(page, variant));
     });
   }
   await saveStrip(page, name, images);
