@@ -1,18 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { buildDrops } from '@/test/fakes/series';
-import { writeBundle } from '@/utils/formats/jsonFiles';
 
 import { signIn, continueWithoutAccount } from './support/account';
 import { expect, test } from './support/fixtures';
-import { chooseFile, createFallTable, exportFile, importRun } from './support/importing';
+import { chooseFile, createFallTable, exportFile, importBundle, importRun } from './support/importing';
 import { chooseOption, getStat, setParameter } from './support/simulation';
-
-async function importSeries(page: Page, drops: Parameters<typeof buildDrops>[0]) {
-  await page.goto('/import');
-  await chooseFile(page, { name: 'series.json', text: writeBundle(buildDrops(drops)) });
-  await page.getByRole('button', { name: `Import ${drops.length} runs` }).click();
-}
 
 test.beforeEach(({ page }) => continueWithoutAccount(page));
 
@@ -86,14 +77,14 @@ test('a name with a formula and markup stays text in the CSV and the report', as
 });
 
 test('runs that cannot be pooled are rejected until the differing run is deselected', async ({ page }) => {
-  await importSeries(page, [{}, { speedFactor: 1.01 }, { tempC: 30 }]);
+  await importBundle(page, buildDrops([{}, { speedFactor: 1.01 }, { tempC: 30 }]));
   await expect(page.getByText('Their temperatures differ by more than 1 °C')).toBeVisible();
   await page.getByRole('checkbox', { name: /30 °C/ }).click();
   await expect(getStat(page, 'Mean of 2 runs')).toBeVisible();
 });
 
 test('a temperature series is saved as a liquid preset', async ({ page }) => {
-  await importSeries(page, [{ tempC: 20 }, { tempC: 25 }, { tempC: 30 }]);
+  await importBundle(page, buildDrops([{ tempC: 20 }, { tempC: 25 }, { tempC: 30 }]));
   await expect(getStat(page, 'Arrhenius B')).toContainText(/7\d{3} ±/);
   await page.getByRole('button', { name: 'Save as liquid preset' }).click();
   await page.getByRole('button', { name: 'Save', exact: true }).click();

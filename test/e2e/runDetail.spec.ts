@@ -1,5 +1,8 @@
+import { buildDrops } from '@/test/fakes/series';
+
 import { continueWithoutAccount } from './support/account';
 import { expect, test } from './support/fixtures';
+import { createFallTable, importBundle, importRun } from './support/importing';
 import {
   calibrateBase,
   fillSetup,
@@ -10,6 +13,7 @@ import {
 } from './support/measure';
 import { chooseMenuItem, readViscosity, setManualTimingMarks } from './support/runDetail';
 import { setScenario } from './support/scenario';
+import { setParameter } from './support/simulation';
 
 /** Stokes–Ladenburg viscosity of the replayed drop, from its true speed of 58.41 mm/s. */
 const EXPECTED_VISCOSITY_PA_S = 1.019;
@@ -62,14 +66,56 @@ test('a dragged window is kept after a restart, until it is reset', async ({ pag
   await expect(caption).toHaveText(automaticCaption);
 });
 
-test('an accepted run can no longer be corrected', async ({ page }) => {
+test('manual timing of a tracked run can be undone', async ({ page }) => {
   await continueWithoutAccount(page);
   await recordRun(page);
+  const trackedViscosity = await readViscosity(page);
+  await chooseMenuItem(page, 'Time it from the video');
+  await setManualTimingMarks(page);
+  await getButton(page, /^Use this timing/).click();
+  await expect(page.getByText('Manual timing')).toBeVisible();
 
-  await getButton(page, 'Accept').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Accept' }).click();
+  await chooseMenuItem(page, 'Use the automatic track');
+  await getButton(page, 'Discard the marks').click();
+
+  await expect(page.getByText('Manual timing')).toBeHidden();
+  expect(await readViscosity(page)).toBe(trackedViscosity);
+});
+
+test('a typed window gives a run without a steady span a result with a warning', async ({ page }) => {
+  await continueWithoutAccount(page);
+  await importRun(page, createFallTable({ relaxationTimeS: 3 }));
+
+  await getButton(page, 'Choose a window').click();
+  await setParameter(page, 'Window start', 3);
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText(/^Steady window 3\.00–3\.97 s/)).toBeVisible();
+  await expect(page.getByText('Window is not steady')).toBeVisible();
+});
+
+test('a rejected run can still be accepted', async ({ page }) => {
+  await continueWithoutAccount(page);
+  await importBundle(page, buildDrops([{ overrides: { state: 'rejected' } }]));
+
+  await chooseMenuItem(page, 'Accept');
+  await page
+    .getByRole('dialog', { name: 'Accept this run?' })
+    .getByRole('button', { name: 'Accept' })
+    .click();
+
   await expect(page.getByText('Accepted', { exact: true }).filter({ visible: true })).toBeVisible();
+});
+
+test('an accepted run can be corrected neither from its menu nor through a link', async ({ page }) => {
+  await continueWithoutAccount(page);
+  await importBundle(page, buildDrops([{ overrides: { state: 'accepted' } }]));
 
   await getButton(page, 'More actions').click();
   await expect(getButton(page, /^Correct parameters/)).toBeDisabled();
+
+  await page.goto(`${page.url()}/edit`);
+  await expect(page.getByText('An accepted run cannot be changed.')).toBeVisible();
+  await getButton(page, 'Open the run').click();
+  await expect(page.getByTestId('viscosity')).toBeVisible();
 });

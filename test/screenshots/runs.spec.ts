@@ -18,6 +18,15 @@ test('run detail', async ({ page, captureScene }) => {
   await expect(page.getByText(/^Steady window/)).toBeVisible();
   await captureScene('run-velocity');
 
+  await getButton(page, 'Choose a window').click();
+  await page.getByRole('textbox', { name: 'Window end' }).fill('0.25');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('The window needs at least 10 points')).toBeVisible();
+  await captureScene('run-window');
+  await page.getByRole('textbox', { name: 'Window end' }).fill('3');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Reset')).toBeVisible();
+
   await page.getByRole('tab', { name: 'Position' }).click();
   await page.getByRole('img', { name: /^Height/ }).click();
   await captureScene('run-position');
@@ -33,8 +42,8 @@ test('run detail', async ({ page, captureScene }) => {
   await page.getByRole('textbox', { name: 'Ball diameter' }).fill('9');
   await captureScene('run-edit');
   await getButton(page, 'Save').click();
-  await page.getByText('4.5 → 9 mm').scrollIntoViewIfNeeded();
-  await captureScene('run-facts');
+  await expect(page.getByText('4.5 → 9 mm')).toBeVisible();
+  await captureScene('run-warnings');
 
   await getButton(page, 'Reject').click();
   await page.getByRole('textbox', { name: 'Comment' }).fill('Measure the ball again with the micrometer.');
@@ -45,6 +54,9 @@ test('run detail', async ({ page, captureScene }) => {
   await captureScene('run-rejected');
   await getButton(page, 'More actions').click();
   await captureScene('run-menu');
+  await getButton(page, 'Delete').click();
+  await expect(page.getByText('Delete this run?')).toBeVisible();
+  await captureScene('run-delete');
 
   await page.goto('/runs/00000000-0000-4000-8000-000000000000');
   await expect(page.getByRole('heading')).toHaveCount(2);
@@ -65,6 +77,8 @@ test('manual timing', async ({ page, captureScene }) => {
   await captureScene('run-insufficient');
 
   await getButton(page, 'Time it from the video').click();
+  await page.waitForFunction(() => [...document.querySelectorAll('video')].at(-1)?.readyState >= 2);
+  await captureScene('run-manual-timing-empty');
   await setManualTimingMarks(page);
   await captureScene('run-manual-timing');
   await getButton(page, /^Use this timing/).click();

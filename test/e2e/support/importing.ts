@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 
 import { createFallPoints, type FallOptions } from '@/test/fakes/falls';
+import { type RunRecord, writeBundle } from '@/utils/formats/jsonFiles';
 
 import { typeSetupValues } from './measure';
 import { chooseOption, setParameter } from './simulation';
@@ -46,6 +47,18 @@ export async function importRun(
   await typeSetupValues(page);
   await page.getByRole('button', { name: 'Save as run' }).click();
   await expect(page).toHaveURL(/\/runs\/[\w-]+$/);
+}
+
+export async function chooseBundle(page: Page, records: RunRecord[]) {
+  await page.goto('/import');
+  await chooseFile(page, { name: 'viscope-series.json', text: writeBundle(records) });
+}
+
+/** Ends on the run's detail screen, or on the series of several runs. */
+export async function importBundle(page: Page, records: RunRecord[]) {
+  await chooseBundle(page, records);
+  await page.getByRole('button', { name: /^Import \d+ runs?$/ }).click();
+  await page.waitForURL(/\/(runs|series)/);
 }
 
 /** Opens the export sheet, chooses `format`, and returns the shared file. */
