@@ -13,7 +13,7 @@ import {
 } from './support/rooms';
 import { chooseMenuItem } from './support/runDetail';
 
-test('a first-time teacher goes from the room form to printed bench rooms, and sees who has not submitted', async ({
+test('a first-time teacher goes from the room form through printed bench rooms to accepted results', async ({
   server,
   page,
 }) => {
@@ -38,7 +38,7 @@ test('a first-time teacher goes from the room form to printed bench rooms, and s
     joinCode: await page.getByTestId('join-code').innerText(),
   };
 
-  await getButton(page, /Due 14 Mar 2031 · Castor oil, 24/).click();
+  await expect(getButton(page, /Due 14 Mar 2031 · Castor oil, 24/)).toBeVisible();
   await getButton(page, 'Open bench rooms').click();
   await page.getByLabel('Number of rooms').fill('4');
   await getDialogButton(page, 'Open rooms').click();
@@ -68,6 +68,19 @@ test('a first-time teacher goes from the room form to printed bench rooms, and s
     'Student 1',
     'Student 2',
   ]);
+
+  await getButton(page, /1 run is waiting/).click();
+  await getButton(page, 'Select all').click();
+  await getButton(page, 'Accept').click();
+  await getDialogButton(page, 'Accept').click();
+  await expect(page.getByRole('heading', { name: 'Nothing to review' })).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getVisibleText(page, 'Accepted (2)')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Rooms' }).click();
+  await chooseMenuItem(page, 'Close my rooms');
+  await getDialogButton(page, 'Close rooms').click();
+  await expect(getVisibleText(page, 'Closed')).toHaveCount(5);
 });
 
 test('an admin builds a school in the hub, appoints a colleague, and edits and deletes a task', async ({

@@ -12,6 +12,7 @@ import {
   expectRoomScreen,
   getDialogButton,
   getMemberRow,
+  getMenuItem,
   getVisibleText,
   joinByCode,
   openClassroom,
@@ -52,7 +53,6 @@ test('a participant joins by link before signing in, an observer by QR code, and
   await participant.goto(getJoinPath(joinCode, server.url));
   await getButton(participant, 'Sign in to join').click();
   await fillSignIn(participant, server, createTestUser('Student 1'));
-  await getButton(participant, 'Join').click();
   await expectRoomScreen(participant);
 
   await getButton(observer, 'Join room').click();
@@ -109,6 +109,17 @@ test('a renewed code replaces the old one, and is accepted in lower case', async
   await joinByCode(page, (await host.getByTestId('join-code').innerText()).toLowerCase());
 });
 
+test('a link never joins a signed-in user without a tap', async ({ server, page }) => {
+  const { joinCode } = await postRoom(await createAccount(server, 'Teacher'));
+  await signIn(page, server);
+  await page.goto(getJoinPath(joinCode, server.url));
+  await expect(getButton(page, 'Join')).toBeEnabled();
+
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Rooms');
+  await expect(page.getByText('No rooms yet')).toBeVisible();
+});
+
 test('a link to another server sends nothing there before the user agrees', async ({ server, page }) => {
   const otherUrl = 'https://lab.example.com';
   const requestUrls: string[] = [];
@@ -157,6 +168,22 @@ test('the host accepts two runs at once and rejects one with a comment, and the 
   await expect(participant.getByText('A bubble clings to the ball.')).toBeVisible();
 });
 
+test('the counts of waiting runs follow an upload and a deletion, also in a closed room', async ({ server, page }) => {
+  const { room, accounts } = await postClassroom(server);
+  await openMemberPhone(page, server, accounts.host);
+  await chooseMenuItem(page, 'Close room');
+  await getDialogButton(page, 'Close room').click();
+  await expect(getButton(page, 'Reopen room')).toBeVisible();
+
+  const run = await postRun(accounts.participant, { roomId: room.id });
+  await expect(getButton(page, /1 run is waiting/)).toBeVisible();
+  await getButton(page, 'Back').click();
+  await postRun(accounts.participant, { roomId: room.id });
+  await expect(getButton(page, /2 runs are waiting/)).toBeVisible();
+  await accounts.host.client.DELETE('/runs/{runId}', { params: { path: { runId: run.id } } });
+  await expect(getButton(page, /1 run is waiting/)).toBeVisible();
+});
+
 test('the room pauses for everyone when the host leaves, until the host resumes it', async ({
   server,
   openPhone,
@@ -203,19 +230,19 @@ test('role changes, removal, hand-over and closing reach the open screens at onc
   openPhone,
 }) => {
   const { host, participant, observer } = await openClassroom(server, openPhone);
-  async function manageMember(displayName: string, action: RegExp) {
+  async function manageMember(displayName: string, action: string) {
     await getMemberRow(host, displayName).click();
-    await host.getByRole('dialog').getByRole('button', { name: action }).click();
+    await getMenuItem(host, action).click();
   }
 
-  await manageMember('Student 2', /Make participant/);
+  await manageMember('Student 2', 'Make participant');
   await expect(getMemberRow(observer, 'Student 2')).toContainText('Participant');
 
-  await manageMember('Student 2', /Remove from room/);
+  await manageMember('Student 2', 'Remove from room');
   await getDialogButton(host, 'Remove').click();
   await expect(observer.getByText('You are not in this room')).toBeVisible();
 
-  await manageMember('Student 1', /Make host/);
+  await manageMember('Student 1', 'Make host');
   await getDialogButton(host, 'Make host').click();
   await expect(getMemberRow(host, 'Teacher')).toContainText('Participant');
 
@@ -226,7 +253,7 @@ test('role changes, removal, hand-over and closing reach the open screens at onc
   await expect(getButton(host, 'Open capture')).toBeEnabled();
 });
 
-test('the host confirms another phone’s doubtful restore and approves a proposed anchor', async ({
+test('the host confirms another phone’s restore and approves a proposed anchor', async ({
   server,
   page,
 }) => {

@@ -1,54 +1,21 @@
-import type { Page, Route } from '@playwright/test';
-
-import { createTestUser, openTab, signIn, continueWithoutAccount } from '@/test/e2e/support/account';
+import { createTestUser, openTab, signIn } from '@/test/e2e/support/account';
 import { postAnchor, postRestoreForReview } from '@/test/e2e/support/anchors';
 import { getButton } from '@/test/e2e/support/measure';
 import {
-  createAccount,
   getDialogButton,
   getMemberRow,
+  getMenuItem,
   getVisibleText,
   openMemberPhone,
   postClassroom,
-  postMembership,
+  postRemoval,
   postRun,
 } from '@/test/e2e/support/rooms';
 import { chooseMenuItem } from '@/test/e2e/support/runDetail';
 import { setScenario } from '@/test/e2e/support/scenario';
-import { createConditions } from '@/test/fakes/falls';
-import { buildTrack } from '@/test/fakes/runs';
-import { BUILT_IN_LIQUIDS } from '@/utils/physics/liquids';
 
+import { CONDITIONS, postActiveClassroom, selectTab, TASK } from './support/classroom';
 import { expect, test } from './support/fixtures';
-
-const CONDITIONS = createConditions(
-  { liquidId: 'castor_oil', ballDiameterMm: 4.5 },
-  BUILT_IN_LIQUIDS.castor_oil,
-);
-const TASK = { dueDate: '2031-03-14', conditions: CONDITIONS };
-
-function selectTab(page: Page, name: string) {
-  return page.getByRole('tab', { name, exact: true }).click();
-}
-
-test('joining without an account', async ({ page, captureScene }) => {
-  await continueWithoutAccount(page);
-  await openTab(page, 'Rooms');
-  await page.getByText('Rooms need an account').waitFor();
-  await captureScene('rooms-signed-out');
-
-  await getButton(page, 'Join room').click();
-  await getButton(page, 'Scan QR code').click();
-  await page.getByLabel('QR code text').fill('https://example.com');
-  await page.getByLabel('QR code text').press('Enter');
-  await captureScene('join-scanning');
-
-  await setScenario(page, { cameraPermission: 'blocked' });
-  await page.goto('/join?code=K7M4QX&server=https://lab.example.com');
-  await getButton(page, 'Scan QR code').click();
-  await page.getByText('Camera access is off').waitFor();
-  await captureScene('join-other-server');
-});
 
 test('a first room', async ({ page, server, captureScene }) => {
   await signIn(page, server, createTestUser('Teacher'));
@@ -56,21 +23,27 @@ test('a first room', async ({ page, server, captureScene }) => {
   await page.getByText('No rooms yet').waitFor();
   await captureScene('rooms-empty');
 
-  await getButton(page, 'Classes and tasks').click();
-  await page.getByText('No classes yet').waitFor();
-  await captureScene('manage-empty');
-  await getButton(page, 'Back').click();
-
   await getButton(page, 'Create room').click();
-  await page.getByLabel('Room name').fill('The long bench by the window, next to the fume cupboard');
-  await page.getByLabel('School name').fill('School of Physics, Astronomy and Applied Mathematics');
+  await page.getByLabel('Room name').waitFor();
+  await captureScene('room-form-empty');
+  await page.getByLabel('Room name').fill('Bench 1');
+  await page.getByLabel('School name').fill('School of Physics');
   await page.getByLabel('Class name').fill('Physics 1B');
   await page.getByRole('switch', { name: 'Set a due date' }).click();
   await getButton(page, 'Create').click();
-  await captureScene('room-form');
+  await page.getByText('Enter a name').waitFor();
+  await captureScene('room-form-invalid');
 
   await page.getByLabel('Task title').fill('Viscosity of castor oil');
+  await page.route(`${server.url}/rooms`, (route) => route.abort());
   await getButton(page, 'Create').click();
+  await getVisibleText(page, 'Needs connection').waitFor();
+  await captureScene('room-form-save-failed');
+  await page.unrouteAll();
+
+  await getButton(page, 'Create').click();
+  await page.getByText('More than one bench?').waitFor();
+  await captureScene('room-empty');
   await getButton(page, 'Enlarge QR code').click();
   await captureScene('room-qr-code');
   await getDialogButton(page, 'Close').click();
@@ -80,50 +53,32 @@ test('a first room', async ({ page, server, captureScene }) => {
   await captureScene('room-reconnecting');
   await getButton(page, 'Back').click();
   await getVisibleText(page, 'Needs connection').waitFor();
-  await captureScene('rooms-offline');
-  await getButton(page, /Review queue/).click();
-  await page.getByRole('heading', { name: 'Needs connection' }).waitFor();
-  await captureScene('review-queue-offline');
+  await captureScene('rooms-offline-cached');
 
-  const heldRequests: Route[] = [];
-  await page.route(`${server.url}/runs?*`, (route) => heldRequests.push(route), { times: 1 });
   await page.context().setOffline(false);
-  await expect.poll(() => heldRequests).toHaveLength(1);
-  await captureScene('review-queue-loading');
-  await heldRequests[0].continue();
+  await getButton(page, /Review queue/).click();
   await page.getByRole('heading', { name: 'Nothing to review' }).waitFor();
   await captureScene('review-queue-empty');
 });
 
-test('a class under way', async ({ page, server, captureScene }) => {
-  const { room, accounts } = await postClassroom(server, TASK);
-  const benches = await accounts.host.client.POST('/tasks/{taskId}/rooms', {
-    params: { path: { taskId: room.task.id } },
-    body: { names: ['Bench 2', 'Bench 3'] },
-  });
-  const student = await createAccount(server, 'Student 3');
-  await postMembership(student, benches.data![0]);
-  for (const [index, velocity] of [0.0581, 0.0586, 0.0577].entries()) {
-    const [account, roomId] = index < 2 ? [accounts.participant, room.id] : [student, benches.data![0].id];
-    await postRun(
-      account,
-      { ...CONDITIONS, roomId, source: index === 1 ? 'importedTable' : 'tracked' },
-      buildTrack({ velocity, noiseM: 5e-5 }),
-    );
-  }
+test('a host’s room', async ({ page, server, captureScene }) => {
+  const { room, accounts } = await postActiveClassroom(server);
   const calibrationId = await postAnchor(accounts.participant, room.id);
-
   await openMemberPhone(page, server, accounts.host);
   await page.getByAltText('Reference image of the base').waitFor();
   await captureScene('room-members');
-  await getMemberRow(page, 'Student 2').click();
-  await captureScene('room-member-menu');
-  await getDialogButton(page, 'Close').click();
   await selectTab(page, 'Runs');
   await getVisibleText(page, 'Analysed').first().waitFor();
   await captureScene('room-runs');
   await selectTab(page, 'Results');
   await captureScene('room-results');
+  await selectTab(page, 'Members');
+
+  await getButton(page, 'More actions').click();
+  await captureScene('room-menu');
+  await getMenuItem(page, 'Rename').click();
+  await captureScene('room-rename');
+  await getDialogButton(page, 'Close').click();
 
   await postRestoreForReview(accounts.observer, room.id, calibrationId);
   await page.getByAltText('Now').scrollIntoViewIfNeeded();
@@ -136,6 +91,14 @@ test('a class under way', async ({ page, server, captureScene }) => {
   await getButton(page, 'Approve').click();
   await expect(getButton(page, 'Approve')).toBeHidden();
 
+  await getMemberRow(page, 'Student 2').click();
+  await captureScene('room-member-menu');
+  await getMenuItem(page, 'Remove from room').click();
+  await captureScene('room-member-removal');
+  await getDialogButton(page, 'Remove').click();
+  await getButton(page, 'Readmit').scrollIntoViewIfNeeded();
+  await captureScene('room-removed-members');
+
   await chooseMenuItem(page, 'Leave room');
   await getDialogButton(page, 'Leave').click();
   await getButton(page, /Bench 1.*Paused/).waitFor();
@@ -146,37 +109,27 @@ test('a class under way', async ({ page, server, captureScene }) => {
   await getButton(page, /Review queue/).click();
   await page.getByRole('checkbox').first().click();
   await captureScene('review-queue');
-  await getButton(page, 'Back').click();
-
-  await openTab(page, 'Rooms');
-  await getButton(page, /Classes and tasks/).click();
-  await getButton(page, /Physics 1B/).waitFor();
-  await captureScene('manage');
-  await getButton(page, /Physics 1B/).click();
-  await getButton(page, /Stokes’ law/).waitFor();
-  await captureScene('manage-class');
-  await getButton(page, /Stokes’ law/).click();
-  await getButton(page, 'Print QR codes').waitFor();
-  await captureScene('task-rooms');
-  await getButton(page, 'Open bench rooms').click();
-  await captureScene('task-bench-rooms');
-  await getDialogButton(page, 'Close').click();
-  await selectTab(page, 'Students');
-  await captureScene('task-students');
-  await chooseMenuItem(page, 'Edit task');
-  await page.getByLabel('Task title').waitFor();
-  await captureScene('task-form');
+  await getButton(page, 'Reject').click();
+  await captureScene('review-queue-rejection');
 });
 
 test('a student’s room', async ({ page, server, captureScene }) => {
   const { room, accounts } = await postClassroom(server, TASK);
   const params = { path: { roomId: room.id } };
   const run = await postRun(accounts.participant, CONDITIONS);
+  await setScenario(page, { arAvailability: 'unsupported' });
   await openMemberPhone(page, server, accounts.participant);
+  await getVisibleText(page, 'This phone does not support AR').waitFor();
+  await captureScene('room-no-ar');
+  await getButton(page, 'Watch live').click();
+  await page.getByText('Waiting for the next drop').waitFor();
+  await captureScene('watch-no-ar');
+
+  await setScenario(page, { arAvailability: 'supported' });
   await page.goto(`/runs/${run.id}`);
   await getButton(page, /Submit to a room/).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Bench 1' }).waitFor();
-  await captureScene('run-submit-to-room');
+  await getMenuItem(page, 'Bench 1').waitFor();
+  await captureScene('submit-to-room');
   await page.goto(`/rooms/${room.id}`);
 
   await accounts.host.client.POST('/rooms/{roomId}/leave', { params });
@@ -186,12 +139,15 @@ test('a student’s room', async ({ page, server, captureScene }) => {
   await accounts.host.client.PATCH('/rooms/{roomId}', { params, body: { state: 'closed' } });
   await selectTab(page, 'Runs');
   await getVisibleText(page, 'Room closed').waitFor();
+  await getVisibleText(page, 'No runs yet').waitFor();
   await captureScene('room-closed');
 
-  const userId = (await accounts.participant.client.GET('/users/me')).data!.id;
-  await accounts.host.client.DELETE('/rooms/{roomId}/members/{userId}', {
-    params: { path: { roomId: room.id, userId } },
-  });
+  await postRemoval(accounts.host, room.id, accounts.participant);
   await page.getByText('You are not in this room').waitFor();
   await captureScene('room-removed');
+
+  await page.goto(`/runs/${run.id}`);
+  await getButton(page, /Submit to a room/).click();
+  await page.getByText('Join a room as a participant first').waitFor();
+  await captureScene('submit-to-room-empty');
 });

@@ -40,12 +40,23 @@ export function postRoom({ client }: TestAccount, task: Partial<TaskFields> = {}
   return unwrap(client.POST('/rooms', { body }));
 }
 
+/** A class in `schoolId`, or a school without one. */
+export function postOrganization({ client }: TestAccount, name: string, schoolId?: string) {
+  const body = { name, kind: schoolId ? 'class' : 'school', parentId: schoolId } as const;
+  return unwrap(client.POST('/organizations', { body }));
+}
+
 export async function postMembership(
   { client }: TestAccount,
   room: { joinCode: string },
   role: GuestRole = 'participant',
 ) {
   await client.POST('/rooms/join', { body: { code: room.joinCode, role } });
+}
+
+export async function postRemoval(host: TestAccount, roomId: string, member: TestAccount) {
+  const { id: userId } = await unwrap(member.client.GET('/users/me'));
+  await host.client.DELETE('/rooms/{roomId}/members/{userId}', { params: { path: { roomId, userId } } });
 }
 
 /** Uploads an analysed run, which takes a fraction of the time of recording one. */
@@ -71,6 +82,11 @@ export function getMemberRow(page: Page, displayName: string) {
 
 export function getDialogButton(page: Page, name: string) {
   return page.getByRole('dialog').getByRole('button', { name, exact: true });
+}
+
+/** An item's accessible name also holds its icon glyph and its disabled reason. */
+export function getMenuItem(page: Page, label: string) {
+  return page.getByRole('dialog').getByRole('button', { name: label });
 }
 
 /** Earlier screens of the stack stay in the document, so this matches only the one on top. */
