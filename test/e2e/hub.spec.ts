@@ -3,12 +3,18 @@ import type { Page } from '@playwright/test';
 import { signIn } from './support/account';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/measure';
-import { createAccount, getDialogButton, getMenuItem, postClassroom, postOrganization } from './support/rooms';
+import {
+  createAccount,
+  getDialogButton,
+  getMenuItem,
+  postClassroom,
+  postOrganization,
+} from './support/rooms';
 import { chooseMenuItem } from './support/runDetail';
 
 async function openOrganization(page: Page, name: string) {
   await page.goto('/manage');
-  await getButton(page, new RegExp(name)).click();
+  await getButton(page, new RegExp(`${name} (School|Class)`)).click();
   await expect(page.getByRole('heading', { name })).toBeVisible();
 }
 

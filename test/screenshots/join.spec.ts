@@ -2,7 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { continueWithoutAccount, openTab, signIn } from '@/test/e2e/support/account';
 import { getButton } from '@/test/e2e/support/measure';
-import { createAccount, getDialogButton, postMembership, postRemoval, postRoom } from '@/test/e2e/support/rooms';
+import {
+  createAccount,
+  getDialogButton,
+  postMembership,
+  postRemoval,
+  postRoom,
+} from '@/test/e2e/support/rooms';
 import { setScenario } from '@/test/e2e/support/scenario';
 
 import { test } from './support/fixtures';
@@ -39,13 +45,16 @@ test('joining without an account', async ({ page, captureScene }) => {
   await captureScene('join-other-server-confirmation');
 
   await setScenario(page, { arAvailability: 'unsupported' });
-  await page.goto('/join?code=K7M4QX&server=example');
+  await page.goto('/join?code=K7M4QX&server=file:///example');
   await page.getByText('This phone does not support AR').waitFor();
   await captureScene('join-invalid-link-no-ar');
 });
 
 test('refused codes', async ({ page, server, captureScene }) => {
-  const [teacher, student] = [await createAccount(server, 'Teacher'), await createAccount(server, 'Student 1')];
+  const [teacher, student] = [
+    await createAccount(server, 'Teacher'),
+    await createAccount(server, 'Student 1'),
+  ];
   const [closedRoom, formerRoom] = [await postRoom(teacher), await postRoom(teacher)];
   await teacher.client.PATCH('/rooms/{roomId}', {
     params: { path: { roomId: closedRoom.id } },

@@ -17,13 +17,13 @@ test('an empty hub', async ({ page, server, captureScene }) => {
   await page.getByLabel('Name', { exact: true }).fill('School of Physics');
   await captureScene('organization-form');
   await getDialogButton(page, 'Save').click();
-  await page.getByText('This school has no classes yet.').waitFor();
+  await getVisibleText(page, 'No classes yet').waitFor();
   await captureScene('school-empty');
 
   await getButton(page, 'New class').click();
   await page.getByLabel('Name', { exact: true }).fill('Physics 1B');
   await getDialogButton(page, 'Save').click();
-  await page.getByText('This class has no tasks yet.').waitFor();
+  await getVisibleText(page, 'No tasks yet').waitFor();
   await captureScene('class-empty');
 
   await getButton(page, 'New task').click();
@@ -44,12 +44,12 @@ test('an admin’s hub', async ({ page, server, captureScene }) => {
   const { accounts } = await postActiveClassroom(server);
   await signIn(page, server, accounts.host);
   await page.goto('/manage');
-  await getButton(page, /Physics 1B/).waitFor();
+  await getButton(page, /Physics 1B Class/).waitFor();
   await captureScene('manage');
   await getButton(page, /School of Physics/).click();
   await getButton(page, 'New class').waitFor();
   await captureScene('school');
-  await getButton(page, /Physics 1B/).click();
+  await getButton(page, /Physics 1B Class/).click();
   await getButton(page, /Stokes’ law/).waitFor();
   await captureScene('class');
 

@@ -34,7 +34,7 @@ test('long names', async ({ page, server, captureScene }) => {
     ['room-form', '/rooms/new', 'Create'],
     ['watch', `/capture?roomId=${room.id}&mode=watch`, 'Follow with the camera'],
     ['review-queue', '/review', 'Select all'],
-    ['manage', '/manage', /Second-year/],
+    ['manage', '/manage', /Viscosity of castor oil/],
     ['class', `/manage/${room.task.schoolClass.id}`, /Viscosity of castor oil/],
     ['task', `/manage/tasks/${room.task.id}`, /The long bench/],
   ] as const;

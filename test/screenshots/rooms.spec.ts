@@ -26,7 +26,6 @@ test('a first room', async ({ page, server, captureScene }) => {
   await getButton(page, 'Create room').click();
   await page.getByLabel('Room name').waitFor();
   await captureScene('room-form-empty');
-  await page.getByLabel('Room name').fill('Bench 1');
   await page.getByLabel('School name').fill('School of Physics');
   await page.getByLabel('Class name').fill('Physics 1B');
   await page.getByRole('switch', { name: 'Set a due date' }).click();

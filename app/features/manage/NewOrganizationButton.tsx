@@ -2,13 +2,17 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/app/components/Button';
+import { Button, type ButtonProps } from '@/app/components/Button';
 import { NameSheet } from '@/app/features/rooms/NameSheet';
 
 import { manageApi } from './manageApi';
 
+interface NewOrganizationButtonProps extends Pick<ButtonProps, 'variant'> {
+  schoolId?: string;
+}
+
 /** Creates a class in `schoolId`, or a school without one, and opens it. */
-export function NewOrganizationButton({ schoolId }: { schoolId?: string }): ReactElement {
+export function NewOrganizationButton({ schoolId, variant }: NewOrganizationButtonProps): ReactElement {
   const { t } = useTranslation('manage');
   const [createOrganization] = manageApi.useCreateOrganizationMutation();
   const [isNaming, setIsNaming] = useState(false);
@@ -21,7 +25,7 @@ export function NewOrganizationButton({ schoolId }: { schoolId?: string }): Reac
 
   return (
     <>
-      <Button icon="add" label={t(`${kind}.new`)} onPress={() => setIsNaming(true)} />
+      <Button variant={variant} icon="add" label={t(`${kind}.new`)} onPress={() => setIsNaming(true)} />
       <NameSheet
         isVisible={isNaming}
         title={t(`${kind}.new`)}

@@ -2,12 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/app/components/Avatar';
-import { Badge } from '@/app/components/Badge';
-import { ListRow } from '@/app/components/ListRow';
 import { PagedListGroup } from '@/app/components/PagedListGroup';
 import { SectionHeader } from '@/app/components/SectionHeader';
 import { Text } from '@/app/components/Text';
 import { selectUserId } from '@/app/features/account/accountSlice';
+import { addBreakPoints } from '@/app/features/rooms/addBreakPoints';
+import { BadgeRow } from '@/app/features/rooms/BadgeRow';
 import { useAppSelector } from '@/app/store/hooks';
 import type { OrganizationDetail, OrganizationMember } from '@/types/room';
 
@@ -19,11 +19,12 @@ function MemberRow({ member, onPress }: { member: OrganizationMember; onPress():
   const isSelf = useAppSelector(selectUserId) === member.userId;
   const name = member.displayName || t('rooms:members.unnamed');
   return (
-    <ListRow
+    <BadgeRow
       leading={<Avatar name={name} />}
       title={isSelf ? t('rooms:members.self', { name }) : name}
-      subtitle={member.email ?? undefined}
-      trailing={member.isAdmin ? <Badge tone="primary" label={t('members.admin')} /> : undefined}
+      subtitle={addBreakPoints(member.email ?? '')}
+      badge={member.isAdmin ? { tone: 'primary', label: t('members.admin') } : null}
+      hasMenu
       onPress={onPress}
     />
   );

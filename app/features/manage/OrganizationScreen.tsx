@@ -22,7 +22,15 @@ import { TaskRow } from './TaskRow';
 
 function ClassList({ school }: { school: OrganizationDetail }): ReactElement {
   const { t } = useTranslation('manage');
-  if (school.classes.length === 0) return <Banner tone="neutral" message={t('school.noClasses')} />;
+  if (school.classes.length === 0)
+    return (
+      <Banner
+        tone="neutral"
+        icon="school-outline"
+        title={t('school.noClasses')}
+        message={t('school.classesHint')}
+      />
+    );
   return (
     <ListGroup>
       {school.classes.map((schoolClass) => (
@@ -36,7 +44,15 @@ function TaskList({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation('manage');
   const tasks = toLoadable(manageApi.useListTasksQuery({ classId }, REFETCH_ON_MOUNT));
   if (!tasks.data) return <LoadState {...tasks} />;
-  if (tasks.data.length === 0) return <Banner tone="neutral" message={t('class.noTasks')} />;
+  if (tasks.data.length === 0)
+    return (
+      <Banner
+        tone="neutral"
+        icon="clipboard-outline"
+        title={t('class.noTasks')}
+        message={t('class.tasksHint')}
+      />
+    );
   return (
     <ListGroup>
       {tasks.data.map((task) => (

@@ -22,7 +22,14 @@ const MARK_DIRTY = { shouldDirty: true };
 
 export function TaskTitleField({ taskForm }: { taskForm: TaskForm }): ReactElement {
   const { t } = useTranslation('manage');
-  return <NameField control={taskForm.form.control} name="title" label={t('task.titleLabel')} />;
+  return (
+    <NameField
+      control={taskForm.form.control}
+      name="title"
+      label={t('task.titleLabel')}
+      placeholder={t('task.titlePlaceholder')}
+    />
+  );
 }
 
 /** The optional fields of a task. */

@@ -7,16 +7,23 @@ import { IconTile } from '@/app/features/rooms/IconTile';
 import { useFormat } from '@/app/i18n/useFormat';
 import type { TaskDescription } from '@/types/room';
 
-export function TaskRow({ task }: { task: TaskDescription }): ReactElement {
+export function TaskRow({
+  task,
+  showsClass = false,
+}: {
+  task: TaskDescription;
+  showsClass?: boolean;
+}): ReactElement {
   const { t } = useTranslation('manage');
   const format = useFormat();
   const details = [
+    showsClass && task.schoolClass.name,
     task.dueDate ? t('task.dueOn', { date: format.date(task.dueDate) }) : t('task.noDueDate'),
-    task.conditions && format.runTitle(task.conditions),
+    !showsClass && task.conditions && format.runTitle(task.conditions),
   ];
   return (
     <ListRow
-      leading={<IconTile icon="clipboard-outline" />}
+      leading={<IconTile icon="clipboard-outline" tone="reference" />}
       title={task.title}
       subtitle={details.filter(Boolean).join(' · ')}
       onPress={() => router.push(`/manage/tasks/${task.id}`)}

@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/app/components/Button';
 import { Screen } from '@/app/components/Screen';
 import { SegmentedControl } from '@/app/components/SegmentedControl';
 import { LoadState } from '@/app/features/rooms/LoadState';
@@ -19,7 +18,7 @@ import { BenchRoomsSheet } from './BenchRoomsSheet';
 import { manageApi, REFETCH_ON_MOUNT } from './manageApi';
 import { SubmissionList } from './SubmissionList';
 import { TaskMenu } from './TaskMenu';
-import { TaskRooms } from './TaskRooms';
+import { TaskRooms, TaskRoomsAction } from './TaskRooms';
 import { TaskSummaryCard } from './TaskSummaryCard';
 
 type Tab = 'rooms' | 'students' | 'results';
@@ -37,15 +36,13 @@ function TaskContent({ fetchedTask }: { fetchedTask: TaskDetail }): ReactElement
   const task = { ...fetchedTask, rooms: useCurrentRooms(fetchedTask.rooms) };
   const scope = { taskId: task.id };
   const tabs: Tab[] = task.canManage ? ['rooms', 'students', 'results'] : ['rooms', 'results'];
-  const footer = task.canManage && tab === 'rooms' && (
-    <Button icon="grid-outline" label={t('benches.title')} onPress={() => setIsSheetVisible(true)} />
-  );
+  const roomsProps = { task, onAddRooms: () => setIsSheetVisible(true) };
   return (
     <Screen
       title={task.title}
       subtitle={`${task.school.name} · ${task.schoolClass.name}`}
       headerActions={task.canManage && <TaskMenu task={task} />}
-      footer={footer}
+      footer={task.canManage && tab === 'rooms' && <TaskRoomsAction {...roomsProps} />}
       {...usePullToRefresh()}
     >
       <OfflineBanner />
@@ -57,7 +54,7 @@ function TaskContent({ fetchedTask }: { fetchedTask: TaskDetail }): ReactElement
         value={tab}
         onChange={setTab}
       />
-      {tab === 'rooms' && <TaskRooms task={task} />}
+      {tab === 'rooms' && <TaskRooms {...roomsProps} />}
       {tab === 'students' && <SubmissionList submissions={task.submissions} />}
       {tab === 'results' && <ScopedRuns scope={scope} view="results" />}
       <BenchRoomsSheet task={task} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />

@@ -40,15 +40,17 @@ export function FormSheet<Values extends FieldValues>({
       {...sheetProps}
       onClose={closeSheet}
       footer={
-        <Button
-          label={submitLabel}
-          isLoading={form.formState.isSubmitting}
-          onPress={form.handleSubmit((values) => attemptSave(() => saveValues(values)))}
-        />
+        <>
+          {failure && <Banner tone="danger" {...failure} />}
+          <Button
+            label={submitLabel}
+            isLoading={form.formState.isSubmitting}
+            onPress={form.handleSubmit((values) => attemptSave(() => saveValues(values)))}
+          />
+        </>
       }
     >
       {children}
-      {failure && <Banner tone="danger" {...failure} />}
     </Sheet>
   );
 }

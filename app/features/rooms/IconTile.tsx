@@ -5,11 +5,13 @@ import { Icon, type IconName } from '@/app/components/Icon';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { radius } from '@/app/theme/tokens';
 import { type Tone, toneColors } from '@/app/theme/tones';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 
-/** Leads a list row that has no picture of its own. */
-export function IconTile({ icon, tone = 'primary' }: { icon: IconName; tone?: Tone }): ReactElement {
+/** A list row's decorative leading icon. Large text needs its width. */
+export function IconTile({ icon, tone = 'primary' }: { icon: IconName; tone?: Tone }): ReactElement | null {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
+  if (useIsLargeText()) return null;
   return (
     <View style={[styles.tile, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={22} color={foreground} />

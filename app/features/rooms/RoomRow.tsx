@@ -2,23 +2,22 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/app/components/Badge';
-import { ListRow } from '@/app/components/ListRow';
 import type { RoomSummary } from '@/types/room';
 
+import { BadgeRow, type RowBadge } from './BadgeRow';
 import { IconTile } from './IconTile';
 
 /** The state that most needs the user's attention, or else the user's role. */
-function RoomBadge({ room }: { room: RoomSummary }): ReactElement | null {
+function useRoomBadge(room: RoomSummary): RowBadge | null {
   const { t } = useTranslation('rooms');
   const isHost = room.myRole === 'host';
-  if (room.state === 'closed') return <Badge label={t('states.closed')} />;
-  if (room.pauseReason) return <Badge tone="warning" label={t('states.paused')} />;
-  if (isHost && room.pendingApprovalCount > 0) return <Badge tone="warning" label={t('states.needsHost')} />;
+  if (room.state === 'closed') return { label: t('states.closed') };
+  if (room.pauseReason) return { tone: 'warning', label: t('states.paused') };
+  if (isHost && room.pendingApprovalCount > 0) return { tone: 'warning', label: t('states.needsHost') };
   if (isHost && room.pendingReviewCount > 0) {
-    return <Badge tone="primary" label={t('states.toReview', { count: room.pendingReviewCount })} />;
+    return { tone: 'primary', label: t('states.toReview', { count: room.pendingReviewCount }) };
   }
-  return room.myRole && <Badge tone={isHost ? 'primary' : 'neutral'} label={t(`roles.${room.myRole}`)} />;
+  return room.myRole && { label: t(`roles.${room.myRole}`) };
 }
 
 export function RoomRow({
@@ -29,16 +28,17 @@ export function RoomRow({
   showsTask?: boolean;
 }): ReactElement {
   const { t } = useTranslation('rooms');
+  const badge = useRoomBadge(room);
   const isOpen = room.state === 'open';
   const presence = isOpen
     ? t('onlineCount', { online: room.onlineCount, total: room.memberCount })
     : t('memberCount', { count: room.memberCount });
   return (
-    <ListRow
+    <BadgeRow
       leading={<IconTile icon="people-outline" tone={isOpen ? 'primary' : 'neutral'} />}
       title={room.name}
       subtitle={showsTask ? `${room.task.title} · ${presence}` : presence}
-      trailing={<RoomBadge room={room} />}
+      badge={badge}
       onPress={() => router.push(`/rooms/${room.id}`)}
     />
   );

@@ -10,6 +10,7 @@ import { ListGroup } from '@/app/components/ListGroup';
 import { ListRow } from '@/app/components/ListRow';
 import { Screen } from '@/app/components/Screen';
 import { SectionHeader } from '@/app/components/SectionHeader';
+import { TaskRow } from '@/app/features/manage/TaskRow';
 import { usePullToRefresh } from '@/app/features/sync/usePullToRefresh';
 import type { RoomSummary } from '@/types/room';
 
@@ -28,34 +29,25 @@ function RoomActions(): ReactElement {
   return (
     <ButtonRow>
       <JoinRoomButton />
-      <Button
-        variant="secondary"
-        icon="add"
-        label={t('create.title')}
-        onPress={() => router.push('/rooms/new')}
-      />
+      <Button variant="secondary" label={t('create.title')} onPress={() => router.push('/rooms/new')} />
     </ButtonRow>
   );
 }
 
 function RoomsByTask({ rooms }: { rooms: RoomSummary[] }): ReactElement[] {
-  const { t } = useTranslation('rooms');
-  return groups(rooms, ({ task }) => task.id).map(([taskId, taskRooms]) => {
-    const [{ task }] = taskRooms;
-    return (
-      <Fragment key={taskId}>
-        <SectionHeader
-          title={`${task.schoolClass.name} · ${task.title}`}
-          action={{ label: t('list.openTask'), onPress: () => router.push(`/manage/tasks/${taskId}`) }}
-        />
-        <ListGroup>
+  return groups(rooms, ({ task }) => task.schoolClass.id).map(([classId, classRooms]) => (
+    <Fragment key={classId}>
+      <SectionHeader title={classRooms[0].task.schoolClass.name} />
+      {groups(classRooms, ({ task }) => task.id).map(([taskId, taskRooms]) => (
+        <ListGroup key={taskId}>
+          <TaskRow task={taskRooms[0].task} />
           {sortRoomsByName(taskRooms).map((room) => (
             <RoomRow key={room.id} room={room} />
           ))}
         </ListGroup>
-      </Fragment>
-    );
-  });
+      ))}
+    </Fragment>
+  ));
 }
 
 function RoomList({ rooms }: { rooms: RoomSummary[] }): ReactElement {

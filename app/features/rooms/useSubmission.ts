@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
+import { toApiError } from '@/app/services/api/errors';
 import { type ErrorMessage, useErrorMessage } from '@/app/services/api/useErrorMessage';
+import type { ApiError } from '@/types/apiError';
 
 interface FormSubmission {
   /** Runs `save`, and keeps its failure for the form to show. */
@@ -11,12 +13,12 @@ interface FormSubmission {
 
 export function useSubmission(): FormSubmission {
   const getErrorMessage = useErrorMessage();
-  const [failure, setFailure] = useState<ErrorMessage | null>(null);
+  const [error, setError] = useState<ApiError | null>(null);
 
   async function attemptSave(save: () => Promise<unknown>): Promise<void> {
-    setFailure(null);
-    await save().catch((error: unknown) => setFailure(getErrorMessage(error)));
+    setError(null);
+    await save().catch((cause: unknown) => setError(toApiError(cause)));
   }
 
-  return { attemptSave, failure, clearFailure: () => setFailure(null) };
+  return { attemptSave, failure: error && getErrorMessage(error), clearFailure: () => setError(null) };
 }

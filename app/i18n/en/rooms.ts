@@ -25,7 +25,6 @@ export const rooms = {
       message:
         'A room is one bench that several phones share. Join one with its code, or create one for your class.',
     },
-    openTask: 'Task',
     showClosed_one: 'Show {{count}} closed room',
     showClosed_other: 'Show {{count}} closed rooms',
     hideClosed: 'Hide closed rooms',
@@ -34,23 +33,30 @@ export const rooms = {
     title: 'Create room',
     submit: 'Create',
     name: 'Room name',
-    namePlaceholder: 'Bench 1',
+    firstName: 'Bench 1',
+    namePlaceholder: 'e.g. Bench 4',
     nameHint: 'You can add the other benches in one step afterwards.',
-    school: { label: 'School', new: 'New school', name: 'School name' },
-    schoolClass: { label: 'Class', new: 'New class', name: 'Class name' },
+    school: {
+      label: 'School',
+      new: 'New school',
+      name: 'School name',
+      placeholder: 'e.g. School of Physics',
+    },
+    schoolClass: { label: 'Class', new: 'New class', name: 'Class name', placeholder: 'e.g. Physics 1B' },
     task: { label: 'Task', new: 'New task' },
     noTask: 'There is no task here yet, and only an admin can add one. Choose another class or school.',
   },
   join: {
     title: 'Join room',
+    introduction: 'The code is on your bench’s card or on the host’s phone.',
     submit: 'Join',
     signIn: 'Sign in to join',
-    codeHint: 'Type the 6 characters, or paste an invitation link.',
+    codeHint: 'Type 6 characters, or paste an invitation.',
     invalidCode: 'A join code has 6 letters and digits',
     role: 'Join as',
     roles: {
-      participant: 'Calibrates and records runs, and shares the credit',
-      observer: 'Watches runs live and checks the results',
+      participant: 'Records runs and shares the credit',
+      observer: 'Watches live and checks the results',
     },
     server: 'Server: {{server}}',
     foreign: {
@@ -102,11 +108,10 @@ export const rooms = {
   },
   notices: {
     recording: '{{name}} is recording',
-    firstRoom: { title: 'More than one bench?', message: 'Give each its own room and QR code in one step.' },
+    firstRoom: { title: 'More than one bench?', message: 'Give each its own room and QR code.' },
     noAr: {
       title: 'This phone does not support AR',
-      message:
-        'It can watch drops live and open every result. Calibrating and recording need a phone with AR.',
+      message: 'It can watch live and open results, but cannot calibrate or record.',
     },
     outdated: 'This may be out of date. It updates when the server is back in reach.',
     reconnecting: {
@@ -152,8 +157,8 @@ export const rooms = {
   anchor: {
     title: 'Shared anchor',
     image: 'Reference image of the base',
-    summary: 'Set {{time}} · quality {{quality}}',
-    calibrate: 'Not set. Open capture to calibrate the base.',
+    summary: 'Set {{time}} · quality\u00a0{{quality}}',
+    calibrate: 'Not set. Open capture to calibrate.',
     missing: 'Nobody has calibrated the base yet.',
     needsRestore: 'Restore needed',
     exact: 'Exact restore',

@@ -47,7 +47,7 @@ function NewRoomForm({ organizations, tasks }: NewRoomFormProps): ReactElement {
   const taskForm = useTaskForm();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createNamesSchema(hierarchy)),
-    defaultValues: { name: '', schoolName: '', className: '' },
+    defaultValues: { name: tasks.length === 0 ? t('create.firstName') : '', schoolName: '', className: '' },
   });
   const markSaved = useDiscardGuard(formState.isDirty || taskForm.isDirty);
 
@@ -101,10 +101,22 @@ function NewRoomForm({ organizations, tasks }: NewRoomFormProps): ReactElement {
       </Card>
       <Card>
         {renderSelect('school')}
-        {isNew('school') && <NameField control={control} name="schoolName" label={t('create.school.name')} />}
+        {isNew('school') && (
+          <NameField
+            control={control}
+            name="schoolName"
+            label={t('create.school.name')}
+            placeholder={t('create.school.placeholder')}
+          />
+        )}
         {renderSelect('schoolClass')}
         {isNew('schoolClass') && (
-          <NameField control={control} name="className" label={t('create.schoolClass.name')} />
+          <NameField
+            control={control}
+            name="className"
+            label={t('create.schoolClass.name')}
+            placeholder={t('create.schoolClass.placeholder')}
+          />
         )}
         {renderSelect('task')}
         {isNew('task') && <TaskTitleField taskForm={taskForm} />}

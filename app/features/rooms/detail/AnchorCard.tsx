@@ -10,6 +10,7 @@ import { useReferenceImageUri } from '@/app/features/library/hooks';
 import { useLocatedBase } from '@/app/features/setup/useLocatedBase';
 import { useFormat } from '@/app/i18n/useFormat';
 import { spacing } from '@/app/theme/tokens';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 import type { DeviceRestoreState, RoomDetail } from '@/types/room';
 
 import { useCanUseCamera, useRoomAccess } from '../roomHooks';
@@ -34,6 +35,7 @@ export function AnchorCard({ room }: { room: RoomDetail }): ReactElement {
   const { anchor } = room;
   const { restoreState } = useRoomAccess(room);
   const canUseCamera = useCanUseCamera(room);
+  const isLargeText = useIsLargeText();
   const imageUri = useReferenceImageUri(anchor?.calibration.id).data;
   const summary = anchor
     ? t('anchor.summary', {
@@ -43,7 +45,7 @@ export function AnchorCard({ room }: { room: RoomDetail }): ReactElement {
     : t(canUseCamera && room.recordingBlock === 'noAnchor' ? 'anchor.calibrate' : 'anchor.missing');
   return (
     <Card testID="shared-anchor" style={styles.card}>
-      <CroppedImage uri={imageUri} label={t('anchor.image')} style={styles.thumbnail} />
+      {!isLargeText && <CroppedImage uri={imageUri} label={t('anchor.image')} style={styles.thumbnail} />}
       <Stack flex direction="row" wrap gap="xs" justify="space-between">
         <View style={styles.titles}>
           <Text variant="bodyStrong">{t('anchor.title')}</Text>

@@ -22,7 +22,7 @@ export function ApprovalCard({ title, message, images, children }: ApprovalCardP
   return (
     <Card style={{ borderColor: colors.warning }}>
       <Stack direction="row" align="flex-start">
-        <Icon name="alert-circle" size={20} color="warning" />
+        <Icon name="alert-circle" size={20} color="warning" isInline />
         <Stack flex gap="xs">
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption" color="textMuted">

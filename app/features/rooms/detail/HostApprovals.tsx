@@ -80,7 +80,7 @@ function RestoreConfirmationCard({
         isConfirmable
           ? t('approval.message', { confidence: format.number(state.confidence, 2) })
           : t('approval.headingUnknown'),
-      ].join(' ')}
+      ].join('\n')}
       images={[
         { label: t('approval.saved'), uri: savedImageUri },
         { label: t('approval.now'), uri: jpegBase64 ? `data:image/jpeg;base64,${jpegBase64}` : undefined },

@@ -12,10 +12,14 @@ import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { PRESSED_OPACITY, radius, spacing } from '@/app/theme/tokens';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 import type { RoomDetail } from '@/types/room';
 
 import { useInvitation } from '../useInvitation';
 
+const MAX_INLINE_SIZE = 112;
+/** What the join code, its buttons and the margins take of the window's width. */
+const CODE_COLUMN_WIDTH = 250;
 const MAX_ENLARGED_SIZE = 320;
 
 /** Dark on white in both themes, because not every scanner reads an inverted code. */
@@ -49,18 +53,19 @@ export function JoinCodeCard({ room }: { room: RoomDetail }): ReactElement {
   const { getLink, copyText, shareLink, printCards } = useInvitation();
   const { width, height } = useWindowDimensions();
   const [isEnlarged, setIsEnlarged] = useState(false);
+  const isLargeText = useIsLargeText();
   const link = getLink(room);
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isLargeText && styles.stackedCard]}>
       <Pressable
         role="button"
         aria-label={t('invite.enlarge')}
         onPress={() => setIsEnlarged(true)}
         style={({ pressed }) => pressed && styles.pressed}
       >
-        <JoinQrCode link={link} size={Math.min(112, width - 250)} />
+        <JoinQrCode link={link} size={Math.min(MAX_INLINE_SIZE, width - CODE_COLUMN_WIDTH)} />
       </Pressable>
-      <Stack flex gap="none">
+      <Stack flex={!isLargeText} align={isLargeText ? 'center' : undefined} gap="none">
         <Text variant="caption" color="textMuted">
           {t('invite.code')}
         </Text>
@@ -115,6 +120,7 @@ export function JoinCodeCard({ room }: { room: RoomDetail }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
+  stackedCard: { flexDirection: 'column' },
   qrCode: { borderRadius: radius.sm },
   code: { letterSpacing: 2 },
   copyButton: { flexShrink: 1, paddingHorizontal: 0 },

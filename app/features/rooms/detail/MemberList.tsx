@@ -4,19 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/app/components/Avatar';
-import { Badge } from '@/app/components/Badge';
 import { Button } from '@/app/components/Button';
-import { Icon } from '@/app/components/Icon';
 import { ListGroup } from '@/app/components/ListGroup';
 import { ListRow } from '@/app/components/ListRow';
 import { SectionHeader } from '@/app/components/SectionHeader';
-import { Stack } from '@/app/components/Stack';
 import { selectUserId } from '@/app/features/account/accountSlice';
 import { useAppSelector } from '@/app/store/hooks';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { radius } from '@/app/theme/tokens';
 import type { RoomDetail, RoomMember, RoomRole } from '@/types/room';
 
+import { BadgeRow } from '../BadgeRow';
 import { roomsApi } from '../roomsApi';
 import { useRequest } from '../useRequest';
 import { MemberMenu } from './MemberMenu';
@@ -30,7 +28,7 @@ function MemberRow({ member, onPress }: { member: RoomMember; onPress?(): void }
   const name = member.displayName || t('members.unnamed');
   return (
     <View testID="room-member">
-      <ListRow
+      <BadgeRow
         leading={
           <View>
             <Avatar name={name} />
@@ -43,12 +41,8 @@ function MemberRow({ member, onPress }: { member: RoomMember; onPress?(): void }
         }
         title={isSelf ? t('members.self', { name }) : name}
         subtitle={t(member.isOnline ? 'members.online' : 'members.offline')}
-        trailing={
-          <Stack direction="row" gap="xs">
-            <Badge tone={member.role === 'host' ? 'primary' : 'neutral'} label={t(`roles.${member.role}`)} />
-            {onPress && <Icon name="ellipsis-vertical" size={16} color="textMuted" />}
-          </Stack>
-        }
+        badge={{ tone: member.role === 'host' ? 'primary' : 'neutral', label: t(`roles.${member.role}`) }}
+        hasMenu={onPress !== undefined}
         onPress={onPress}
       />
     </View>

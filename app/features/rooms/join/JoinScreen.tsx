@@ -15,6 +15,7 @@ import { ListGroup } from '@/app/components/ListGroup';
 import { ListRow } from '@/app/components/ListRow';
 import { Screen } from '@/app/components/Screen';
 import { SectionHeader } from '@/app/components/SectionHeader';
+import { Text } from '@/app/components/Text';
 import { selectAccount, selectIsSessionExpired } from '@/app/features/account/accountSlice';
 import { useServices } from '@/app/services/ServicesProvider';
 import { useAppSelector } from '@/app/store/hooks';
@@ -22,6 +23,7 @@ import { fonts } from '@/app/theme/tokens';
 import type { GuestRole, JoinTarget } from '@/types/room';
 import { parseJoinCode, parseJoinLink } from '@/utils/formats/joinLink';
 
+import { addBreakPoints } from '../addBreakPoints';
 import { NoArNotice } from '../NoArNotice';
 import { roomsApi } from '../roomsApi';
 import { useSubmission } from '../useSubmission';
@@ -69,7 +71,7 @@ function JoinForm({ link }: { link: z.infer<typeof linkSchema> }): ReactElement 
       (await confirm({
         title: t('join.foreign.question'),
         message: t(accountServerUrl ? 'join.foreign.switchMessage' : 'join.foreign.message', {
-          server: plan.serverUrl,
+          server: addBreakPoints(plan.serverUrl ?? ''),
         }),
         confirmLabel: t('join.foreign.confirm'),
       }));
@@ -101,6 +103,7 @@ function JoinForm({ link }: { link: z.infer<typeof linkSchema> }): ReactElement 
         />
       }
     >
+      <Text color="textMuted">{t('join.introduction')}</Text>
       <CodeScanner
         parseCode={parseJoinLink}
         otherCodeMessage={t('join.scanner.otherCode')}
@@ -111,6 +114,7 @@ function JoinForm({ link }: { link: z.infer<typeof linkSchema> }): ReactElement 
         name="code"
         label={t('invite.code')}
         hint={t('join.codeHint')}
+        placeholder="––––––"
         translateError={() => t('join.invalidCode')}
         onChangeText={(text) => applyTarget(parseJoinLink(text) ?? { code: text, serverUrl: null })}
         autoCapitalize="characters"
@@ -126,7 +130,7 @@ function JoinForm({ link }: { link: z.infer<typeof linkSchema> }): ReactElement 
           tone="warning"
           icon="server-outline"
           title={t('join.foreign.title')}
-          message={t('join.server', { server: plan.serverUrl })}
+          message={addBreakPoints(plan.serverUrl ?? '')}
         />
       )}
       <SectionHeader title={t('join.role')} />
