@@ -12,6 +12,7 @@ export interface ChartModel {
   title: string;
   xLabel: string;
   xUnit: string;
+  yUnit: string;
   summary: string;
   series: ChartSeries[];
   includesZero: boolean;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextStyle, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
@@ -12,7 +12,9 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 
 /** Four columns of figures share a phone's width, so they grow less than running text. */
-const MAX_GRID_FONT_SCALE = 1.15;
+const MAX_GRID_FONT_SCALE = 1.1;
+/** In a narrower window the figures are set in the caption's size. */
+const MIN_BODY_TEXT_WINDOW_WIDTH = 375;
 
 /** The first column names each row, and the last holds its conclusion. */
 export function DataTable(table: TableModel): ReactElement {
@@ -38,8 +40,13 @@ function StackedTable({ label, header, rows }: TableModel): ReactElement {
 
 function GridTable({ label, header, rows }: TableModel): ReactElement {
   const { colors } = useTheme();
+  const variant = useWindowDimensions().width < MIN_BODY_TEXT_WINDOW_WIDTH ? 'caption' : 'body';
+  const getCellStyle = (column: number): TextStyle => {
+    if (column === 0) return styles.nameCell;
+    return column === header.length - 1 ? styles.lastCell : styles.figureCell;
+  };
   return (
-    <View role="table" aria-label={label}>
+    <View role="table" aria-label={label} style={styles.grid}>
       <View role="row" style={[styles.row, styles.header]}>
         {header.map((cell, column) => (
           <Text
@@ -48,7 +55,7 @@ function GridTable({ label, header, rows }: TableModel): ReactElement {
             variant="caption"
             color="textMuted"
             maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-            style={column === 0 ? styles.nameCell : styles.figureCell}
+            style={getCellStyle(column)}
           >
             {cell}
           </Text>
@@ -61,7 +68,12 @@ function GridTable({ label, header, rows }: TableModel): ReactElement {
           accessible
           style={[styles.row, styles.body, { borderColor: colors.border }]}
         >
-          <Text role="rowheader" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={styles.nameCell}>
+          <Text
+            role="rowheader"
+            variant={variant}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            style={styles.nameCell}
+          >
             {name}
             <Text
               variant="caption"
@@ -73,9 +85,9 @@ function GridTable({ label, header, rows }: TableModel): ReactElement {
             <Text
               key={column}
               role="cell"
-              variant={column === figures.length - 1 ? 'bodyStrong' : 'body'}
+              variant={column === figures.length - 1 ? `${variant}Strong` : variant}
               maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-              style={styles.figureCell}
+              style={getCellStyle(column + 1)}
             >
               {figure}
             </Text>
@@ -87,9 +99,12 @@ function GridTable({ label, header, rows }: TableModel): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The last row's padding takes the place of the card's.
+  grid: { marginBottom: -spacing.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   header: { paddingBottom: spacing.sm },
   body: { borderTopWidth: 1, paddingVertical: spacing.md },
   nameCell: { flex: 1, textAlign: 'left' },
-  figureCell: { width: '21%', minWidth: 64, flexShrink: 0, textAlign: 'right' },
+  figureCell: { width: '22%', textAlign: 'right' },
+  lastCell: { width: '26%', textAlign: 'right' },
 });

@@ -94,3 +94,16 @@ test('a temperature series is saved as a liquid preset', async ({ page }) => {
   await chooseFile(page, createFallTable({}));
   await expect(page.getByRole('option', { name: 'Glycerol (measured)' })).toBeAttached();
 });
+
+test('the report of a temperature series has its fit and a section for each run', async ({
+  page,
+  openPhone,
+}) => {
+  await importBundle(page, buildDrops([{ tempC: 20 }, { tempC: 25 }, { tempC: 30 }]));
+
+  const viewer = await openPhone();
+  await viewer.setContent((await exportFile(page, 'PDF report')).text);
+
+  await expect(viewer.getByRole('row', { name: /^Arrhenius B 7\d{3} ±/ })).toBeVisible();
+  await expect(viewer.getByRole('heading', { name: 'Uncertainty budget' })).toHaveCount(3);
+});

@@ -22,6 +22,8 @@ export interface ChartProps {
   /** The y axis's label with its unit. */
   title: string;
   xUnit: string;
+  /** Of the value under the cursor. */
+  yUnit?: string;
   /** The x axis's label, where the unit alone does not say what it is. */
   xLabel?: string;
   /** What the chart shows, for screen readers. */
@@ -42,6 +44,7 @@ export interface ChartProps {
 export function Chart({
   title,
   xUnit,
+  yUnit = '',
   xLabel,
   summary,
   series,
@@ -68,6 +71,9 @@ export function Chart({
   const cursorPoint =
     activeX === null ? undefined : least(series[0]?.data ?? [], ({ x }) => Math.abs(x - activeX));
 
+  const formatReading = (value: number, unit: string): string =>
+    `${format.significant(value, 3)} ${unit}`.trim();
+
   function moveCursor({ x }: { x: number }): void {
     (onCursorChange ?? setTouchedX)(xScale.copy().clamp(true).invert(x));
   }
@@ -84,7 +90,7 @@ export function Chart({
         </Text>
         {cursorPoint && (
           <Text variant="captionStrong">
-            {`${format.significant(cursorPoint.y, 3)} · ${format.significant(cursorPoint.x, 3)} ${xUnit}`}
+            {`${formatReading(cursorPoint.y, yUnit)} · ${formatReading(cursorPoint.x, xUnit)}`}
           </Text>
         )}
       </Stack>
@@ -123,14 +129,21 @@ export function Chart({
         {playheadX && width > 0 && <ChartPlayhead x={playheadX} layout={layout} />}
         {selection && width > 0 && <ChartSelection selection={selection} layout={layout} xUnit={xUnit} />}
       </View>
-      {xLabel ? (
-        <Text variant="caption" color="textMuted" align="right">
-          {xLabel}
-        </Text>
-      ) : null}
-      <ChartLegend series={series} />
+      <Stack direction="row" style={styles.footer}>
+        <ChartLegend series={series} />
+        {xLabel ? (
+          <Text variant="caption" color="textMuted" align="right" style={styles.xLabel}>
+            {xLabel}
+          </Text>
+        ) : null}
+      </Stack>
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ header: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  header: { rowGap: 0 },
+  // When both do not fit on one line, the axis's label stays under the axis.
+  footer: { flexWrap: 'wrap-reverse', rowGap: 0 },
+  xLabel: { marginLeft: 'auto' },
+});

@@ -6,15 +6,16 @@ import type { ChartSeries } from '@/types/chart';
 
 import { Stack } from '../Stack';
 import { Text } from '../Text';
+import { getLegendSeries } from './chartLayout';
 
 export function ChartLegend({ series }: { series: ChartSeries[] }): ReactElement | null {
   const { colors } = useTheme();
-  const labelledSeries = series.filter(({ label }) => label);
-  if (labelledSeries.length < 2) {
+  const labelledSeries = getLegendSeries(series);
+  if (labelledSeries.length === 0) {
     return null;
   }
   return (
-    <Stack direction="row" wrap style={{ rowGap: 0 }}>
+    <Stack direction="row" wrap style={{ rowGap: 0, maxWidth: '100%' }}>
       {labelledSeries.map(({ id, label, kind, color }) => (
         <Stack key={id} direction="row" gap="xs" style={{ maxWidth: '100%' }}>
           <Svg width={16} height={10} stroke={colors[color]} strokeWidth={2}>

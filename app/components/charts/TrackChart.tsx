@@ -56,9 +56,15 @@ export function TrackChart({
       color: 'primary',
       data: getTrackChartPoints(quantity, { points, events }, axes),
     };
-    if (!overlay) return [measured];
+    const trackSeries = [measured];
+    // The two marks of a manual timing are joined, since their slope is the result.
+    if (points.length === 2) trackSeries.push({ ...measured, id: 'slope', label: undefined, kind: 'dashed' });
+    if (!overlay) return trackSeries;
     const data = getTrackChartPoints(quantity, { points: overlay.points, events: [] }, axes);
-    return [measured, { id: 'overlay', label: overlay.label, kind: 'dashed', color: 'reference', data }];
+    return [
+      ...trackSeries,
+      { id: 'overlay', label: overlay.label, kind: 'dashed', color: 'reference', data },
+    ];
   }, [quantity, points, events, originMs, overlay, factor, t]);
 
   const endS =
@@ -72,6 +78,7 @@ export function TrackChart({
     <Chart
       title={title}
       xUnit="s"
+      yUnit={unit}
       summary={t('chart.summary', {
         title,
         first: format.significant(data.at(0)?.y ?? 0, 3),

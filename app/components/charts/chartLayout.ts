@@ -7,6 +7,8 @@ import { getDecimalCount } from '@/utils/units/numberFormat';
 
 export const PLOT_MARGIN = { top: 8, right: 14, bottom: 24, minLeft: 40 };
 const Y_TICK_COUNT = 4;
+/** Keeps a plateau off the top gridline of an axis that starts at zero. */
+const Y_PADDING_FACTOR = 1.03;
 const PIXELS_PER_X_TICK = 64;
 /** Of a digit in a tick's label. */
 export const CHARACTER_WIDTH = 6.8;
@@ -37,7 +39,9 @@ function getDomain(values: number[]): Domain {
 export function createChartLayout(series: ChartSeries[], size: Size, options: DomainOptions): ChartLayout {
   const points = series.flatMap(({ data }) => data);
   const yValues = points.flatMap(({ y, error = 0 }) => [y - error, y + error]);
-  const yDomain = options.yDomain ?? getDomain(options.includesZero ? [0, ...yValues] : yValues);
+  const yDomain =
+    options.yDomain ??
+    getDomain(options.includesZero ? [0, ...yValues.map((y) => y * Y_PADDING_FACTOR)] : yValues);
   const yScale = scaleLinear(yDomain, [size.height - PLOT_MARGIN.bottom, PLOT_MARGIN.top]).nice(Y_TICK_COUNT);
   const yTicks = yScale.ticks(Y_TICK_COUNT);
   const [yMin, yMax] = yScale.domain();
@@ -52,4 +56,10 @@ export function createChartLayout(series: ChartSeries[], size: Size, options: Do
     xScale.nice(xTickCount);
   }
   return { xScale, yScale, xTicks: xScale.ticks(xTickCount), yTicks, yDecimalCount };
+}
+
+/** The labelled series, when there are at least two to tell apart. */
+export function getLegendSeries(series: ChartSeries[]): (ChartSeries & { label: string })[] {
+  const labelledSeries = series.flatMap(({ label, ...rest }) => (label ? { ...rest, label } : []));
+  return labelledSeries.length < 2 ? [] : labelledSeries;
 }

@@ -1,8 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useReportFormat } from '@/app/i18n/useReportFormat';
-import { spacing } from '@/app/theme/tokens';
 import type { ReferenceValues } from '@/types/analysis';
 import type { TrackPoint } from '@/types/run';
 import type { AnalysedRun } from '@/types/series';
@@ -29,14 +27,12 @@ export function ReferenceComparison({ run, points, reference }: ReferenceCompari
     <>
       {reference.trajectory.length > 0 && (
         <Card>
-          <Chart {...overlay} />
+          <Chart {...overlay} height={220} />
         </Card>
       )}
-      <Card style={styles.table}>
+      <Card>
         <DataTable {...describeComparisonTable(reportFormat, run.analysis, reference)} />
       </Card>
     </>
   );
 }
-
-const styles = StyleSheet.create({ table: { paddingBottom: spacing.xs } });

@@ -23,7 +23,10 @@ export function describeComparisonTable(
     {
       speed: { unit: speed.unit, formatValue: (value) => format.speedParts(value).value },
       viscosity: { unit: viscosity.unit, formatValue: (value) => format.viscosityParts(value).value },
-      dragCorrectedViscosity: { unit: '', formatValue: (value) => format.viscosityParts(value).value },
+      dragCorrectedViscosity: {
+        unit: viscosity.unit,
+        formatValue: (value) => format.viscosityParts(value).value,
+      },
       reynolds: { unit: '', formatValue: (value) => format.significant(value, 3) },
     };
   return {
@@ -66,6 +69,7 @@ export function describeOverlay(
     title: `${t('common:quantities.height')} (${unit})`,
     xLabel: t('reference.sinceEntry'),
     xUnit: 's',
+    yUnit: unit,
     summary: t('reference.chartSummary', {
       difference: format.percent(run.analysis.vTerminal / reference.vTerminal - 1, { signed: true }),
     }),

@@ -13,7 +13,9 @@ import { Card } from '../Card';
 import { Chart } from '../charts/Chart';
 import { EmptyState } from '../EmptyState';
 import { Headline } from '../Headline';
+import { ListGroup } from '../ListGroup';
 import { SegmentedControl } from '../SegmentedControl';
+import { SelectRow } from '../SelectRow';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { describeSeriesCharts } from './describeSeriesCharts';
@@ -57,13 +59,16 @@ function SeriesFigures({ series, onSavePreset }: PresetProps & { series: Series 
     <>
       <Card>
         <Headline {...describeSeriesHeadline(reportFormat, series)} />
+        <Text variant="caption" color="textMuted">
+          {t('working.confidence')}
+        </Text>
       </Card>
       <Card>
         {charts.map((chart, index) => (
           <Chart key={chart.title} {...chart} height={index === 0 ? 200 : 120} />
         ))}
         <Text variant="caption" color="textMuted">
-          {`${t(`series.methods.${series.kind}`)} ${t('working.confidence')}`}
+          {t(`series.methods.${series.kind}`)}
         </Text>
       </Card>
       {outlierNotice && <Banner tone="warning" message={outlierNotice} />}
@@ -74,13 +79,26 @@ function SeriesFigures({ series, onSavePreset }: PresetProps & { series: Series 
   );
 }
 
+interface SeriesSelectionViewProps extends PresetProps {
+  selection: SeriesSelection;
+  /** Under another segmented control, the kind is chosen from a list. */
+  isEmbedded?: boolean;
+}
+
 /** `SeriesResults` for a screen that needs the selection too. */
 export function SeriesSelectionView({
   selection,
+  isEmbedded = false,
   onSavePreset,
-}: PresetProps & { selection: SeriesSelection }): ReactElement {
+}: SeriesSelectionViewProps): ReactElement {
   const { t } = useReportFormat();
   const { runs, kind, outcome, setKind } = selection;
+  const kindChoice = {
+    label: t('series.kind'),
+    options: SERIES_KINDS.map((value) => ({ value, label: t(`series.kinds.${value}`) })),
+    value: kind,
+    onChange: setKind,
+  };
   if (runs.length === 0)
     return (
       <EmptyState
@@ -91,12 +109,13 @@ export function SeriesSelectionView({
     );
   return (
     <Stack>
-      <SegmentedControl
-        label={t('series.kind')}
-        options={SERIES_KINDS.map((value) => ({ value, label: t(`series.kinds.${value}`) }))}
-        value={kind}
-        onChange={setKind}
-      />
+      {isEmbedded ? (
+        <ListGroup>
+          <SelectRow {...kindChoice} />
+        </ListGroup>
+      ) : (
+        <SegmentedControl {...kindChoice} />
+      )}
       {outcome.kind === 'invalid' ? (
         <Banner
           {...(outcome.errorCode !== 'tooFewRuns' && { tone: 'warning', title: t('series.invalid') })}
@@ -112,5 +131,5 @@ export function SeriesSelectionView({
 
 /** Repeats, diameters or temperatures of `runs`, with the reason when they cannot be pooled. Memoise `runs`. */
 export function SeriesResults({ runs, onSavePreset }: PresetProps & { runs: ListedRun[] }): ReactElement {
-  return <SeriesSelectionView selection={useSeriesSelection(runs)} onSavePreset={onSavePreset} />;
+  return <SeriesSelectionView isEmbedded selection={useSeriesSelection(runs)} onSavePreset={onSavePreset} />;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useReportFormat } from '@/app/i18n/useReportFormat';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 import type { ListedRun } from '@/types/series';
 import { getLeadingViscosity } from '@/utils/analysis/leadingResult';
 import { isPoolable } from '@/utils/analysis/pooling';
@@ -19,6 +20,9 @@ export function SeriesRunList({ selection }: { selection: SeriesSelection }): Re
   const { t, format } = useReportFormat();
   const { runs, includedRunIds, outcome, toggleRun } = selection;
   const series = outcome.kind === 'invalid' ? null : outcome;
+  const isLargeText = useIsLargeText();
+  const liquidNames = [...new Set(runs.map(format.liquidName))];
+  const commonLiquidName = liquidNames.length === 1 ? liquidNames[0] : null;
 
   function renderRow(run: ListedRun): ReactElement {
     const title = [t('runCode', { code: run.displayCode }), run.serverDetails?.ownerName]
@@ -40,21 +44,28 @@ export function SeriesRunList({ selection }: { selection: SeriesSelection }): Re
       );
     }
     const { value, unit } = format.viscosityParts(result.viscosityPaS, result.halfWidthPaS);
+    const viscosityText = `${value} ${unit}`;
+    const outlierLabel = series && getOutlierRunIds(series).includes(run.id) ? t('series.outlier') : null;
+    const conditionsText =
+      commonLiquidName === null ? format.runTitle(run) : format.temperature(run.params.tempC);
+    const resultProps = isLargeText
+      ? { value: [viscosityText, outlierLabel].filter(Boolean).join(' · ') }
+      : {
+          trailing: (
+            <Stack gap="xs" align="flex-end">
+              <Text variant="bodyStrong">{viscosityText}</Text>
+              {outlierLabel && <Badge tone="warning" label={outlierLabel} />}
+            </Stack>
+          ),
+        };
     return (
       <ListRow
         key={run.id}
         title={title}
-        subtitle={`${format.runTitle(run)} · ${format.ball(run.params)}`}
+        subtitle={`${conditionsText} · ${format.ball(run.params)}`}
         isSelected={includedRunIds.includes(run.id)}
         onPress={() => toggleRun(run.id)}
-        trailing={
-          <Stack gap="xs" align="flex-end">
-            <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>{`${value} ${unit}`}</Text>
-            {series && getOutlierRunIds(series).includes(run.id) && (
-              <Badge tone="warning" label={t('series.outlier')} />
-            )}
-          </Stack>
-        }
+        {...resultProps}
       />
     );
   }
@@ -62,6 +73,11 @@ export function SeriesRunList({ selection }: { selection: SeriesSelection }): Re
   return (
     <>
       <SectionHeader title={t('series.runs')} />
+      {commonLiquidName && (
+        <Text variant="caption" color="textMuted">
+          {commonLiquidName}
+        </Text>
+      )}
       <PagedListGroup items={runs} renderRow={renderRow} />
     </>
   );

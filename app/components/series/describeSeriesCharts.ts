@@ -16,7 +16,7 @@ import { getDiameterRatio } from '@/utils/physics/stokes';
 
 const CURVE_POINT_COUNT = 40;
 
-type Axes = Pick<ChartModel, 'title' | 'xLabel' | 'xUnit' | 'xDomain'>;
+type Axes = Pick<ChartModel, 'title' | 'yUnit' | 'xLabel' | 'xUnit' | 'xDomain'>;
 
 /** `measured` are all the runs' points, for the summary. */
 function createChart(
@@ -58,8 +58,9 @@ function getResultPoint(
   return { x, y: result.viscosityPaS * factor, error: (result.halfWidthPaS ?? 0) * factor };
 }
 
-function getViscosityTitle({ t, format }: ReportFormat): string {
-  return `${t('common:quantities.viscosity')} (${format.scales.viscosity.unit})`;
+function describeViscosityAxis({ t, format }: ReportFormat): Pick<Axes, 'title' | 'yUnit'> {
+  const { unit } = format.scales.viscosity;
+  return { title: `${t('common:quantities.viscosity')} (${unit})`, yUnit: unit };
 }
 
 function describeRepeats(reportFormat: ReportFormat, series: RepeatSeries): ChartModel[] {
@@ -81,7 +82,7 @@ function describeRepeats(reportFormat: ReportFormat, series: RepeatSeries): Char
     createChart(
       reportFormat,
       {
-        title: getViscosityTitle(reportFormat),
+        ...describeViscosityAxis(reportFormat),
         xLabel: t('series.runNumber'),
         xUnit: '',
         xDomain: [0, xEnd],
@@ -114,7 +115,7 @@ function describeDiameters(
   return [
     createChart(
       reportFormat,
-      { title: t('series.uncorrected', { unit }), xLabel: t('series.ratio'), xUnit: '' },
+      { title: t('series.uncorrected', { unit }), yUnit: unit, xLabel: t('series.ratio'), xUnit: '' },
       points,
       [
         createMarkers(reportFormat, points),
@@ -147,18 +148,19 @@ function describeTemperatures(reportFormat: ReportFormat, series: TemperatureSer
     viscosityPaS.value *
     format.scales.viscosity.factor *
     Math.exp(tempCoeff.value * getInverseTemperatureOffset(tempC, refTempC));
-  const axes: Omit<Axes, 'title'> = {
+  const axes: Omit<Axes, 'title' | 'yUnit'> = {
     xLabel: t('common:quantities.temperature'),
     xUnit: '°C',
     xDomain: [start - 1, end + 1],
   };
   return [
-    createChart(reportFormat, { ...axes, title: getViscosityTitle(reportFormat) }, points, [
+    createChart(reportFormat, { ...axes, ...describeViscosityAxis(reportFormat) }, points, [
       createMarkers(reportFormat, points),
       createCurve(t('series.fit'), start, end, getFittedViscosity),
     ]),
-    createChart(reportFormat, { ...axes, title: t('series.residuals') }, residualPoints, [
-      createMarkers(reportFormat, residualPoints),
+    createChart(reportFormat, { ...axes, title: t('series.residuals'), yUnit: '%' }, residualPoints, [
+      // The legend of the first chart serves both.
+      { ...createMarkers(reportFormat, residualPoints), label: undefined },
       createCurve(t('series.fit'), start, end, () => 0),
     ]),
   ];

@@ -5,8 +5,6 @@ import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
 import { useConfirm } from '@/app/components/ConfirmProvider';
 import { Icon } from '@/app/components/Icon';
-import { ListGroup } from '@/app/components/ListGroup';
-import { ListRow } from '@/app/components/ListRow';
 import { type MenuItem, MenuSheet } from '@/app/components/MenuSheet';
 import { ReferenceComparison } from '@/app/components/reference/ReferenceComparison';
 import { Screen } from '@/app/components/Screen';
@@ -21,7 +19,7 @@ import { solveBuiltInReference } from '@/utils/analysis/references';
 import { isBuiltInLiquidId } from '@/utils/physics/liquids';
 
 import { AnalysedRunLoader, type LoadedAnalysedRun } from './AnalysedRunLoader';
-import { FileIcon } from './FileIcon';
+import { FileRow } from './FileRow';
 import { describeTableCheck } from './working/describeTableCheck';
 import { TableCheckCard } from './working/TableCheckCard';
 
@@ -69,10 +67,14 @@ function Comparison({ run, track, attachments: { references } }: LoadedAnalysedR
   }
 
   const menuItems: MenuItem[] = [
-    { label: t('reference.builtIn'), icon: 'calculator-outline', onPress: () => setChosenId(BUILT_IN_ID) },
+    {
+      label: t('reference.builtIn'),
+      icon: imported ? 'calculator-outline' : 'checkmark',
+      onPress: () => setChosenId(BUILT_IN_ID),
+    },
     ...references.map(({ id, source }, index): MenuItem => ({
-      label: `${index + 1}. ${source}`,
-      icon: 'document-text-outline',
+      label: references.length > 1 ? `${source} (${index + 1})` : source,
+      icon: id === imported?.id ? 'checkmark' : 'document-text-outline',
       onPress: () => setChosenId(id),
     })),
   ];
@@ -89,6 +91,7 @@ function Comparison({ run, track, attachments: { references } }: LoadedAnalysedR
   return (
     <Screen
       title={t('reference.title')}
+      subtitle={`${t('runCode', { code: run.displayCode })} · ${format.runTitle(run)}`}
       footer={
         <>
           {!canAttach && (
@@ -107,21 +110,18 @@ function Comparison({ run, track, attachments: { references } }: LoadedAnalysedR
       }
     >
       {(canChange || typeof reference !== 'string') && (
-        <ListGroup>
-          <ListRow
-            leading={<FileIcon />}
-            title={imported?.source ?? t('reference.builtIn')}
-            subtitle={imported ? t('reference.importedDetail') : builtInDetail}
-            onPress={canChange ? () => setIsMenuVisible(true) : undefined}
-            trailing={
-              canChange && (
-                <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.2}>
-                  {t('reference.change')}
-                </Text>
-              )
-            }
-          />
-        </ListGroup>
+        <FileRow
+          title={imported?.source ?? t('reference.builtIn')}
+          subtitle={imported ? t('reference.importedDetail') : builtInDetail}
+          onPress={canChange ? () => setIsMenuVisible(true) : undefined}
+          trailing={
+            canChange && (
+              <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.2}>
+                {t('reference.change')}
+              </Text>
+            )
+          }
+        />
       )}
       {typeof reference === 'string' ? (
         <Banner
@@ -133,7 +133,7 @@ function Comparison({ run, track, attachments: { references } }: LoadedAnalysedR
         <ReferenceComparison run={run} points={track.points} reference={reference} />
       )}
       <Stack direction="row" align="flex-start" gap="sm">
-        <Icon name="information-circle-outline" size={18} color="textMuted" />
+        <Icon name="information-circle-outline" size={18} isInline color="textMuted" />
         <Text variant="caption" color="textMuted">
           {t('reference.note')}
         </Text>

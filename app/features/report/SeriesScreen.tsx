@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
@@ -8,7 +9,7 @@ import { ErrorState } from '@/app/components/ErrorState';
 import { Screen } from '@/app/components/Screen';
 import { SeriesSelectionView } from '@/app/components/series/SeriesResults';
 import { useSeriesSelection } from '@/app/components/series/useSeriesSelection';
-import { Skeleton, SkeletonList } from '@/app/components/Skeleton';
+import { SkeletonCards } from '@/app/components/Skeleton';
 import { Text } from '@/app/components/Text';
 import { useRuns } from '@/app/features/library/hooks';
 import { PresetNameSheet } from '@/app/features/simulation/PresetNameSheet';
@@ -30,7 +31,7 @@ function getRunSource({ runIds = '', roomId, taskId }: SeriesParams): Parameters
 }
 
 export function SeriesScreen(): ReactElement {
-  const { t } = useReportFormat();
+  const { t } = useTranslation(['report', 'runs']);
   const getErrorMessage = useErrorMessage();
   const params = useLocalSearchParams<SeriesParams>();
   const { data: runs, error, refetch } = useRuns(getRunSource(params));
@@ -46,18 +47,12 @@ export function SeriesScreen(): ReactElement {
         >
           <Button
             variant="secondary"
-            label={t('series.openArchive')}
-            onPress={() => router.navigate('/archive')}
+            label={t('runs:actions.openArchive')}
+            onPress={() => router.dismissTo('/archive')}
           />
         </EmptyState>
       )}
-      {!runs && !error && (
-        <>
-          <Skeleton height={190} />
-          <Skeleton height={260} />
-          <SkeletonList rowCount={3} />
-        </>
-      )}
+      {!runs && !error && <SkeletonCards heights={[44, 170, 300]} />}
     </Screen>
   );
 }

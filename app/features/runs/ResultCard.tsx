@@ -13,6 +13,7 @@ import { Stat } from '@/app/components/Stat';
 import { Text } from '@/app/components/Text';
 import { useFormat } from '@/app/i18n/useFormat';
 import { spacing } from '@/app/theme/tokens';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 import type { Analysis } from '@/types/analysis';
 import type { LibraryRun } from '@/types/library';
 import {
@@ -22,12 +23,15 @@ import {
   type ViscosityResult,
 } from '@/utils/analysis/leadingResult';
 
+/** That of the result's figures, which the uncertainty should not outgrow. */
+const MAX_RESULT_FONT_SCALE = 1.3;
+
 export function ResultCard({ run }: { run: LibraryRun }): ReactElement {
   const { t } = useTranslation(['runs', 'common']);
   const leadingResult = getLeadingViscosity(run);
   return (
     <Card style={styles.card}>
-      <Stack direction="row" justify="space-between" gap="xs" wrap>
+      <Stack direction="row" justify="space-between" gap="xs" style={styles.header}>
         <Text variant="caption" color="textMuted">
           {t(leadingResult ? `common:results.${leadingResult.kind}` : 'common:quantities.viscosity')}
         </Text>
@@ -42,7 +46,11 @@ export function ResultCard({ run }: { run: LibraryRun }): ReactElement {
       ) : (
         <Stack gap="xs" style={styles.insufficient}>
           <Text variant="title">{t('common:results.insufficientData')}</Text>
-          <Text color="textMuted">{t('result.insufficientAdvice')}</Text>
+          <Text color="textMuted">
+            {t(
+              run.source === 'importedTable' ? 'result.insufficientTableAdvice' : 'result.insufficientAdvice',
+            )}
+          </Text>
         </Stack>
       )}
     </Card>
@@ -58,6 +66,7 @@ function Results({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const { value, suffix } = describeViscosityFigures(
     format,
     leadingResult.viscosityPaS,
@@ -74,21 +83,28 @@ function Results({
         <Text variant="result" testID="viscosity">
           {value}
         </Text>
-        <Text color="textMuted" style={styles.uncertainty}>
+        <Text color="textMuted" maxFontSizeMultiplier={MAX_RESULT_FONT_SCALE} style={styles.uncertainty}>
           {suffix}
         </Text>
       </Stack>
-      <Stack direction="row" justify="space-between" gap="xs" wrap accessible>
+      <Stack
+        direction="row"
+        justify="space-between"
+        gap="sm"
+        wrap={isLargeText}
+        accessible
+        style={styles.otherResult}
+      >
         <Text variant="caption" color="textMuted">
           {t(`results.${otherKind}`)}
         </Text>
-        <Text variant={otherParts ? 'bodyStrong' : 'captionStrong'}>
+        <Text variant={otherParts ? 'bodyStrong' : 'captionStrong'} style={otherParts && styles.otherValue}>
           {otherParts ? `${otherParts.value} ${otherParts.unit}` : t('results.noCorrection')}
         </Text>
       </Stack>
       <Stack style={styles.stats}>
         <Divider />
-        <Stack direction="row" justify="space-between" gap="sm" wrap>
+        <Stack direction="row" justify="space-between" wrap>
           <Stat label={t('quantities.terminalSpeed')} value={speed.value} unit={speed.unit} />
           <Stat label={t('quantities.reynolds')} value={format.significant(analysis.reynolds, 2)} />
           <Stat label={t('quantities.wallFactor')} value={format.number(analysis.wallCorrection, 2)} />
@@ -100,6 +116,10 @@ function Results({
 
 const styles = StyleSheet.create({
   card: { gap: 2 },
+  // Badges that wrap go above the label, which then stays next to its value.
+  header: { flexWrap: 'wrap-reverse' },
+  otherResult: { rowGap: 0 },
+  otherValue: { flexShrink: 0 },
   badges: { flexShrink: 1 },
   insufficient: { marginTop: spacing.sm },
   result: { columnGap: spacing.sm, rowGap: 0 },

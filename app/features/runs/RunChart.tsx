@@ -14,6 +14,7 @@ import { updateRun } from '@/app/features/library/runThunks';
 import { useFormat } from '@/app/i18n/useFormat';
 import { useAction } from '@/app/store/useAction';
 import { spacing } from '@/app/theme/tokens';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 import type { TimeWindow } from '@/types/analysis';
 import type { RunTimeline } from '@/utils/analysis/runTimeline';
 import { applyWindow } from '@/utils/analysis/runUpdates';
@@ -33,6 +34,7 @@ interface RunChartProps extends LoadedRun {
 export function RunChart({ run, track, attachments, timeline, ...chartProps }: RunChartProps): ReactElement {
   const { t } = useTranslation(['runs', 'common']);
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const { runThunk } = useAction();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { analysis } = run;
@@ -50,14 +52,21 @@ export function RunChart({ run, track, attachments, timeline, ...chartProps }: R
     if ((await saveWindow(window)) === 'tooShort') showToast('info', t('viewer.windowTooShort'));
   }
 
-  const formatTime = (tMs: number): string => format.number((tMs - originMs) / 1000, 2);
-  const caption = analysis
-    ? t(run.source === 'manual' ? 'viewer.timedWindow' : 'viewer.steadyWindow', {
-        start: formatTime(analysis.windowStartMs),
-        end: formatTime(analysis.windowEndMs),
-        count: analysis.pointCount,
-      })
-    : t('viewer.noWindow');
+  function describeWindow(): string {
+    if (analysis === null) return t('viewer.noWindow');
+    const formatTime = (tMs: number): string => format.number((tMs - originMs) / 1000, 2);
+    const values = {
+      start: formatTime(analysis.windowStartMs),
+      end: formatTime(analysis.windowEndMs),
+      count: analysis.pointCount,
+    };
+    if (run.source === 'manual') return t('viewer.timedWindow', values);
+    return t(
+      analysis.warnings.includes('windowNotSteady') ? 'viewer.unsteadyWindow' : 'viewer.steadyWindow',
+      values,
+    );
+  }
+
   const openSheetAction = { label: t('viewer.chooseWindow'), onPress: () => setIsSheetVisible(true) };
 
   return (
@@ -70,12 +79,12 @@ export function RunChart({ run, track, attachments, timeline, ...chartProps }: R
         window={currentWindow}
         onWindowChange={isAdjustable ? saveDraggedWindow : undefined}
       />
-      <Stack direction="row" gap="xs">
-        <Text variant="caption" color="textMuted" style={styles.captionText}>
-          {caption}
+      <Stack direction={isLargeText ? 'column' : 'row'} gap={isLargeText ? 'md' : 'xs'}>
+        <Text variant="caption" color="textMuted" style={!isLargeText && styles.caption}>
+          {describeWindow()}
         </Text>
         {isAdjustable && (
-          <Stack direction="row" gap="none" style={styles.actions}>
+          <Stack direction="row" gap="none" justify="flex-end" style={styles.actions}>
             {run.window !== null && (
               <Button
                 variant="ghost"
@@ -102,6 +111,6 @@ export function RunChart({ run, track, attachments, timeline, ...chartProps }: R
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
-  captionText: { flex: 1 },
+  caption: { flex: 1 },
   actions: { marginVertical: -spacing.md, marginRight: -spacing.md },
 });

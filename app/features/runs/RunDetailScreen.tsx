@@ -37,7 +37,13 @@ function RunDetail(loadedRun: LoadedRun): ReactElement {
   const format = useFormat();
   const dropAnother = useDropAnother();
   const { canEdit, canReview } = useRunPermissions(run);
-  const isOwnDrop = useAppSelector(selectUserId) === run.ownerId && run.calibrationId !== null;
+  const isOwner = useAppSelector(selectUserId) === run.ownerId;
+  const isOwnDrop = isOwner && run.calibrationId !== null;
+  const subtitleParts = [
+    t('code', { code: run.displayCode }),
+    !isOwner && run.serverDetails?.ownerName,
+    format.ball(run.params),
+  ];
 
   const isAwaitingReview = run.state === 'analysed';
   const needsManualTiming = run.analysis === null && canEdit && canTimeManually(run, track);
@@ -71,7 +77,7 @@ function RunDetail(loadedRun: LoadedRun): ReactElement {
   return (
     <Screen
       title={format.runTitle(run)}
-      subtitle={`${t('code', { code: run.displayCode })} · ${format.ball(run.params)}`}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
       headerActions={
         <>
           <ExportButton runs={[run]} />
@@ -85,8 +91,10 @@ function RunDetail(loadedRun: LoadedRun): ReactElement {
       <RunViewer {...loadedRun} />
       {pendingStep && renderDropAnother('secondary')}
       {isAwaitingReview && !canReview && <Banner tone="neutral" icon="time" message={t('review.waiting')} />}
-      <RunSyncStatus run={run} />
+      {run.ownerId !== null && <RunSyncStatus run={run} />}
       <RunLinks {...loadedRun} />
+      {/* Without an account the status is a permanent hint, which should not push the links down. */}
+      {run.ownerId === null && <RunSyncStatus run={run} />}
       <ViewsCard {...loadedRun} />
       <RunNotes run={run} />
       <RunMetadata {...loadedRun} />

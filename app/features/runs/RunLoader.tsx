@@ -1,9 +1,12 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/app/components/Button';
+import { EmptyState } from '@/app/components/EmptyState';
 import { ErrorState } from '@/app/components/ErrorState';
 import { Screen } from '@/app/components/Screen';
-import { Skeleton, SkeletonList } from '@/app/components/Skeleton';
+import { SkeletonCards } from '@/app/components/Skeleton';
 import { useRun, useRunAttachments, useRunTrack } from '@/app/features/library/hooks';
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
 import type { LibraryRun } from '@/types/library';
@@ -25,6 +28,7 @@ interface RunLoaderProps {
 /** Loads the run that the route's `runId` names. An analysis stored without an uncertainty gets one. */
 export function RunLoader({ title, children }: RunLoaderProps): ReactElement {
   const { runId } = useLocalSearchParams<{ runId: string }>();
+  const { t } = useTranslation('runs');
   const getErrorMessage = useErrorMessage();
   const run = useRun(runId);
   const track = useRunTrack(runId);
@@ -46,18 +50,19 @@ export function RunLoader({ title, children }: RunLoaderProps): ReactElement {
   if (content && !isRemoved) return content;
   return (
     <Screen title={title}>
-      {error ? (
-        <ErrorState
-          {...getErrorMessage(error)}
-          onRetry={isRemoved ? undefined : () => queries.forEach((query) => query.refetch())}
-        />
-      ) : (
-        <>
-          <Skeleton height={190} />
-          <Skeleton height={280} />
-          <SkeletonList rowCount={2} />
-        </>
+      {isRemoved && (
+        <EmptyState icon="help-circle-outline" tone="warning" {...getErrorMessage(run.error)}>
+          <Button
+            variant="secondary"
+            label={t('actions.openArchive')}
+            onPress={() => router.dismissTo('/archive')}
+          />
+        </EmptyState>
       )}
+      {error && !isRemoved && (
+        <ErrorState {...getErrorMessage(error)} onRetry={() => queries.forEach((query) => query.refetch())} />
+      )}
+      {!error && <SkeletonCards heights={[190, 280, 160]} />}
     </Screen>
   );
 }

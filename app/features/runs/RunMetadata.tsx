@@ -2,11 +2,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '@/app/components/Card';
+import { LabelledValues } from '@/app/components/LabelledValues';
 import { ListGroup } from '@/app/components/ListGroup';
 import { ListRow } from '@/app/components/ListRow';
 import { SectionHeader } from '@/app/components/SectionHeader';
 import { useRunPermissions } from '@/app/features/library/hooks';
 import { useFormat } from '@/app/i18n/useFormat';
+import type { LabelledValue } from '@/types/report';
 import { getRunTimeline } from '@/utils/analysis/runTimeline';
 import { getLiquidDensity } from '@/utils/physics/liquids';
 
@@ -20,37 +23,39 @@ export function RunMetadata({ run, track }: LoadedRun): ReactElement {
   const { params, serverDetails } = run;
   const { originMs } = getRunTimeline(run, track);
   const editAction = { label: t('common:actions.edit'), onPress: () => router.push(`/runs/${run.id}/edit`) };
-  const authorNames = serverDetails && [
-    serverDetails.ownerName,
-    ...serverDetails.coAuthors.map(({ displayName }) => displayName),
+  const items: LabelledValue[] = [
+    { label: t('common:quantities.liquid'), value: format.liquidName(run) },
+    { label: t('common:quantities.temperature'), value: format.temperature(params.tempC) },
+    {
+      label: t('common:quantities.liquidDensity'),
+      value: format.density(getLiquidDensity(run.liquid, params.tempC)),
+    },
+    { label: t('facts.ball'), value: format.ball(params) },
+    { label: t('common:quantities.ballDensity'), value: format.density(params.ballDensityKgM3) },
+    {
+      label: t('common:quantities.cylinderInnerDiameter'),
+      value: format.length(params.cylinderInnerDiameterMm / 1000),
+    },
+    { label: t('common:quantities.liquidHeight'), value: format.length(params.liquidHeightMm / 1000) },
+    { label: t('facts.recorded'), value: format.dateTime(run.startedAt) },
   ];
+  if (serverDetails?.roomName) {
+    const authorNames = [
+      serverDetails.ownerName,
+      ...serverDetails.coAuthors.map(({ displayName }) => displayName),
+    ];
+    items.push(
+      { label: t('facts.room'), value: serverDetails.roomName },
+      { label: t('facts.authors'), value: authorNames.join(t('report:listSeparator')) },
+    );
+  }
 
   return (
     <>
       <SectionHeader title={t('facts.setup')} action={canEdit ? editAction : undefined} />
-      <ListGroup>
-        <ListRow title={t('common:quantities.liquid')} value={format.liquidName(run)} />
-        <ListRow title={t('common:quantities.temperature')} value={format.temperature(params.tempC)} />
-        <ListRow
-          title={t('common:quantities.liquidDensity')}
-          value={format.density(getLiquidDensity(run.liquid, params.tempC))}
-        />
-        <ListRow title={t('facts.ball')} value={format.ball(params)} />
-        <ListRow title={t('common:quantities.ballDensity')} value={format.density(params.ballDensityKgM3)} />
-        <ListRow
-          title={t('common:quantities.cylinderInnerDiameter')}
-          value={format.length(params.cylinderInnerDiameterMm / 1000)}
-        />
-        <ListRow
-          title={t('common:quantities.liquidHeight')}
-          value={format.length(params.liquidHeightMm / 1000)}
-        />
-        <ListRow title={t('facts.recorded')} value={format.dateTime(run.startedAt)} />
-        {serverDetails?.roomName && <ListRow title={t('facts.room')} value={serverDetails.roomName} />}
-        {run.roomId !== null && authorNames && (
-          <ListRow title={t('facts.authors')} value={authorNames.join(t('report:listSeparator'))} />
-        )}
-      </ListGroup>
+      <Card>
+        <LabelledValues items={items} />
+      </Card>
       {run.events.length > 0 && (
         <>
           <SectionHeader title={t('facts.events')} />

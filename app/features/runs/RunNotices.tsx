@@ -29,7 +29,7 @@ export function RunNotices(loadedRun: LoadedRun): ReactElement {
     const detail = t(`common:warnings.${warning}.detail`);
     const bias = analysis && getLadenburgBias(analysis);
     if (bias === null || !MODEL_WARNINGS.includes(warning)) return detail;
-    return `${detail} ${t('result.bias', { difference: format.percent(bias, { signed: true }) })}`;
+    return t('result.bias', { warning: detail, difference: format.percent(bias, { signed: true }) });
   }
 
   const recomputeAction = {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/app/components/Banner';
 import { Skeleton } from '@/app/components/Skeleton';
-import { useRunVideoUri } from '@/app/features/library/hooks';
+import { useRun, useRunVideoUri } from '@/app/features/library/hooks';
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
 import type { Run, RunVideo } from '@/types/run';
 
@@ -19,17 +19,25 @@ export function RunVideoLoader({ run, height, children }: RunVideoLoaderProps): 
   const { t } = useTranslation(['runs', 'common']);
   const getErrorMessage = useErrorMessage();
   const { data: uri, error, refetch } = useRunVideoUri(run.id);
-  const retryAction = { label: t('common:actions.retry'), onPress: refetch };
+  // Only a newer copy of the run can tell that its video has been uploaded since.
+  const { refetch: refetchRun } = useRun(run.id);
+  const retryLabel = t('common:actions.retry');
 
   if (uri && run.video) {
     return children({ uri, video: run.video });
   }
   if (error) {
-    return <Banner tone="warning" {...getErrorMessage(error)} action={retryAction} />;
+    return (
+      <Banner tone="warning" {...getErrorMessage(error)} action={{ label: retryLabel, onPress: refetch }} />
+    );
   }
   return uri === undefined ? (
     <Skeleton height={height} />
   ) : (
-    <Banner icon="videocam-off" message={t('video.notUploaded')} action={retryAction} />
+    <Banner
+      icon="videocam-off"
+      message={t('video.notUploaded')}
+      action={{ label: retryLabel, onPress: refetchRun }}
+    />
   );
 }

@@ -76,34 +76,38 @@ export function RunViewer(loadedRun: LoadedRun): ReactElement | null {
       {view === 'video' && (
         <RunVideoLoader run={run} height={height}>
           {(source) => (
-            <TrackVideo
-              {...source}
-              run={run}
-              track={track}
-              cursorMs={playback.cursorMs}
-              isPlaying={playback.isPlaying}
-              style={{ height }}
-            />
+            <>
+              <TrackVideo
+                {...source}
+                run={run}
+                track={track}
+                cursorMs={playback.cursorMs}
+                isPlaying={playback.isPlaying}
+                style={{ height }}
+              />
+              <Timeline playback={playback} {...timeline} />
+            </>
           )}
         </RunVideoLoader>
       )}
       {view === 'scene' && (
-        <RunScene
-          run={run}
-          points={track.points}
-          cameraPath={track.cameraPath}
-          mesh={mesh}
-          cursorMs={playback.cursorMs}
-          style={styles.scene}
-        />
+        <>
+          <RunScene
+            run={run}
+            points={track.points}
+            cameraPath={track.cameraPath}
+            mesh={mesh}
+            cursorMs={playback.cursorMs}
+            style={styles.scene}
+          />
+          <Timeline playback={playback} {...timeline} />
+        </>
       )}
-      {!isChart && <Timeline playback={playback} {...timeline} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  // Tall enough for the column of orbit buttons above two rows of layer toggles.
-  scene: { height: 396, borderRadius: radius.md },
+  scene: { height: 340, borderRadius: radius.md },
   card: { padding: spacing.md, gap: spacing.sm },
 });

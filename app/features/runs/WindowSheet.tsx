@@ -21,6 +21,9 @@ interface WindowSheetProps {
   onClose(): void;
 }
 
+/** Half of the last digit shown, so that a point whose time rounds to a typed limit is inside the window. */
+const ROUNDING_MARGIN_MS = 5;
+
 const ERROR_KEYS = {
   required: 'common:validation.required',
   wrongOrder: 'viewer.windowOrder',
@@ -48,7 +51,10 @@ export function WindowSheet({
   });
 
   async function saveWindow({ startS, endS }: z.infer<typeof windowSchema>): Promise<void> {
-    const result = await onSave({ startMs: originMs + startS * 1000, endMs: originMs + endS * 1000 });
+    const result = await onSave({
+      startMs: originMs + startS * 1000 - ROUNDING_MARGIN_MS,
+      endMs: originMs + endS * 1000 + ROUNDING_MARGIN_MS,
+    });
     if (result === 'saved') onClose();
     if (result === 'tooShort') setError('endS', { message: result });
   }

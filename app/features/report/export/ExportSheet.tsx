@@ -39,20 +39,20 @@ export function ExportSheet({ runs, series = null, isVisible, onClose }: ExportS
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
   const [progress, setProgress] = useState<number | null>(null);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [exportError, setExportError] = useState<unknown>(null);
   const controller = useRef<AbortController | null>(null);
 
   function closeSheet(): void {
     controller.current?.abort();
     setProgress(null);
-    setErrorMessage(null);
+    setExportError(null);
     onClose();
   }
 
   async function startExport(exportFormat: ExportFormat): Promise<void> {
     controller.current = new AbortController();
     const { signal } = controller.current;
-    setErrorMessage(null);
+    setExportError(null);
     setProgress(0);
     try {
       await dispatch(
@@ -62,15 +62,23 @@ export function ExportSheet({ runs, series = null, isVisible, onClose }: ExportS
     } catch (error) {
       if (signal.aborted) return;
       setProgress(null);
-      setErrorMessage(
-        error instanceof ImportError ? t('export.bundleTooLarge') : getErrorMessage(error).message,
-      );
+      setExportError(error);
     }
   }
 
   return (
     <Sheet isVisible={isVisible} title={t('export.title')} onClose={closeSheet}>
-      {errorMessage && <Banner tone="danger" title={t('export.failed')} message={errorMessage} />}
+      {exportError !== null && (
+        <Banner
+          tone="danger"
+          title={t('export.failed')}
+          message={
+            exportError instanceof ImportError
+              ? t('export.bundleTooLarge')
+              : getErrorMessage(exportError).message
+          }
+        />
+      )}
       {progress === null ? (
         <ListGroup>
           {EXPORT_FORMATS.map((exportFormat) => (

@@ -2,11 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { ListGroup } from '@/app/components/ListGroup';
 import { ListRow } from '@/app/components/ListRow';
+import { PagedListGroup } from '@/app/components/PagedListGroup';
 import { ProgressBar } from '@/app/components/ProgressBar';
 import { Text } from '@/app/components/Text';
-import { showToast } from '@/app/components/toast';
 import { useReportFormat } from '@/app/i18n/useReportFormat';
 import { useAction } from '@/app/store/useAction';
 import { getLeadingViscosity } from '@/utils/analysis/leadingResult';
@@ -14,8 +13,6 @@ import type { BundleEntry } from '@/utils/formats/bundleSchema';
 
 import { ImportLayout, type ImportSource } from './ImportLayout';
 import { importBundleEntry } from './importThunks';
-
-const MAX_LISTED_RUN_COUNT = 50;
 
 export function BundleImport({
   source,
@@ -39,7 +36,6 @@ export function BundleImport({
       }
     });
     if (!isSaved) return;
-    showToast('success', t('import.bundleSaved', { count }));
     router.replace(
       count === 1 ? `/runs/${runIds[0]}` : { pathname: '/series', params: { runIds: runIds.join(',') } },
     );
@@ -57,8 +53,9 @@ export function BundleImport({
       <Text variant="caption" color="textMuted">
         {t('import.bundleHint')}
       </Text>
-      <ListGroup>
-        {entries.slice(0, MAX_LISTED_RUN_COUNT).map(({ run }, index) => {
+      <PagedListGroup
+        items={[...entries.entries()]}
+        renderRow={([index, { run }]) => {
           const result = getLeadingViscosity(run);
           return (
             <ListRow
@@ -68,8 +65,8 @@ export function BundleImport({
               value={result ? format.viscosity(result.viscosityPaS) : t('common:results.noResult')}
             />
           );
-        })}
-      </ListGroup>
+        }}
+      />
     </ImportLayout>
   );
 }

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/app/components/Button';
-import { Card } from '@/app/components/Card';
 import { EmptyState } from '@/app/components/EmptyState';
 import { ProgressBar } from '@/app/components/ProgressBar';
 import { Screen } from '@/app/components/Screen';
-import { Text } from '@/app/components/Text';
 import { useReportFormat } from '@/app/i18n/useReportFormat';
 import type { PartialReference } from '@/utils/analysis/references';
 import type { Table } from '@/utils/formats/readTable';
@@ -77,10 +75,9 @@ export function FileImport({
           title={title}
           footer={<Button variant="secondary" label={t('common:actions.cancel')} onPress={cancelReading} />}
         >
-          <Card>
-            <Text>{t('import.reading', { name: state.fileName })}</Text>
+          <EmptyState icon="document-text-outline" title={t('import.reading', { name: state.fileName })}>
             <ProgressBar fraction={state.progress} label={t('import.reading', { name: state.fileName })} />
-          </Card>
+          </EmptyState>
         </Screen>
       );
     case 'failed':

@@ -2,13 +2,11 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import { Button } from '@/app/components/Button';
 import { IconButton } from '@/app/components/IconButton';
-import { ListGroup } from '@/app/components/ListGroup';
-import { ListRow } from '@/app/components/ListRow';
 import { Screen } from '@/app/components/Screen';
 import { Text } from '@/app/components/Text';
 import { useReportFormat } from '@/app/i18n/useReportFormat';
 
-import { FileIcon } from '../FileIcon';
+import { FileRow } from '../FileRow';
 
 /** What every kind of import knows about its screen and file. */
 export interface ImportSource {
@@ -60,20 +58,18 @@ export function ImportLayout({
         </>
       }
     >
-      <ListGroup>
-        <ListRow
-          leading={<FileIcon />}
-          title={source.fileName}
-          subtitle={fileDetail}
-          trailing={
-            <IconButton
-              icon="folder-open-outline"
-              label={t('import.chooseAnother')}
-              onPress={source.onPickAnother}
-            />
-          }
-        />
-      </ListGroup>
+      <FileRow
+        title={source.fileName}
+        subtitle={fileDetail}
+        trailing={
+          <IconButton
+            icon="folder-open-outline"
+            label={t('import.chooseAnother')}
+            onPress={source.onPickAnother}
+          />
+        }
+      />
+
       {children}
     </Screen>
   );

@@ -67,11 +67,11 @@ export function TableReview({
   const reportFormat = useReportFormat();
   return (
     <>
-      <TablePreview table={table} chosenColumns={[mapping.timeColumn, mapping.positionColumn]} />
-      <MappingFields table={table} mapping={mapping} addOverrides={addOverrides} />
       {outcome.status === 'failed' && (
         <Banner tone="danger" message={describeImportError(reportFormat, outcome.error)} />
       )}
+      <TablePreview table={table} chosenColumns={[mapping.timeColumn, mapping.positionColumn]} />
+      <MappingFields table={table} mapping={mapping} addOverrides={addOverrides} />
       {outcome.status === 'extracted' && <TrackSummary track={outcome.track} fit={outcome.fit} />}
     </>
   );

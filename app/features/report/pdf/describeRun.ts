@@ -33,6 +33,7 @@ export function describeSetup({ t, format }: ReportFormat, run: Run): LabelledVa
 export function describeRecord(reportFormat: ReportFormat, run: LibraryRun): LabelledValue[] {
   const { t, format } = reportFormat;
   const { serverDetails, parameterEdits } = run;
+  const warningCount = run.analysis?.warnings.length ?? 0;
   return [
     { label: t('pdf.recordedAt'), value: format.dateTime(run.startedAt) },
     { label: t('pdf.recordedBy'), value: serverDetails?.ownerName ?? '' },
@@ -43,6 +44,7 @@ export function describeRecord(reportFormat: ReportFormat, run: LibraryRun): Lab
     { label: t('pdf.room'), value: serverDetails?.roomName ?? '' },
     { label: t('pdf.method'), value: t(`pdf.sources.${run.source}`) },
     { label: t('pdf.edits'), value: String(parameterEdits.length) },
+    { label: t('pdf.warnings'), value: warningCount > 0 ? String(warningCount) : t('pdf.noWarnings') },
     { label: t('pdf.acceptance'), value: describeAcceptance(reportFormat, run) },
     { label: t('pdf.reviewComment'), value: run.reviewComment ?? '' },
   ].filter(({ value }) => value !== '');
@@ -65,6 +67,7 @@ export function describeTrackCharts(
       summary: title,
       xLabel: t('common:quantities.time'),
       xUnit: 's',
+      yUnit: unit,
       includesZero: true,
       series: [{ id: 'measured', kind: run.manualTiming ? 'markers' : 'dots', color: 'primary', data }],
     };

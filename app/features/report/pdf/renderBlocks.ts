@@ -27,12 +27,18 @@ export function renderHeader(title: string, subtitle: string): Markup {
   </header>`;
 }
 
+/** Sets the indexes of ρs, ρf and v∞ as subscripts. */
+export function renderSymbols(text: string): Markup {
+  const parts = text.split(/((?<=ρ)[sf]|∞)/);
+  return html`${parts.map((part, index) => (index % 2 === 0 ? part : html`<sub>${part}</sub>`))}`;
+}
+
 export function renderValues(items: LabelledValue[]): Markup {
   return html`<table>
     ${items.map(
       ({ label, value }) =>
         html`<tr>
-          <th>${label}</th>
+          <th>${renderSymbols(label)}</th>
           <td>${value}</td>
         </tr>`,
     )}

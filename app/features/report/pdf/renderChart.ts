@@ -1,4 +1,4 @@
-import { type ChartLayout, createChartLayout } from '@/app/components/charts/chartLayout';
+import { type ChartLayout, createChartLayout, getLegendSeries } from '@/app/components/charts/chartLayout';
 import { createErrorBarPath, createSeriesPath, STROKE_STYLES } from '@/app/components/charts/seriesPaths';
 import type { Format } from '@/app/i18n/useFormat';
 import type { ChartSeries, Domain } from '@/types/chart';
@@ -67,11 +67,11 @@ export function renderChart(
   shadedRange?: Domain,
 ): Markup {
   const layout = createChartLayout(chart.series, size, chart);
-  const legend = chart.series.length > 1 ? chart.series : [];
+  const legend = getLegendSeries(chart.series);
   return html`<section>
     <p class="muted">
       ${chart.title}
-      ${legend.map(({ kind, color, label = '' }) => html`<span style="margin-left: 8pt; color: ${PRINT_COLORS[color]}">${LEGEND_SYMBOLS[kind]}&nbsp;${label}</span>`)}
+      ${legend.map(({ kind, color, label }) => html`<span style="margin-left: 8pt; color: ${PRINT_COLORS[color]}">${LEGEND_SYMBOLS[kind]}&nbsp;${label}</span>`)}
     </p>
     <svg viewBox="0 0 ${size.width} ${size.height + 10}" role="img" aria-label="${chart.summary}">
       ${shadedRange ? renderShading(shadedRange, layout) : null} ${renderAxes(format, layout)}

@@ -54,14 +54,17 @@ function renderSeries(reportFormat: ReportFormat, series: Series): Markup {
   const { t, format } = reportFormat;
   const outlierNotice = describeOutliers(reportFormat, series);
   return html`${renderHeadline(describeSeriesHeadline(reportFormat, series))}
-  ${renderNote(`${t(`series.methods.${series.kind}`)} ${t('working.confidence')}`)}
+  ${renderNote(t('working.confidence'))} ${renderNote(t(`series.methods.${series.kind}`))}
   ${describeSeriesCharts(reportFormat, series).map((chart) => renderChart(format, chart, FULL_PAGE_CHART))}
   ${outlierNotice && renderNotice(outlierNotice)}`;
 }
 
 function renderSummary(reportFormat: ReportFormat, { runs, records, series }: ReportContent): Markup {
-  const { t } = reportFormat;
-  const subtitle = `${t(series ? `series.kinds.${series.kind}` : 'series.title')} · ${t('runCount', { count: runs.length })}`;
+  const { t, format } = reportFormat;
+  const subject = series
+    ? `${format.liquidName(series.runs[0])} · ${t(`series.kinds.${series.kind}`)}`
+    : t('series.title');
+  const subtitle = `${subject} · ${t('runCount', { count: runs.length })}`;
   return html`<article>
     ${renderHeader(t('pdf.title'), subtitle)} ${series && renderSeries(reportFormat, series)}
     <h2>${t('series.runs')}</h2>

@@ -23,6 +23,7 @@ import {
   renderNote,
   renderNotice,
   renderSection,
+  renderSymbols,
   renderTable,
   renderValues,
 } from './renderBlocks';
@@ -54,7 +55,7 @@ function renderWorking(reportFormat: ReportFormat, run: AnalysedRun, originMs: n
     ({ title, symbol, formula, substitution, result }) =>
       html`<tr>
         <th>${title}</th>
-        <td>${symbol} = ${formula} = ${substitution} <b>= ${result}</b></td>
+        <td>${renderSymbols(`${symbol} = ${formula}`)} = ${substitution} <b>= ${result}</b></td>
       </tr>`,
   );
   return renderSection(
@@ -93,25 +94,39 @@ function renderBudget(reportFormat: ReportFormat, run: AnalysedRun): Markup {
   );
 }
 
-function renderWarnings({ t }: ReportFormat, { analysis }: AnalysedRun): Markup {
-  const notices = analysis.warnings.map((warning) =>
-    renderNotice(`${t(`common:warnings.${warning}.title`)}: ${t(`common:warnings.${warning}.detail`)}`),
+function renderWarnings({ t }: ReportFormat, { analysis }: AnalysedRun): Markup[] {
+  return analysis.warnings.map((warning) =>
+    renderNotice(
+      t('pdf.labelled', {
+        label: t(`common:warnings.${warning}.title`),
+        text: t(`common:warnings.${warning}.detail`),
+      }),
+    ),
   );
-  return renderSection(t('pdf.warnings'), notices.length > 0 ? notices : renderNote(t('pdf.noWarnings')));
 }
 
 function renderComparisons(
   reportFormat: ReportFormat,
   run: AnalysedRun,
   imported: ReferenceResult[],
-): Markup {
+): Markup[] {
   const { t } = reportFormat;
   const builtIn = solveBuiltInReference(run);
   const references =
     typeof builtIn === 'string' ? imported : [{ ...builtIn, source: t('reference.builtIn') }, ...imported];
   const tableCheck = describeTableCheck(reportFormat, run);
-  return html`${tableCheck && renderSection(`${t('tableCheck.heading')}: ${tableCheck.verdict.toLowerCase()}`, renderValues(tableCheck.values))}
-  ${references.map((reference) => renderSection(reference.source, renderDataTable(describeComparisonTable(reportFormat, run.analysis, reference))))}`;
+  const referenceSections = references.map((reference) =>
+    renderSection(
+      reference.source,
+      renderDataTable(describeComparisonTable(reportFormat, run.analysis, reference)),
+    ),
+  );
+  if (tableCheck === null) return referenceSections;
+  const heading = t('pdf.labelled', {
+    label: t('tableCheck.heading'),
+    text: tableCheck.verdict.toLowerCase(),
+  });
+  return [renderSection(heading, renderValues(tableCheck.values)), ...referenceSections];
 }
 
 export function renderRun(
@@ -121,21 +136,29 @@ export function renderRun(
   const { t, format } = reportFormat;
   const { originMs } = getRunTimeline(run, track);
   const result = hasAnalysis(run)
-    ? [renderHeadline(describeRunHeadline(reportFormat, run)), renderNote(t('working.confidence'))]
+    ? [
+        renderHeadline(describeRunHeadline(reportFormat, run)),
+        renderNote(t('working.confidence')),
+        renderWarnings(reportFormat, run),
+      ]
     : renderNotice(t('common:results.insufficientData'));
   const details = hasAnalysis(run)
     ? [
         renderWorking(reportFormat, run, originMs),
-        renderWarnings(reportFormat, run),
         renderBudget(reportFormat, run),
         renderComparisons(reportFormat, run, attachments.references),
       ]
     : null;
-  return html`<article>
-    ${renderHeader(t('pdf.title'), `${t('runCode', { code: run.displayCode })} · ${format.runTitle(run)} · ${format.ball(run.params)}`)}
-    ${result}
-    ${renderColumns(renderSection(t('pdf.setup'), renderValues(describeSetup(reportFormat, run))), renderSection(t('pdf.record'), renderValues(describeRecord(reportFormat, run))))}
-    ${renderCharts(reportFormat, run, track.points, originMs)} ${details}
-    ${run.notes ? renderSection(t('pdf.notes'), html`<p class="notes">${run.notes}</p>`) : null}
-  </article>`;
+  const subtitle = `${t('runCode', { code: run.displayCode })} · ${format.runTitle(run)} · ${format.ball(run.params)}`;
+  const setup = renderSection(t('pdf.setup'), renderValues(describeSetup(reportFormat, run)));
+  const record = renderSection(t('pdf.record'), renderValues(describeRecord(reportFormat, run)));
+  const contents = [
+    renderHeader(t('pdf.title'), subtitle),
+    result,
+    renderColumns(setup, record),
+    renderCharts(reportFormat, run, track.points, originMs),
+    details,
+    run.notes ? renderSection(t('pdf.notes'), html`<p class="notes">${run.notes}</p>`) : null,
+  ];
+  return html`<article>${contents}</article>`;
 }

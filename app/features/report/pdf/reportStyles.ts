@@ -5,7 +5,11 @@ export const PRINT_COLORS = colorsByScheme.light;
 const { text, textMuted, border, primary, primaryTint, warning, warningTint } = PRINT_COLORS;
 
 export const REPORT_STYLES = `
-  @page { size: A4; margin: 16mm 18mm; }
+  @page {
+    size: A4;
+    margin: 16mm 18mm;
+    @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; color: ${textMuted}; }
+  }
   * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   body { margin: 0; color: ${text}; font: 9.5pt/1.4 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; overflow-wrap: anywhere; }
   article + article { break-before: page; }
@@ -28,9 +32,11 @@ export const REPORT_STYLES = `
   .headline b { font-size: 24pt; line-height: 1.15; }
   .notice { padding: 5pt 8pt; border-radius: 5pt; color: ${warning}; background: ${warningTint}; }
   .notes { white-space: pre-wrap; }
+  sub { line-height: 0; }
+  footer { margin-top: 12pt; font-size: 8pt; }
   .working td { text-align: left; }
-  .working th { width: 27%; }
+  .working th { width: 34%; }
   .working b { white-space: nowrap; }
-  .bar-track { width: 110pt; margin-left: auto; }
+  .bar-track { display: inline-block; width: 110pt; }
   .bar { height: 6pt; min-width: 1pt; border-radius: 3pt; background: ${primary}; }
 `;

@@ -15,7 +15,7 @@ export function TableCheckCard({ isConsistent, verdict, values }: TableCheckMode
   return (
     <Card>
       <Stack direction="row" gap="sm">
-        <Icon name={isConsistent ? 'checkmark-circle' : 'alert-circle'} size={20} color={color} />
+        <Icon name={isConsistent ? 'checkmark-circle' : 'alert-circle'} size={20} isInline color={color} />
         <Text variant="bodyStrong" color={color}>
           {verdict}
         </Text>

@@ -23,7 +23,7 @@ export function WorkingSteps({ steps }: { steps: WorkingStep[] }): ReactElement 
             <Text variant="caption" color="textMuted">
               {title}
             </Text>
-            <Stack direction="row" align="flex-start" gap="xs">
+            <Stack direction="row" align="flex-start" gap="sm">
               <Text variant="bodyStrong" style={styles.symbol}>
                 {symbol}
               </Text>
@@ -40,4 +40,4 @@ export function WorkingSteps({ steps }: { steps: WorkingStep[] }): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ symbol: { minWidth: 24, flexShrink: 0 } });
+const styles = StyleSheet.create({ symbol: { minWidth: 26, flexShrink: 0 } });

@@ -105,7 +105,7 @@ export function describeWorking(
     {
       title: t('working.steps.viscosity'),
       symbol: 'η',
-      formula: '(ρs − ρf) g d² / (18 v∞)',
+      formula: `(ρs − ρf) g d² / ${preventLineBreaks('(18 v∞)')}`,
       substitution: `${numerator} / ${preventLineBreaks(`(18 × ${correctedVelocity})`)}`,
       result: `${formatOperand(analysis.viscosityPaS)} Pa·s`,
     },
@@ -136,8 +136,8 @@ export function describeWorking(
     {
       title: t('working.steps.dragCorrected'),
       symbol: 'η′',
-      formula: '(ρs − ρf) g d² / (18 v K)',
-      substitution: `${numerator} / ${preventLineBreaks(`(18 × ${velocity} × ${formatOperand(dragFactor)})`)}`,
+      formula: `(ρs − ρf) g d² / ${preventLineBreaks('(18 v K)')}`,
+      substitution: `${numerator} / ${preventLineBreaks(`(18 × ${velocity}`)} × ${formatOperand(dragFactor)})`,
       result: `${formatOperand(dragCorrectedViscosityPaS)} Pa·s`,
     },
   ];

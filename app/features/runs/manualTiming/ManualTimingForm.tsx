@@ -69,6 +69,8 @@ export function ManualTimingForm({
   const update = start && end ? applyManualTiming(run, track, attachments.views, { start, end }) : null;
   const analysis = update?.run.analysis;
 
+  const isMarkOnFrame = timing[activeMark]?.tMs === frame.tMs;
+
   function moveMark(heightMm: number): void {
     setHeightsMm({ ...heightsMm, [activeMark]: heightMm });
     setTiming({ ...timing, [activeMark]: undefined });
@@ -104,12 +106,14 @@ export function ManualTimingForm({
       title={t('manual.title')}
       footer={
         <>
-          <Button
-            variant={analysis ? 'secondary' : 'primary'}
-            icon="locate"
-            label={t('manual.setMark')}
-            onPress={recordMarkTime}
-          />
+          {!(analysis && isMarkOnFrame) && (
+            <Button
+              variant={analysis ? 'secondary' : 'primary'}
+              icon="locate"
+              label={t('manual.setMark')}
+              onPress={recordMarkTime}
+            />
+          )}
           {analysis && (
             <Button
               label={t('manual.save', { speed: format.speed(analysis.vTerminal) })}
@@ -140,10 +144,10 @@ export function ManualTimingForm({
             />
           )}
         </RunVideoLoader>
+        <Timeline playback={playback} range={range} originMs={range.startMs} frames={cameraPath} />
         <Text variant="caption" color="textMuted">
           {t('manual.advice')}
         </Text>
-        <Timeline playback={playback} range={range} originMs={range.startMs} frames={cameraPath} />
         <SliderField
           label={t('manual.height')}
           unit="mm"
