@@ -15,7 +15,8 @@ export interface ServerRunDetails {
 }
 
 /** An outcome of synchronisation that the user did not ask for and must be told about. */
-export type SyncNotice = 'editOverruled' | 'deletionOverruled' | 'reviewOutdated' | 'becameSolo';
+export type SyncNotice =
+  'editOverruled' | 'deletionOverruled' | 'reviewOutdated' | 'reviewLost' | 'becameSolo';
 
 /** A run as the screens see it. */
 export interface LibraryRun extends Run {
@@ -25,6 +26,8 @@ export interface LibraryRun extends Run {
   syncNotice: SyncNotice | null;
   /** The video exists only on this phone. */
   hasPendingVideo: boolean;
+  /** A view or reference result stays pending until the user retries or discards it. */
+  hasRefusedAttachment: boolean;
   /** Null until the server has the run. */
   serverDetails: ServerRunDetails | null;
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useErrorToast } from '@/app/services/api/useErrorMessage';
+
 import { useAppDispatch } from './hooks';
 import type { AppThunk } from './types';
 

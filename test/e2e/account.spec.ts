@@ -40,6 +40,26 @@ test('sign-in explains a bad email, a mail failure and a wrong code, and then su
   await expect(getHomeHeading(page)).toBeVisible();
 });
 
+test('after five wrong codes only a new code signs in', async ({ page, server }) => {
+  const { email } = createTestUser();
+  await page.goto('/');
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await getButton(page, 'Send me a code').click();
+  const code = await server.readCode(email);
+  const body = JSON.stringify({ email, code: code === '000000' ? '000001' : '000000' });
+  const headers = { 'Content-Type': 'application/json' };
+  for (let tryCount = 0; tryCount < 5; tryCount++) {
+    await fetch(`${server.url}/auth/verify`, { method: 'POST', headers, body });
+  }
+  await page.getByLabel('6-digit code').fill(code);
+  await expect(page.getByText('Too many tries')).toBeVisible();
+
+  await getButton(page, 'Send a new code').click();
+  await page.getByLabel('6-digit code').fill(await server.readCode(email));
+
+  await expect(page.getByLabel('Your name')).toBeVisible();
+});
+
 test('a run recorded without an account is adopted, and opens on another phone with its chart and video', async ({
   page,
   server,

@@ -23,7 +23,7 @@ test('the archive searches, filters and sorts offline', async ({ page, server })
   await page.getByRole('dialog').getByLabel('State').selectOption({ label: 'Analysed' });
   await confirmDialog(page, 'Done');
   await getButton(page, 'Newest').click();
-  await confirmDialog(page, 'Lowest viscosity');
+  await page.getByRole('checkbox', { name: 'Lowest viscosity' }).click();
 
   await expect(rows).toHaveText([/35\s°C/, /30\s°C/, /20\s°C/, /15\s°C/]);
 });
@@ -32,7 +32,7 @@ test('the archive loads further pages while it is scrolled', async ({ page, serv
   await signIn(page, server, await createUserWithSampleRuns(server, 36));
   await openTab(page, 'Archive');
   await getButton(page, 'Newest').click();
-  await confirmDialog(page, 'Highest viscosity');
+  await page.getByRole('checkbox', { name: 'Highest viscosity' }).click();
 
   // Runs without a result sort last, which puts them on the second page.
   await expect(async () => {

@@ -1,7 +1,7 @@
 import type { ReferenceResult } from '@/types/analysis';
 import type { Calibration } from '@/types/calibration';
 import type { LibraryRun } from '@/types/library';
-import type { Run, RunTrack } from '@/types/run';
+import type { Run, RunTrack, RunView } from '@/types/run';
 import { DEFAULT_INSTRUMENT_UNCERTAINTIES } from '@/utils/analysis/instrumentUncertainties';
 import { reanalyseRun } from '@/utils/analysis/runUpdates';
 
@@ -48,6 +48,7 @@ export function buildLibraryRun(overrides: Partial<LibraryRun> = {}): LibraryRun
     syncProblem: null,
     syncNotice: null,
     hasPendingVideo: false,
+    hasRefusedAttachment: false,
     serverDetails: null,
     ...buildRun(overrides),
   };
@@ -88,5 +89,16 @@ export function buildReference(id: string): ReferenceResult {
     viscosityPaS: 1.4,
     reynolds: 0.22,
     trajectory,
+  };
+}
+
+export function buildView(id: string, recordedBy: string): RunView {
+  const handles = { topPixel: { x: 360, y: 200 }, bottomPixel: { x: 360, y: 1000 } };
+  return {
+    id,
+    recordedBy,
+    scaleMarks: { ...buildCalibration().referenceView, ...handles },
+    observations: [],
+    events: [],
   };
 }

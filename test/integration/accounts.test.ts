@@ -7,6 +7,7 @@ import {
   signOut,
 } from '@/app/features/account/accountThunks';
 import { adoptLocalData, countLocalData } from '@/app/features/account/adoption';
+import { getJournalPath, getPendingViewsPath } from '@/app/features/library/paths';
 import { savePreset } from '@/app/features/library/presetThunks';
 import { synchronize } from '@/app/features/sync/syncThunks';
 import { unwrap } from '@/app/services/api/client';
@@ -160,6 +161,9 @@ describe('an account', () => {
     const { userId } = phone.connection;
     await phone.recordRun({ run: { calibrationId: await phone.calibrate() }, video });
     await waitUntilSynced(phone);
+    const { fileStore, profileKey } = phone.library.storage;
+    await fileStore.write(getJournalPath(profileKey), '{}');
+    await fileStore.write(getPendingViewsPath(profileKey), '{}');
 
     await phone.dispatch(deleteAccount());
 

@@ -4,7 +4,7 @@ import { selectIsSessionExpired } from '@/app/features/account/accountSlice';
 import { removeSyncedVideos } from '@/app/features/settings/storageUsage';
 import { updateSettings } from '@/app/features/settings/updateSettings';
 import { selectUploadProgress } from '@/app/features/sync/syncSlice';
-import { retryRunUpload, synchronize } from '@/app/features/sync/syncThunks';
+import { pauseVideoUpload, retryRunUpload, synchronize } from '@/app/features/sync/syncThunks';
 import type { TestPhone } from '@/test/support/TestPhone';
 
 import { cutRequest, returnServerError } from './support/faultProxy';
@@ -151,6 +151,21 @@ describe('tries', () => {
     expect(await listServerRuns(phone)).toMatchObject([{ id, calibrationId: null }]);
   });
 
+  it('uploads a run under a new id when another account holds its own', async () => {
+    const other = await environment.openPhone();
+    const { id } = await other.recordRun();
+    await waitUntilSynced(other);
+    const phone = await environment.openPhone();
+
+    await phone.recordRun({ run: { id, notes: 'Warm bench' }, video });
+
+    await waitUntilSynced(phone);
+    const [newId] = await phone.listRunIds();
+    expect(await listServerRuns(phone)).toMatchObject([
+      { id: newId, notes: 'Warm bench', video: { key: expect.any(String) } },
+    ]);
+  });
+
   it('keeps a run local while the session is expired, and uploads it after the next sign-in', async () => {
     const email = createEmail();
     const phone = await environment.openPhone(email);
@@ -196,6 +211,22 @@ describe('videos', () => {
       (line) => line.match(/(batches|chunks)\/\d/)?.[0] ?? [],
     );
     expect(transfers).toEqual(['batches/0', 'chunks/0', 'batches/0', 'chunks/1']);
+  });
+
+  it('holds a paused video until the user asks for it', async () => {
+    const phone = await environment.openPhone();
+    const id = randomUUID();
+    environment.proxy.inject(/chunks\/0/, (exchange) => {
+      phone.dispatch(pauseVideoUpload(id));
+      return exchange.relay();
+    });
+    await phone.recordRun({ run: { id }, video: new Uint8Array(CHUNK_SIZE_BYTES + 1) });
+    await phone.dispatch(synchronize());
+    expect(await phone.getRun(id)).toMatchObject({ hasPendingVideo: true });
+
+    await phone.dispatch(retryRunUpload(id, true));
+
+    expect(await phone.getRun(id)).toMatchObject({ hasPendingVideo: false });
   });
 
   it('reports the progress of a video', async () => {

@@ -244,7 +244,7 @@ describe('removal', () => {
     const { host, student, roomId } = await environment.openRoom();
     const { id } = await host.recordRun({ run: { roomId } });
     await waitUntilSynced(host);
-    const pullRoom = () => pullRuns(student.connection, { roomId }, student.connection.userId);
+    const pullRoom = () => pullRuns(student.connection, { roomId });
     await pullRoom();
     expect(await student.listRunIds()).toEqual([id]);
     await removeMember(host, student, roomId);

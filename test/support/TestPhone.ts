@@ -75,7 +75,7 @@ export class TestPhone {
   }
 
   async recordRun({ run, track = buildTrack(), video, attachments }: RecordingOptions = {}) {
-    const id = randomUUID();
+    const id = run?.id ?? randomUUID();
     if (video) await this.services.fileStore.write(getRunVideoPath(id), video);
     const videoField = video && {
       key: null,

@@ -4,13 +4,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Banner } from '@/app/components/Banner';
+import { RequestErrorBanner } from '@/app/components/account/RequestErrorBanner';
 import { Button } from '@/app/components/Button';
 import { FormTextField } from '@/app/components/FormFields';
 import { Stack } from '@/app/components/Stack';
 import { hasErrorKind } from '@/app/services/api/errors';
-import { type ErrorMessage, useErrorMessage } from '@/app/services/api/useErrorMessage';
-import { parseServerUrl } from '@/app/services/api/serverUrl';
+import { parseServerUrl, type ServerUrlProblem } from '@/app/services/api/serverUrl';
 import type { SignInTarget } from '@/types/account';
 import type { Services } from '@/types/services';
 
@@ -25,22 +24,21 @@ interface EmailFormProps extends PropsWithChildren {
 /** `children` are further actions under the submit button. */
 export function EmailForm({ initialTarget, serverChoice, onSubmit, children }: EmailFormProps): ReactElement {
   const { t } = useTranslation('account');
-  const getErrorMessage = useErrorMessage();
   // An address that a link supplied is shown, so that the user sees who gets their email.
   const [isServerShown, setIsServerShown] = useState(
     serverChoice !== undefined && initialTarget.serverUrl !== serverChoice.defaultUrl,
   );
-  const [failure, setFailure] = useState<ErrorMessage | null>(null);
+  const [requestError, setRequestError] = useState<unknown>(null);
 
   const schema = z.object({
     email: z
       .string()
       .trim()
-      .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: t('email.invalid') })),
+      .pipe(z.email({ pattern: z.regexes.unicodeEmail })),
     serverUrl: z.string().transform((text, context) => {
       const result = parseServerUrl(text, serverChoice?.allowsCleartext ?? true);
       if ('url' in result) return result.url;
-      context.addIssue(t(`server.${result.problem}`));
+      context.addIssue(result.problem);
       return z.NEVER;
     }),
   });
@@ -50,16 +48,16 @@ export function EmailForm({ initialTarget, serverChoice, onSubmit, children }: E
   });
 
   async function sendCode(target: SignInTarget): Promise<void> {
-    setFailure(null);
+    setRequestError(null);
     try {
       await onSubmit(target);
     } catch (error) {
-      if (hasErrorKind(error, 'invalid')) setError('email', { message: t('email.invalid') });
-      else if (hasErrorKind(error, 'notFound')) setError('serverUrl', { message: t('server.notViscope') });
-      else setFailure(getErrorMessage(error));
+      if (hasErrorKind(error, 'invalid')) setError('email', { message: 'invalid' });
+      else if (hasErrorKind(error, 'notFound')) setError('serverUrl', { message: 'notViscope' });
+      else setRequestError(error);
     }
   }
-  const submit = handleSubmit(sendCode);
+  const submitForm = handleSubmit(sendCode);
 
   const showsServerField = isServerShown || formState.errors.serverUrl !== undefined;
   return (
@@ -67,6 +65,7 @@ export function EmailForm({ initialTarget, serverChoice, onSubmit, children }: E
       <FormTextField
         control={control}
         name="email"
+        translateError={() => t('email.invalid')}
         label={t('email.label')}
         placeholder={t('email.placeholder')}
         icon="mail-outline"
@@ -76,12 +75,13 @@ export function EmailForm({ initialTarget, serverChoice, onSubmit, children }: E
         autoCorrect={false}
         maxLength={254}
         returnKeyType="send"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       {showsServerField && (
         <FormTextField
           control={control}
           name="serverUrl"
+          translateError={(problem) => t(`server.${problem as ServerUrlProblem | 'notViscope'}`)}
           label={t('server.label')}
           placeholder={t('server.placeholder')}
           hint={t('server.hint')}
@@ -90,11 +90,11 @@ export function EmailForm({ initialTarget, serverChoice, onSubmit, children }: E
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="send"
-          onSubmitEditing={() => submit()}
+          onSubmitEditing={() => submitForm()}
         />
       )}
-      {failure && <Banner tone="danger" {...failure} />}
-      <Button label={t('email.send')} isLoading={formState.isSubmitting} onPress={submit} />
+      <RequestErrorBanner error={requestError} />
+      <Button label={t('email.send')} isLoading={formState.isSubmitting} onPress={submitForm} />
       {children}
       {serverChoice && !showsServerField && (
         <Button

@@ -10,6 +10,7 @@ import { useFormat } from '@/app/i18n/useFormat';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
 import { toneColors } from '@/app/theme/tones';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 import type { LibraryRun } from '@/types/library';
 import { getLeadingViscosity } from '@/utils/analysis/leadingResult';
 
@@ -39,7 +40,7 @@ function SyncCaption({ run }: { run: LibraryRun }): ReactElement | null {
   const color = toneColors[tone].foreground;
   return (
     <Stack direction="row" gap="xs">
-      <Icon name={icon} size={13} color={color} />
+      <Icon name={icon} size={13} isInline color={color} />
       <Text variant="caption" color={color}>
         {run.syncNotice ? t(`notices.${run.syncNotice}.title`) : t(`states.${state}`)}
       </Text>
@@ -58,9 +59,10 @@ export function RunRow({
   const { colors } = useTheme();
   const format = useFormat();
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const result = getLeadingViscosity(run);
   const ownerName = showOwner ? run.serverDetails?.ownerName : null;
-  const details = [ownerName, format.ball(run.params), format.relativeDate(run.startedAt)];
+  const details = [format.ball(run.params), format.relativeDate(run.startedAt)];
   const viscosity = result && format.viscosityParts(result.viscosityPaS, result.halfWidthPaS ?? undefined);
 
   return (
@@ -80,20 +82,27 @@ export function RunRow({
           color={isSelected ? 'primary' : 'textMuted'}
         />
       )}
-      <View style={styles.titles}>
-        <Text variant="bodyStrong" numberOfLines={3}>
-          {format.runTitle(run)}
-        </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={3}>
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-        <SyncCaption run={run} />
-      </View>
-      <Stack gap="xs" align="flex-end" style={styles.result}>
-        <Text variant="bodyStrong" align="right">
-          {viscosity ? `${viscosity.value} ${viscosity.unit}` : t('results.noResult')}
-        </Text>
-        <RunStateBadge state={run.state} />
+      <Stack flex direction={isLargeText ? 'column' : 'row'} gap={isLargeText ? 'xs' : 'md'}>
+        <View style={[styles.titles, !isLargeText && styles.fill]}>
+          <Text variant="bodyStrong" numberOfLines={3}>
+            {format.runTitle(run)}
+          </Text>
+          {ownerName ? (
+            <Text variant="caption" numberOfLines={1}>
+              {ownerName}
+            </Text>
+          ) : null}
+          <Text variant="caption" color="textMuted">
+            {details.join(' · ')}
+          </Text>
+          <SyncCaption run={run} />
+        </View>
+        <View style={isLargeText ? styles.resultRow : styles.resultColumn}>
+          <Text variant="bodyStrong" align="right">
+            {viscosity ? `${viscosity.value} ${viscosity.unit}` : t('results.noResult')}
+          </Text>
+          <RunStateBadge state={run.state} />
+        </View>
       </Stack>
     </Pressable>
   );
@@ -108,6 +117,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  titles: { flex: 1, gap: 2 },
-  result: { maxWidth: '45%' },
+  fill: { flex: 1 },
+  titles: { gap: 2 },
+  resultColumn: { maxWidth: '50%', alignItems: 'flex-end', gap: spacing.xs },
+  resultRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
 });

@@ -4,12 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Banner } from '@/app/components/Banner';
+import { RequestErrorBanner } from '@/app/components/account/RequestErrorBanner';
 import { Button } from '@/app/components/Button';
 import { FormTextField } from '@/app/components/FormFields';
 import { Stack } from '@/app/components/Stack';
 import { useDiscardGuard } from '@/app/components/useDiscardGuard';
-import { type ErrorMessage, useErrorMessage } from '@/app/services/api/useErrorMessage';
 import { useAppDispatch } from '@/app/store/hooks';
 
 import { updateDisplayName } from './accountThunks';
@@ -32,23 +31,22 @@ export function DisplayNameForm({
 }: DisplayNameFormProps): ReactElement {
   const { t } = useTranslation('account');
   const dispatch = useAppDispatch();
-  const getErrorMessage = useErrorMessage();
-  const [failure, setFailure] = useState<ErrorMessage | null>(null);
+  const [requestError, setRequestError] = useState<unknown>(null);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(z.object({ displayName: z.string().trim().min(1, t('displayName.required')) })),
+    resolver: zodResolver(z.object({ displayName: z.string().trim().min(1) })),
     defaultValues: { displayName: initialName },
   });
 
   const markSaved = useDiscardGuard(guardsChanges && formState.isDirty);
 
-  const submit = handleSubmit(async ({ displayName }) => {
-    setFailure(null);
+  const submitForm = handleSubmit(async ({ displayName }) => {
+    setRequestError(null);
     try {
       await dispatch(updateDisplayName(displayName));
       markSaved();
       await onSaved();
     } catch (error) {
-      setFailure(getErrorMessage(error));
+      setRequestError(error);
     }
   });
 
@@ -57,6 +55,7 @@ export function DisplayNameForm({
       <FormTextField
         control={control}
         name="displayName"
+        translateError={() => t('displayName.required')}
         label={t('displayName.label')}
         icon="person-outline"
         autoComplete="name"
@@ -64,10 +63,10 @@ export function DisplayNameForm({
         autoFocus
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
-      {failure && <Banner tone="danger" {...failure} />}
-      <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={submit} />
+      <RequestErrorBanner error={requestError} />
+      <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={submitForm} />
     </Stack>
   );
 }

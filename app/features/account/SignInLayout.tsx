@@ -15,6 +15,7 @@ import { IconButton } from '@/app/components/IconButton';
 import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { TubeIllustration } from '@/app/components/TubeIllustration';
+import { useHardwareBack } from '@/app/components/useHardwareBack';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
 
@@ -40,12 +41,13 @@ export function SignInLayout({
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const scrollView = useRef<ScrollView>(null);
   const headerHeight = useRef(0);
-  const freeHeight = isWelcome ? height - insets.top - WELCOME_CONTENT_HEIGHT : 0;
+  const freeHeight = isWelcome ? height - insets.top - WELCOME_CONTENT_HEIGHT * fontScale : 0;
   const illustrationHeight = Math.min(Math.max(freeHeight, MIN_ILLUSTRATION_HEIGHT), MAX_ILLUSTRATION_HEIGHT);
 
+  useHardwareBack(onBack);
   useEffect(() => {
     // Scrolling the illustration away keeps the field and its button above the keyboard.
     const subscription = Keyboard.addListener('keyboardDidShow', () =>

@@ -45,7 +45,7 @@ export function SignInScreen(): ReactElement {
   const offerAdoption = useLocalDataAdoption();
   const [step, setStep] = useState<Step>({ name: 'email' });
 
-  async function finish(): Promise<void> {
+  async function completeSignIn(): Promise<void> {
     await offerAdoption();
     router.dismissTo(getDestination(next));
   }
@@ -58,13 +58,13 @@ export function SignInScreen(): ReactElement {
   async function verifyCode(target: SignInTarget, code: string): Promise<void> {
     const { displayName } = await dispatch(verifySignInCode(target, code));
     if (displayName === '') setStep({ name: 'displayName' });
-    else await finish();
+    else await completeSignIn();
   }
 
   if (step.name === 'displayName') {
     return (
       <SignInLayout title={t('displayName.title')} message={t('displayName.message')}>
-        <DisplayNameForm initialName="" submitLabel={t('displayName.continue')} onSaved={finish} />
+        <DisplayNameForm initialName="" submitLabel={t('displayName.continue')} onSaved={completeSignIn} />
       </SignInLayout>
     );
   }

@@ -1,8 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Account, Profile } from '@/types/account';
-
 import { getProfileKey } from '@/app/services/api/profileKey';
+import type { Account, Profile } from '@/types/account';
 
 interface AccountState {
   /** Null until the user signs in or chooses to continue without an account. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getDownloadDirectory } from '@/app/features/library/paths';
+import { listProfilePaths } from '@/app/features/library/paths';
 import { createApiClient, unwrap } from '@/app/services/api/client';
 import { RequestError } from '@/app/services/api/errors';
 import { parseServerUrl } from '@/app/services/api/serverUrl';
@@ -11,6 +11,7 @@ import type { Account, SignInTarget } from '@/types/account';
 import type { TokenStore } from '@/types/services';
 
 import { accountUpdated, selectAccount } from './accountSlice';
+import { releasePreviousAccount } from './adoption';
 import { type AccountConnection, requireConnection } from './profileContext';
 import { profileRecord, switchProfile } from './profileThunks';
 import { queueRevocation, sendRevocations } from './revocationQueue';
@@ -40,7 +41,7 @@ export function requestSignInCode({ serverUrl, email }: SignInTarget, locale: st
 }
 
 export function verifySignInCode({ serverUrl, email }: SignInTarget, code: string): AppThunk<Account> {
-  return async (dispatch, _getState, { tokenStore, server, profileContext }) => {
+  return async (dispatch, getState, { tokenStore, server, profileContext }) => {
     if ('problem' in parseServerUrl(serverUrl, server.allowsCleartext)) {
       throw new RequestError('invalid', `serverUrl "${serverUrl}" must be an HTTPS address`);
     }
@@ -49,10 +50,14 @@ export function verifySignInCode({ serverUrl, email }: SignInTarget, code: strin
       client.POST('/auth/verify', { body: { email, code } }),
     );
     const account = { serverUrl, userId: user.id, email: user.email, displayName: user.displayName };
+    const previous = selectAccount(getState());
     if (profileContext?.connection) await closeSession(tokenStore, profileContext.connection);
     await dispatch(lastServerRecord.save(serverUrl));
     await saveTokens(tokenStore, account, { token, refreshToken });
     await dispatch(switchProfile({ kind: 'signedIn', account }));
+    if (previous?.serverUrl === serverUrl && previous.email === user.email && previous.userId !== user.id) {
+      await dispatch(releasePreviousAccount(previous));
+    }
     return account;
   };
 }
@@ -110,12 +115,9 @@ export function deleteAccount(): AppThunk {
     await dispatch(switchProfile(null));
     await tokens.close();
     await syncEngine.stop();
-    await runs.updateMany(
-      (await runs.listAll()).map(({ id }) => id),
-      (record) => record && 'evict',
-    );
+    await runs.updateAll(() => 'evict');
     for (const { directory } of await calibrations.listItems()) await storage.fileStore.remove(directory);
-    await storage.fileStore.remove(getDownloadDirectory(storage.profileKey));
+    for (const path of listProfilePaths(storage.profileKey)) await storage.fileStore.remove(path);
     await storage.removeAll();
     dependencies.libraries.delete(storage.profileKey);
   };

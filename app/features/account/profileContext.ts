@@ -2,13 +2,11 @@ import type { Library } from '@/app/features/library/storage/Library';
 import type { Remote } from '@/app/features/sync/remote';
 import type { SyncEngine } from '@/app/features/sync/SyncEngine';
 import { RequestError } from '@/app/services/api/errors';
-import type { Dependencies } from '@/app/store/types';
-
 import type { TokenSession } from '@/app/services/api/tokenSession';
+import type { Dependencies } from '@/app/store/types';
 
 export interface AccountConnection extends Remote {
   serverUrl: string;
-  userId: string;
   tokens: TokenSession;
   syncEngine: SyncEngine;
 }

@@ -39,7 +39,10 @@ export const profileRecord = definePersistedRecord<Profile>({
 const deviceIdRecord = definePersistedRecord({ name: 'id', version: 1, scope: 'device', schema: z.string() });
 
 /** One instance per profile, because its lock and index cache are only valid when no other one writes. */
-export function openLibrary(dependencies: Dependencies, account: Account | null): Library {
+export function openLibrary(
+  dependencies: Dependencies,
+  account: Pick<Account, 'serverUrl' | 'userId'> | null,
+): Library {
   const profileKey = getProfileKey(account);
   const library = dependencies.libraries.get(profileKey) ?? new Library(profileKey, dependencies);
   dependencies.libraries.set(profileKey, library);
@@ -57,6 +60,7 @@ function connectAccount(account: Account, library: Library): SynchronousThunk<Ac
     );
     const remote = {
       library,
+      userId,
       client: createApiClient({ baseUrl: serverUrl, tokens }),
       transferClient: createApiClient({ baseUrl: serverUrl, tokens, timeoutMs: TRANSFER_TIMEOUT_MS }),
     };
@@ -70,7 +74,7 @@ function connectAccount(account: Account, library: Library): SynchronousThunk<Ac
       onProgress: (progress) => isCurrent() && dispatch(uploadProgressed(progress)),
       onUnexpectedError: (error) => dependencies.crashReporter.reportError(error),
     });
-    return { ...remote, serverUrl, userId, tokens, syncEngine };
+    return { ...remote, serverUrl, tokens, syncEngine };
   };
 }
 

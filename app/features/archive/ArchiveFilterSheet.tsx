@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/app/components/Button';
 import { ButtonRow } from '@/app/components/ButtonRow';
 import { ListGroup } from '@/app/components/ListGroup';
-import { ListRow } from '@/app/components/ListRow';
 import { SelectRow } from '@/app/components/SelectRow';
 import { Sheet } from '@/app/components/Sheet';
+import { Stack } from '@/app/components/Stack';
+import { Text } from '@/app/components/Text';
 import { NAMED_LIQUID_PREFIX } from '@/app/features/library/storage/runSummary';
 import { useServices } from '@/app/services/ServicesProvider';
+import { spacing } from '@/app/theme/tokens';
 import { isBuiltInLiquidId } from '@/utils/physics/liquids';
 
 import { ANY, type ArchiveCriteria, FILTERED_STATES, PERIODS } from './archiveCriteria';
@@ -21,6 +24,23 @@ interface ArchiveFilterSheetProps {
   onClose(): void;
 }
 
+function DayRow({
+  label,
+  ...pickerProps
+}: {
+  label: string;
+  value: Date;
+  onChange(day: Date): void;
+}): ReactElement {
+  const { DatePicker } = useServices();
+  return (
+    <Stack direction="row" justify="space-between" gap="xs" wrap style={styles.dayRow}>
+      <Text>{label}</Text>
+      <DatePicker accessibilityLabel={label} {...pickerProps} />
+    </Stack>
+  );
+}
+
 export function ArchiveFilterSheet({
   criteria,
   onChange,
@@ -28,10 +48,10 @@ export function ArchiveFilterSheet({
   onClose,
 }: ArchiveFilterSheetProps): ReactElement {
   const { t } = useTranslation(['archive', 'common']);
-  const { DatePicker } = useServices();
   const { liquidKeys = [], rooms = [] } = useReadArchiveFacetsQuery().data ?? {};
   const anyOption = { value: ANY, label: t('filters.any') } as const;
   const [firstDay, lastDay] = criteria.customDays;
+  const isCustomPeriod = criteria.period === 'custom';
 
   function getLiquidLabel(liquidKey: string): string {
     if (isBuiltInLiquidId(liquidKey)) return t(`common:liquids.${liquidKey}`);
@@ -87,31 +107,23 @@ export function ArchiveFilterSheet({
           value={criteria.period}
           onChange={(period) => onChange({ period })}
         />
-        {criteria.period === 'custom' && [
-          <ListRow
-            key="from"
-            title={t('filters.from')}
-            trailing={
-              <DatePicker
-                accessibilityLabel={t('filters.from')}
-                value={firstDay}
-                onChange={(day) => onChange({ customDays: [day, lastDay] })}
-              />
-            }
-          />,
-          <ListRow
-            key="to"
-            title={t('filters.to')}
-            trailing={
-              <DatePicker
-                accessibilityLabel={t('filters.to')}
-                value={lastDay}
-                onChange={(day) => onChange({ customDays: [firstDay, day] })}
-              />
-            }
-          />,
-        ]}
+        {isCustomPeriod && (
+          <DayRow
+            label={t('filters.from')}
+            value={firstDay}
+            onChange={(day) => onChange({ customDays: [day, lastDay] })}
+          />
+        )}
+        {isCustomPeriod && (
+          <DayRow
+            label={t('filters.to')}
+            value={lastDay}
+            onChange={(day) => onChange({ customDays: [firstDay, day] })}
+          />
+        )}
       </ListGroup>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ dayRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm } });

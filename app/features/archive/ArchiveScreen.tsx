@@ -1,13 +1,14 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useCallback, useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 
 import { Button } from '@/app/components/Button';
 import { IconButton } from '@/app/components/IconButton';
 import { Screen } from '@/app/components/Screen';
 import { SegmentedControl } from '@/app/components/SegmentedControl';
 import { Text } from '@/app/components/Text';
+import { useHardwareBack } from '@/app/components/useHardwareBack';
+import { storageQueries } from '@/app/features/library/storageQueries';
 
 import { RunArchive } from './RunArchive';
 import { SimulationArchive } from './SimulationArchive';
@@ -20,18 +21,11 @@ export function ArchiveScreen(): ReactElement {
   const section =
     useLocalSearchParams<{ section?: string }>().section === 'simulations' ? 'simulations' : 'runs';
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const { data: firstRuns } = storageQueries.useFindRunsQuery({ filter: {}, limit: MIN_SERIES_RUN_COUNT });
+  const canFormSeries = firstRuns?.length === MIN_SERIES_RUN_COUNT;
   const isSelecting = section === 'runs' && selectedIds !== null;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
+  useHardwareBack(isSelecting ? () => setSelectedIds(null) : undefined);
 
   const sectionControl = (
     <SegmentedControl
@@ -52,7 +46,9 @@ export function ArchiveScreen(): ReactElement {
   ) : (
     <>
       <IconButton icon="download-outline" label={t('import')} onPress={() => router.push('/import')} />
-      <Button variant="ghost" isCompact label={t('selection.start')} onPress={() => setSelectedIds([])} />
+      {canFormSeries && (
+        <Button variant="ghost" isCompact label={t('selection.start')} onPress={() => setSelectedIds([])} />
+      )}
     </>
   );
 
@@ -87,6 +83,7 @@ export function ArchiveScreen(): ReactElement {
       {section === 'runs' ? (
         <RunArchive
           sectionControl={sectionControl}
+          isEmpty={firstRuns?.length === 0}
           selectedIds={selectedIds}
           onSelectionChange={setSelectedIds}
         />

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
 import { Chip } from '@/app/components/Chip';
 import { EmptyState } from '@/app/components/EmptyState';
 import { ErrorState } from '@/app/components/ErrorState';
-import { MenuSheet } from '@/app/components/MenuSheet';
 import { SkeletonList } from '@/app/components/Skeleton';
 import { Stack } from '@/app/components/Stack';
 import { TextField } from '@/app/components/TextField';
@@ -16,15 +15,20 @@ import { selectUserId } from '@/app/features/account/accountSlice';
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
 import { useAppSelector } from '@/app/store/hooks';
 import { spacing } from '@/app/theme/tokens';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 
-import { type ArchiveCriteria, countActiveFilters, createDefaultCriteria, SORTS } from './archiveCriteria';
+import { type ArchiveCriteria, countActiveFilters, createDefaultCriteria } from './archiveCriteria';
 import { ArchiveFilterSheet } from './ArchiveFilterSheet';
 import { ArchiveList } from './ArchiveList';
 import { ArchiveRunRow } from './ArchiveRunRow';
+import { ArchiveSortSheet } from './ArchiveSortSheet';
+import { ArchiveToolbar } from './ArchiveToolbar';
 import { useArchiveRuns } from './useArchiveRuns';
 
 interface RunArchiveProps {
   sectionControl: ReactElement;
+  /** The phone holds no run, so there is nothing to search, filter or sort. */
+  isEmpty: boolean;
   /** Null outside selection mode. */
   selectedIds: string[] | null;
   onSelectionChange(selectedIds: string[]): void;
@@ -32,6 +36,7 @@ interface RunArchiveProps {
 
 export function RunArchive({
   sectionControl,
+  isEmpty,
   selectedIds,
   onSelectionChange,
 }: RunArchiveProps): ReactElement {
@@ -46,6 +51,7 @@ export function RunArchive({
     useDeferredValue(searchText),
   );
   const filterCount = countActiveFilters(criteria);
+  const isLargeText = useIsLargeText();
 
   const changeCriteria = (changes: Partial<ArchiveCriteria>): void =>
     setCriteria({ ...criteria, ...changes });
@@ -92,26 +98,43 @@ export function RunArchive({
   const header = (
     <Stack gap="sm">
       {sectionControl}
-      <TextField
-        isLabelHidden
-        label={t('search.label')}
-        placeholder={t('search.placeholder')}
-        icon="search-outline"
-        value={searchText}
-        onChangeText={setSearchText}
-        autoCapitalize="none"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
-        maxLength={100}
-        returnKeyType="search"
-      />
-      <View style={styles.chips}>
-        <Chip
-          icon="options-outline"
-          label={filterCount > 0 ? t('filters.active', { filterCount }) : t('filters.title')}
-          onPress={() => setOpenSheet('filter')}
+      {!isEmpty && (
+        <TextField
+          isLabelHidden
+          label={t('search.label')}
+          placeholder={t(isLargeText ? 'search.label' : 'search.placeholder')}
+          icon="search-outline"
+          value={searchText}
+          onChangeText={setSearchText}
+          autoCapitalize="none"
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          maxLength={100}
+          returnKeyType="search"
         />
-        <Chip icon="swap-vertical" label={t(`sorts.${criteria.sort}`)} onPress={() => setOpenSheet('sort')} />
+      )}
+      <ArchiveToolbar>
+        {selectedIds && runs && runs.length > 0 && (
+          <Chip
+            icon="checkmark-done"
+            label={t('selection.all', { runCount: runs.length })}
+            onPress={() => onSelectionChange([...new Set([...selectedIds, ...runs.map(({ id }) => id)])])}
+          />
+        )}
+        {!isEmpty && (
+          <>
+            <Chip
+              icon="options-outline"
+              label={filterCount > 0 ? t('filters.active', { filterCount }) : t('filters.title')}
+              onPress={() => setOpenSheet('filter')}
+            />
+            <Chip
+              icon="swap-vertical"
+              label={t(`sorts.${criteria.sort}`)}
+              onPress={() => setOpenSheet('sort')}
+            />
+          </>
+        )}
         {userId !== null && (
           <Chip
             icon={criteria.includesRoomRuns ? 'checkmark' : 'people-outline'}
@@ -120,14 +143,7 @@ export function RunArchive({
             onPress={() => changeCriteria({ includesRoomRuns: !criteria.includesRoomRuns })}
           />
         )}
-        {selectedIds && runs && runs.length > 0 && (
-          <Chip
-            icon="checkmark-done"
-            label={t('selection.all', { runCount: runs.length })}
-            onPress={() => onSelectionChange([...new Set([...selectedIds, ...runs.map(({ id }) => id)])])}
-          />
-        )}
-      </View>
+      </ArchiveToolbar>
       {serverError ? (
         <Banner
           tone="warning"
@@ -168,21 +184,17 @@ export function RunArchive({
           onClose={() => setOpenSheet(null)}
         />
       )}
-      <MenuSheet
-        isVisible={openSheet === 'sort'}
-        title={t('sorts.title')}
-        onClose={() => setOpenSheet(null)}
-        items={SORTS.map((sort) => ({
-          label: t(`sorts.${sort}`),
-          icon: sort === criteria.sort ? 'radio-button-on' : 'radio-button-off',
-          onPress: () => changeCriteria({ sort }),
-        }))}
-      />
+      {openSheet === 'sort' && (
+        <ArchiveSortSheet
+          value={criteria.sort}
+          onChange={(sort) => changeCriteria({ sort })}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   spinner: { margin: spacing.lg },
 });

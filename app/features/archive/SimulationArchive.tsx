@@ -13,8 +13,8 @@ import { Stack } from '@/app/components/Stack';
 import { useSimulations } from '@/app/features/library/hooks';
 import { deleteSimulation } from '@/app/features/library/presetThunks';
 import { useFormat } from '@/app/i18n/useFormat';
-import { useErrorMessage, useErrorToast } from '@/app/services/api/useErrorMessage';
-import { useAppDispatch } from '@/app/store/hooks';
+import { useErrorMessage } from '@/app/services/api/useErrorMessage';
+import { useAction } from '@/app/store/useAction';
 import { spacing } from '@/app/theme/tokens';
 import type { Simulation } from '@/types/parameters';
 
@@ -23,11 +23,10 @@ import { SimulationRow } from './SimulationRow';
 
 export function SimulationArchive({ sectionControl }: { sectionControl: ReactElement }): ReactElement {
   const { t } = useTranslation(['archive', 'common', 'home']);
-  const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const format = useFormat();
   const getErrorMessage = useErrorMessage();
-  const showError = useErrorToast();
+  const { runThunk } = useAction();
   const { data: simulations, error, refetch } = useSimulations();
 
   async function confirmDeletion(simulation: Simulation): Promise<void> {
@@ -37,7 +36,7 @@ export function SimulationArchive({ sectionControl }: { sectionControl: ReactEle
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) await dispatch(deleteSimulation(simulation.id)).catch(showError);
+    if (isConfirmed) await runThunk(deleteSimulation(simulation.id));
   }
 
   function renderEmptyState(): ReactElement {
@@ -62,7 +61,7 @@ export function SimulationArchive({ sectionControl }: { sectionControl: ReactEle
       renderRow={(simulation) => (
         <Stack direction="row" gap="none" style={styles.row}>
           <Stack flex>
-            <SimulationRow simulation={simulation} />
+            <SimulationRow simulation={simulation} hasChevron={false} />
           </Stack>
           <IconButton
             icon="trash-outline"

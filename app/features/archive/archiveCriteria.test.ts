@@ -21,7 +21,7 @@ function isListed(summary: Partial<RunSummary>, criteria: Partial<ArchiveCriteri
   );
 }
 
-const startedAt = (day: number, hour: number, minute = 0) => ({
+const createStart = (day: number, hour: number, minute = 0) => ({
   startedAt: new Date(2026, 2, day, hour, minute).toISOString(),
 });
 
@@ -48,7 +48,7 @@ it('tells solo runs from those of a room', () => {
 
 it('counts the last 7 days from local midnight', () => {
   expect(
-    [startedAt(3, 23, 59), startedAt(4, 0)].map((summary) => isListed(summary, { period: 'week' })),
+    [createStart(3, 23, 59), createStart(4, 0)].map((summary) => isListed(summary, { period: 'week' })),
   ).toEqual([false, true]);
 });
 
@@ -57,7 +57,7 @@ it('includes both days of a custom period, also when they are reversed', () => {
     period: 'custom',
     customDays: [new Date(2026, 2, 6, 15), new Date(2026, 2, 5, 15)],
   };
-  const summaries = [startedAt(4, 23, 59), startedAt(5, 0), startedAt(6, 23, 59), startedAt(7, 0)];
+  const summaries = [createStart(4, 23, 59), createStart(5, 0), createStart(6, 23, 59), createStart(7, 0)];
 
   expect(summaries.map((summary) => isListed(summary, criteria))).toEqual([false, true, true, false]);
 });

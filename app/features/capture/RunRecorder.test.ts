@@ -1,5 +1,5 @@
 import { continueWithoutAccount } from '@/app/features/account/accountThunks';
-import { getRunVideoPath } from '@/app/features/library/paths';
+import { getJournalPath, getRunVideoPath } from '@/app/features/library/paths';
 import { loadRun, loadRunTrack } from '@/app/features/library/runThunks';
 import { createConditions } from '@/test/fakes/falls';
 import { createFakeDetector, FAKE_CROP_REGION } from '@/test/fakes/detector';
@@ -7,7 +7,7 @@ import { createFakeServices } from '@/test/fakes/services';
 import { createTestStore } from '@/test/support/testStore';
 import { IDENTITY_POSE } from '@/utils/geometry/pose';
 
-import { getJournalPath, recoverDrop, saveDrop } from './dropThunks';
+import { recoverDrop, saveDrop } from './dropThunks';
 import { DropTracker, UPDATE_INTERVAL_MS } from './DropTracker';
 import { type RunHeader, RunJournal } from './RunJournal';
 import { MAX_RECORDING_MS, MIN_FREE_BYTES, RunRecorder, StorageFullError } from './RunRecorder';

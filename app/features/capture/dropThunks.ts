@@ -1,7 +1,7 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 
 import { selectProfileKey } from '@/app/features/account/accountSlice';
-import { getRunDirectory, getRunVideoPath } from '@/app/features/library/paths';
+import { getJournalPath, getRunDirectory, getRunVideoPath } from '@/app/features/library/paths';
 import { createRun } from '@/app/features/library/runThunks';
 import type { AppThunk } from '@/app/store/types';
 import type { KeyEvent } from '@/types/run';
@@ -14,10 +14,6 @@ import { type RecordedDrop, RunJournal } from './RunJournal';
 const CAMERA_PATH_LEAD_MS = 30_000;
 
 /** One journal for each profile, so that the next account never recovers another's run. */
-export function getJournalPath(profileKey: string): string {
-  return `journals/${profileKey}.jsonl`;
-}
-
 /** Analyses and stores a drop. A drop without a usable track is stored too, for timing by hand. */
 export function saveDrop({ header, track, events, video }: RecordedDrop, journal: RunJournal): AppThunk {
   return async (dispatch, _getState, { fileStore }) => {

@@ -7,13 +7,13 @@ import { useCamera } from '@/app/components/camera/CameraProvider';
 import { useConfirm } from '@/app/components/ConfirmProvider';
 import { showToast } from '@/app/components/toast';
 import { selectProfileKey } from '@/app/features/account/accountSlice';
-import { getRunVideoPath } from '@/app/features/library/paths';
+import { getJournalPath, getRunVideoPath } from '@/app/features/library/paths';
 import { type CalibratedBase, dropSaved, type RunSetup } from '@/app/features/setup/benchSlice';
 import { useServices } from '@/app/services/ServicesProvider';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
 import type { LeadingResult } from '@/types/run';
 
-import { discardDrop, getJournalPath, isDropEmpty, recoverDrop, saveDrop } from './dropThunks';
+import { discardDrop, isDropEmpty, recoverDrop, saveDrop } from './dropThunks';
 import type { DropTracker } from './DropTracker';
 import { RunJournal } from './RunJournal';
 import { MAX_RECORDING_MS, type RecordingOutcome, RunRecorder, StorageFullError } from './RunRecorder';

@@ -34,14 +34,20 @@ function HomeContent(): ReactElement {
   const simulationsQuery = useSimulations();
   const hasOpenRooms = useHasOpenRooms();
   const runs = runsQuery.currentData;
-  const simulations = simulationsQuery.data ?? [];
+  const simulations = simulationsQuery.data;
+  const error = runsQuery.error ?? simulationsQuery.error;
 
-  if (!runs || simulationsQuery.isLoading) {
+  function refetchAll(): void {
+    void runsQuery.refetch();
+    simulationsQuery.refetch();
+  }
+
+  if (!runs || !simulations) {
     return (
       <>
         <HomeActions />
-        {runsQuery.error ? (
-          <ErrorState {...getErrorMessage(runsQuery.error)} onRetry={runsQuery.refetch} />
+        {error ? (
+          <ErrorState {...getErrorMessage(error)} onRetry={refetchAll} />
         ) : (
           <SkeletonList rowCount={3} />
         )}
@@ -58,7 +64,7 @@ function HomeContent(): ReactElement {
     );
   }
 
-  const getArchiveAction = (section: string): { label: string; onPress(): void } => ({
+  const createArchiveAction = (section: string): { label: string; onPress(): void } => ({
     label: t('common:actions.seeAll'),
     onPress: () => router.navigate({ pathname: '/archive', params: { section } }),
   });
@@ -70,7 +76,7 @@ function HomeContent(): ReactElement {
       {isEmpty && <EmptyState icon="flask-outline" title={t('empty.title')} message={t('empty.message')} />}
       {runs.length > 0 && (
         <>
-          <SectionHeader title={t('recentRuns')} action={getArchiveAction('runs')} />
+          <SectionHeader title={t('recentRuns')} action={createArchiveAction('runs')} />
           <ListGroup>
             {runs.map((run) => (
               <RunRow key={run.id} run={run} onPress={() => router.push(`/runs/${run.id}`)} />
@@ -80,7 +86,7 @@ function HomeContent(): ReactElement {
       )}
       {simulations.length > 0 && (
         <>
-          <SectionHeader title={t('recentSimulations')} action={getArchiveAction('simulations')} />
+          <SectionHeader title={t('recentSimulations')} action={createArchiveAction('simulations')} />
           <ListGroup>
             {simulations.slice(0, RECENT_SIMULATION_COUNT).map((simulation) => (
               <SimulationRow key={simulation.id} simulation={simulation} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/app/components/ListGroup';
 import { ListRow } from '@/app/components/ListRow';
 import { useRepeatDrop } from '@/app/features/capture/useDropAnother';
+import { IconTile } from '@/app/features/rooms/IconTile';
 import { useFormat } from '@/app/i18n/useFormat';
 
 export function RepeatDropCard(): ReactElement | null {
@@ -19,7 +20,7 @@ export function RepeatDropCard(): ReactElement | null {
   return (
     <ListGroup>
       <ListRow
-        icon="repeat"
+        leading={<IconTile icon="repeat" />}
         title={t('repeatDrop.title')}
         subtitle={details.join(' · ')}
         onPress={repeat.start}

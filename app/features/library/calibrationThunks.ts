@@ -1,5 +1,5 @@
 import { requireConnection, requireLibrary } from '@/app/features/account/profileContext';
-import { pushCalibration, pushCalibrationFiles } from '@/app/features/sync/pushCalibration';
+import { pushCalibrationWithFiles } from '@/app/features/sync/pushCalibration';
 import { unwrap } from '@/app/services/api/client';
 import { RequestError } from '@/app/services/api/errors';
 import type { AppThunk } from '@/app/store/types';
@@ -67,11 +67,8 @@ export function loadCalibration(calibrationId: string): AppThunk<Calibration> {
 /** Sends a calibration with its files now, as a room's anchor needs. */
 export function uploadCalibration(calibrationId: string): AppThunk<Calibration> {
   return async (dispatch, _getState, dependencies) => {
-    const connection = requireConnection(dependencies);
-    await pushCalibration(connection, calibrationId);
-    const entry = await connection.library.calibrations.get(calibrationId);
     const control = { shouldPause: () => false, onChunkSent: () => undefined };
-    if (entry?.pending) await pushCalibrationFiles(connection, entry.item, control);
+    await pushCalibrationWithFiles(requireConnection(dependencies), calibrationId, control);
     return dispatch(loadCalibration(calibrationId));
   };
 }

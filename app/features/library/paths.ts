@@ -22,6 +22,19 @@ export function getDownloadDirectory(profileKey: string): string {
   return `${DOWNLOADS_DIRECTORY}/${profileKey}`;
 }
 
+export function getJournalPath(profileKey: string): string {
+  return `journals/${profileKey}.jsonl`;
+}
+
+export function getPendingViewsPath(profileKey: string): string {
+  return `pendingViews/${profileKey}.json`;
+}
+
+/** Every file and directory that is named after the profile. */
+export function listProfilePaths(profileKey: string): string[] {
+  return [getDownloadDirectory(profileKey), getJournalPath(profileKey), getPendingViewsPath(profileKey)];
+}
+
 export function getReferenceImagePath(calibrationDirectory: string): string {
   return `${calibrationDirectory}/reference.jpg`;
 }

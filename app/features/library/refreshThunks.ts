@@ -6,7 +6,7 @@ export function refreshRun(runId: string): AppThunk {
   return async (_dispatch, _getState, { profileContext }) => {
     const connection = profileContext?.connection;
     if (!connection) return;
-    await pullRun(connection, runId, connection.userId)
+    await pullRun(connection, runId)
       .then(() => pullAttachments(connection, runId))
       .catch(() => undefined);
   };

@@ -10,6 +10,8 @@ import {
   copyGroups,
   type FieldGroup,
   FIELDS_BY_GROUP,
+  hasRefusedAttachment,
+  markAttachmentsChanged,
   markChanged,
   type RunRecord,
 } from './storage/runRecord';
@@ -65,6 +67,19 @@ export async function storeNewRun(
     return record;
   });
   return run.id;
+}
+
+/** Stores a run that was never uploaded under a new id, and removes it under `runId`. */
+export async function reassignRunId(library: Library, runId: string): Promise<void> {
+  const { runs, storage, crypto } = library;
+  const { record, track } = await runs.getWithTrack(runId);
+  if (!record || record.isDeleted || !track) return;
+  const run = { ...record.run, id: crypto.createUuid() };
+  if (await storage.fileStore.getSize(getRunVideoPath(runId))) {
+    await storage.fileStore.move(getRunVideoPath(runId), getRunVideoPath(run.id));
+  }
+  await storeNewRun(library, { run, track, attachments: await runs.getAttachments(record) }, run.ownerId);
+  await runs.update(runId, () => 'evict');
 }
 
 function findChangedGroups(run: Run, changes: Partial<Run>): FieldGroup[] {
@@ -132,9 +147,21 @@ export function storeAttachmentChange(
       getAttachmentsPath(record),
       update(await library.runs.getAttachments(record)),
     );
-    const otherChanges = record.attachmentChanges.filter((change) => change.attachmentId !== attachmentId);
-    const attachmentChanges = [...otherChanges, { attachmentId, changeId: library.crypto.createUuid() }];
-    return { ...record, attachmentChanges, failure: null };
+    return markAttachmentsChanged(record, [attachmentId], library.crypto.createUuid());
+  });
+}
+
+/** Removes the attachments that the server refused. One that it refused to delete returns at the next pull. */
+export function removeRefusedAttachments(library: Library, runId: string): Promise<void> {
+  return library.runs.edit(runId, async (record) => {
+    if (!hasRefusedAttachment(record)) return null;
+    const refusedIds = new Set(record.attachmentChanges.map(({ attachmentId }) => attachmentId));
+    const { references, views } = await library.runs.getAttachments(record);
+    await library.storage.writeFile(getAttachmentsPath(record), {
+      references: references.filter(({ id }) => !refusedIds.has(id)),
+      views: views.filter(({ id }) => !refusedIds.has(id)),
+    });
+    return { ...record, attachmentChanges: [], failure: null };
   });
 }
 

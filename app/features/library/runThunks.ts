@@ -59,7 +59,7 @@ export function loadRun(runId: string): AppThunk<LibraryRun> {
   return async (_dispatch, _getState, dependencies) => {
     const library = requireLibrary(dependencies);
     const connection = dependencies.profileContext?.connection;
-    if (connection && !(await library.runs.get(runId))) await pullRun(connection, runId, connection.userId);
+    if (connection && !(await library.runs.get(runId))) await pullRun(connection, runId);
     return readRun(library, runId);
   };
 }
@@ -69,8 +69,7 @@ export function loadRunTrack(runId: string): AppThunk<RunTrack> {
     await dispatch(loadRun(runId));
     const { track } = await requireLibrary(dependencies).runs.getWithTrack(runId);
     if (track) return track;
-    const connection = requireConnection(dependencies);
-    return pullTrack(connection, runId, connection.userId);
+    return pullTrack(requireConnection(dependencies), runId);
   };
 }
 
@@ -88,22 +87,22 @@ export function loadRunAttachments(runId: string): AppThunk<RunAttachments> {
 }
 
 /** Sends pending edits and then `request`. After a conflict the newer run is cached for the user to see. */
-async function changeOnServer(
+async function changeRunOnServer(
   connection: AccountConnection,
-  seen: Pick<Run, 'id' | 'revision'>,
+  displayedRun: Pick<Run, 'id' | 'revision'>,
   request: (revision: number) => Promise<ServerRun>,
 ): Promise<LibraryRun> {
-  const { library, syncEngine, userId } = connection;
-  const hasPendingEdit = Boolean((await library.runs.get(seen.id))?.upload);
-  await syncEngine.pushResult(seen.id);
-  const { revision } = hasPendingEdit ? await readRun(library, seen.id) : seen;
+  const { library, syncEngine } = connection;
+  const hasPendingEdit = Boolean((await library.runs.get(displayedRun.id))?.upload);
+  await syncEngine.pushResult(displayedRun.id);
+  const { revision } = hasPendingEdit ? await readRun(library, displayedRun.id) : displayedRun;
   try {
     await storeServerRuns(library, [await request(revision)]);
   } catch (error) {
-    if (hasErrorKind(error, 'conflict', 'gone')) await pullRun(connection, seen.id, userId);
+    if (hasErrorKind(error, 'conflict', 'gone')) await pullRun(connection, displayedRun.id);
     throw error;
   }
-  return readRun(library, seen.id);
+  return readRun(library, displayedRun.id);
 }
 
 interface RunReview {
@@ -123,7 +122,7 @@ export function reviewRun({ run, decision, comment }: RunReview): AppThunk<Libra
     }
     const connection = requireConnection(dependencies);
     const params = { path: { runId: run.id } };
-    return changeOnServer(connection, run, (revision) =>
+    return changeRunOnServer(connection, run, (revision) =>
       unwrap(
         connection.client.POST('/runs/{runId}/review', {
           params,
@@ -138,7 +137,7 @@ export function submitRunToRoom({ runId, roomId }: { runId: string; roomId: stri
   return async (_dispatch, _getState, dependencies) => {
     const connection = requireConnection(dependencies);
     const params = { path: { runId } };
-    return changeOnServer(connection, await readRun(connection.library, runId), (revision) =>
+    return changeRunOnServer(connection, await readRun(connection.library, runId), (revision) =>
       unwrap(connection.client.POST('/runs/{runId}/submit', { params, body: { roomId, revision } })),
     );
   };

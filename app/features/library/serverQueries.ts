@@ -23,7 +23,7 @@ function createPullFunction<Argument>(
 async function pullListedRuns(connection: AccountConnection, runIds: string[]): Promise<void> {
   const storedIds = new Set((await connection.library.runs.getRuns(runIds)).map(({ id }) => id));
   for (const runId of runIds.filter((id) => !storedIds.has(id))) {
-    await pullRun(connection, runId, connection.userId).catch((error: unknown) => {
+    await pullRun(connection, runId).catch((error: unknown) => {
       if (!hasErrorKind(error, 'gone', 'notFound')) throw error;
     });
   }
@@ -35,21 +35,22 @@ export const serverQueries = baseApi.injectEndpoints({
     pullRun: build.query<null, string>({
       queryFn: createQueryFunction((runId: string) => async (dispatch, _getState, { profileContext }) => {
         const connection = profileContext?.connection;
-        if (connection) await pullRun(connection, runId, connection.userId);
+        if (connection) await pullRun(connection, runId);
         await dispatch(loadRun(runId));
         return null;
       }),
     }),
     pullRuns: build.query<null, RunScope | { runIds: string[] }>({
       queryFn: createPullFunction((connection, source: RunScope | { runIds: string[] }) =>
-        'runIds' in source
-          ? pullListedRuns(connection, source.runIds)
-          : pullRuns(connection, source, connection.userId),
+        'runIds' in source ? pullListedRuns(connection, source.runIds) : pullRuns(connection, source),
       ),
     }),
     pullAttachments: build.query<null, string>({ queryFn: createPullFunction(pullAttachments) }),
     pullTrack: build.query<RunTrack, string>({
-      queryFn: createQueryFunction(loadRunTrack),
+      // Frozen for the same reason as in `readTrack`.
+      queryFn: createQueryFunction(
+        (runId: string) => async (dispatch) => Object.freeze(await dispatch(loadRunTrack(runId))),
+      ),
       keepUnusedDataFor: 0,
       structuralSharing: false,
     }),

@@ -40,7 +40,8 @@ export const storageQueries = storageApi.injectEndpoints({
       providesTags: ['RunList'],
     }),
     readTrack: build.query<RunTrack | null, string>({
-      query: (runId) => async (library) => (await library.runs.getWithTrack(runId)).track,
+      // Immer skips a frozen root, and would otherwise visit every point on its way into the store.
+      query: (runId) => async (library) => Object.freeze((await library.runs.getWithTrack(runId)).track),
       providesTags: (_track, _error, id) => [{ type: 'Track', id }],
       structuralSharing: false,
     }),

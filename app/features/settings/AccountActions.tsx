@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -9,74 +10,117 @@ import { SectionHeader } from '@/app/components/SectionHeader';
 import { deleteAccount, exportAccount, signOut } from '@/app/features/account/accountThunks';
 import { storageQueries } from '@/app/features/library/storageQueries';
 import { selectIsOnline } from '@/app/features/sync/syncSlice';
-import { useErrorToast } from '@/app/services/api/useErrorMessage';
-import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
+import { toApiError } from '@/app/services/api/errors';
+import { useAppSelector } from '@/app/store/hooks';
 import type { AppThunk } from '@/app/store/types';
+import { useAction } from '@/app/store/useAction';
 import type { Account } from '@/types/account';
 
-type ServerAction = 'export' | 'deletion';
+interface ServerActionRowProps extends Pick<
+  ListRowProps,
+  'icon' | 'tone' | 'title' | 'subtitle' | 'onPress'
+> {
+  isPending: boolean;
+}
 
-export function AccountActions({ account }: { account: Account }): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
-  const dispatch = useAppDispatch();
-  const confirm = useConfirm();
-  const showError = useErrorToast();
+function ServerActionRow({ isPending, subtitle, ...rowProps }: ServerActionRowProps): ReactElement {
+  const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
-  const { data: pendingCount = 0 } = storageQueries.useCountPendingRunsQuery();
-  const [activeAction, setActiveAction] = useState<ServerAction | null>(null);
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={isOnline ? subtitle : t('states.needsConnection')}
+      disabled={!isOnline || isPending}
+      trailing={isPending ? <ActivityIndicator aria-label={t('states.loading')} /> : null}
+    />
+  );
+}
 
-  async function runServerAction(action: ServerAction, thunk: AppThunk): Promise<void> {
-    setActiveAction(action);
-    await dispatch(thunk).catch(showError);
-    setActiveAction(null);
-  }
+function ExportRow(): ReactElement {
+  const { t } = useTranslation('settings');
+  const { runThunk, isPending } = useAction();
+  return (
+    <ServerActionRow
+      icon="share-outline"
+      title={t('export.action')}
+      subtitle={t('export.hint')}
+      isPending={isPending}
+      onPress={() => runThunk(exportAccount())}
+    />
+  );
+}
+
+function SignOutRow({ email }: Pick<Account, 'email'>): ReactElement {
+  const { t } = useTranslation('settings');
+  const confirm = useConfirm();
+  const { runThunk } = useAction();
+  const { data: count = 0 } = storageQueries.useCountPendingRunsQuery();
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('signOut.title'),
-      message:
-        pendingCount > 0
-          ? t('signOut.pending', { count: pendingCount, email: account.email })
-          : t('signOut.message'),
+      message: count > 0 ? t('signOut.pending', { count, email }) : t('signOut.message'),
       confirmLabel: t('signOut.action'),
     });
-    if (isConfirmed) await dispatch(signOut()).catch(showError);
+    if (isConfirmed) await runThunk(signOut());
   }
+
+  return (
+    <ListRow icon="log-out-outline" title={t('signOut.action')} trailing={null} onPress={confirmSignOut} />
+  );
+}
+
+function DeletionRow({ email }: Pick<Account, 'email'>): ReactElement {
+  const { t } = useTranslation('settings');
+  const confirm = useConfirm();
+  const { runThunk, isPending } = useAction();
+
+  async function offerHandover(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('deletion.lastAdmin.title'),
+      message: t('deletion.lastAdmin.message'),
+      confirmLabel: t('deletion.lastAdmin.confirm'),
+    });
+    if (isConfirmed) router.push('/manage');
+  }
+
+  const deleteOrOfferHandover: AppThunk = (dispatch) =>
+    dispatch(deleteAccount()).catch((error: unknown) => {
+      if (toApiError(error).code !== 'last_admin') throw error;
+      void offerHandover();
+    });
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
-      title: t('deletion.title', { email: account.email }),
-      message: t('deletion.message'),
+      title: t('deletion.title'),
+      message: t('deletion.message', { email }),
       confirmLabel: t('deletion.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await runServerAction('deletion', deleteAccount());
+    if (isConfirmed) await runThunk(deleteOrOfferHandover);
   }
 
-  const getServerRowProps = (action: ServerAction): ListRowProps => ({
-    title: t(`${action}.action`),
-    subtitle: isOnline ? t(`${action}.hint`) : t('common:states.needsConnection'),
-    disabled: !isOnline || activeAction !== null,
-    trailing:
-      action === activeAction ? <ActivityIndicator aria-label={t('common:states.loading')} /> : undefined,
-  });
+  return (
+    <ServerActionRow
+      icon="trash-outline"
+      tone="danger"
+      title={t('deletion.action')}
+      subtitle={t('deletion.hint')}
+      isPending={isPending}
+      onPress={confirmDeletion}
+    />
+  );
+}
 
+export function AccountActions({ account }: { account: Account }): ReactElement {
+  const { t } = useTranslation('settings');
   return (
     <>
       <SectionHeader title={t('account.title')} />
       <ListGroup>
-        <ListRow
-          icon="share-outline"
-          {...getServerRowProps('export')}
-          onPress={() => runServerAction('export', exportAccount())}
-        />
-        <ListRow icon="log-out-outline" title={t('signOut.action')} onPress={confirmSignOut} />
-        <ListRow
-          icon="trash-outline"
-          tone="danger"
-          {...getServerRowProps('deletion')}
-          onPress={confirmDeletion}
-        />
+        <ExportRow />
+        <SignOutRow email={account.email} />
+        <DeletionRow email={account.email} />
       </ListGroup>
     </>
   );

@@ -13,6 +13,7 @@ import { countLocalData } from '@/app/features/account/adoption';
 import { useLocalDataAdoption } from '@/app/features/account/useLocalDataAdoption';
 import { useErrorToast } from '@/app/services/api/useErrorMessage';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 import type { Account } from '@/types/account';
 
 function SignedInSection({ account }: { account: Account }): ReactElement {
@@ -20,6 +21,7 @@ function SignedInSection({ account }: { account: Account }): ReactElement {
   const dispatch = useAppDispatch();
   const showError = useErrorToast();
   const offerAdoption = useLocalDataAdoption();
+  const isLargeText = useIsLargeText();
   const [hasLocalData, setHasLocalData] = useState(false);
 
   const checkLocalData = useCallback(
@@ -35,7 +37,7 @@ function SignedInSection({ account }: { account: Account }): ReactElement {
   return (
     <ListGroup>
       <ListRow
-        leading={<Avatar name={account.displayName || account.email} />}
+        leading={isLargeText ? undefined : <Avatar name={account.displayName || account.email} />}
         title={account.displayName || t('account.addName')}
         subtitle={account.email}
         onPress={() => router.push('/settings/name')}

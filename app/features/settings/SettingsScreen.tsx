@@ -11,13 +11,13 @@ import { selectAccount } from '@/app/features/account/accountSlice';
 import { SessionExpiredBanner } from '@/app/features/account/SessionExpiredBanner';
 import { PendingUploadsButton } from '@/app/features/sync/PendingUploadsButton';
 import { LANGUAGES } from '@/app/i18n/languages';
-import { useErrorToast } from '@/app/services/api/useErrorMessage';
-import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
+import { useAppSelector } from '@/app/store/hooks';
+import { useAction } from '@/app/store/useAction';
 import { LENGTH_UNITS, VISCOSITY_UNITS } from '@/utils/units/scales';
 
 import { AccountActions } from './AccountActions';
 import { AccountSection } from './AccountSection';
-import { selectSettings, type Settings, THEMES } from './settingsSlice';
+import { selectSettings, THEMES } from './settingsSlice';
 import { StorageSection } from './StorageSection';
 import { updateSettings } from './updateSettings';
 
@@ -28,12 +28,9 @@ function getHost(address: string): string {
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const dispatch = useAppDispatch();
-  const showError = useErrorToast();
+  const { runThunk } = useAction();
   const settings = useAppSelector(selectSettings);
   const account = useAppSelector(selectAccount);
-  const change = (changes: Partial<Settings>): void =>
-    void dispatch(updateSettings(changes)).catch(showError);
 
   return (
     <Screen isTab title={t('common:tabs.settings')} headerActions={<PendingUploadsButton />}>
@@ -65,28 +62,28 @@ export function SettingsScreen(): ReactElement {
           label={t('display.viscosityUnit')}
           options={VISCOSITY_UNITS.map((value) => ({ value, label: value }))}
           value={settings.viscosityUnit}
-          onChange={(viscosityUnit) => change({ viscosityUnit })}
+          onChange={(viscosityUnit) => runThunk(updateSettings({ viscosityUnit }))}
         />
         <SelectRow
           icon="resize-outline"
           label={t('display.lengthUnit')}
           options={LENGTH_UNITS.map((value) => ({ value, label: value }))}
           value={settings.lengthUnit}
-          onChange={(lengthUnit) => change({ lengthUnit })}
+          onChange={(lengthUnit) => runThunk(updateSettings({ lengthUnit }))}
         />
         <SelectRow
           icon="language-outline"
           label={t('display.language')}
           options={LANGUAGES.map((value) => ({ value, label: t(`display.languages.${value}`) }))}
           value={settings.language}
-          onChange={(language) => change({ language })}
+          onChange={(language) => runThunk(updateSettings({ language }))}
         />
         <SelectRow
           icon="contrast-outline"
           label={t('display.theme')}
           options={THEMES.map((value) => ({ value, label: t(`display.themes.${value}`) }))}
           value={settings.theme}
-          onChange={(theme) => change({ theme })}
+          onChange={(theme) => runThunk(updateSettings({ theme }))}
         />
       </ListGroup>
 

@@ -4,57 +4,72 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/app/components/ConfirmProvider';
 import { ListGroup } from '@/app/components/ListGroup';
-import { ListRow, type ListRowProps } from '@/app/components/ListRow';
+import { ListRow } from '@/app/components/ListRow';
 import { SectionHeader } from '@/app/components/SectionHeader';
 import { SelectRow } from '@/app/components/SelectRow';
-import { Skeleton } from '@/app/components/Skeleton';
 import { showToast } from '@/app/components/toast';
 import { selectAccount } from '@/app/features/account/accountSlice';
-import { storageApi } from '@/app/features/library/storageApi';
 import { useFormat } from '@/app/i18n/useFormat';
-import { baseApi } from '@/app/services/api/baseApi';
-import { useErrorMessage, useErrorToast } from '@/app/services/api/useErrorMessage';
-import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
+import { useAppSelector } from '@/app/store/hooks';
+import { useAction } from '@/app/store/useAction';
 
 import { selectSettings, VIDEO_UPLOAD_POLICIES } from './settingsSlice';
-import { measureStorageUsage, removeSyncedVideos, type StorageUsage } from './storageUsage';
+import { removeSyncedVideos } from './storageUsage';
+import { useLazyGetAccountStorageQuery, useLazyMeasureStorageQuery } from './storageUsageQueries';
+import { StorageUsageRow } from './StorageUsageRow';
 import { updateSettings } from './updateSettings';
 
-// It has no tag, because walking every file after each change of a run would be too slow.
-const { useLazyMeasureStorageQuery } = storageApi.injectEndpoints({
-  endpoints: (build) => ({
-    measureStorage: build.query<StorageUsage, void>({ query: () => measureStorageUsage }),
-  }),
-});
-
-const { useLazyGetAccountStorageQuery } = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    getAccountStorage: build.query<{ usedBytes: number; quotaBytes: number }, void>({
-      query: () => (client) => client.GET('/users/me/storage'),
-    }),
-  }),
-});
-
-export function StorageSection(): ReactElement {
+function AccountUsageRow(): ReactElement {
   const { t } = useTranslation('settings');
-  const dispatch = useAppDispatch();
-  const confirm = useConfirm();
   const format = useFormat();
-  const getErrorMessage = useErrorMessage();
-  const showError = useErrorToast();
-  const account = useAppSelector(selectAccount);
-  const { videoUploadPolicy } = useAppSelector(selectSettings);
-  const [measureStorage, { data: usage, error: usageError }] = useLazyMeasureStorageQuery();
-  const [getAccountStorage, { data: accountUsage, error: accountError }] = useLazyGetAccountStorageQuery();
-
-  useFocusEffect(
-    useCallback(() => {
-      void measureStorage();
-      if (account) void getAccountStorage();
-    }, [measureStorage, getAccountStorage, account]),
+  const [fetchUsage, { data: usage, error }] = useLazyGetAccountStorageQuery();
+  useFocusEffect(useCallback(() => void fetchUsage(), [fetchUsage]));
+  return (
+    <StorageUsageRow
+      icon="cloud-outline"
+      title={t('storage.account')}
+      usage={
+        usage && {
+          usedBytes: usage.usedBytes + usage.dataUsedBytes,
+          caption: [
+            t('storage.mediaQuota', {
+              used: format.bytes(usage.usedBytes),
+              quota: format.bytes(usage.quotaBytes),
+            }),
+            t('storage.dataQuota', {
+              used: format.bytes(usage.dataUsedBytes),
+              quota: format.bytes(usage.dataQuotaBytes),
+            }),
+          ].join('\n'),
+        }
+      }
+      error={error}
+      onRetry={fetchUsage}
+    />
   );
+}
 
-  async function confirmVideoRemoval(size: string): Promise<void> {
+function VideoPolicyRow(): ReactElement {
+  const { t } = useTranslation('settings');
+  const { runThunk } = useAction();
+  return (
+    <SelectRow
+      icon="videocam-outline"
+      label={t('storage.videoUpload')}
+      options={VIDEO_UPLOAD_POLICIES.map((value) => ({ value, label: t(`storage.policies.${value}`) }))}
+      value={useAppSelector(selectSettings).videoUploadPolicy}
+      onChange={(videoUploadPolicy) => runThunk(updateSettings({ videoUploadPolicy }))}
+    />
+  );
+}
+
+function VideoRemovalRow({ sizeBytes, onRemoved }: { sizeBytes: number; onRemoved(): void }): ReactElement {
+  const { t } = useTranslation('settings');
+  const confirm = useConfirm();
+  const { runThunk } = useAction();
+  const size = useFormat().bytes(sizeBytes);
+
+  async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('storage.removeVideosTitle'),
       message: t('storage.removeVideosMessage', { size }),
@@ -62,57 +77,49 @@ export function StorageSection(): ReactElement {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await dispatch(removeSyncedVideos()).then(
-      () => showToast('success', t('storage.freed', { size })),
-      showError,
-    );
-    void measureStorage();
+    if (await runThunk(removeSyncedVideos())) showToast('success', t('storage.freed', { size }));
+    onRemoved();
   }
 
-  const renderMissingValue = (error: unknown): Partial<ListRowProps> =>
-    error ? { value: getErrorMessage(error).title } : { trailing: <Skeleton height={16} width={64} /> };
-  const syncedVideoSize = usage?.syncedVideoBytes ? format.bytes(usage.syncedVideoBytes) : null;
+  return (
+    <ListRow
+      icon="trash-bin-outline"
+      title={t('storage.removeVideos')}
+      subtitle={sizeBytes > 0 ? t('storage.removable', { size }) : t('storage.nothingRemovable')}
+      disabled={sizeBytes === 0}
+      trailing={null}
+      onPress={confirmRemoval}
+    />
+  );
+}
+
+export function StorageSection(): ReactElement {
+  const { t } = useTranslation('settings');
+  const format = useFormat();
+  const hasAccount = useAppSelector(selectAccount) !== null;
+  const [measureUsage, { data: usage, error }] = useLazyMeasureStorageQuery();
+  useFocusEffect(useCallback(() => void measureUsage(), [measureUsage]));
   return (
     <>
       <SectionHeader title={t('storage.title')} />
       <ListGroup>
-        <ListRow
+        <StorageUsageRow
           icon="phone-portrait-outline"
           title={t('storage.phone')}
-          subtitle={usage && t('storage.free', { size: format.bytes(usage.freeBytes) })}
-          {...(usage ? { value: format.bytes(usage.usedBytes) } : renderMissingValue(usageError))}
-        />
-        {account && [
-          <ListRow
-            key="account"
-            icon="cloud-outline"
-            title={t('storage.account')}
-            subtitle={accountUsage && t('storage.quota', { size: format.bytes(accountUsage.quotaBytes) })}
-            {...(accountUsage
-              ? { value: format.bytes(accountUsage.usedBytes) }
-              : renderMissingValue(accountError))}
-          />,
-          <SelectRow
-            key="policy"
-            icon="videocam-outline"
-            label={t('storage.videoUpload')}
-            options={VIDEO_UPLOAD_POLICIES.map((value) => ({ value, label: t(`storage.policies.${value}`) }))}
-            value={videoUploadPolicy}
-            onChange={(value) => dispatch(updateSettings({ videoUploadPolicy: value })).catch(showError)}
-          />,
-          <ListRow
-            key="remove"
-            icon="trash-bin-outline"
-            title={t('storage.removeVideos')}
-            subtitle={
-              syncedVideoSize
-                ? t('storage.removable', { size: syncedVideoSize })
-                : t('storage.nothingRemovable')
+          usage={
+            usage && {
+              usedBytes: usage.usedBytes,
+              caption: t('storage.free', { size: format.bytes(usage.freeBytes) }),
             }
-            disabled={!syncedVideoSize}
-            onPress={() => syncedVideoSize && confirmVideoRemoval(syncedVideoSize)}
-          />,
-        ]}
+          }
+          error={error}
+          onRetry={measureUsage}
+        />
+        {hasAccount && <AccountUsageRow />}
+        {hasAccount && <VideoPolicyRow />}
+        {hasAccount && usage && (
+          <VideoRemovalRow sizeBytes={usage.syncedVideoBytes} onRemoved={measureUsage} />
+        )}
       </ListGroup>
     </>
   );

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,8 +11,8 @@ import { SkeletonList } from '@/app/components/Skeleton';
 import { Text } from '@/app/components/Text';
 import { selectIsSessionExpired } from '@/app/features/account/accountSlice';
 import { storageQueries } from '@/app/features/library/storageQueries';
-import { useErrorToast } from '@/app/services/api/useErrorMessage';
-import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
+import { useAppSelector } from '@/app/store/hooks';
+import { useAction } from '@/app/store/useAction';
 
 import { selectIsMetered, selectIsOnline, selectUploadProgress } from './syncSlice';
 import { retryAllUploads } from './syncThunks';
@@ -22,8 +22,7 @@ const MAX_LISTED_RUN_COUNT = 20;
 
 export function PendingUploadsSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation('sync');
-  const dispatch = useAppDispatch();
-  const showError = useErrorToast();
+  const { runThunk } = useAction();
   const isOnline = useAppSelector(selectIsOnline);
   const isMetered = useAppSelector(selectIsMetered);
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
@@ -31,21 +30,23 @@ export function PendingUploadsSheet({ onClose }: { onClose(): void }): ReactElem
   const { currentData: count = 0 } = storageQueries.useCountPendingRunsQuery();
   const { currentData: runs } = storageQueries.useReadPendingRunsQuery(MAX_LISTED_RUN_COUNT);
 
-  function openRun(runId: string): void {
+  function closeAndOpen(href: Href): void {
     onClose();
-    router.push(`/runs/${runId}`);
+    router.push(href);
   }
 
-  const uploadButton = (
+  const action = isSessionExpired ? (
+    <Button label={t('status.signIn')} onPress={() => closeAndOpen('/sign-in')} />
+  ) : (
     <Button
       icon="cloud-upload-outline"
       label={t(isMetered && isOnline ? 'uploads.uploadMetered' : 'uploads.uploadAll')}
-      disabled={!isOnline || isSessionExpired}
-      onPress={() => dispatch(retryAllUploads()).catch(showError)}
+      disabled={!isOnline}
+      onPress={() => runThunk(retryAllUploads())}
     />
   );
   return (
-    <Sheet isVisible title={t('uploads.title')} onClose={onClose} footer={count > 0 && uploadButton}>
+    <Sheet isVisible title={t('uploads.title')} onClose={onClose} footer={count > 0 && action}>
       {count === 0 && <Banner tone="success" message={t('uploads.done')} />}
       {count > 0 && !isOnline && (
         <Banner
@@ -58,12 +59,15 @@ export function PendingUploadsSheet({ onClose }: { onClose(): void }): ReactElem
       {isSessionExpired && (
         <Banner tone="warning" title={t('sessionExpired.title')} message={t('sessionExpired.message')} />
       )}
+      {isOnline && !isSessionExpired && runs?.some(({ syncState }) => syncState === 'failed') && (
+        <Banner tone="danger" message={t('uploads.failed')} />
+      )}
       {progress && <UploadProgressCard runId={progress.runId} />}
       {!runs && <SkeletonList rowCount={2} />}
       {runs && runs.length > 0 && (
         <ListGroup>
           {runs.map((run) => (
-            <RunRow key={run.id} run={run} onPress={() => openRun(run.id)} />
+            <RunRow key={run.id} run={run} onPress={() => closeAndOpen(`/runs/${run.id}`)} />
           ))}
         </ListGroup>
       )}

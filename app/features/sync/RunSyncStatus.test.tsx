@@ -15,6 +15,7 @@ it.each<[Partial<LibraryRun>, string, string]>([
     'Upload video now',
   ],
   [{ syncState: 'synced', syncNotice: 'editOverruled' }, 'Your changes were not applied', 'Got it'],
+  [{ syncState: 'failed', syncProblem: 'conflict', hasRefusedAttachment: true }, 'already has 10', 'Discard'],
   [{ ownerId: null }, 'Saved on this phone', 'Sign in'],
 ])('explains %j as "%s" and offers "%s"', async (overrides, text, actionName) => {
   await renderWithProviders(<RunSyncStatus run={buildLibraryRun({ ownerId: 'user', ...overrides })} />);

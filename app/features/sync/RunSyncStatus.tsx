@@ -5,23 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/app/components/Banner';
 import { selectIsSessionExpired } from '@/app/features/account/accountSlice';
 import { SessionExpiredBanner } from '@/app/features/account/SessionExpiredBanner';
-import { useErrorToast } from '@/app/services/api/useErrorMessage';
-import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
+import { useAppSelector } from '@/app/store/hooks';
+import { useAction } from '@/app/store/useAction';
 import type { LibraryRun } from '@/types/library';
 
+import { RefusedAttachmentBanner } from './RefusedAttachmentBanner';
 import { selectIsOnline } from './syncSlice';
 import { dismissSyncNotice, retryRunUpload } from './syncThunks';
 import { UploadProgressCard } from './UploadProgressCard';
 
 function UploadStatus({ run }: { run: LibraryRun }): ReactElement | null {
   const { t } = useTranslation('sync');
-  const dispatch = useAppDispatch();
-  const showError = useErrorToast();
+  const { runThunk } = useAction();
   const isOnline = useAppSelector(selectIsOnline);
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const { id, syncState, syncProblem } = run;
-  const retry = (includesVideo: boolean): void =>
-    void dispatch(retryRunUpload(id, includesVideo)).catch(showError);
 
   if (run.ownerId === null) {
     const action = { label: t('status.signIn'), onPress: () => router.push('/sign-in') };
@@ -31,6 +29,7 @@ function UploadStatus({ run }: { run: LibraryRun }): ReactElement | null {
   }
   if (syncState === 'uploading') return <UploadProgressCard runId={id} />;
   if (syncState === 'synced' && !run.hasPendingVideo) return null;
+  if (run.hasRefusedAttachment) return <RefusedAttachmentBanner run={run} />;
   if (isSessionExpired) return <SessionExpiredBanner />;
   if (!isOnline) {
     return (
@@ -53,21 +52,20 @@ function UploadStatus({ run }: { run: LibraryRun }): ReactElement | null {
             ? t('status.failed', { advice: t(`errors.${syncProblem}.message`) })
             : t('status.retrying')
         }
-        action={{ label: t('status.retry'), onPress: () => retry(false) }}
+        action={{ label: t('status.retry'), onPress: () => runThunk(retryRunUpload(id, false)) }}
       />
     );
   }
   if (syncState === 'local')
     return <Banner tone="neutral" icon="cloud-upload-outline" message={t('status.waiting')} />;
-  const action = { label: t('status.uploadVideo'), onPress: () => retry(true) };
+  const action = { label: t('status.uploadVideo'), onPress: () => runThunk(retryRunUpload(id, true)) };
   return <Banner tone="neutral" icon="videocam-outline" message={t('status.videoWaiting')} action={action} />;
 }
 
 /** What keeps a run from being fully uploaded, and what to do about it. Empty for a synced run. */
 export function RunSyncStatus({ run }: { run: LibraryRun }): ReactElement {
   const { t } = useTranslation('sync');
-  const dispatch = useAppDispatch();
-  const showError = useErrorToast();
+  const { runThunk } = useAction();
   return (
     <>
       {run.syncNotice && (
@@ -77,7 +75,7 @@ export function RunSyncStatus({ run }: { run: LibraryRun }): ReactElement {
           message={t(`notices.${run.syncNotice}.message`)}
           action={{
             label: t('notices.dismiss'),
-            onPress: () => dispatch(dismissSyncNotice(run.id)).catch(showError),
+            onPress: () => runThunk(dismissSyncNotice(run.id)),
           }}
         />
       )}

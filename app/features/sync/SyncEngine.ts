@@ -6,12 +6,13 @@ import {
 } from '@/app/features/library/storage/runRecord';
 import { hasErrorKind, isTombstoneError, toApiError } from '@/app/services/api/errors';
 
-import { pushCalibrationFiles } from './pushCalibration';
+import { pullChanges } from './pullChanges';
+import { pushCalibrationWithFiles } from './pushCalibration';
+import { pushPresetsAndSimulations } from './pushCollections';
 import { pushRunVideo } from './pushMedia';
 import { pushRunResult } from './pushRun';
 import type { Remote } from './remote';
 import { addFailure, isTransient } from './retryPolicy';
-import { pullChanges, pushPresetsAndSimulations } from './syncCollections';
 import type { UploadProgress } from './syncSlice';
 
 export interface SyncEnvironment {
@@ -34,7 +35,8 @@ export class SyncEngine {
   private readonly retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   private readonly taskTryCounts = new Map<string, number>();
   private readonly resultPushes = new Map<string, Promise<void>>();
-  private readonly requestedVideoIds = new Set<string>();
+  /** By run id: the user's own choice to send or hold a video, which overrides the policy. */
+  private readonly videoOverrides = new Map<string, 'send' | 'hold'>();
 
   constructor(
     private readonly remote: Remote,
@@ -57,9 +59,17 @@ export class SyncEngine {
 
   /** Gives runs a new set of tries; `includesVideo` overrides the video upload policy for them. */
   async retryRuns(runIds: string[], includesVideo: boolean): Promise<void> {
-    if (includesVideo) runIds.forEach((runId) => this.requestedVideoIds.add(runId));
+    if (includesVideo) runIds.forEach((runId) => this.videoOverrides.set(runId, 'send'));
     await this.remote.library.runs.updateMany(runIds, (record) => record && { ...record, failure: null });
     await this.synchronize();
+  }
+
+  /** Holds a video after its current chunk, and returns the other requested videos to the policy. */
+  pauseVideo(runId: string): void {
+    for (const [id, override] of this.videoOverrides) {
+      if (override === 'send') this.videoOverrides.delete(id);
+    }
+    this.videoOverrides.set(runId, 'hold');
   }
 
   /** Sends a run's result ahead of the queue, and rejects on failure. */
@@ -112,7 +122,7 @@ export class SyncEngine {
     await this.tryTask('calibrations', async () => {
       const control = { shouldPause: () => this.shouldPauseFiles(), onChunkSent: () => undefined };
       for (const { item } of await remote.library.calibrations.listPending()) {
-        if (!this.shouldPauseFiles()) await pushCalibrationFiles(remote, item, control);
+        if (!this.shouldPauseFiles()) await pushCalibrationWithFiles(remote, item.id, control);
       }
     });
     await this.tryRuns('video');
@@ -133,7 +143,8 @@ export class SyncEngine {
   }
 
   private allowsVideo(runId: string): boolean {
-    return this.requestedVideoIds.has(runId) || this.environment.allowsVideoUpload();
+    const override = this.videoOverrides.get(runId);
+    return override ? override === 'send' : this.environment.allowsVideoUpload();
   }
 
   private async tryRuns(work: PendingWork): Promise<void> {

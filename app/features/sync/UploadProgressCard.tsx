@@ -1,28 +1,42 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/app/components/Button';
 import { Card } from '@/app/components/Card';
 import { ProgressBar } from '@/app/components/ProgressBar';
 import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { useFormat } from '@/app/i18n/useFormat';
-import { useAppSelector } from '@/app/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
 
 import { selectUploadProgress } from './syncSlice';
+import { pauseVideoUpload } from './syncThunks';
 
 export function UploadProgressCard({ runId }: { runId: string }): ReactElement | null {
   const { t } = useTranslation('sync');
+  const dispatch = useAppDispatch();
   const format = useFormat();
   const progress = useAppSelector(selectUploadProgress);
   if (progress?.runId !== runId) return null;
   const label = t(`status.${progress.stage}`);
   return (
     <Card>
-      <Stack direction="row" justify="space-between">
-        <Text>{label}</Text>
-        <Text color="textMuted">{format.number(progress.fraction * 100, 0)} %</Text>
+      <Stack direction="row">
+        <Stack flex>
+          <Text>{label}</Text>
+        </Stack>
+        <Text color="textMuted">{format.percent(progress.fraction, { decimalCount: 0 })}</Text>
       </Stack>
       <ProgressBar fraction={progress.fraction} label={label} />
+      {progress.stage === 'video' && (
+        <Button
+          variant="ghost"
+          isCompact
+          icon="pause"
+          label={t('status.pause')}
+          onPress={() => dispatch(pauseVideoUpload(runId))}
+        />
+      )}
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import type { Remote } from './remote';
 import { storeServerRuns } from './serverCopy';
 
 /** Renews the cached copy of a run, or removes it when it is deleted or no longer the user's to read. */
-export async function pullRun(remote: Remote, runId: string, userId: string): Promise<void> {
+export async function pullRun(remote: Remote, runId: string): Promise<void> {
   const { runs } = remote.library;
   if ((await runs.get(runId))?.serverDetails === null) return;
   try {
@@ -19,14 +19,14 @@ export async function pullRun(remote: Remote, runId: string, userId: string): Pr
     if (isTombstoneError(error)) await runs.update(runId, () => 'purge');
     // The phone may hold the last copy of an own run, so only a tombstone removes one.
     if (hasErrorKind(error, 'notFound'))
-      await runs.update(runId, ({ run }) => (run.ownerId === userId ? null : 'evict'));
+      await runs.update(runId, ({ run }) => (run.ownerId === remote.userId ? null : 'evict'));
     throw error;
   }
 }
 
 /** Caches every run of a room or task, and removes other users' runs that are no longer in it. */
-export async function pullRuns(remote: Remote, scope: RunScope, userId: string): Promise<void> {
-  const { library, transferClient } = remote;
+export async function pullRuns(remote: Remote, scope: RunScope): Promise<void> {
+  const { library, transferClient, userId } = remote;
   const cached = await library.runs.query(scope);
   const unlistedIds = new Set(cached.filter(({ ownerId }) => ownerId !== userId).map(({ id }) => id));
   const serverRuns = await fetchAllRuns(transferClient, scope);
@@ -38,11 +38,10 @@ export async function pullRuns(remote: Remote, scope: RunScope, userId: string):
 }
 
 /** Downloads the track of a run whose metadata is cached. */
-export async function pullTrack(remote: Remote, runId: string, userId: string): Promise<RunTrack> {
+export async function pullTrack(remote: Remote, runId: string): Promise<RunTrack> {
   const { library } = remote;
   const { trackId, track } = await fetchTrack(remote.transferClient, runId);
-  if ((await library.runs.get(runId))?.serverDetails?.trackId !== trackId)
-    await pullRun(remote, runId, userId);
+  if ((await library.runs.get(runId))?.serverDetails?.trackId !== trackId) await pullRun(remote, runId);
   await library.runs.update(runId, async (record) =>
     record.trackFileName === null && record.serverDetails?.trackId === trackId
       ? { ...record, trackFileName: await writeTrackFile(library, record.directory, track) }

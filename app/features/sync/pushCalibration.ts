@@ -1,5 +1,4 @@
 import { getMeshPath, getReferenceImagePath } from '@/app/features/library/paths';
-import type { CalibrationRecord } from '@/app/features/library/storage/Library';
 import { unwrap } from '@/app/services/api/client';
 import { hasErrorKind } from '@/app/services/api/errors';
 import type { ChunkControl } from '@/app/services/api/uploadRequests';
@@ -25,11 +24,15 @@ export async function pushCalibration({ library, client }: Remote, calibrationId
   await library.calibrations.put({ item: { ...entry.item, isUploaded: true }, pending: 'upload' });
 }
 
-export async function pushCalibrationFiles(
+export async function pushCalibrationWithFiles(
   remote: Remote,
-  calibration: CalibrationRecord,
+  calibrationId: string,
   control: ChunkControl,
 ): Promise<void> {
+  await pushCalibration(remote, calibrationId);
+  const entry = await remote.library.calibrations.get(calibrationId);
+  if (!entry?.pending) return;
+  const calibration = entry.item;
   const { id: parentId, directory, hasMesh } = calibration;
   let { referenceImageKey, scanMeshKey } = calibration;
   try {

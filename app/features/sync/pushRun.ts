@@ -1,14 +1,16 @@
-import type { AttachmentChange, PendingUpload, RunRecord } from '@/app/features/library/storage/runRecord';
+import { reassignRunId } from '@/app/features/library/runEdits';
+import type { PendingUpload, RunRecord } from '@/app/features/library/storage/runRecord';
 import { unwrap } from '@/app/services/api/client';
-import { compressBody } from '@/app/services/api/compressedBody';
 import { hasErrorKind, RequestError, toApiError } from '@/app/services/api/errors';
 import { fetchRun } from '@/app/services/api/runRequests';
 import { uploadRunVersion } from '@/app/services/api/uploadRequests';
 import type { Run, RunTrack } from '@/types/run';
 
+import { replayLostVersions } from './lostChanges';
+import { pushAttachments } from './pushAttachments';
 import { pushCalibration } from './pushCalibration';
 import type { ProgressListener, Remote } from './remote';
-import { rebaseRecord, applyServerCopy } from './serverCopy';
+import { applyServerCopy, rebaseRecord } from './serverCopy';
 
 /** Bounds the rounds in which edits on this phone or elsewhere keep overtaking the upload. */
 const MAX_ROUND_COUNT = 10;
@@ -44,7 +46,11 @@ async function pushVersion(
     const { kind, field } = toApiError(error);
     if (kind === 'conflict') {
       const serverRun = await fetchRun(remote.client, run.id);
-      await runs.update(run.id, (record) => rebaseRecord(record, serverRun, crypto.createUuid()));
+      const rebase = serverRun.revision < run.revision ? replayLostVersions : rebaseRecord;
+      await runs.update(run.id, (record) => rebase(record, serverRun, crypto.createUuid()));
+    } else if (field === 'runId' && run.revision === 0) {
+      // Another account holds the id.
+      await reassignRunId(remote.library, run.id);
     } else if (field === 'run.calibrationId') {
       // Neither this phone nor the server has the calibration. The run's own scale marks locate its points.
       await runs.update(run.id, (record) => ({ ...record, run: { ...record.run, calibrationId: null } }));
@@ -74,37 +80,6 @@ async function pushDeletion(remote: Remote, { run, upload }: RunRecord): Promise
   await runs.update(run.id, () => 'purge');
 }
 
-async function pushAttachment(remote: Remote, record: RunRecord, change: AttachmentChange): Promise<void> {
-  const { library, transferClient } = remote;
-  const { references, views } = await library.runs.getAttachments(record);
-  const { attachmentId } = change;
-  const runId = record.run.id;
-  const reference = references.find(({ id }) => id === attachmentId);
-  const view = views.find(({ id }) => id === attachmentId);
-  const params = { path: { runId, referenceId: attachmentId, viewId: attachmentId } };
-
-  if (view) {
-    await unwrap(
-      transferClient.PUT('/runs/{runId}/views/{viewId}', { params, ...(await compressBody(view)) }),
-    );
-  } else if (reference) {
-    await unwrap(
-      transferClient.PUT('/runs/{runId}/references/{referenceId}', {
-        params,
-        ...(await compressBody(reference)),
-      }),
-    );
-  } else {
-    await unwrap(transferClient.DELETE('/runs/{runId}/references/{referenceId}', { params }));
-  }
-  await library.runs.update(runId, (current) => ({
-    ...current,
-    attachmentChanges: current.attachmentChanges.filter(
-      (other) => other.attachmentId !== attachmentId || other.changeId !== change.changeId,
-    ),
-  }));
-}
-
 /** Sends everything but the video. Each step is idempotent, so a failure at any point can be retried. */
 export async function pushRunResult(
   remote: Remote,
@@ -118,7 +93,7 @@ export async function pushRunResult(
     } else if (record?.upload) {
       await pushVersion(remote, record.run, record.upload, track, onProgress);
     } else if (record?.attachmentChanges.length) {
-      for (const change of record.attachmentChanges) await pushAttachment(remote, record, change);
+      await pushAttachments(remote, record);
     } else {
       return;
     }

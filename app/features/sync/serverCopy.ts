@@ -4,6 +4,7 @@ import {
   copyGroups,
   type FieldGroup,
   FIELDS_BY_GROUP,
+  isReviewed,
   type PendingUpload,
   type RunRecord,
 } from '@/app/features/library/storage/runRecord';
@@ -62,8 +63,7 @@ function selectReplayedGroups(
   const groups = changedGroups.filter((group) => group !== 'measurement' && group !== 'review');
   const isSameMeasurement = hasSameMeasurement(run, serverRun);
   const hasEdit = changedGroups.includes('measurement') && !isSameMeasurement;
-  const hasDecision =
-    changedGroups.includes('review') && (run.state === 'accepted' || run.state === 'rejected');
+  const hasDecision = changedGroups.includes('review') && isReviewed(run);
 
   if (serverRun.state === 'accepted') return { groups, notice: hasEdit ? 'editOverruled' : null };
   if (hasEdit) return { groups: [...groups, 'measurement', 'review'], notice: null };

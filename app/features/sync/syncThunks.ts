@@ -1,5 +1,6 @@
 import { requireLibrary } from '@/app/features/account/profileContext';
 import { sendRevocations } from '@/app/features/account/revocationQueue';
+import { removeRefusedAttachments } from '@/app/features/library/runEdits';
 import { baseApi } from '@/app/services/api/baseApi';
 import type { AppThunk, SynchronousThunk } from '@/app/store/types';
 import type { SyncNotice } from '@/types/library';
@@ -40,6 +41,19 @@ export function retryAllUploads(): AppThunk {
     const syncEngine = dependencies.profileContext?.connection?.syncEngine;
     const runIds = (await requireLibrary(dependencies).runs.listPending()).map(({ id }) => id);
     await syncEngine?.retryRuns(runIds, true);
+  };
+}
+
+export function pauseVideoUpload(runId: string): SynchronousThunk {
+  return (_dispatch, _getState, { profileContext }) =>
+    profileContext?.connection?.syncEngine.pauseVideo(runId);
+}
+
+export function discardRefusedAttachments(runId: string): AppThunk {
+  return async (dispatch, _getState, dependencies) => {
+    await removeRefusedAttachments(requireLibrary(dependencies), runId);
+    // The run's video has been waiting behind them.
+    void dispatch(synchronize());
   };
 }
 

@@ -2,7 +2,7 @@ export const account = {
   tagline: 'Drop a ball. Measure viscosity.\nYour phone does the timing.',
   email: {
     label: 'Email',
-    placeholder: 'you@university.edu',
+    placeholder: 'you@school.edu',
     invalid: 'Enter a complete email address',
     send: 'Send me a code',
   },
@@ -18,10 +18,14 @@ export const account = {
   localOnly: { action: 'Use without an account', hint: 'Runs stay on this phone until you sign in.' },
   code: {
     title: 'Check your email',
-    message: 'Your code works for 10 minutes. We sent it to\n{{email}}',
+    message: 'We sent a code to {{email}}. It works for 10 minutes.',
     label: '6-digit code',
     incomplete: 'Enter all 6 digits',
     wrong: 'That code is wrong or has expired',
+    invalidated: {
+      title: 'Too many tries',
+      message: 'To keep your account safe, this code no longer works.',
+    },
     verify: 'Sign in',
     resend: 'Send a new code',
     resendIn: 'Send a new code in {{seconds}} s',
@@ -40,7 +44,7 @@ export const account = {
     runsTitle_other: 'Add {{count}} runs to your account?',
     otherTitle: 'Add saved work to your account?',
     message:
-      'This phone has runs, presets or simulations that were saved without an account. If they are yours, add them to {{email}}. Otherwise they stay on this phone for their owner.',
+      'This phone has runs, presets or simulations that belong to no account. If they are yours, add them to {{email}}. Otherwise they stay on this phone for their owner.',
     confirm: 'Add to my account',
     decline: 'Not now',
   },

@@ -34,13 +34,13 @@ export const archive = {
   selection: {
     start: 'Select',
     all: 'Select all {{runCount}}',
-    hint: 'Select at least 2 runs: repeats, ball sizes or temperatures.',
+    hint: 'Select 2 or more runs.',
     analyse: 'Analyse as a series',
     analyseCount: 'Analyse {{runCount}} runs as a series',
   },
   emptyRuns: {
     title: 'No runs yet',
-    message: 'Every run that you record is kept here. You can also bring in data that you already have.',
+    message: 'Runs that you record or import are kept here.',
     import: 'Import a file',
   },
   noMatches: {

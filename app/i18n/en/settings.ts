@@ -3,8 +3,8 @@ export const settings = {
     title: 'Account',
     addName: 'Add your name',
     server: 'Server',
-    localData: 'Work saved without an account',
-    localDataHint: 'If it is yours, add it to your account.',
+    localData: 'Unclaimed work',
+    localDataHint: 'It is on this phone, in no account. Add it if it is yours.',
   },
   localOnly: {
     title: 'You are not signed in',
@@ -33,7 +33,9 @@ export const settings = {
     phone: 'On this phone',
     free: '{{size}} free',
     account: 'In your account',
-    quota: 'Up to {{size}}',
+    mediaQuota: 'Videos: {{used}} of {{quota}}',
+    dataQuota: 'Results: {{used}} of {{quota}}',
+    failed: '{{cause}}. Tap to try again.',
     videoUpload: 'Upload videos',
     policies: { always: 'Always', wifi: 'On Wi-Fi', manual: 'When I ask' },
     removeVideos: 'Remove synced videos',
@@ -58,9 +60,15 @@ export const settings = {
   deletion: {
     action: 'Delete account',
     hint: 'Removes your data for good',
-    title: 'Delete the account {{email}}?',
+    title: 'Delete your account?',
     message:
-      'Your runs, videos, presets and simulations are deleted from the server and from this phone. Runs that a teacher accepted stay in their room without your name. This cannot be undone.',
+      'The runs, videos, presets and simulations of {{email}} are deleted from the server and from this phone. Runs that a teacher accepted stay in their room without your name. This cannot be undone.',
     confirm: 'Delete for good',
+    lastAdmin: {
+      title: 'Hand over your classes first',
+      message:
+        'You are the only admin of a school or class that others use. Make another member an admin, then delete your account. Nothing was deleted.',
+      confirm: 'Open my classes',
+    },
   },
 };

@@ -16,6 +16,7 @@ export const sync = {
     video: 'Uploading the video',
     videoWaiting: 'The result is uploaded. The video is still only on this phone.',
     uploadVideo: 'Upload video now',
+    pause: 'Pause',
     retry: 'Retry now',
     signIn: 'Sign in',
   },
@@ -25,6 +26,7 @@ export const sync = {
     title: 'Uploads',
     done: 'Everything is uploaded.',
     offline: 'Your runs are saved on this phone and upload when you are back online.',
+    failed: 'Your runs are safe on this phone. Open one that failed to see why.',
     uploadAll: 'Upload all now',
     uploadMetered: 'Upload all using mobile data',
     otherChanges_one: '{{count}} more change is waiting.',
@@ -32,7 +34,18 @@ export const sync = {
   },
   sessionExpired: {
     title: 'Sign in again',
-    message: 'Your sign-in has expired. Your runs are safe on this phone and upload once you are back in.',
+    message: 'Your sign-in has expired. Your runs are safe on this phone and upload after you sign in.',
+  },
+  refusedAttachment: {
+    title: 'A view or reference was not uploaded',
+    causes: {
+      limit: 'This run already has 10 of them, which is the most that it can hold.',
+      access: 'Needs permission. Ask the host whether you are still in the room.',
+      content: 'It is too large for your account’s storage, or has values that the server cannot use.',
+    },
+    discard: 'Discard',
+    discardTitle: 'Discard what was not uploaded?',
+    discardMessage: 'The view or reference is removed from this phone for good. The run and its result stay.',
   },
   notices: {
     dismiss: 'Got it',
@@ -50,6 +63,12 @@ export const sync = {
       toast: 'Run {{displayCode}} changed on another device. Review it again.',
       title: 'Review this run again',
       message: 'It changed on another device before your decision arrived.',
+    },
+    reviewLost: {
+      toast: 'Run {{displayCode}} needs its host’s review again.',
+      title: 'Needs review again',
+      message:
+        'The server was restored from a backup made before the host’s decision. Your result is unchanged.',
     },
     becameSolo: {
       toast: 'The room did not take run {{displayCode}}. It is saved as a solo run.',
@@ -71,7 +90,7 @@ export const sync = {
     signedOut: { title: 'Needs an account', message: 'Sign in to use this.' },
     forbidden: {
       title: 'Needs permission',
-      message: 'Your account may not do this. Ask the host of the room.',
+      message: 'Your account may not do this. Ask the host or an admin.',
     },
     notFound: { title: 'Not found', message: 'It does not exist, or it is not shared with you.' },
     conflict: {

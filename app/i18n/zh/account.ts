@@ -4,7 +4,7 @@ export const account: typeof english = {
   tagline: '放下小球，测出黏度。\n计时交给手机。',
   email: {
     label: '邮箱',
-    placeholder: 'you@university.edu',
+    placeholder: 'you@school.edu',
     invalid: '请输入完整的邮箱地址',
     send: '发送验证码',
   },
@@ -24,6 +24,7 @@ export const account: typeof english = {
     label: '6 位验证码',
     incomplete: '请输入完整的 6 位数字',
     wrong: '验证码不正确或已过期',
+    invalidated: { title: '尝试次数过多', message: '为保护账号安全，此验证码已失效。' },
     verify: '登录',
     resend: '重新发送验证码',
     resendIn: '{{seconds}} 秒后可重新发送',
@@ -42,7 +43,7 @@ export const account: typeof english = {
     runsTitle_other: '将 {{count}} 次实验加入你的账号？',
     otherTitle: '将已保存的内容加入你的账号？',
     message:
-      '本机有未登录时保存的实验、预设或模拟。如果是你的，可以加入 {{email}}；否则它们会留在本机，等待所有者认领。',
+      '本机有不属于任何账号的实验、预设或模拟。如果是你的，可以加入 {{email}}；否则它们会留在本机，等待所有者认领。',
     confirm: '加入我的账号',
     decline: '暂不',
   },

@@ -5,8 +5,8 @@ export const settings: typeof english = {
     title: '账号',
     addName: '填写姓名',
     server: '服务器',
-    localData: '未登录时保存的内容',
-    localDataHint: '如果是你的，可以加入你的账号。',
+    localData: '待认领的内容',
+    localDataHint: '保存在本机，不属于任何账号。如果是你的，可加入账号。',
   },
   localOnly: {
     title: '你尚未登录',
@@ -35,7 +35,9 @@ export const settings: typeof english = {
     phone: '本机占用',
     free: '剩余 {{size}}',
     account: '账号占用',
-    quota: '上限 {{size}}',
+    mediaQuota: '视频：{{used}} / {{quota}}',
+    dataQuota: '结果：{{used}} / {{quota}}',
+    failed: '{{cause}}，点按重试。',
     videoUpload: '上传视频',
     policies: { always: '始终', wifi: '仅 Wi-Fi', manual: '手动' },
     removeVideos: '移除已同步的视频',
@@ -59,9 +61,15 @@ export const settings: typeof english = {
   deletion: {
     action: '删除账号',
     hint: '永久移除你的数据',
-    title: '删除账号 {{email}}？',
+    title: '删除你的账号？',
     message:
-      '你的实验、视频、预设和模拟将从服务器和本机删除。已被老师通过的实验会匿名保留在房间中。此操作无法撤销。',
+      '{{email}} 的实验、视频、预设和模拟将从服务器和本机删除。已被老师通过的实验会匿名保留在房间中。此操作无法撤销。',
     confirm: '永久删除',
+    lastAdmin: {
+      title: '请先移交班级',
+      message:
+        '你是某个学校或班级的唯一管理员，且其中还有其他成员。请先将另一名成员设为管理员，再删除账号。目前未删除任何内容。',
+      confirm: '管理班级',
+    },
   },
 };

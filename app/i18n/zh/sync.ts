@@ -18,6 +18,7 @@ export const sync: typeof english = {
     video: '正在上传视频',
     videoWaiting: '结果已上传，视频仍只保存在本机。',
     uploadVideo: '立即上传视频',
+    pause: '暂停',
     retry: '立即重试',
     signIn: '登录',
   },
@@ -27,6 +28,7 @@ export const sync: typeof english = {
     title: '上传',
     done: '已全部上传。',
     offline: '实验记录已保存在本机，联网后自动上传。',
+    failed: '实验记录仍安全保存在本机。打开上传失败的实验可查看原因。',
     uploadAll: '立即全部上传',
     uploadMetered: '使用移动数据全部上传',
     otherChanges_one: '另有 {{count}} 项更改等待上传。',
@@ -35,6 +37,17 @@ export const sync: typeof english = {
   sessionExpired: {
     title: '请重新登录',
     message: '登录已过期。实验记录仍保存在本机，重新登录后会自动上传。',
+  },
+  refusedAttachment: {
+    title: '有视角或参考结果未能上传',
+    causes: {
+      limit: '该实验已有 10 个，已达上限。',
+      access: '需要权限。请向主持人确认你是否仍在房间中。',
+      content: '账号存储空间不足，或其中有服务器无法使用的数值。',
+    },
+    discard: '丢弃',
+    discardTitle: '丢弃未能上传的内容？',
+    discardMessage: '该视角或参考结果将从本机永久删除，实验及其结果不受影响。',
   },
   notices: {
     dismiss: '知道了',
@@ -53,6 +66,11 @@ export const sync: typeof english = {
       title: '请重新审核该实验',
       message: '你的决定送达前，它已在其他设备上更改。',
     },
+    reviewLost: {
+      toast: '实验 {{displayCode}} 需要主持人重新审核。',
+      title: '需要重新审核',
+      message: '服务器已恢复到审核前的备份，结果不变。',
+    },
     becameSolo: {
       toast: '房间未接收实验 {{displayCode}}，已保存为个人实验。',
       title: '已保存为个人实验',
@@ -65,7 +83,7 @@ export const sync: typeof english = {
     server: { title: '服务器故障', message: '服务器暂时无法使用，请稍后重试。' },
     unauthorized: { title: '请重新登录', message: '登录已过期。' },
     signedOut: { title: '需要账号', message: '登录后即可使用此功能。' },
-    forbidden: { title: '需要权限', message: '你的账号无权执行此操作，请联系房间主持人。' },
+    forbidden: { title: '需要权限', message: '你的账号无权执行此操作，请联系主持人或管理员。' },
     notFound: { title: '未找到', message: '该内容不存在，或未与你共享。' },
     conflict: { title: '内容已更改', message: '其他人刚刚更改了此内容，请核对后重试。' },
     gone: { title: '已删除', message: '该内容已被删除。' },
@@ -75,7 +93,7 @@ export const sync: typeof english = {
     },
     invalid: { title: '未被接受', message: '服务器拒绝了这些数值，请检查后重试。' },
     rateLimited: { title: '尝试次数过多', message: '请等待几分钟后再试。' },
-    storage: { title: '存储出错', message: '本机无法读取或保存数据。请释放一些空间后重试。' },
+    storage: { title: '存储出错', message: '无法读写本机数据，请释放空间后重试。' },
     unexpected: { title: '出错了', message: '请重试。若问题持续，请重启 Viscope。' },
     invalid_code: { title: '验证码错误', message: '验证码不正确或已过期。' },
     email_domain_not_allowed: { title: '需要权限', message: '此服务器只接受学校的邮箱地址。' },

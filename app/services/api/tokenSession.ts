@@ -1,10 +1,10 @@
 import { jwtDecode } from 'jwt-decode';
 
-import { createApiClient, type TokenSource, unwrap } from './client';
-import { hasErrorKind, RequestError } from './errors';
 import type { Account } from '@/types/account';
 import type { TokenStore } from '@/types/services';
 
+import { createApiClient, type TokenSource, unwrap } from './client';
+import { hasErrorKind, RequestError } from './errors';
 import { getProfileKey } from './profileKey';
 
 export interface Tokens {

@@ -1,6 +1,7 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
 
 import { selectProfileKey, selectUserId } from '@/app/features/account/accountSlice';
+import { getPendingViewsPath } from '@/app/features/library/paths';
 import { attachView } from '@/app/features/library/runThunks';
 import { toApiError } from '@/app/services/api/errors';
 import type { AppThunk, RootState } from '@/app/store/types';
@@ -21,7 +22,7 @@ interface PendingView {
 let lastUpdate: Promise<unknown> = Promise.resolve();
 
 function getPath(state: RootState): string {
-  return `pendingViews/${selectProfileKey(state)}.json`;
+  return getPendingViewsPath(selectProfileKey(state));
 }
 
 async function readPendingViews(fileStore: FileStore, path: string): Promise<PendingView[]> {

@@ -34,6 +34,7 @@ interface JournalEntry {
   obsoletePath: string | null;
 }
 
+const BATCH_SIZE = 100;
 const JOURNAL_KEY = 'index/journal';
 const getRecordKey = (runId: string): string => `runs/${runId}`;
 const getTombstoneKey = (runId: string): string => `tombstones/${runId}`;
@@ -85,6 +86,11 @@ export class RunRepository {
 
   async isDeleted(runId: string): Promise<boolean> {
     return (await this.get(runId))?.isDeleted ?? (await this.storage.read(getTombstoneKey(runId))) !== null;
+  }
+
+  async findTombstoneIds(runIds: string[]): Promise<string[]> {
+    const tombstones = await this.storage.readMany(runIds.map(getTombstoneKey));
+    return runIds.filter((_runId, index) => tombstones[index] !== null);
   }
 
   query(filter: RunFilter, sort: RunSort = 'newest', limit = Infinity): Promise<RunSummary[]> {
@@ -144,6 +150,14 @@ export class RunRepository {
   /** Changes a run if it is stored. */
   async update(runId: string, change: (record: RunRecord) => RunWrite | Promise<RunWrite>): Promise<void> {
     await this.updateMany([runId], (record) => record && change(record));
+  }
+
+  /** Releases the lock between batches, so that the screens' reads do not wait for the whole library. */
+  async updateAll(change: (record: RunRecord) => RunWrite | Promise<RunWrite>): Promise<void> {
+    const runIds = (await this.listAll()).map(({ id }) => id);
+    for (let start = 0; start < runIds.length; start += BATCH_SIZE) {
+      await this.updateMany(runIds.slice(start, start + BATCH_SIZE), (record) => record && change(record));
+    }
   }
 
   /** `update` runs under the lock, and may write files before it returns the record that names them. */

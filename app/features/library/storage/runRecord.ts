@@ -3,6 +3,7 @@ import type { LibraryRun, ServerRunDetails, SyncNotice } from '@/types/library';
 import type { Run, SyncState } from '@/types/run';
 
 export const MAX_TRY_COUNT = 5;
+export const REFUSAL_KINDS: ApiErrorKind[] = ['forbidden', 'notFound', 'conflict', 'tooLarge', 'invalid'];
 
 /** Fields that change together, and that are replayed together on top of a newer server copy. */
 export const FIELDS_BY_GROUP = {
@@ -78,8 +79,22 @@ export function getPendingWork(record: RunRecord): PendingWork | null {
   return hasPendingVideo(record) ? 'video' : null;
 }
 
+export function isReviewed({ state }: Pick<Run, 'state'>): boolean {
+  return state === 'accepted' || state === 'rejected';
+}
+
 export function hasFailed({ failure }: RunRecord): boolean {
   return failure !== null && failure.tryCount >= MAX_TRY_COUNT;
+}
+
+/** The server has the run itself, and answered an attachment with a refusal rather than an outage. */
+export function hasRefusedAttachment({ upload, attachmentChanges, failure }: RunRecord): boolean {
+  return (
+    upload === null &&
+    attachmentChanges.length > 0 &&
+    failure !== null &&
+    REFUSAL_KINDS.includes(failure.kind)
+  );
 }
 
 function getSyncState(record: RunRecord, isUploading: boolean): SyncState {
@@ -97,6 +112,7 @@ export function toLibraryRun(record: RunRecord, isUploading: boolean): LibraryRu
     syncProblem: record.failure?.kind ?? null,
     syncNotice: record.notice,
     hasPendingVideo: hasPendingVideo(record),
+    hasRefusedAttachment: hasRefusedAttachment(record),
     serverDetails: record.serverDetails,
   };
 }
@@ -120,4 +136,17 @@ export function markChanged(record: RunRecord, run: Run, change: Omit<PendingUpl
       sentIds: upload?.sentIds ?? [],
     },
   };
+}
+
+/** Queues the attachments, in place of any earlier change to them. */
+export function markAttachmentsChanged(
+  record: RunRecord,
+  attachmentIds: string[],
+  changeId: string,
+): RunRecord {
+  const attachmentChanges = [
+    ...record.attachmentChanges.filter(({ attachmentId }) => !attachmentIds.includes(attachmentId)),
+    ...attachmentIds.map((attachmentId) => ({ attachmentId, changeId })),
+  ];
+  return { ...record, attachmentChanges, failure: null };
 }

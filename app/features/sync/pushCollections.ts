@@ -1,12 +1,9 @@
 import type { Collection } from '@/app/features/library/storage/Collection';
+import { REFUSAL_KINDS } from '@/app/features/library/storage/runRecord';
 import { unwrap } from '@/app/services/api/client';
 import { hasErrorKind, isTombstoneError } from '@/app/services/api/errors';
 
 import type { Remote } from './remote';
-import { storeServerRuns } from './serverCopy';
-
-const CURSOR_KEY = 'sync/cursor';
-const CHANGES_PAGE_SIZE = 100;
 
 interface CollectionRequests<Item> {
   put(item: Item): Promise<Item>;
@@ -32,7 +29,7 @@ async function pushCollection<Item extends { id: string }>(
     } catch (error) {
       if (isTombstoneError(error) || (sent.pending === 'deletion' && hasErrorKind(error, 'notFound'))) {
         await collection.update(id, () => null);
-      } else if (!hasErrorKind(error, 'invalid')) {
+      } else if (!hasErrorKind(error, ...REFUSAL_KINDS)) {
         // An item that the server refuses stays on the phone and does not hold up the others.
         throw error;
       }
@@ -54,32 +51,4 @@ export async function pushPresetsAndSimulations({ library, client }: Remote): Pr
     remove: (simulationId) =>
       unwrap(client.DELETE('/simulations/{simulationId}', { params: { path: { simulationId } } })),
   });
-}
-
-async function storeServerItems<Item extends { id: string }>(
-  collection: Collection<Item>,
-  items: Item[],
-): Promise<void> {
-  for (const item of items) {
-    await collection.update(item.id, (entry) => (entry?.pending ? entry : { item, pending: null }));
-  }
-}
-
-/** Applies what happened to the user's own runs, presets and simulations since the stored cursor. */
-export async function pullChanges({ library, transferClient }: Remote): Promise<void> {
-  const { storage } = library;
-  let page = { cursor: (await storage.read<number>(CURSOR_KEY)) ?? 0, hasMore: true };
-  while (page.hasMore) {
-    const query = { cursor: page.cursor, limit: CHANGES_PAGE_SIZE };
-    const changes = await unwrap(transferClient.GET('/changes', { params: { query } }));
-    await storeServerRuns(library, changes.runs);
-    await storeServerItems(library.presets, changes.presets);
-    await storeServerItems(library.simulations, changes.simulations);
-    for (const { kind, id } of changes.deletions) {
-      if (kind === 'run') await library.runs.update(id, () => 'purge');
-      else await (kind === 'preset' ? library.presets : library.simulations).update(id, () => null);
-    }
-    await storage.runExclusive(() => storage.write(CURSOR_KEY, changes.cursor));
-    page = changes;
-  }
 }

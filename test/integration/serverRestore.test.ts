@@ -1,0 +1,216 @@
+import { randomUUID } from 'node:crypto';
+
+import { adoptLocalData, countLocalData } from '@/app/features/account/adoption';
+import { savePreset } from '@/app/features/library/presetThunks';
+import { deleteRun, loadRun, loadRunTrack, reviewRun, updateRun } from '@/app/features/library/runThunks';
+import { synchronize } from '@/app/features/sync/syncThunks';
+import { unwrap } from '@/app/services/api/client';
+import { fetchRun, fetchTrack } from '@/app/services/api/runRequests';
+import { createConditions } from '@/test/fakes/falls';
+import { buildReference, buildRun, buildTrack } from '@/test/fakes/runs';
+import type { TestPhone } from '@/test/support/TestPhone';
+
+import { backUpDatabase } from './support/databaseBackup';
+import { createEmail, listServerRuns, setUpSyncEnvironment } from './support/syncEnvironment';
+
+const environment = setUpSyncEnvironment();
+
+const video = new Uint8Array(100).fill(7);
+const editedTrack = buildTrack({ velocity: 0.06 });
+const editedAnalysis = buildRun({}, editedTrack).analysis;
+
+async function recordSyncedRun(phone: TestPhone, options?: Parameters<TestPhone['recordRun']>[0]) {
+  const { id } = await phone.recordRun(options);
+  await phone.dispatch(synchronize());
+  return id;
+}
+
+async function editMeasurement(phone: TestPhone, runId: string) {
+  await phone.dispatch(updateRun({ runId, changes: { analysis: editedAnalysis }, track: editedTrack }));
+  await phone.dispatch(synchronize());
+}
+
+async function deleteSyncedRun(phone: TestPhone, runId: string) {
+  await phone.dispatch(deleteRun(runId));
+  await phone.dispatch(synchronize());
+}
+
+async function acceptRun(host: TestPhone, runId: string) {
+  await host.dispatch(reviewRun({ run: await host.dispatch(loadRun(runId)), decision: 'accepted' }));
+}
+
+it('resends a lost run with its track, reference result, video and calibration', async () => {
+  const phone = await environment.openPhone();
+  const restoreDatabase = backUpDatabase(environment.server);
+  const calibrationId = await phone.calibrate();
+  const attachments = { references: [buildReference(randomUUID())], views: [] };
+  const runId = await recordSyncedRun(phone, { run: { calibrationId }, video, attachments });
+  restoreDatabase();
+
+  await phone.dispatch(synchronize());
+
+  const { client } = phone.connection;
+  const params = { path: { runId, calibrationId } };
+  expect(await fetchRun(client, runId)).toMatchObject({ calibrationId, video: { key: expect.any(String) } });
+  expect((await fetchTrack(client, runId)).track).toEqual(buildTrack());
+  expect(await unwrap(client.GET('/runs/{runId}/attachments', { params }))).toEqual(attachments);
+  expect(await unwrap(client.GET('/calibrations/{calibrationId}', { params }))).toMatchObject({
+    referenceImageKey: expect.any(String),
+  });
+});
+
+it('leaves a run alone that the backup has', async () => {
+  const phone = await environment.openPhone();
+  await recordSyncedRun(phone, { video });
+  const expected = await listServerRuns(phone);
+  backUpDatabase(environment.server)();
+
+  await phone.dispatch(synchronize());
+
+  expect(await listServerRuns(phone)).toEqual(expected);
+});
+
+it('resends a lost video', async () => {
+  const phone = await environment.openPhone();
+  await phone.setNetwork('cellular');
+  await recordSyncedRun(phone, { video });
+  const restoreDatabase = backUpDatabase(environment.server);
+  await phone.setNetwork('wifi');
+  restoreDatabase();
+
+  await phone.dispatch(synchronize());
+
+  expect(await listServerRuns(phone)).toMatchObject([{ video: { key: expect.any(String) } }]);
+});
+
+it.each([
+  ['no other change', ''],
+  ['a pending note', 'Warm bench'],
+])('resends a lost correction of a run with %s', async (_description, notes) => {
+  const phone = await environment.openPhone();
+  const runId = await recordSyncedRun(phone);
+  const restoreDatabase = backUpDatabase(environment.server);
+  await editMeasurement(phone, runId);
+  await phone.setNetwork('offline');
+  await phone.dispatch(updateRun({ runId, changes: { notes } }));
+  restoreDatabase();
+
+  await phone.setNetwork('wifi');
+
+  expect(await listServerRuns(phone)).toMatchObject([{ analysis: editedAnalysis, notes }]);
+  expect((await fetchTrack(phone.connection.client, runId)).track).toEqual(editedTrack);
+});
+
+it('resends a lost preset', async () => {
+  const phone = await environment.openPhone();
+  const restoreDatabase = backUpDatabase(environment.server);
+  await phone.dispatch(savePreset({ name: 'Honey', ...createConditions() }));
+  await phone.dispatch(synchronize());
+  restoreDatabase();
+
+  await phone.dispatch(synchronize());
+
+  expect((await unwrap(phone.connection.client.GET('/presets'))).items).toMatchObject([{ name: 'Honey' }]);
+});
+
+it('returns an accepted room run for review, and tells the user', async () => {
+  const { host, student, roomId } = await environment.openRoom();
+  const restoreDatabase = backUpDatabase(environment.server);
+  const runId = await recordSyncedRun(student, { run: { roomId } });
+  await acceptRun(host, runId);
+  await student.dispatch(synchronize());
+  restoreDatabase();
+
+  await student.dispatch(synchronize());
+
+  expect(await listServerRuns(host)).toMatchObject([{ id: runId, roomId, state: 'analysed' }]);
+  expect(await student.getRun(runId)).toMatchObject({ syncState: 'synced', syncNotice: 'reviewLost' });
+});
+
+it('lets the host accept a run again whose acceptance was lost', async () => {
+  const { host, student, roomId } = await environment.openRoom();
+  const runId = await recordSyncedRun(student, { run: { roomId } });
+  const restoreDatabase = backUpDatabase(environment.server);
+  await acceptRun(host, runId);
+  restoreDatabase();
+  await host.dispatch(synchronize());
+
+  await acceptRun(host, runId);
+
+  expect(await listServerRuns(student)).toMatchObject([{ state: 'accepted' }]);
+});
+
+describe('a deleted run', () => {
+  async function openTwoPhones() {
+    const email = createEmail();
+    return [await environment.openPhone(email), await environment.openPhone(email)];
+  }
+
+  it('is not resent by a phone that missed a deletion which the backup has', async () => {
+    const [first, second] = await openTwoPhones();
+    const runId = await recordSyncedRun(first);
+    await second.dispatch(synchronize());
+    await deleteSyncedRun(second, runId);
+    backUpDatabase(environment.server)();
+
+    await first.dispatch(synchronize());
+
+    expect([await listServerRuns(first), await first.listRunIds()]).toEqual([[], []]);
+  });
+
+  it('is deleted again when the backup brings it back', async () => {
+    const phone = await environment.openPhone();
+    const runId = await recordSyncedRun(phone);
+    const restoreDatabase = backUpDatabase(environment.server);
+    await deleteSyncedRun(phone, runId);
+    restoreDatabase();
+
+    await phone.dispatch(synchronize());
+
+    expect([await listServerRuns(phone), await phone.listRunIds()]).toEqual([[], []]);
+  });
+
+  it('is deleted again when another phone resends it', async () => {
+    const [first, second] = await openTwoPhones();
+    const restoreDatabase = backUpDatabase(environment.server);
+    const runId = await recordSyncedRun(first);
+    await second.dispatch(synchronize());
+    await deleteSyncedRun(second, runId);
+    restoreDatabase();
+
+    for (const phone of [second, first, second, first]) await phone.dispatch(synchronize());
+
+    expect([await listServerRuns(first), await first.listRunIds()]).toEqual([[], []]);
+  });
+});
+
+describe('an account that is newer than the backup', () => {
+  async function loseAccountAndSignIn() {
+    const restoreDatabase = backUpDatabase(environment.server);
+    const email = createEmail();
+    const phone = await environment.openPhone(email);
+    const runId = await recordSyncedRun(phone, { video });
+    restoreDatabase();
+    await environment.signIn(phone, email);
+    return { phone, runId };
+  }
+
+  it('hands its runs to the new account with the same address, once the user confirms', async () => {
+    const { phone, runId } = await loseAccountAndSignIn();
+    expect(await listServerRuns(phone)).toEqual([]);
+
+    await phone.dispatch(adoptLocalData());
+    await phone.dispatch(synchronize());
+
+    expect(await listServerRuns(phone)).toMatchObject([{ id: runId, video: { key: expect.any(String) } }]);
+    expect(await phone.dispatch(loadRunTrack(runId))).toEqual(buildTrack());
+  });
+
+  it('offers its runs to no other account', async () => {
+    const { phone } = await loseAccountAndSignIn();
+
+    await environment.signIn(phone);
+
+    expect(await phone.dispatch(countLocalData())).toEqual({ runCount: 0, otherCount: 0 });
+  });
+});
