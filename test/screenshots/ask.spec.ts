@@ -38,7 +38,7 @@ test('ask: answers', async ({ page, server, captureScene }) => {
   await expect(getAnswer(page)).toContainText('can’t answer');
   await captureScene('ask-out-of-scope');
 
-  await getQuestionBox(page).fill(LONG_QUESTION.repeat(3));
+  await getQuestionBox(page).fill(`${LONG_QUESTION} `.repeat(3));
   await captureScene('ask-question-too-long');
   await askQuestion(page, LONG_QUESTION);
   await expect(getAnswer(page)).toContainText('Mostly temperature.');

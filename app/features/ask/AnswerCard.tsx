@@ -44,7 +44,7 @@ export function AnswerCard({ explanation, action }: AnswerCardProps): ReactEleme
       </Text>
       {contributions.length > 0 && <ContributionBars items={contributions} />}
       <Stack direction="row" justify="space-between" style={styles.footer}>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" style={styles.author}>
           {t(`answer.authors.${author}`)}
         </Text>
         {action}
@@ -56,4 +56,5 @@ export function AnswerCard({ explanation, action }: AnswerCardProps): ReactEleme
 const styles = StyleSheet.create({
   // The action's touch area supplies the card's padding.
   footer: { marginTop: -spacing.sm, marginBottom: -spacing.md, marginRight: -spacing.md },
+  author: { paddingVertical: spacing.md },
 });

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { IconButton } from '@/app/components/IconButton';
 import { Screen } from '@/app/components/Screen';
@@ -24,10 +24,15 @@ import { SubjectRun } from './SubjectRun';
 import { Suggestions } from './Suggestions';
 import { useConversation } from './useConversation';
 
+/** In points at the default text size. */
+const PINNED_SUGGESTIONS_MIN_HEIGHT = 640;
+
 function AskContent(): ReactElement {
   const { t } = useTranslation(['ask', 'common']);
   const runId = useLocalSearchParams<{ runId?: string }>().runId || undefined;
   const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForSuggestions = height / fontScale >= PINNED_SUGGESTIONS_MIN_HEIGHT;
   const { data: subjectRun } = useRun(runId);
   const isOnline = useAppSelector(selectIsOnline);
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
@@ -42,6 +47,18 @@ function AskContent(): ReactElement {
   const isSubjectUnsynced = subjectRun?.serverDetails === null;
   const canAsk = isOnline && !isSessionExpired && !isSubjectUnsynced && !isWaiting;
   const hasSuggestions = exchange ? exchange.query !== undefined : hasRuns || runId !== undefined;
+  const explanation = exchange?.query?.explanation;
+  // Under the evidence they would be off screen.
+  const areSuggestionsPinned = hasRoomForSuggestions && Boolean(explanation?.citations.length);
+  const suggestions = hasSuggestions && (
+    <Suggestions
+      isAboutRun={runId !== undefined}
+      explanation={explanation}
+      isSingleRow={areSuggestionsPinned}
+      disabled={!canAsk}
+      onSelect={askQuestion}
+    />
+  );
 
   async function refreshHistory(): Promise<void> {
     setIsRefreshing(true);
@@ -93,14 +110,7 @@ function AskContent(): ReactElement {
         ) : (
           <Introduction hasRuns={hasRuns || runId !== undefined} isCompact={queries.length > 0} />
         )}
-        {hasSuggestions && (
-          <Suggestions
-            isAboutRun={runId !== undefined}
-            explanation={exchange?.query?.explanation}
-            disabled={!canAsk}
-            onSelect={askQuestion}
-          />
-        )}
+        {!areSuggestionsPinned && suggestions}
         {!exchange && queries.length > 0 && (
           <HistoryList
             queries={queries}
@@ -110,6 +120,7 @@ function AskContent(): ReactElement {
           />
         )}
       </ScrollView>
+      {areSuggestionsPinned && suggestions}
       <Stack gap="xs" style={styles.footer}>
         {runId && <SubjectRun run={subjectRun} onClear={() => router.setParams({ runId: '' })} />}
         <QuestionBox canSend={canAsk} onSend={askQuestion} />
@@ -125,5 +136,5 @@ export function AskScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -8,6 +8,7 @@ import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { CONTROL_HEIGHT, fonts, MIN_TOUCH_SIZE, spacing } from '@/app/theme/tokens';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 
 const MAX_QUESTION_LENGTH = 500;
 const MAX_LINE_COUNT = 4;
@@ -24,6 +25,7 @@ export function QuestionBox({ canSend, onSend }: QuestionBoxProps): ReactElement
   const [text, setText] = useState('');
   const [isFocused, setIsFocused] = useState(false);
   const [isBlankSubmitted, setIsBlankSubmitted] = useState(false);
+  const placeholder = t(useIsLargeText() ? 'question.label' : 'question.placeholder');
   const question = text.trim();
   // `maxLength` would cut a pasted question off without notice.
   const isTooLong = question.length > MAX_QUESTION_LENGTH;
@@ -52,12 +54,12 @@ export function QuestionBox({ canSend, onSend }: QuestionBoxProps): ReactElement
         <View style={styles.field}>
           {/* An invisible copy of the text sets the field's height. */}
           <Text aria-hidden numberOfLines={MAX_LINE_COUNT} style={[styles.text, styles.sizer]}>
-            {text || t('question.placeholder')}
+            {text || placeholder}
           </Text>
           <TextInput
             multiline
             aria-label={t('question.label')}
-            placeholder={t('question.placeholder')}
+            placeholder={placeholder}
             placeholderTextColor={colors.textMuted}
             cursorColor={colors.primary}
             keyboardAppearance={scheme}
@@ -95,9 +97,9 @@ const styles = StyleSheet.create({
     borderRadius: CONTROL_HEIGHT / 2 + BORDER_WIDTH,
     borderWidth: BORDER_WIDTH,
   },
-  field: { flex: 1 },
+  field: { flex: 1, marginVertical: spacing.sm },
   text: {
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.xs,
     paddingHorizontal: 0,
     fontFamily: fonts.regular,
     fontSize: 16,

@@ -24,8 +24,8 @@ export function SubjectRun({ run, onClear }: SubjectRunProps): ReactElement {
   const format = useFormat();
   return (
     <Stack direction="row" gap="sm" style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}>
-      <Icon name="flask-outline" size={18} color="primary" />
-      <Text variant="captionStrong" numberOfLines={2} style={styles.label}>
+      <Icon isInline name="flask-outline" size={18} color="primary" />
+      <Text variant="captionStrong" numberOfLines={1} style={styles.label}>
         {run
           ? t('subject.run', { code: run.displayCode, title: format.runTitle(run) })
           : t('subject.unknown')}

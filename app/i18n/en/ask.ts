@@ -1,7 +1,7 @@
 export const ask = {
   introduction: {
     title: 'Ask about your runs',
-    message: 'Answers come from the runs in your archive, and show which ones they rest on.',
+    message: 'Answers come from your archive and cite the runs they use.',
   },
   empty: {
     title: 'Nothing to explain yet',
@@ -13,7 +13,7 @@ export const ask = {
     message: 'Your school’s server writes the explanations from your synced runs.',
     signIn: 'Sign in',
   },
-  offline: 'Explanations come from the server. You can ask again when it is within reach.',
+  offline: 'Explanations come from the server. Reconnect to ask a question.',
   sessionExpired: {
     title: 'Sign in again',
     message: 'Your sign-in has expired. Your questions and answers are kept.',

@@ -33,6 +33,7 @@ UNMEASURED_TABLE_NAMES = {
     "workstations",
 }
 ROW_CREATING_OPERATION_NAMES = [
+    "ask_question",
     "create_bench_rooms",
     "create_organization",
     "create_room",

@@ -28,6 +28,7 @@ def explain_with_engine(
 ) -> tuple[UUID, Evidence, Explanation]:
     user = get_current_user(context, session, credentials)
     context.rate_limiter.consume(QUESTION_LIMIT, str(user.id))
+    context.data_quota.check_write(session, user.id, len(body.question.encode()))
     evidence = retrieve_evidence(session, user.id, body)
     return user.id, evidence, write_explanation(evidence, body.language, body.number_style)
 

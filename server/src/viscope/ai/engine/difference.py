@@ -121,11 +121,13 @@ def select_attribution(evidence: Evidence) -> tuple[Attribution, list[RunEvidenc
     return attribute_extremes(runs), runs
 
 
-def describe_temperature(writer: AnswerWriter, comparison: Comparison) -> None:
+def describe_temperature(writer: AnswerWriter, comparison: Comparison, is_main_cause: bool) -> None:
+    # The main cause follows the sentence whose subject is the same run.
+    subject_key = "subject.pronoun" if is_main_cause else "subject.run"
     step_c = comparison.temperature_step_c
     writer.add_sentence(
         "temperature.warmer" if step_c > 0 else "temperature.colder",
-        run=comparison.run,
+        subject=writer.translate(subject_key, run=comparison.run),
         liquid=writer.get_liquid_name(comparison.run),
         step=format_temperature(abs(step_c)),
         rate=format_size_of_change(-abs(comparison.temperature / step_c)),
@@ -138,7 +140,7 @@ def describe_cause(writer: AnswerWriter, attribution: Attribution, cause: Cause)
     if finding and cause == finding.cause:
         describe_finding(writer, finding)
     elif cause == "temperature":
-        describe_temperature(writer, comparison)
+        describe_temperature(writer, comparison, is_main_cause=cause == attribution.causes[0])
     elif cause == "liquid":
         writer.add_sentence("differentLiquids", change=format_change(comparison.liquid))
         writer.cite_fields([comparison.run, comparison.base], "liquid")

@@ -25,7 +25,8 @@ PARAMETERS: dict[Parameter, re.Pattern[str]] = {
         r"heights?|depth|deep\w*|tall(?:er)?|fill level", "高度|深度|液面"
     ),
     "cylinderDiameter": compile_terms(
-        r"cylinders?|tubes?|walls?|containers?|vessel|wider|narrow\w*", "量筒|管|内径|容器|(?<!隔)壁"
+        r"cylinders?|tubes?|walls?|containers?|vessel|wider|narrow\w*",
+        "量筒|管|内径|容器|(?<!隔)壁",
     ),
     "ballDensity": compile_terms(
         r"densit\w*|dense\w*|heav\w*|light(?:er)?|mass|weight|materials?|"

@@ -40,11 +40,13 @@ TEXTS = {
     "total.less": "Run {run} gave {size} less than run {base}.",
     "total.values": "Run {run} gave {value}, and run {base} gave {base_value}.",
     "extremes": "These two are the farthest apart of {count} runs.",
+    "subject.run": "Run {run}",
+    "subject.pronoun": "It",
     "temperature.warmer": (
-        "Run {run} was {step} warmer, and {liquid} thins by about {rate} per degree."
+        "{subject} was {step} warmer, and {liquid} thins by about {rate} per degree."
     ),
     "temperature.colder": (
-        "Run {run} was {step} colder, and {liquid} thins by about {rate} per degree of warming."
+        "{subject} was {step} colder, and {liquid} thins by about {rate} per degree of warming."
     ),
     "temperature.unquantified": (
         "The warmer run is the thinner one, as expected, but this liquid has no temperature data "

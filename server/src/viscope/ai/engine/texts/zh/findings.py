@@ -39,8 +39,10 @@ TEXTS = {
     "total.less": "实验 {run} 的结果比实验 {base} 低 {size}。",
     "total.values": "实验 {run} 的结果是 {value}，实验 {base} 是 {base_value}。",
     "extremes": "这已是 {count} 次实验中相差最大的两次。",
-    "temperature.warmer": "实验 {run} 的温度高 {step}，而{liquid}每升温一度，黏度约下降 {rate}。",
-    "temperature.colder": "实验 {run} 的温度低 {step}，而{liquid}每升温一度，黏度约下降 {rate}。",
+    "subject.run": "实验 {run} 的",
+    "subject.pronoun": "前者的",
+    "temperature.warmer": "{subject}温度高 {step}，而{liquid}每升温一度，黏度约下降 {rate}。",
+    "temperature.colder": "{subject}温度低 {step}，而{liquid}每升温一度，黏度约下降 {rate}。",
     "temperature.unquantified": (
         "温度较高的一次黏度较低，符合预期；但这种液体没有温度数据，无法核对这 {residual} 的差异。"
     ),
