@@ -4,8 +4,9 @@ import type { Page } from '@playwright/test';
 
 import { fetchAllRuns } from '@/app/services/api/runRequests';
 
-import { buildClipRun, createAccount, createClassWithRuns, joinRoom, uploadRun } from './support/classData';
+import { buildClipRun, createClassWithRuns } from './support/classData';
 import { expect, test } from './support/fixtures';
+import { createAccount, postMembership, uploadRun } from './support/rooms';
 import { openArchivedRun, signInToWorkstation } from './support/workstation';
 
 function getRunRow(page: Page, displayCode: string) {
@@ -44,7 +45,7 @@ test('a teacher accepts and rejects runs, and exports the class’s results', as
 test('a student sees the room’s results without the actions of its host', async ({ workstation, server }) => {
   const { room } = await createClassWithRuns(server, 1);
   const student = await createAccount(server, 'Student 2');
-  await joinRoom(student.client, room.joinCode);
+  await postMembership(student, room);
   await signInToWorkstation(workstation, server, student);
 
   await workstation.getByRole('tab', { name: 'Class results' }).click();
@@ -68,7 +69,7 @@ test('a replay says so when the stored result does not recompute', async ({ work
   const teacher = await createAccount(server, 'Teacher');
   const { run, track } = buildClipRun({ displayCode: 'A001' });
   const analysis = { ...run.analysis!, viscosityPaS: 0.9 * run.analysis!.viscosityPaS };
-  await uploadRun(teacher.client, { run: { ...run, analysis }, track });
+  await uploadRun(teacher, { run: { ...run, analysis }, track });
   await signInToWorkstation(workstation, server, teacher);
 
   await openArchivedRun(workstation, 'A001');

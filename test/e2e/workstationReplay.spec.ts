@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { buildClipRun, createAccount, uploadClipRunWithVideo, uploadRun } from './support/classData';
+import { buildClipRun, uploadClipRunWithVideo } from './support/classData';
 import { expect, test } from './support/fixtures';
+import { createAccount, uploadRun } from './support/rooms';
 import { getTwin, openArchivedRun, readBallHeightMm, signInToWorkstation } from './support/workstation';
 
 /** The clip's ball falls 58.4 mm/s at 30 frames a second, and its track starts at 0.867 s of the video. */
@@ -14,8 +15,8 @@ function readVideoTimeS(page: Page) {
 
 test.beforeEach(async ({ workstation, server }) => {
   const researcher = await createAccount(server, 'Researcher');
-  await uploadClipRunWithVideo(researcher.client, 'C0DE');
-  await uploadRun(researcher.client, buildClipRun({ displayCode: 'B0B0' }, 1.25));
+  await uploadClipRunWithVideo(researcher, 'C0DE');
+  await uploadRun(researcher, buildClipRun({ displayCode: 'B0B0' }, 1.25));
   await workstation.emulateMedia({ reducedMotion: 'reduce' });
   await workstation.reload();
   await signInToWorkstation(workstation, server, researcher);

@@ -1,6 +1,6 @@
 import { continueWithoutAccount } from './support/account';
-import { createAccount, createRoom } from './support/classData';
 import { expect, test, type TestServer } from './support/fixtures';
+import { createAccount, postRoom } from './support/rooms';
 import { openWorkstationSettings, revokeAddress, scanAddress } from './support/streaming';
 import {
   enterNetworkAddress,
@@ -38,14 +38,14 @@ test('the address survives a reload, and stops working at sign-out', async ({ wo
 
 test('a join code makes the workstation follow a room as an observer', async ({ workstation, server }) => {
   const teacher = await createAccount(server, 'Teacher');
-  const room = await createRoom(teacher.client);
+  const room = await postRoom(teacher);
   await signInToWorkstation(workstation, server);
 
   await workstation.getByRole('banner').getByRole('button', { name: 'Follow a room' }).click();
   await workstation.getByLabel('Join code of another room').fill(room.joinCode);
   await workstation.getByRole('button', { name: 'Join as observer' }).click();
 
-  await expect(workstation.getByText(/^Following Bench 4/)).toBeVisible();
+  await expect(workstation.getByText(/^Following Bench 1/)).toBeVisible();
   const { data } = await teacher.client.GET('/rooms/{roomId}', { params: { path: { roomId: room.id } } });
   expect(data.members.map(({ role }) => role).sort()).toEqual(['host', 'observer']);
   expect(data.hasFrameSubscriber).toBe(true);

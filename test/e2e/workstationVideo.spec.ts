@@ -3,10 +3,10 @@ import handheldClip from '@/dev/clips/castor-handheld.clip.json';
 import tripodClip from '@/dev/clips/castor-second-view.clip.json';
 import truth from '@/dev/clips/castor-second-view.truth.json';
 
-import { createAccount } from './support/classData';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/measure';
 import { breakRequests } from './support/requestFaults';
+import { createAccount } from './support/rooms';
 import { analyseVideo, chooseVideo, enterClipSetup } from './support/videoAnalysis';
 import { convertTripodVideo, createLongVideo, TRIPOD_VIDEO_PATH } from './support/videoFiles';
 import { getTwin, signInToWorkstation } from './support/workstation';

@@ -1,3 +1,4 @@
+import { postAnchor } from '@/test/e2e/support/anchors';
 import { armAndPauseDrop, getButton, getCaptureStatus, resumeDrop } from '@/test/e2e/support/measure';
 import { checkAlignment, openRoomCapture, setOwnScale, setRoomAnchor } from '@/test/e2e/support/roomCapture';
 import { getDialogButton, getVisibleText, openMemberPhone, postClassroom } from '@/test/e2e/support/rooms';
@@ -41,10 +42,19 @@ test('room capture', async ({ page, openPhone, server, captureScene }) => {
   await armAndPauseDrop(host);
   await expect(page.getByText(/^[5-9]\d points$/)).toBeVisible({ timeout: 60_000 });
   await captureScene('capture-following');
-  await openRoomCapture(page, room);
+  await page.goto(`/rooms/${room.id}`);
+  await getVisibleText(page, 'Teacher is recording').waitFor();
+  await captureScene('room-recording');
+  await getButton(page, 'Watch live').click();
   await expect(getCaptureStatus(page)).toHaveText('Tracking');
   await captureScene('watch-live');
   await resumeDrop(host);
   await getButton(page, 'Open the result').waitFor({ timeout: 60_000 });
   await captureScene('watch-done');
+
+  await getButton(host, 'Drop another').click();
+  await getButton(host, 'Confirm').click();
+  await postAnchor(accounts.host, room.id);
+  await getVisibleText(host, 'This phone is not aligned').waitFor();
+  await captureScene('capture-not-aligned', host);
 });

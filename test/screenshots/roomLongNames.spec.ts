@@ -1,27 +1,26 @@
-import { unwrap } from '@/app/services/api/client';
 import { signIn } from '@/test/e2e/support/account';
 import { postAnchor, postRestoreForReview } from '@/test/e2e/support/anchors';
 import { getButton } from '@/test/e2e/support/measure';
-import { createAccount, postMembership, postRun } from '@/test/e2e/support/rooms';
+import { createAccount, postMembership, postRoom, postRun } from '@/test/e2e/support/rooms';
 
 import { CONDITIONS, selectTab, TASK } from './support/classroom';
 import { test } from './support/fixtures';
 
-const ROOM_CREATION = {
+const NAMES = {
   name: 'The long bench by the window, next to the fume cupboard',
   newSchoolName: 'School of Physics, Astronomy and Applied Mathematics',
   newClassName: 'Second-year fluid mechanics, Thursday afternoon group',
-  newTask: {
-    ...TASK,
-    title: 'Viscosity of castor oil between room temperature and 60 °C',
-    leadingResult: 'dragCorrected',
-  },
+};
+const LONG_TASK = {
+  ...TASK,
+  title: 'Viscosity of castor oil between room temperature and 60 °C',
+  leadingResult: 'dragCorrected',
 } as const;
 
 test('long names', async ({ page, server, captureScene }) => {
   const teacher = await createAccount(server, 'Teacher of the second-year fluid mechanics course');
   const student = await createAccount(server, 'Student 1 of the Thursday afternoon laboratory group');
-  const room = await unwrap(teacher.client.POST('/rooms', { body: ROOM_CREATION }));
+  const room = await postRoom(teacher, LONG_TASK, NAMES);
   await postMembership(student, room);
   await postRestoreForReview(student, room.id, await postAnchor(teacher, room.id));
   await postRun(student, { ...CONDITIONS, roomId: room.id });

@@ -129,7 +129,13 @@ test('a student’s room', async ({ page, server, captureScene }) => {
   await getButton(page, /Submit to a room/).click();
   await getMenuItem(page, 'Bench 1').waitFor();
   await captureScene('submit-to-room');
+  await postAnchor(accounts.host, room.id);
+  await postAnchor(accounts.participant, room.id, 'live');
   await page.goto(`/rooms/${room.id}`);
+  await getButton(page, 'Withdraw').waitFor();
+  await captureScene('room-proposal-pending');
+  await getButton(page, 'Withdraw').click();
+  await expect(getButton(page, 'Withdraw')).toBeHidden();
 
   await accounts.host.client.POST('/rooms/{roomId}/leave', { params });
   await getVisibleText(page, 'Room paused').waitFor();

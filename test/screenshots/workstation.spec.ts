@@ -1,17 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { unwrap } from '@/app/services/api/client';
-import {
-  buildClipRun,
-  createAccount,
-  createClassWithRuns,
-  createRoom,
-  joinRoom,
-  uploadClipRunWithVideo,
-  uploadRun,
-} from '@/test/e2e/support/classData';
+import { buildClipRun, createClassWithRuns, uploadClipRunWithVideo } from '@/test/e2e/support/classData';
 import { getButton } from '@/test/e2e/support/measure';
 import { breakRequests } from '@/test/e2e/support/requestFaults';
+import { createAccount, postMembership, postRoom, uploadRun } from '@/test/e2e/support/rooms';
 import { streamHalfOfFall } from '@/test/e2e/support/scriptedPhone';
 import {
   closeSheet,
@@ -120,9 +113,9 @@ test('workstation live', async ({ workstation, server, captureScene }) => {
 
 test('workstation in a room', async ({ workstation, server, captureScene }) => {
   const teacher = await createAccount(server, 'Teacher');
-  const room = await createRoom(teacher.client);
+  const room = await postRoom(teacher);
   const student = await createAccount(server, 'Student 1');
-  await joinRoom(student.client, room.joinCode);
+  await postMembership(student, room);
   await signInToWorkstation(workstation, server, student);
   await enterNetworkAddress(workstation, '192.168.1.20');
 
@@ -131,10 +124,10 @@ test('workstation in a room', async ({ workstation, server, captureScene }) => {
   await captureScene('workstation-class-results-no-runs', workstation);
 
   await openSheet(workstation, 'Follow a room');
-  await expect(workstation.getByText('Bench 4')).toBeVisible();
+  await expect(workstation.getByText('Bench 1')).toBeVisible();
   await captureScene('workstation-follow-room', workstation);
-  await workstation.getByText('Bench 4').click();
-  await expect(workstation.getByText(/^Following Bench 4/)).toBeVisible();
+  await workstation.getByText('Bench 1').click();
+  await expect(workstation.getByText(/^Following Bench 1/)).toBeVisible();
 
   const { id: userId } = await unwrap(student.client.GET('/users/me'));
   await teacher.client.DELETE('/rooms/{roomId}/members/{userId}', {
@@ -146,7 +139,7 @@ test('workstation in a room', async ({ workstation, server, captureScene }) => {
 
 test('workstation replay and results', async ({ workstation, server, captureScene }) => {
   const { teacher } = await createClassWithRuns(server, 5);
-  await uploadClipRunWithVideo(teacher.client, 'C0DE');
+  await uploadClipRunWithVideo(teacher, 'C0DE');
   await signInToWorkstation(workstation, server, teacher);
 
   await openSheet(workstation, 'Open a run');
@@ -221,26 +214,29 @@ test('workstation with failing requests', async ({ workstation, server, captureS
 
 test('workstation with long names', async ({ workstation, server, captureScene }) => {
   const teacher = await createAccount(server, 'Teacher');
-  await createRoom(teacher.client);
-  const room = await createRoom(teacher.client, {
-    name: 'The bench by the window in the second-floor fluids laboratory',
-    className: 'Experimental Physics for Engineers, Thursday afternoon, group 12',
-    taskTitle: 'Temperature dependence of the viscosity of castor oil and of glycerol between 15 and 45 °C',
-  });
+  await postRoom(teacher);
+  const room = await postRoom(
+    teacher,
+    { title: 'Temperature dependence of the viscosity of castor oil and of glycerol between 15 and 45 °C' },
+    {
+      name: 'The bench by the window in the second-floor fluids laboratory',
+      newClassName: 'Experimental Physics for Engineers, Thursday afternoon, group 12',
+    },
+  );
   const student = await createAccount(server, LONG_NAME);
-  await joinRoom(student.client, room.joinCode);
-  await joinRoom((await createAccount(server, 'Student 2')).client, room.joinCode);
+  await postMembership(student, room);
+  await postMembership(await createAccount(server, 'Student 2'), room);
   const { run, track } = buildClipRun({ displayCode: 'A001', roomId: room.id, source: 'importedVideo' });
   const edit = { editedAt: run.startedAt, field: 'params.ballDiameterMm', previousValue: 4.5, value: 9 };
   const notes =
     'A bubble clung to the ball for the first centimetres, and the thermometer was read a minute after the drop.';
-  await uploadRun(student.client, {
+  await uploadRun(student, {
     run: { ...run, params: { ...run.params, ballDiameterMm: edit.value }, parameterEdits: [edit], notes },
     track,
   });
   const shortTrack = { ...track, points: track.points.slice(0, 6) };
   const shortRun = buildClipRun({ displayCode: 'A002', roomId: room.id }).run;
-  await uploadRun(student.client, {
+  await uploadRun(student, {
     run: { ...shortRun, analysis: null, state: 'recorded' },
     track: shortTrack,
   });

@@ -25,7 +25,7 @@ export function EditTaskScreen(): ReactElement {
             message={t('task.adminOnly')}
           />
         ) : (
-          <LoadState {...task} />
+          <LoadState {...task} cardHeights={[104, 170]} />
         )}
       </Screen>
     );

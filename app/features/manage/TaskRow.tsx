@@ -23,7 +23,7 @@ export function TaskRow({
   ];
   return (
     <ListRow
-      leading={<IconTile icon="clipboard-outline" tone="reference" />}
+      leading={<IconTile icon="clipboard-outline" tone="neutral" />}
       title={task.title}
       subtitle={details.filter(Boolean).join(' · ')}
       onPress={() => router.push(`/manage/tasks/${task.id}`)}

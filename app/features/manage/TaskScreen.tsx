@@ -69,7 +69,7 @@ export function TaskScreen(): ReactElement {
   if (task.data) return <TaskContent fetchedTask={task.data} />;
   return (
     <Screen title={t('task.kind')}>
-      <LoadState {...task} />
+      <LoadState {...task} cardHeights={[160, 44, 210]} />
     </Screen>
   );
 }

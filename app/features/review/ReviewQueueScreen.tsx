@@ -47,10 +47,11 @@ export function ReviewQueueScreen(): ReactElement {
   const hasRuns = runs.length > 0;
   const isAllSelected = runs.every(isSelected);
 
-  function describeRoom(run: LibraryRun): string {
-    const className = rooms?.find(({ id }) => id === run.roomId)?.task.schoolClass.name;
-    return [run.serverDetails?.roomName, className].filter(Boolean).join(' · ');
-  }
+  const findClassName = (run: LibraryRun): string | undefined =>
+    rooms?.find(({ id }) => id === run.roomId)?.task.schoolClass.name;
+  const hasSeveralClasses = new Set(runs.map(findClassName)).size > 1;
+  const describeRoom = (run: LibraryRun): string =>
+    [run.serverDetails?.roomName, hasSeveralClasses && findClassName(run)].filter(Boolean).join(' · ');
 
   return (
     <Screen

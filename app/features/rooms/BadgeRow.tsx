@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Badge } from '@/app/components/Badge';
 import { Icon } from '@/app/components/Icon';
@@ -18,16 +19,20 @@ interface BadgeRowProps extends Pick<ListRowProps, 'leading' | 'title' | 'subtit
   hasMenu?: boolean;
 }
 
-/** A list row that ends in a badge. In large text the badge's label moves under the title. */
-export function BadgeRow({ badge, hasMenu = false, ...rowProps }: BadgeRowProps): ReactElement {
-  const isLargeText = useIsLargeText();
+/** In a narrower window, a badge and the menu icon together leave the title one word a line. */
+const MIN_WIDTH_WITH_MENU = 350;
+
+/** A list row that ends in a badge. Where the badge does not fit, its label joins the subtitle. */
+export function BadgeRow({ badge, hasMenu = false, subtitle, ...rowProps }: BadgeRowProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const isCompact = useIsLargeText() || (hasMenu && width < MIN_WIDTH_WITH_MENU);
   return (
     <ListRow
       {...rowProps}
-      value={isLargeText ? badge?.label : undefined}
+      subtitle={[subtitle, isCompact && badge?.label].filter(Boolean).join(' · ')}
       trailing={
         <Stack direction="row" gap="xs">
-          {badge && !isLargeText && <Badge {...badge} />}
+          {badge && !isCompact && <Badge {...badge} />}
           {hasMenu && <Icon name="ellipsis-vertical" size={16} color="textMuted" />}
         </Stack>
       }

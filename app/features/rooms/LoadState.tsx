@@ -6,7 +6,7 @@ import { Button } from '@/app/components/Button';
 import { EmptyState, type EmptyStateProps } from '@/app/components/EmptyState';
 import { ErrorState } from '@/app/components/ErrorState';
 import type { IconName } from '@/app/components/Icon';
-import { SkeletonList } from '@/app/components/Skeleton';
+import { SkeletonCards, SkeletonList } from '@/app/components/Skeleton';
 import type { Loadable } from '@/app/features/library/hooks';
 import { type ErrorMessage, useErrorMessage } from '@/app/services/api/useErrorMessage';
 import type { ApiError, ApiErrorKind } from '@/types/apiError';
@@ -48,11 +48,16 @@ function SignInState(message: ErrorMessage): ReactElement {
   );
 }
 
+interface LoadStateProps extends Pick<Loadable<unknown>, 'error' | 'refetch'> {
+  /** For a screen of cards; without it, the skeleton is a list. */
+  cardHeights?: number[];
+}
+
 /** Rendered while a query has no data: a skeleton, or the error with its recovery action. */
-export function LoadState({ error, refetch }: Pick<Loadable<unknown>, 'error' | 'refetch'>): ReactElement {
+export function LoadState({ error, refetch, cardHeights }: LoadStateProps): ReactElement {
   const { t } = useTranslation('rooms');
   const getErrorMessage = useErrorMessage();
-  if (!error) return <SkeletonList />;
+  if (!error) return cardHeights ? <SkeletonCards heights={cardHeights} /> : <SkeletonList />;
   if (error.kind === 'signedOut') {
     return <SignInState title={t('signedOut.title')} message={t('signedOut.message')} />;
   }

@@ -23,7 +23,7 @@ export function RoomLoader({ roomId, title, children }: RoomLoaderProps): ReactE
       {isNotFoundError(error) ? (
         <UnavailableState icon="exit-outline" title={t('title')} message={t('message')} />
       ) : (
-        <LoadState error={error} refetch={refetch} />
+        <LoadState error={error} refetch={refetch} cardHeights={[144, 76, 44, 200]} />
       )}
     </Screen>
   );

@@ -15,7 +15,7 @@ export function applyServerMessage(message: ServerMessage): SynchronousThunk {
         break;
       case 'run:changed':
         void dispatch(refreshRun(message.runId));
-        dispatch(invalidateTags(['ReviewQueue', 'RoomList', 'Task']));
+        dispatch(invalidateTags(['ReviewQueue', 'Task']));
         break;
       case 'member:join':
       case 'member:leave':

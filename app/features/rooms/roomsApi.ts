@@ -165,5 +165,9 @@ export function storeRoom(room: RoomDetail): SynchronousThunk {
         if (index >= 0) rooms[index] = room;
       }),
     );
+    // A list response that is still in flight may be older than `room`, and would overwrite it.
+    if (dispatch(roomsApi.util.getRunningQueryThunk('listRooms', undefined))) {
+      dispatch(roomsApi.util.invalidateTags(['RoomList']));
+    }
   };
 }

@@ -30,8 +30,8 @@ export const roomCapture = {
   },
   follow: {
     waiting: 'Keep the tube in view. This phone follows the next drop.',
-    following: 'Following the drop of {{name}}.',
-    pill: 'Second view',
+    following: 'Following {{name}}’s drop.',
+    pill: '2nd view',
     saved: 'Your view is being added to the run.',
     missed: 'This phone did not see enough of the ball to add a view.',
     failed: 'Your view could not be saved.',

@@ -249,7 +249,7 @@ export const rooms = {
     imported: 'Imported',
     selectAll: 'Select all',
     selectNone: 'Select none',
-    selectHint: 'Select the runs to accept or reject',
+    selectHint: 'Select the runs to review',
     selected_one: '{{count}} run selected',
     selected_other: '{{count}} runs selected',
     accept: 'Accept',

@@ -2,12 +2,12 @@ import type { roomCapture as english } from '../en/roomCapture';
 
 export const roomCapture: typeof english = {
   room: {
-    recordSolo: '单独录制，稍后提交',
+    recordSolo: '单独记录，稍后提交',
     resume: '恢复房间',
     align: '对齐本机',
     share: '共享给房间',
     newAnchor: '设置新的共享锚点',
-    reconnecting: { title: '正在重新连接', message: '房间实验需要网络连接。单独录制可沿用同一标定。' },
+    reconnecting: { title: '正在重新连接', message: '房间实验需要网络连接。单独记录可沿用同一标定。' },
     paused: {
       title: '房间已暂停',
       message: '主持人回来之前无法开始实验。',
@@ -35,7 +35,7 @@ export const roomCapture: typeof english = {
     reconnecting: '连接恢复后将继续实时显示。',
     openRun: '查看结果',
     points: '点数',
-    heightAxis: '高度（{{unit}}）',
+    heightAxis: '高度 ({{unit}})',
     chartSummary: '小球高度随时间变化的实时曲线。',
   },
 };

@@ -144,7 +144,7 @@ export const rooms: typeof english = {
   anchor: {
     title: '共享锚点',
     image: '底座参考图像',
-    summary: '设于 {{time}} · 质量 {{quality}}',
+    summary: '{{time}} 设置 · 质量 {{quality}}',
     calibrate: '尚未设置。开始采集以标定底座。',
     missing: '还没有人标定底座。',
     needsRestore: '需要恢复',

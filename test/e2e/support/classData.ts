@@ -1,8 +1,8 @@
-/** Fills the server through its API, for tests whose subject is not how the data got there. */
+/** Runs that are built from the clip's ground truth and uploaded through the API. */
 import { createHash, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { type ApiClient, createApiClient, unwrap } from '@/app/services/api/client';
+import { unwrap } from '@/app/services/api/client';
 import clip from '@/dev/clips/castor-handheld.clip.json';
 import truth from '@/dev/clips/castor-handheld.truth.json';
 import { getClipSetup } from '@/dev/clips/clip';
@@ -11,30 +11,10 @@ import type { Run, RunTrack } from '@/types/run';
 import { createAnchorPose, getCameraPoseInAnchor } from '@/utils/geometry/pose';
 import { BUILT_IN_LIQUIDS } from '@/utils/physics/liquids';
 
-import { createTestUser } from './account';
 import type { TestServer } from './fixtures';
+import { createAccount, postMembership, postRoom, type TestAccount, uploadRun } from './rooms';
 
 export const CLIP_VIDEO_PATH = 'dev/clips/castor-handheld.mp4';
-
-export async function createAccount(server: TestServer, displayName: string) {
-  const user = createTestUser(displayName);
-  const { token } = await server.signIn(user.email, displayName);
-  const tokens = { getAccessToken: async () => token, renewAccessToken: async () => token };
-  return { ...user, tokens, client: createApiClient({ baseUrl: server.url, tokens }) };
-}
-
-export function createRoom(
-  client: ApiClient,
-  { name = 'Bench 4', className = 'Physics 1B', taskTitle = 'Viscosity of castor oil' } = {},
-) {
-  const newTask = { title: taskTitle, dueDate: null, conditions: null, leadingResult: 'ladenburg' as const };
-  const body = { name, newSchoolName: 'School of Physics', newClassName: className, newTask };
-  return unwrap(client.POST('/rooms', { body }));
-}
-
-export function joinRoom(client: ApiClient, code: string) {
-  return unwrap(client.POST('/rooms/join', { body: { code, role: 'participant' } }));
-}
 
 /** The clip's true fall as a run; `timeScale` above 1 slows it down. */
 export function buildClipRun(overrides: Partial<Run>, timeScale = 1): { run: Run; track: RunTrack } {
@@ -62,22 +42,11 @@ export function buildClipRun(overrides: Partial<Run>, timeScale = 1): { run: Run
   return { run: buildRun({ ...fields, ...overrides }, track), track };
 }
 
-export async function uploadRun(client: ApiClient, { run, track }: { run: Run; track: RunTrack }) {
-  const path = { runId: run.id, uploadId: randomUUID(), batchIndex: 0 };
-  await client.PUT('/runs/{runId}', {
-    params: { path },
-    body: { uploadId: path.uploadId, run, batchCount: 1 },
-  });
-  await client.PUT('/runs/{runId}/uploads/{uploadId}/batches/{batchIndex}', {
-    params: { path },
-    body: track,
-  });
-}
-
-export async function uploadClipRunWithVideo(client: ApiClient, displayCode: string) {
+export async function uploadClipRunWithVideo(account: TestAccount, displayCode: string) {
+  const { client } = account;
   const video = { key: null, startMs: 0, durationMs: clip.frames.at(-1)!.tMs, imageSize: clip.image };
   const recording = buildClipRun({ displayCode, video });
-  await uploadRun(client, recording);
+  await uploadRun(account, recording);
 
   const bytes = readFileSync(CLIP_VIDEO_PATH);
   const { key, chunkSizeBytes, missingChunkIndexes } = await unwrap(
@@ -107,12 +76,12 @@ export async function uploadClipRunWithVideo(client: ApiClient, displayCode: str
 /** A room with one run from each of `studentCount` students, whose display codes are A001, A002 and so on. */
 export async function createClassWithRuns(server: TestServer, studentCount: number) {
   const teacher = await createAccount(server, 'Teacher');
-  const room = await createRoom(teacher.client);
+  const room = await postRoom(teacher, { title: 'Viscosity of castor oil' }, { name: 'Bench 4' });
   for (let number = 1; number <= studentCount; number += 1) {
-    const { client } = await createAccount(server, `Student ${number}`);
-    await joinRoom(client, room.joinCode);
+    const student = await createAccount(server, `Student ${number}`);
+    await postMembership(student, room);
     await uploadRun(
-      client,
+      student,
       buildClipRun({ displayCode: `A00${number}`, roomId: room.id }, 1 + 0.01 * Math.sin(2 * number)),
     );
   }

@@ -4,8 +4,8 @@ import { expect, type Page } from '@playwright/test';
 
 import { createApiClient, unwrap } from '@/app/services/api/client';
 import { buildRun, buildTrack } from '@/test/fakes/runs';
-import type { GuestRole, RoomDetail, TaskFields } from '@/types/room';
-import type { Run } from '@/types/run';
+import type { GuestRole, RoomCreation, RoomDetail, TaskFields } from '@/types/room';
+import type { Run, RunTrack } from '@/types/run';
 
 import { createTestUser, openTab, signIn, type TestUser } from './account';
 import type { TestServer } from './fixtures';
@@ -30,12 +30,17 @@ export async function createAccount(server: TestServer, displayName: string) {
 export type TestAccount = Awaited<ReturnType<typeof createAccount>>;
 
 /** "Bench 1", in a new school and class. */
-export function postRoom({ client }: TestAccount, task: Partial<TaskFields> = {}): Promise<RoomDetail> {
+export function postRoom(
+  { client }: TestAccount,
+  task: Partial<TaskFields> = {},
+  names: Pick<Partial<RoomCreation>, 'name' | 'newSchoolName' | 'newClassName'> = {},
+): Promise<RoomDetail> {
   const body = {
     name: 'Bench 1',
     newSchoolName: 'School of Physics',
     newClassName: 'Physics 1B',
     newTask: { ...TASK, ...task },
+    ...names,
   };
   return unwrap(client.POST('/rooms', { body }));
 }
@@ -59,20 +64,28 @@ export async function postRemoval(host: TestAccount, roomId: string, member: Tes
   await host.client.DELETE('/rooms/{roomId}/members/{userId}', { params: { path: { roomId, userId } } });
 }
 
-/** Uploads an analysed run, which takes a fraction of the time of recording one. */
+export async function uploadRun({ client }: TestAccount, { run, track }: { run: Run; track: RunTrack }) {
+  const path = { runId: run.id, uploadId: randomUUID(), batchIndex: 0 };
+  await client.PUT('/runs/{runId}', {
+    params: { path },
+    body: { uploadId: path.uploadId, run, batchCount: 1 },
+  });
+  await client.PUT('/runs/{runId}/uploads/{uploadId}/batches/{batchIndex}', {
+    params: { path },
+    body: track,
+  });
+}
+
+/** Builds and uploads an analysed run, which takes a fraction of the time of recording one. */
 export async function postRun(
-  { client }: TestAccount,
+  account: TestAccount,
   overrides: Partial<Run>,
   track = buildTrack(),
 ): Promise<Run> {
-  const [runId, uploadId] = [randomUUID(), randomUUID()];
-  const displayCode = runId.slice(0, 4).toUpperCase();
-  const run = buildRun({ id: runId, displayCode, startedAt: new Date().toISOString(), ...overrides }, track);
-  await client.PUT('/runs/{runId}', { params: { path: { runId } }, body: { uploadId, run, batchCount: 1 } });
-  await client.PUT('/runs/{runId}/uploads/{uploadId}/batches/{batchIndex}', {
-    params: { path: { runId, uploadId, batchIndex: 0 } },
-    body: track,
-  });
+  const id = randomUUID();
+  const displayCode = id.slice(0, 4).toUpperCase();
+  const run = buildRun({ id, displayCode, startedAt: new Date().toISOString(), ...overrides }, track);
+  await uploadRun(account, { run, track });
   return run;
 }
 

@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/app/components/Badge';
 import { Card } from '@/app/components/Card';
@@ -11,6 +11,7 @@ import type { ScenePhone } from '@/app/components/scene/sceneModel';
 import { Stack } from '@/app/components/Stack';
 import { Stat } from '@/app/components/Stat';
 import { Text } from '@/app/components/Text';
+import { useAnnouncement } from '@/app/components/useAnnouncement';
 import { useFormat } from '@/app/i18n/useFormat';
 import type { Tone } from '@/app/theme/tones';
 import type { ChartSeries } from '@/types/chart';
@@ -34,7 +35,7 @@ export function LiveRunCards({ run, phones }: { run: LeadingRun; phones: ScenePh
   const format = useFormat();
   const { status, points, events, conditions, scaleMarks, sender } = run;
   const statusText = t(`capture:status.${status}`);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(statusText), [statusText]);
+  useAnnouncement(statusText);
 
   const velocity = useMemo(
     () =>

@@ -136,6 +136,7 @@ export function NewRoomScreen(): ReactElement {
   return (
     <Screen title={t('create.title')}>
       <LoadState
+        cardHeights={[148, 276]}
         error={organizations.error ?? tasks.error}
         refetch={() => [organizations, tasks].forEach((query) => query.refetch())}
       />
