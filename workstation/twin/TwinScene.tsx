@@ -18,7 +18,7 @@ const ZOOM_PER_WHEEL_PIXEL = 0.0015;
 export function TwinScene(props: ComponentProps<typeof RunScene>): ReactElement {
   const { t } = useTranslation('workstation');
   const orbitRef = useRef<OrbitHandle>(null);
-  const moveView = (change: Partial<Orbit>): void => orbitRef.current?.move(change);
+  const moveView = (change: Partial<Orbit>): void => orbitRef.current?.moveCamera(change);
 
   useKeyboardShortcuts({
     a: () => moveView({ azimuthRad: -KEY_STEP_RAD }),

@@ -18,7 +18,7 @@ const RADIANS_PER_POINT = 0.008;
 const MIN_WIDTH_FOR_OPEN_CONTROLS = 500;
 
 export interface OrbitHandle {
-  move(change: Partial<Orbit>): void;
+  moveCamera(change: Partial<Orbit>): void;
 }
 
 interface OrbitSceneProps {
@@ -51,19 +51,19 @@ export function OrbitScene({ model, style, children, ref }: OrbitSceneProps): Re
     [apparatus, phonePositions, orbit, size],
   );
 
-  const { move, gesture } = useMemo(() => {
-    const move = (change: Partial<Orbit>): void => setOrbit((current) => moveOrbit(current, change));
+  const { moveCamera, gesture } = useMemo(() => {
+    const moveCamera = (change: Partial<Orbit>): void => setOrbit((current) => moveOrbit(current, change));
     const drag = Gesture.Pan()
       .runOnJS(true)
       .onChange(({ changeX, changeY }) =>
-        move({ azimuthRad: -changeX * RADIANS_PER_POINT, elevationRad: changeY * RADIANS_PER_POINT }),
+        moveCamera({ azimuthRad: -changeX * RADIANS_PER_POINT, elevationRad: changeY * RADIANS_PER_POINT }),
       );
     const pinch = Gesture.Pinch()
       .runOnJS(true)
-      .onChange(({ scaleChange }) => move({ zoom: scaleChange }));
-    return { move, gesture: Gesture.Simultaneous(drag, pinch) };
+      .onChange(({ scaleChange }) => moveCamera({ zoom: scaleChange }));
+    return { moveCamera, gesture: Gesture.Simultaneous(drag, pinch) };
   }, []);
-  useImperativeHandle(ref, () => ({ move }), [move]);
+  useImperativeHandle(ref, () => ({ moveCamera }), [moveCamera]);
 
   const liquidHeight = format.length(apparatus.surfaceZ - apparatus.floorZ);
   const summary = ball

@@ -23,7 +23,7 @@ interface FallClock {
 export function useFallClock(fall: FallMotion | null, rate: number): FallClock {
   const elapsedMs = useSharedValue(0);
 
-  const play = useCallback(
+  const playFall = useCallback(
     (reduceMotion: ReduceMotion) => {
       elapsedMs.set(0);
       if (!fall) return;
@@ -34,9 +34,9 @@ export function useFallClock(fall: FallMotion | null, rate: number): FallClock {
   );
 
   useEffect(() => {
-    play(ReduceMotion.System);
+    playFall(ReduceMotion.System);
     return () => cancelAnimation(elapsedMs);
-  }, [elapsedMs, play]);
+  }, [elapsedMs, playFall]);
 
-  return { elapsedMs, restart: () => play(ReduceMotion.Never) };
+  return { elapsedMs, restart: () => playFall(ReduceMotion.Never) };
 }
