@@ -169,18 +169,18 @@ export class BallTracker<Frame extends ColumnFrame> {
   /** The tracklet's motion, if the locator finds a ball at its end and, higher up, at its middle. */
   private verifyTracklet(points: TimedColumnPoint[]): MotionModel | null {
     const motion = new MotionModel(points);
-    const detectAt = ({ tMs }: TimedColumnPoint, ballScale: number): BallDetection<Frame> | null => {
+    const detectAtPoint = ({ tMs }: TimedColumnPoint, ballScale: number): BallDetection<Frame> | null => {
       const frame = this.recentFrames.frames.find((recentFrame) => recentFrame.tMs >= tMs);
       return frame ? this.detectBall(frame, motion, ballScale) : null;
     };
     let last: BallDetection<Frame> | null = null;
     for (const ballScale of this.motion ? [this.ballScale] : BALL_SCALES) {
-      const detection = detectAt(points[points.length - 1], ballScale);
+      const detection = detectAtPoint(points[points.length - 1], ballScale);
       if (!detection || (last && detection.score < last.score + MIN_SCALE_GAIN)) continue;
       last = detection;
       this.ballScale = ballScale;
     }
-    const middle = last && detectAt(points[(points.length - 1) >> 1], this.ballScale);
+    const middle = last && detectAtPoint(points[(points.length - 1) >> 1], this.ballScale);
     return last && middle && last.v > middle.v ? motion : null;
   }
 

@@ -67,7 +67,7 @@ export function estimateShift(reference: ColumnFrame, landmarks: Landmark[]): Pi
 
   const shift = { x: 0, y: 0 };
   let bestCost = getCost(0, 0, Infinity);
-  function descend(stepX: number, stepY: number): boolean {
+  function descendCost(stepX: number, stepY: number): boolean {
     let stepCount = 0;
     for (; stepCount < MAX_STEP_COUNT; stepCount++) {
       const maxCost = bestCost * MIN_IMPROVEMENT;
@@ -80,8 +80,8 @@ export function estimateShift(reference: ColumnFrame, landmarks: Landmark[]): Pi
     return stepCount > 0;
   }
   for (const stepPx of STEP_SIZES_PX) {
-    if (!descend(0, stepPx)) descend(0, -stepPx);
-    if (!descend(stepPx, 0)) descend(-stepPx, 0);
+    if (!descendCost(0, stepPx)) descendCost(0, -stepPx);
+    if (!descendCost(stepPx, 0)) descendCost(-stepPx, 0);
   }
   return shift;
 }

@@ -10,10 +10,10 @@ import { assessCalibration, assessView, MIN_CALIBRATION_QUALITY } from './calibr
 type Evidence = Parameters<typeof assessCalibration>[0];
 
 const { scaleMarks } = createSceneSetup();
-const GOOD: Evidence = { trackingState: 'normal', scaleMarks, conditions: SCENE_CONDITIONS };
+const GOOD_EVIDENCE: Evidence = { trackingState: 'normal', scaleMarks, conditions: SCENE_CONDITIONS };
 
 test('gives no advice for a good calibration', () => {
-  expect(assessCalibration(GOOD)).toEqual({ quality: 1, advice: null });
+  expect(assessCalibration(GOOD_EVIDENCE)).toEqual({ quality: 1, advice: null });
 });
 
 test.each<[string, Partial<Evidence>]>([
@@ -26,7 +26,7 @@ test.each<[string, Partial<Evidence>]>([
   ['moveCloser', createSceneSetup(createSceneView({ distanceM: 1.4 }))],
   ['showWholeColumn', createSceneSetup(createSceneView({ distanceM: 0.17 }))],
 ])('blocks Arm with the advice %s', (expectedAdvice, change) => {
-  const { quality, advice } = assessCalibration({ ...GOOD, ...change });
+  const { quality, advice } = assessCalibration({ ...GOOD_EVIDENCE, ...change });
   expect(advice).toBe(expectedAdvice);
   expect(quality).toBeLessThan(MIN_CALIBRATION_QUALITY);
 });

@@ -62,7 +62,7 @@ function getEventKinds({ events }: Recording) {
   return events.map(({ kind }) => kind);
 }
 
-function record(frames: CameraFrame[]) {
+function recordFrames(frames: CameraFrame[]) {
   return runDetector(createDetector(SETUP), frames);
 }
 
@@ -73,11 +73,11 @@ describe('a drop', () => {
     ['faint', 138],
   ])('measures the speed of a %s ball', async (_name, luma) => {
     const frames = createFrames({ getBalls: (tMs) => [{ ...getFallingBall(tMs, ENTRY_MS, SPEED), luma }] });
-    expect(getVelocityError(await record(frames))).toBeLessThan(0.003);
+    expect(getVelocityError(await recordFrames(frames))).toBeLessThan(0.003);
   });
 
   test('reports the entry and the bottom at their times', async () => {
-    const { events } = await record(createFrames());
+    const { events } = await recordFrames(createFrames());
     expect(events.map(({ kind }) => kind)).toEqual(['enterLiquid', 'bottom']);
     expect(Math.abs(events[0].tMs - ENTRY_MS)).toBeLessThan(70);
     expect(Math.abs(events[1].tMs - (ENTRY_MS + 117.5 / SPEED))).toBeLessThan(70);
@@ -94,7 +94,7 @@ describe('a drop', () => {
   });
 
   test('follows a ball that moves two diameters in each frame', async () => {
-    const { points } = await record(
+    const { points } = await recordFrames(
       createFrames({ durationMs: 1200, getBalls: (tMs) => [getFallingBall(tMs, 490, 0.3)] }),
     );
     expect(getVelocityError({ points, events: [] }, 0.3)).toBeLessThan(0.005);
@@ -105,7 +105,7 @@ describe('a drop', () => {
       durationMs: 11_000,
       getBalls: (tMs) => [getFallingBall(tMs, ENTRY_MS, 0.0025)],
     });
-    expect(getVelocityError(await record(frames), 0.0025)).toBeLessThan(0.01);
+    expect(getVelocityError(await recordFrames(frames), 0.0025)).toBeLessThan(0.01);
   });
 
   test('ends on top of earlier balls', async () => {
@@ -114,14 +114,14 @@ describe('a drop', () => {
       ...earlierBalls,
       { x: 0, y: 0, z: Math.max(0.0225, getFallingBall(tMs, ENTRY_MS, SPEED).z) },
     ];
-    const recording = await record(createFrames({ getBalls }));
+    const recording = await recordFrames(createFrames({ getBalls }));
     expect(getEventKinds(recording)).toEqual(['enterLiquid', 'bottom']);
     expect(getVelocityError(recording)).toBeLessThan(0.003);
   });
 
   test('does not start on a rising bubble or a passing hand', async () => {
     const frames = createFrames({ getBalls: (tMs) => [{ x: 0, y: 0.004, z: 0.06 + tMs / 40_000 }] });
-    expect(await record(coverColumn(frames, 900, 1500))).toEqual({
+    expect(await recordFrames(coverColumn(frames, 900, 1500))).toEqual({
       observations: [],
       points: [],
       events: [],
@@ -131,19 +131,19 @@ describe('a drop', () => {
   test('waits for the drop after something dips into the liquid and vanishes', async () => {
     const getBalls = (tMs: number) =>
       tMs < 420 ? [getFallingBall(tMs, 225, SPEED)] : [getFallingBall(tMs, 2000, SPEED)];
-    const { events } = await record(createFrames({ durationMs: 4300, getBalls }));
+    const { events } = await recordFrames(createFrames({ durationMs: 4300, getBalls }));
     expect(events.map(({ kind }) => kind)).toEqual(['enterLiquid', 'bottom']);
     expect(Math.abs(events[0].tMs - 2000)).toBeLessThan(70);
   });
 
   test('logs an occlusion and has no point within it', async () => {
-    const recording = await record(coverColumn(createFrames(), 1200, 1700));
+    const recording = await recordFrames(coverColumn(createFrames(), 1200, 1700));
     expect(getEventKinds(recording)).toEqual(['enterLiquid', 'trackingLost', 'trackingRegained', 'bottom']);
     expect(recording.points.filter(({ tMs }) => tMs > 1210 && tMs < 1690)).toEqual([]);
   });
 
   test('does not log a gap shorter than 300 ms', async () => {
-    expect(getEventKinds(await record(coverColumn(createFrames(), 1200, 1400)))).toEqual([
+    expect(getEventKinds(await recordFrames(coverColumn(createFrames(), 1200, 1400)))).toEqual([
       'enterLiquid',
       'bottom',
     ]);
@@ -153,7 +153,7 @@ describe('a drop', () => {
     const frames = createFrames().map((frame) =>
       frame.tMs > 1200 && frame.tMs < 1800 ? { ...frame, anchorPose: null } : frame,
     );
-    expect(getEventKinds(await record(frames))).toEqual([
+    expect(getEventKinds(await recordFrames(frames))).toEqual([
       'enterLiquid',
       'trackingLost',
       'trackingRegained',
@@ -177,7 +177,7 @@ describe('a drop', () => {
 
 describe("a phone's frames", () => {
   test('gives the same points from late landscape crops as from whole images', async () => {
-    const expected = await record(createFrames());
+    const expected = await recordFrames(createFrames());
     const { points } = await runDetector(deliverCrops(createDetector(SETUP)), createFrames());
     expect(points).toHaveLength(expected.points.length);
     points.forEach(({ z }, index) => expect(z).toBeCloseTo(expected.points[index].z, 4));
@@ -193,7 +193,7 @@ describe("a phone's frames", () => {
         ? frame
         : { ...frame, anchorPose, cameraPose: composePoses(anchorPose, frame.cameraPose) },
     );
-    const recording = await record(frames);
+    const recording = await recordFrames(frames);
     expect(getEventKinds(recording)).toEqual(['enterLiquid', 'bottom']);
     expect(getVelocityError(recording)).toBeLessThan(0.003);
   });
@@ -202,7 +202,7 @@ describe("a phone's frames", () => {
     const frames = createFrames().map((frame) =>
       addPoseError(frame, { x: 0, y: 0, z: (0.02 * SPEED * frame.tMs) / 1000 }),
     );
-    expect(getVelocityError(await record(frames))).toBeLessThan(0.003);
+    expect(getVelocityError(await recordFrames(frames))).toBeLessThan(0.003);
   });
 
   test('measures from a moved phone whose AR distance is 2.5 % off', async () => {
@@ -210,7 +210,7 @@ describe("a phone's frames", () => {
     const frames = createFrames({ view }).map((frame) =>
       addPoseError(frame, { x: 0.003, y: 0.008, z: 0.002 }),
     );
-    expect(getVelocityError(await record(frames))).toBeLessThan(0.005);
+    expect(getVelocityError(await recordFrames(frames))).toBeLessThan(0.005);
   });
 
   test('keeps the ball through flicker', async () => {
@@ -218,17 +218,17 @@ describe("a phone's frames", () => {
     frames.forEach(({ luma }, index) =>
       luma.pixels.set(luma.pixels.map((value) => value * [1, 0.75, 0.9][index % 3])),
     );
-    expect(getVelocityError(await record(frames))).toBeLessThan(0.003);
+    expect(getVelocityError(await recordFrames(frames))).toBeLessThan(0.003);
   });
 });
 
 describe('while idle', () => {
-  function detectIn(view: CameraView, luma = renderTube(view)) {
+  function detectApparatus(view: CameraView, luma = renderTube(view)) {
     return createDetector(SETUP).processFrame(createSceneFrame(0, luma, view));
   }
 
   test('boxes the cylinder up to its rim and the liquid up to its surface', () => {
-    const { status, boxes } = detectIn(VIEW);
+    const { status, boxes } = detectApparatus(VIEW);
     expect(status).toBe('idle');
     expect(Math.abs(boxes.cylinder!.x - projectSceneWall(VIEW, -1.5, 0.07).x)).toBeLessThan(5);
     expect(Math.abs(boxes.cylinder!.y - projectSceneWall(VIEW, 1.5, 0.15).y)).toBeLessThan(10);
@@ -236,7 +236,7 @@ describe('while idle', () => {
   });
 
   test('boxes nothing when the tube has been taken away', () => {
-    expect(detectIn(VIEW, createUniformLuma(SCENE_IMAGE_SIZE)).boxes).toEqual({
+    expect(detectApparatus(VIEW, createUniformLuma(SCENE_IMAGE_SIZE)).boxes).toEqual({
       ball: null,
       cylinder: null,
       liquid: null,
@@ -248,7 +248,7 @@ describe('while idle', () => {
       ...VIEW,
       pose: { ...VIEW.pose, orientation: createSceneView({ bearingDeg: 180 }).pose.orientation },
     };
-    expect(detectIn(view, createUniformLuma(SCENE_IMAGE_SIZE)).cropRegion).toBeNull();
+    expect(detectApparatus(view, createUniformLuma(SCENE_IMAGE_SIZE)).cropRegion).toBeNull();
   });
 
   test('ignores a drop', () => {
