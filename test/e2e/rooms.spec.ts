@@ -168,7 +168,10 @@ test('the host accepts two runs at once and rejects one with a comment, and the 
   await expect(participant.getByText('A bubble clings to the ball.')).toBeVisible();
 });
 
-test('the counts of waiting runs follow an upload and a deletion, also in a closed room', async ({ server, page }) => {
+test('the counts of waiting runs follow an upload and a deletion, also in a closed room', async ({
+  server,
+  page,
+}) => {
   const { room, accounts } = await postClassroom(server);
   await openMemberPhone(page, server, accounts.host);
   await chooseMenuItem(page, 'Close room');
@@ -253,10 +256,7 @@ test('role changes, removal, hand-over and closing reach the open screens at onc
   await expect(getButton(host, 'Open capture')).toBeEnabled();
 });
 
-test('the host confirms another phone’s restore and approves a proposed anchor', async ({
-  server,
-  page,
-}) => {
+test('the host confirms another phone’s restore and approves a proposed anchor', async ({ server, page }) => {
   const { room, accounts } = await postClassroom(server);
   const fetchRoom = () =>
     unwrap(accounts.host.client.GET('/rooms/{roomId}', { params: { path: { roomId: room.id } } }));

@@ -6,7 +6,10 @@ import { setScenario } from './support/scenario';
 
 const AR_CONTROL_TEXT = /Open capture|Restore needed|Follow with the camera/;
 
-test('a host without AR is offered watching instead of capture, and is told why', async ({ server, page }) => {
+test('a host without AR is offered watching instead of capture, and is told why', async ({
+  server,
+  page,
+}) => {
   const { room, accounts } = await postClassroom(server);
   await setScenario(page, { arAvailability: 'unsupported' });
   await openMemberPhone(page, server, accounts.host);

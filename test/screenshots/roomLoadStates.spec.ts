@@ -11,7 +11,10 @@ import { expect, test } from './support/fixtures';
 
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 const FAILURES = {
-  error: { title: 'Server problem', failRoute: (route: Route) => route.fulfill({ status: 500, headers: CORS_HEADERS }) },
+  error: {
+    title: 'Server problem',
+    failRoute: (route: Route) => route.fulfill({ status: 500, headers: CORS_HEADERS }),
+  },
   offline: { title: 'Needs connection', failRoute: (route: Route) => route.abort() },
   'no-permission': {
     title: 'Needs permission',

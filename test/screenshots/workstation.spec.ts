@@ -5,7 +5,7 @@ import { buildClipRun, createClassWithRuns, uploadClipRunWithVideo } from '@/tes
 import { getButton } from '@/test/e2e/support/measure';
 import { breakRequests } from '@/test/e2e/support/requestFaults';
 import { createAccount, postMembership, postRoom, uploadRun } from '@/test/e2e/support/rooms';
-import { streamHalfOfFall } from '@/test/e2e/support/scriptedPhone';
+import { streamDropState, streamHalfOfFall } from '@/test/e2e/support/scriptedPhone';
 import {
   closeSheet,
   disableWebGl,
@@ -55,8 +55,14 @@ test('workstation sign-in', async ({ workstation, server, captureScene }) => {
 });
 
 test('workstation of a new account', async ({ workstation, server, captureScene }) => {
-  const restorePairing = await breakRequests(workstation, /^\/workstations$/, 'hang');
+  const endOutage = await breakRequests(workstation, /^\/workstations$/, 500);
   await signInToWorkstation(workstation, server);
+  await expect(workstation.getByText('Server problem')).toBeVisible();
+  await captureScene('workstation-waiting-error', workstation);
+
+  endOutage();
+  const restorePairing = await breakRequests(workstation, /^\/workstations$/, 'hang');
+  await getButton(workstation, 'Try again').click();
   await captureScene('workstation-waiting-loading', workstation);
   restorePairing();
   await expect(workstation.getByTestId('pairing-address')).toBeVisible();
@@ -93,6 +99,14 @@ test('workstation live', async ({ workstation, server, captureScene }) => {
   const address = await readPairingAddress(workstation);
   await enterNetworkAddress(workstation, '192.168.1.20');
   await captureScene('workstation-waiting', workstation);
+
+  await streamDropState(workstation, address, 'Student 2', 'armed');
+  await expect(workstation.getByText('Armed', { exact: true })).toBeVisible();
+  await captureScene('workstation-live-armed', workstation);
+
+  await streamDropState(workstation, address, LONG_NAME, 'done');
+  await expect(workstation.getByText('Done', { exact: true })).toBeVisible();
+  await captureScene('workstation-live-done-long-name', workstation);
 
   await streamHalfOfFall(workstation, address);
   await expect(workstation.getByRole('group', { name: /^Second phone agrees/ })).toBeVisible();
@@ -160,6 +174,9 @@ test('workstation replay and results', async ({ workstation, server, captureScen
   await selectView(workstation, 'Class results');
   await expect(getButton(workstation, 'Export CSV')).toBeVisible();
   await captureScene('workstation-class-results', workstation);
+  await getButton(workstation, 'Accept run A001').click();
+  await captureScene('workstation-accept', workstation);
+  await closeSheet(workstation);
   await getButton(workstation, 'Reject run A002').click();
   await captureScene('workstation-reject', workstation);
   await closeSheet(workstation);
@@ -240,12 +257,26 @@ test('workstation with long names', async ({ workstation, server, captureScene }
     run: { ...shortRun, analysis: null, state: 'recorded' },
     track: shortTrack,
   });
+  await joinRoom((await createAccount(server, 'Student 2')).client, room.joinCode);
   await signInToWorkstation(workstation, server, teacher);
 
   await selectView(workstation, 'Class results');
   await workstation.getByRole('combobox', { name: 'Task' }).selectOption(room.task.id);
-  await expect(getButton(workstation, 'Export CSV')).toBeVisible();
+  await expect(workstation.getByText('Nothing submitted yet: Student 2')).toBeVisible();
   await captureScene('workstation-class-results-long-names', workstation);
+
+  await openSheet(workstation, 'Follow a room');
+  await expect(workstation.getByRole('dialog').getByText(room.name)).toBeVisible();
+  await captureScene('workstation-follow-room-long-names', workstation);
+  await closeSheet(workstation);
+
+  await openSheet(workstation, 'Open a run');
+  await expect(workstation.getByRole('dialog').getByRole('button', { name: /A001/ })).toBeVisible();
+  await captureScene('workstation-archive-long-names', workstation);
+  await workstation.getByLabel('Search the archive').fill('treacle');
+  await expect(workstation.getByText('No run matches')).toBeVisible();
+  await captureScene('workstation-archive-no-match', workstation);
+  await closeSheet(workstation);
 
   await openArchivedRun(workstation, 'A001');
   await expect(workstation.getByText('The stored result differs')).toBeVisible();

@@ -51,7 +51,7 @@ export function ClassResultsView(): ReactElement {
             label={t('results.task')}
             options={tasks.map(({ id, title, schoolClass }) => ({
               value: id,
-              label: `${schoolClass.name} · ${title}`,
+              label: `${title} · ${schoolClass.name}`,
             }))}
             value={task.id}
             onChange={(value) => dispatch(settingsChanged({ taskId: value }))}

@@ -18,6 +18,8 @@ import { ReviewActions } from '../review/ReviewActions';
 import { useWorkstationDispatch } from '../store/hooks';
 import { recordingOpened } from '../store/viewSlice';
 
+const VISCOSITY_COLUMN_WIDTH = 136;
+
 function TwoLineCell({ title, caption }: { title: string; caption: string }): ReactElement {
   return (
     <View style={{ maxWidth: '100%' }}>
@@ -43,14 +45,15 @@ export function RunTable({
 
   function createViscosityColumn(kind: LeadingResult): Column<ServerRun> {
     return {
-      title: t(`common:results.${kind}`),
-      size: { flex: 1.7 },
+      title: `${t(`common:results.${kind}`)} (${format.scales.viscosity.unit})`,
+      size: { width: VISCOSITY_COLUMN_WIDTH },
       align: 'right',
       renderCell: ({ analysis }) => {
         const result = analysis && getViscosityResult(analysis, kind);
+        const parts = result && format.viscosityParts(result.viscosityPaS, result.halfWidthPaS);
         return (
           <Text variant={kind === leadingResult ? 'bodyStrong' : 'body'} align="right">
-            {result ? format.viscosity(result.viscosityPaS, result.halfWidthPaS) : NO_VALUE}
+            {parts ? [parts.value, parts.uncertainty].filter(Boolean).join(' ± ') : NO_VALUE}
           </Text>
         );
       },
@@ -60,7 +63,7 @@ export function RunTable({
   const columns: Column<ServerRun>[] = [
     {
       title: t('results.recordedBy'),
-      size: { flex: 2.1 },
+      size: { flex: 2.3 },
       renderCell: (run) => (
         <TwoLineCell
           title={run.ownerName || NO_VALUE}
@@ -79,13 +82,13 @@ export function RunTable({
     createViscosityColumn('dragCorrected'),
     {
       title: t('results.reynolds'),
-      size: { width: 48 },
+      size: { width: 40 },
       align: 'right',
       renderCell: ({ analysis }) => (analysis ? format.significant(analysis.reynolds, 2) : NO_VALUE),
     },
     {
       title: t('results.status'),
-      size: { flex: 1.5 },
+      size: { width: 116 },
       renderCell: (run) => (
         <Stack gap="xs" align="flex-start" style={{ maxWidth: '100%' }}>
           <RunBadges run={run} />
@@ -103,7 +106,7 @@ export function RunTable({
       align: 'right',
       renderCell: (run) => (
         <Stack direction="row" gap="none">
-          <ReviewActions run={run} />
+          <ReviewActions isCompact run={run} />
           <ToolButton
             icon="play-circle-outline"
             label={t('results.replayRun', { code: run.displayCode })}

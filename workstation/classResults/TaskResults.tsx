@@ -6,6 +6,7 @@ import { Button } from '@/app/components/Button';
 import { Card } from '@/app/components/Card';
 import { EmptyState } from '@/app/components/EmptyState';
 import { SeriesResults } from '@/app/components/series/SeriesResults';
+import { SkeletonList } from '@/app/components/Skeleton';
 import { Stack } from '@/app/components/Stack';
 import { Stat } from '@/app/components/Stat';
 import { Text } from '@/app/components/Text';
@@ -30,7 +31,7 @@ export function TaskResults({ task }: { task: Schemas['TaskSummary'] }): ReactEl
   const runs = runsQuery.currentData;
   const seriesRuns = useMemo(() => runs?.filter(({ state }) => state !== 'rejected') ?? [], [runs]);
 
-  if (!runs) return <QueryFallback query={runsQuery} />;
+  if (!runs) return <QueryFallback query={runsQuery} skeleton={<SkeletonList rowCount={6} />} />;
   if (runs.length === 0)
     return <EmptyState title={t('results.noRunsTitle')} message={t('results.noRunsMessage')} />;
 

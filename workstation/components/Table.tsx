@@ -60,6 +60,6 @@ export function Table<Row>({ label, columns, rows, getRowKey }: TableProps<Row>)
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   bodyRow: { borderTopWidth: 1 },
 });

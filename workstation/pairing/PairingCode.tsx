@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { Icon } from '@/app/components/Icon';
+import { Skeleton } from '@/app/components/Skeleton';
+import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { useTheme } from '@/app/theme/ThemeProvider';
-import { radius, spacing } from '@/app/theme/tokens';
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/app/theme/tokens';
 import { isLoopbackUrl } from '@/utils/formats/privateNetwork';
 
 const QR_SIZE = 208;
@@ -30,6 +32,18 @@ export function PairingCode({ address }: { address: string }): ReactElement {
     <View role="img" aria-label={t('qrCode')} style={styles.code}>
       <QRCode value={address} size={QR_SIZE} quietZone={spacing.lg} />
     </View>
+  );
+}
+
+export function PairingSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Stack role="progressbar" aria-label={t('states.loading')} align="center" gap="lg">
+      <Skeleton height={40} />
+      <Skeleton height={QR_SIZE} width={QR_SIZE} />
+      <Skeleton height={18} width="80%" />
+      <Skeleton height={MIN_TOUCH_SIZE} />
+    </Stack>
   );
 }
 

@@ -19,7 +19,7 @@ import { QueryFallback } from '../components/QueryFallback';
 import { useWorkstationDispatch, useWorkstationSelector } from '../store/hooks';
 import type { Settings } from '../store/settingsSlice';
 import { NetworkAddressField } from './NetworkAddressField';
-import { PairingCode } from './PairingCode';
+import { PairingCode, PairingSkeleton } from './PairingCode';
 import { pairingApi, renewPairing, takeOverOldestPairing } from './pairingRequests';
 
 function PairingAddress({ workstationId, pairingToken }: NonNullable<Settings['pairing']>): ReactElement {
@@ -116,5 +116,5 @@ export function PairingPanel(): ReactElement {
       />
     );
   }
-  return <QueryFallback query={creation} />;
+  return <QueryFallback query={creation} skeleton={<PairingSkeleton />} />;
 }

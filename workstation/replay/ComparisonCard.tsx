@@ -32,15 +32,10 @@ export function ComparisonCard({ analysis, overlay }: ComparisonCardProps): Reac
   }
 
   const table = describeComparisonTable(reportFormat, analysis, overlay.values);
+  const columnTitle = t(overlay.id === 'secondRun' ? 'compare.otherRun' : 'compare.reference');
   return (
     <Card style={styles.card}>
-      <Text role="heading" variant="bodyStrong" numberOfLines={1}>
-        {t('compare.title', { overlay: overlay.label })}
-      </Text>
-      <DataTable
-        {...table}
-        header={overlay.id === 'secondRun' ? table.header.with(2, t('compare.otherRun')) : table.header}
-      />
+      <DataTable {...table} header={table.header.with(2, columnTitle)} />
       <Text variant="caption" color="textMuted">
         {t('compare.note')}
       </Text>
@@ -48,4 +43,6 @@ export function ComparisonCard({ analysis, overlay }: ComparisonCardProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ card: { flex: 1, justifyContent: 'center', gap: spacing.sm } });
+const styles = StyleSheet.create({
+  card: { flex: 1, justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.md },
+});

@@ -6,6 +6,7 @@ import { useWorkstationDispatch } from '../store/hooks';
 import { overlayChosen, sheetChanged } from '../store/viewSlice';
 import type { OverlayChoice } from './useOverlay';
 
+const MAX_WIDTH = 150;
 const NONE = 'none';
 const CHOOSE_RUN = 'chooseRun';
 
@@ -15,6 +16,7 @@ export function OverlaySelect({ overlays, selected }: OverlayChoice): ReactEleme
 
   return (
     <PillSelect
+      maxWidth={MAX_WIDTH}
       label={t('overlay.label')}
       options={[
         { value: NONE, label: t('overlay.none') },

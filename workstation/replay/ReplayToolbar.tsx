@@ -64,15 +64,13 @@ export function ReplayToolbar({ recording, overlayChoice }: ReplayToolbarProps):
             {recorderName}
           </Text>
         </Stack>
+        <ToolButton
+          icon="information-circle-outline"
+          label={t('details.title')}
+          onPress={() => setAreDetailsVisible(true)}
+        />
         <OverlaySelect {...overlayChoice} />
-        <Stack direction="row" gap="none">
-          <ToolButton
-            icon="information-circle-outline"
-            label={t('details.title')}
-            onPress={() => setAreDetailsVisible(true)}
-          />
-          {archivedRun && <ReviewActions run={archivedRun} />}
-        </Stack>
+        {archivedRun && <ReviewActions run={archivedRun} />}
       </Stack>
       <RecomputationBanner recording={recording} />
       {overlayChoice.error !== undefined && (
@@ -91,9 +89,9 @@ const styles = StyleSheet.create({
   toolbar: {
     borderBottomWidth: 1,
     paddingLeft: spacing.xl,
-    paddingRight: spacing.sm,
+    paddingRight: spacing.lg,
     paddingVertical: spacing.xs,
   },
   recorder: { flex: 1, paddingLeft: spacing.xs },
-  banner: { paddingRight: spacing.lg, paddingVertical: spacing.sm },
+  banner: { paddingVertical: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Chip } from '@/app/components/Chip';
 import { useConfirm } from '@/app/components/ConfirmProvider';
 import type { ServerRun } from '@/app/services/api/runRequests';
 
@@ -9,8 +10,14 @@ import { useWorkstationDispatch } from '../store/hooks';
 import { rejectionStarted } from '../store/viewSlice';
 import { useRunReview } from './useRunReview';
 
+interface ReviewActionsProps {
+  run: ServerRun;
+  /** Icons without labels, for a table's row. */
+  isCompact?: boolean;
+}
+
 /** Accept and reject, for a run that awaits this user's decision. */
-export function ReviewActions({ run }: { run: ServerRun }): ReactElement | null {
+export function ReviewActions({ run, isCompact = false }: ReviewActionsProps): ReactElement | null {
   const { t } = useTranslation('workstation', { keyPrefix: 'review' });
   const dispatch = useWorkstationDispatch();
   const confirm = useConfirm();
@@ -27,14 +34,11 @@ export function ReviewActions({ run }: { run: ServerRun }): ReactElement | null 
     if (isConfirmed) await submitReview({ run, decision: 'accepted' });
   }
 
-  return (
+  const rejectRun = (): void => void dispatch(rejectionStarted(run));
+
+  return isCompact ? (
     <>
-      <ToolButton
-        icon="close"
-        label={t('rejectRun', { code })}
-        disabled={isSubmitting}
-        onPress={() => dispatch(rejectionStarted(run))}
-      />
+      <ToolButton icon="close" label={t('rejectRun', { code })} disabled={isSubmitting} onPress={rejectRun} />
       <ToolButton
         variant="tinted"
         icon="checkmark"
@@ -42,6 +46,11 @@ export function ReviewActions({ run }: { run: ServerRun }): ReactElement | null 
         disabled={isSubmitting}
         onPress={acceptRun}
       />
+    </>
+  ) : (
+    <>
+      <Chip label={t('reject')} disabled={isSubmitting} onPress={rejectRun} />
+      <Chip icon="checkmark" label={t('accept')} disabled={isSubmitting} onPress={acceptRun} />
     </>
   );
 }

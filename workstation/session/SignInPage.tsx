@@ -46,11 +46,10 @@ function SignInSteps({ onSignedIn }: SignInProps): ReactElement {
       {step === 'email' && <Text color="textMuted">{t('signIn.tagline')}</Text>}
       {step === 'mailedCode' && <Text color="textMuted">{t('account:code.message', { email })}</Text>}
       {step === 'operatorCode' && (
-        <Banner
-          tone="warning"
-          title={t('signIn.noMailTitle')}
-          message={t('signIn.noMailMessage', { email })}
-        />
+        <>
+          <Banner tone="warning" title={t('signIn.noMailTitle')} message={t('signIn.noMailMessage')} />
+          <Text variant="captionStrong" selectable>{`python -m viscope issue-code ${email}`}</Text>
+        </>
       )}
       {step === 'email' ? (
         <EmailForm

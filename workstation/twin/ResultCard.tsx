@@ -9,6 +9,7 @@ import { Stack } from '@/app/components/Stack';
 import { Stat } from '@/app/components/Stat';
 import { Text } from '@/app/components/Text';
 import { useFormat } from '@/app/i18n/useFormat';
+import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
 import type { Analysis } from '@/types/analysis';
 import type { LeadingResult } from '@/types/run';
@@ -31,8 +32,9 @@ interface FiguresProps {
 function Figures({ speed, reynolds, secondViewDifference = null }: FiguresProps): ReactElement {
   const { t } = useTranslation(['workstation', 'common']);
   const format = useFormat();
+  const { colors } = useTheme();
   return (
-    <Stack direction="row" gap="xl" wrap style={styles.figures}>
+    <Stack direction="row" gap="xl" wrap style={[styles.figures, { borderColor: colors.border }]}>
       <Stat
         label={t('common:quantities.speed')}
         {...(speed === undefined ? { value: NO_VALUE } : format.speedParts(speed))}
@@ -70,11 +72,14 @@ export function EstimateCard({ estimate, secondViewDifference }: EstimateCardPro
   const correctedPaS = estimate?.dragCorrectedViscosityPaS;
   return (
     <Card style={styles.card}>
-      <ViscosityHeadline label={t('result.soFar')} viscosityPaS={estimate?.viscosityPaS} />
-      <Stat
-        label={t('common:results.dragCorrected')}
-        value={correctedPaS ? format.viscosity(correctedPaS) : NO_VALUE}
-      />
+      <Stack gap="xs">
+        {' '}
+        <ViscosityHeadline label={t('result.soFar')} viscosityPaS={estimate?.viscosityPaS} />
+        <Stat
+          label={t('common:results.dragCorrected')}
+          value={correctedPaS ? format.viscosity(correctedPaS) : NO_VALUE}
+        />
+      </Stack>{' '}
       <Figures
         speed={estimate?.velocity}
         reynolds={estimate?.reynolds}
@@ -110,16 +115,18 @@ export function ResultCard({ analysis, leadingResult, secondViewDifference }: Re
   const other = getViscosityResult(analysis, leading.kind === 'ladenburg' ? 'dragCorrected' : 'ladenburg');
   return (
     <Card style={styles.card}>
-      <ViscosityHeadline
-        {...leading}
-        label={`${t('quantities.viscosity')} · ${t(`results.${leading.kind}`)}`}
-      />
-      {other && (
-        <Stat
-          label={t(`results.${other.kind}`)}
-          value={format.viscosity(other.viscosityPaS, other.halfWidthPaS)}
+      <Stack gap="xs">
+        <ViscosityHeadline
+          {...leading}
+          label={`${t('quantities.viscosity')} · ${t(`results.${leading.kind}`)}`}
         />
-      )}
+        {other && (
+          <Stat
+            label={t(`results.${other.kind}`)}
+            value={format.viscosity(other.viscosityPaS, other.halfWidthPaS)}
+          />
+        )}
+      </Stack>{' '}
       <Figures
         speed={analysis.vTerminal}
         reynolds={analysis.reynolds}
@@ -137,7 +144,7 @@ export function ResultCard({ analysis, leadingResult, secondViewDifference }: Re
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, justifyContent: 'space-between', gap: spacing.md },
-  figures: { rowGap: spacing.md },
+  card: { flex: 1, justifyContent: 'space-between', gap: spacing.sm },
+  figures: { rowGap: spacing.sm, borderTopWidth: 1, paddingTop: spacing.sm },
   centred: { justifyContent: 'center' },
 });

@@ -7,11 +7,13 @@ import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
 import { clamp } from '@/utils/geometry/scalar';
 
-const MIN_CHART_HEIGHT = 90;
+const MIN_CHART_HEIGHT = 80;
 /** The padding, border and title of a chart's card. */
 const CHART_FRAME_HEIGHT = 48;
 const CHART_LEGEND_HEIGHT = 22;
 const SIDE_SPACING = 2 * spacing.lg + 2 * spacing.md;
+
+export const SIDE_PANEL_SIZE = { width: '36%', minWidth: 450 } as const;
 
 interface TwinLayoutProps {
   /** Above the scene. */
@@ -26,7 +28,7 @@ interface TwinLayoutProps {
 
 /** The least height of the row with the video and the figures. */
 export function useMinSummaryHeight(): number {
-  return clamp(0.35 * useWindowDimensions().height, 240, 400);
+  return clamp(0.35 * useWindowDimensions().height, 240, 340);
 }
 
 /** The scene on the left; the video, the figures and both charts on the right. */
@@ -74,7 +76,7 @@ const styles = StyleSheet.create({
   layout: { flex: 1, flexDirection: 'row' },
   main: { flex: 1 },
   controls: { borderTopWidth: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  side: { width: '36%', minWidth: 450, borderLeftWidth: 1 },
+  side: { ...SIDE_PANEL_SIZE, borderLeftWidth: 1 },
   sideContent: { padding: spacing.lg, gap: spacing.md },
   summary: { flexDirection: 'row', gap: spacing.md },
   chartCard: { paddingVertical: spacing.md },

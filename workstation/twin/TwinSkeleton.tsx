@@ -6,6 +6,8 @@ import { Stack } from '@/app/components/Stack';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { radius, spacing } from '@/app/theme/tokens';
 
+import { SIDE_PANEL_SIZE } from './TwinLayout';
+
 const SIDE_CARD_WEIGHTS = [3, 2, 2];
 
 /** The outline of `TwinLayout`, while a run loads. */
@@ -15,7 +17,7 @@ export function TwinSkeleton(): ReactElement {
   return (
     <View role="progressbar" aria-label={t('states.loading')} style={styles.layout}>
       <View style={[block, styles.scene]} />
-      <Stack flex>
+      <Stack style={styles.side}>
         {SIDE_CARD_WEIGHTS.map((flex, index) => (
           <View key={index} style={[block, { flex }]} />
         ))}
@@ -25,6 +27,7 @@ export function TwinSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  layout: { flex: 1, flexDirection: 'row', gap: spacing.lg, padding: spacing.lg },
-  scene: { flex: 1.9 },
+  layout: { flex: 1, flexDirection: 'row', paddingVertical: spacing.lg },
+  scene: { flex: 1, marginLeft: spacing.lg },
+  side: { ...SIDE_PANEL_SIZE, paddingHorizontal: spacing.lg },
 });

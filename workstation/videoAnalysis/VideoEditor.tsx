@@ -8,6 +8,7 @@ import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
 import { ConditionsFields } from '@/app/components/conditions/ConditionsFields';
 import { useConditionsForm } from '@/app/components/conditions/useConditionsForm';
+import { Divider } from '@/app/components/Divider';
 import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { useFormat } from '@/app/i18n/useFormat';
@@ -141,6 +142,7 @@ export function VideoEditor({ file, details, onClose, onSaved }: VideoEditorProp
           <CameraCard form={cameraForm} frameRateHz={frameRateHz} />
           <ConditionsFields form={conditionsForm} presets={presets} />
         </ScrollView>
+        <Divider />
         {'setup' in plan && plan.conflictingDiameterMm !== null && (
           <Banner
             tone="warning"

@@ -50,7 +50,7 @@ export function VideoPicker({ task, isDragOver, onChoose }: VideoPickerProps): R
         <Text variant="caption" color="textMuted" align="center">
           {t('pick.limits', {
             size: format.bytes(MAX_FILE_SIZE_BYTES),
-            frameCount: format.number(MAX_FRAME_COUNT, 0),
+            frameCount: MAX_FRAME_COUNT,
           })}
         </Text>
         <Banner icon="videocam-outline" title={t('fixedCamera.title')} message={t('fixedCamera.message')} />

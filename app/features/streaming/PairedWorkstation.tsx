@@ -12,6 +12,13 @@ import type { PairingAddress } from '@/utils/formats/pairingAddress';
 import { fetchWorkstationStatus, type WorkstationStatus } from './pairingRequests';
 import { WorkstationStatusBanner } from './WorkstationStatusBanner';
 
+const ZERO_WIDTH_SPACE = '\u200b';
+
+/** A long host then wraps between its parts. */
+function formatHost(url: string): string {
+  return new URL(url).host.replace(/[.:]/g, `$&${ZERO_WIDTH_SPACE}`);
+}
+
 /** The stored address, which is tested on mounting. Mount a new instance for each address. */
 export function PairedWorkstation({ address }: { address: PairingAddress }): ReactElement {
   const { t } = useTranslation('streaming', { keyPrefix: 'pairing' });
@@ -39,7 +46,7 @@ export function PairedWorkstation({ address }: { address: PairingAddress }): Rea
     <>
       {isTesting ? <Skeleton height={92} /> : <WorkstationStatusBanner status={status} />}
       <ListGroup>
-        <ListRow icon="desktop-outline" title={t('pairedWith')} subtitle={new URL(address.serverUrl).host} />
+        <ListRow icon="desktop-outline" title={t('pairedWith')} subtitle={formatHost(address.serverUrl)} />
         <ListRow
           icon="pulse-outline"
           title={t(isTesting ? 'testing' : 'test')}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { EmptyState } from '@/app/components/EmptyState';
 import { Screen } from '@/app/components/Screen';
 import { SectionHeader } from '@/app/components/SectionHeader';
 import { Text } from '@/app/components/Text';
@@ -21,10 +23,12 @@ export function WorkstationScreen(): ReactElement {
           <SectionHeader title={t('replace')} />
         </>
       ) : (
-        <Text>{t('purpose')}</Text>
+        <View>
+          <EmptyState icon="desktop-outline" title={t('purposeTitle')} message={t('purpose')} />
+        </View>
       )}
       <Text color="textMuted">{t('instructions')}</Text>
-      <PairingForm />
+      <PairingForm key={address?.pairingToken} />
     </Screen>
   );
 }

@@ -42,9 +42,11 @@ export function useReplaySender(runId: string): ReplaySender {
       await dispatch(sendReplay(address, runId, { signal, onProgress }));
     } catch (error) {
       // The error may also come from this phone's storage or from the account's server.
-      const status = await fetchWorkstationStatus(address);
+      const latestStatus = await fetchWorkstationStatus(address);
       return updateState(
-        status === 'connected' ? { kind: 'failed', error } : { kind: 'unavailable', status },
+        latestStatus === 'connected'
+          ? { kind: 'failed', error }
+          : { kind: 'unavailable', status: latestStatus },
       );
     }
     updateState(null);

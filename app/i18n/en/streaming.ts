@@ -1,8 +1,9 @@
 export const streaming = {
   pairing: {
     title: '3D workstation',
+    purposeTitle: 'Your drops on a big screen',
     purpose:
-      'Show your drops live on a lab PC or a projector, and send runs there to replay them. You need no account and no internet.',
+      'Show them live on a lab PC or a projector, and replay them there. You need no account and no internet.',
     instructions: 'On the workstation, choose “Pair a phone”. Then scan its code or type its address.',
     address: 'LAN workstation address',
     addressHint: 'Include the part after #pair=',

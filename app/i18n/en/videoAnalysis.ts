@@ -1,11 +1,11 @@
 export const videoAnalysis = {
   pick: {
     title: 'Analyse a video file',
-    message: 'Drop a video of a falling ball here, from any camera.',
+    message: 'Drop a video from any camera here.',
     release: 'Release to open it',
     reading: 'Reading the file…',
     button: 'Choose a video',
-    limits: 'MP4, MOV, WebM or MKV, up to {{size}} and {{frameCount}} frames.',
+    limits: 'MP4, MOV, WebM or MKV, up to {{size}} and {{frameCount, number}} frames.',
   },
   fixedCamera: {
     title: 'The camera must be fixed',

@@ -18,8 +18,7 @@ export const workstation = {
   signIn: {
     tagline: 'Watch a drop live in 3D, replay it, and review the class’s results.',
     noMailTitle: 'This server could not send the email',
-    noMailMessage:
-      'Ask its operator to run “python -m viscope issue-code {{email}}”, then enter the code here.',
+    noMailMessage: 'Ask its operator to run the command below, then enter the code that it prints.',
     refused: {
       title: 'Signing in here needs HTTPS',
       message: 'This connection is not encrypted, so others on the network could take over your account.',
@@ -127,7 +126,7 @@ export const workstation = {
     title: 'Run details',
     corrected: 'Corrected',
     reviewComment: 'Why it was rejected',
-    cylinder: 'Cylinder {{diameter}} across inside',
+    cylinder: 'Inner diameter {{diameter}}',
     liquidHeight: '{{height}} of liquid',
     notes: 'Notes',
   },
@@ -152,7 +151,7 @@ export const workstation = {
   compare: {
     emptyTitle: 'Open a run to compare',
     emptyMessage: 'Then overlay a numerical reference or a second run on it.',
-    title: 'Compared with: {{overlay}}',
+    reference: 'Reference',
     otherRun: 'Other run',
     chooseOverlay: 'Choose a reference or another run in the list above the 3D view.',
     note: 'A comparison never changes the measured result.',
@@ -177,6 +176,7 @@ export const workstation = {
   },
   review: {
     accept: 'Accept',
+    reject: 'Reject',
     acceptRun: 'Accept run {{code}}',
     rejectRun: 'Reject run {{code}}',
     acceptTitle: 'Accept run {{code}}?',

@@ -7,7 +7,7 @@ export const videoAnalysis: typeof english = {
     release: '松开即可打开',
     reading: '正在读取文件…',
     button: '选择视频',
-    limits: '支持 MP4、MOV、WebM 和 MKV，最大 {{size}}、{{frameCount}} 帧。',
+    limits: '支持 MP4、MOV、WebM 和 MKV，最大 {{size}}、{{frameCount, number}} 帧。',
   },
   fixedCamera: { title: '相机必须固定', message: '请用三脚架或支架拍摄。手持拍摄会得出错误的速度。' },
   summary: '{{width}} × {{height}} · {{frameRate}} 帧/秒 · {{duration}}',

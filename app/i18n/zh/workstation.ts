@@ -19,10 +19,10 @@ export const workstation: typeof english = {
   signIn: {
     tagline: '以三维方式实时观看落球、回放，并审核全班的结果。',
     noMailTitle: '服务器未能发送邮件',
-    noMailMessage: '请让服务器管理员运行“python -m viscope issue-code {{email}}”，然后在此输入验证码。',
+    noMailMessage: '请让服务器管理员运行下面的命令，再输入它显示的验证码。',
     refused: {
       title: '在此登录需要 HTTPS',
-      message: '当前连接未加密，同一网络中的其他人可能盗用你的账号。',
+      message: '连接未加密，同网络的人可能盗用你的账号。',
       serverPcTitle: '在运行服务器的电脑上',
       serverPcMessage: '请改用下面的地址。手机仍可通过实验室网络与它配对。',
       otherPcTitle: '在其他电脑上',
@@ -36,7 +36,7 @@ export const workstation: typeof english = {
   },
   pairing: {
     title: '配对手机',
-    instructions: '在手机上打开“设置”中的“3D 工作站”，然后扫描此二维码。',
+    instructions: '在手机的“设置”中打开“3D 工作站”并扫码。',
     qrCode: '本工作站地址的二维码',
     noPhone: '尚无手机连接',
     phoneCount_one: '已连接 {{count}} 部手机',
@@ -76,7 +76,7 @@ export const workstation: typeof english = {
   },
   live: {
     waitingTitle: '等待落球',
-    waitingMessage: '已配对的手机打开采集页面后，这里会显示数字孪生。',
+    waitingMessage: '配对的手机打开采集页面后即可显示。',
     waitingInRoom: '正在跟随 {{roomName}}。有手机打开采集页面后，这里会显示数字孪生。',
     phoneCount_one: '实时 · {{count}} 部手机',
     phoneCount_other: '实时 · {{count}} 部手机',
@@ -137,7 +137,7 @@ export const workstation: typeof english = {
   compare: {
     emptyTitle: '打开一次实验进行对比',
     emptyMessage: '然后叠加数值参考或另一次实验。',
-    title: '对比对象：{{overlay}}',
+    reference: '参考',
     otherRun: '另一实验',
     chooseOverlay: '请在 3D 视图上方的列表中选择参考或其他实验。',
     note: '对比不会改变实测结果。',
@@ -162,6 +162,7 @@ export const workstation: typeof english = {
   },
   review: {
     accept: '通过',
+    reject: '驳回',
     acceptRun: '通过实验 {{code}}',
     rejectRun: '驳回实验 {{code}}',
     acceptTitle: '通过实验 {{code}}？',

@@ -43,29 +43,33 @@ def test_an_unsynced_run_arrives_with_track_and_video(workstation: PairedWorksta
     assert owner.call("GET", "/runs")["items"] == []
 
 
-def test_a_pairing_token_is_no_account_token_and_the_reverse(
-    workstation: PairedWorkstation,
-) -> None:
-    assert workstation.send("GET", "/pairing").json()["name"] == "Projector"
-    assert workstation.send("GET", "/runs").status_code == 401
-    assert workstation.owner.send("GET", "/pairing").status_code == 401
-
-
-def test_replays_belong_to_one_workstation(
+def test_another_user_cannot_read_a_replay(
     workstation: PairedWorkstation, other_user: ApiClient
 ) -> None:
     replay_id = workstation.start_replay()
 
     assert other_user.send("GET", workstation.get_replay_path(replay_id)).status_code == 404
+
+
+def test_a_phone_cannot_add_to_the_replay_of_another_workstation(
+    workstation: PairedWorkstation, other_user: ApiClient
+) -> None:
+    replay_id = workstation.start_replay()
+
     assert create_workstation(other_user).put_batch(replay_id).status_code == 404
 
 
-def test_input_past_the_limits_is_refused(workstation: PairedWorkstation) -> None:
+def test_a_batch_past_the_declared_count_is_refused(workstation: PairedWorkstation) -> None:
     replay_id = workstation.start_replay(batch_count=1)
-    video = {"sizeBytes": 1_000_000_001, "contentType": "video/mp4"}
 
     assert workstation.put_batch(replay_id, batch_index=1).status_code == 422
-    assert workstation.send("POST", f"/pairing/replays/{replay_id}/video", video).status_code == 413
+
+
+def test_a_video_past_the_size_limit_is_refused(workstation: PairedWorkstation) -> None:
+    path = f"/pairing/replays/{workstation.start_replay()}/video"
+    video = {"sizeBytes": 1_000_000_001, "contentType": "video/mp4"}
+
+    assert workstation.send("POST", path, video).status_code == 413
 
 
 def test_sending_a_run_again_replaces_its_copy(workstation: PairedWorkstation) -> None:

@@ -108,3 +108,33 @@ export async function streamHalfOfFall(page: Page, address: PairingAddress) {
     { ...pose, pose: composePoses(turn, pose.pose) },
   ]);
 }
+
+/** One phone without video that is armed, or that has finished its drop. */
+export function streamDropState(
+  page: Page,
+  address: PairingAddress,
+  displayName: string,
+  status: 'armed' | 'done',
+) {
+  const { run, track } = buildClipRun({});
+  const { id: runId, params, liquid, scaleMarks, events } = run;
+  const state = {
+    type: 'run:state',
+    runId,
+    status,
+    conditions: { params, liquid },
+    scaleMarks,
+    followedRunId: null,
+  } as const;
+  return sendAsPhone(
+    page,
+    address,
+    displayName,
+    status === 'armed'
+      ? [{ ...state, events: [] }]
+      : [
+          { ...state, events },
+          { type: 'run:points', runId, startIndex: 0, points: track.points },
+        ],
+  );
+}

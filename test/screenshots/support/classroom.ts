@@ -7,7 +7,10 @@ import { createConditions } from '@/test/fakes/falls';
 import { buildTrack } from '@/test/fakes/runs';
 import { BUILT_IN_LIQUIDS } from '@/utils/physics/liquids';
 
-export const CONDITIONS = createConditions({ liquidId: 'castor_oil', ballDiameterMm: 4.5 }, BUILT_IN_LIQUIDS.castor_oil);
+export const CONDITIONS = createConditions(
+  { liquidId: 'castor_oil', ballDiameterMm: 4.5 },
+  BUILT_IN_LIQUIDS.castor_oil,
+);
 export const TASK = { dueDate: '2031-03-14', conditions: CONDITIONS };
 
 export function selectTab(page: Page, name: string) {

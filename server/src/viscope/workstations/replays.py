@@ -29,10 +29,16 @@ def get_replay(session: Session, workstation: Workstation, replay_id: UUID) -> R
 
 def create_replay(session: Session, workstation: Workstation, content: ReplayContent) -> Replay:
     """Replaces an earlier copy of the same run, and the oldest replay when there are too many."""
-    is_own = Replay.workstation_id == workstation.id
-    delete_replays(session, is_own & (Replay.run_id == content.run.id))
-    surplus_ids = select(Replay.id).where(is_own).order_by(Replay.sent_at.desc()).correlate(None)
-    delete_replays(session, Replay.id.in_(surplus_ids.offset(MAX_REPLAYS_PER_WORKSTATION - 1)))
+    is_of_workstation = Replay.workstation_id == workstation.id
+    delete_replays(session, is_of_workstation & (Replay.run_id == content.run.id))
+    surplus_ids = (
+        select(Replay.id)
+        .where(is_of_workstation)
+        .order_by(Replay.sent_at.desc())
+        .offset(MAX_REPLAYS_PER_WORKSTATION - 1)
+        .correlate(None)
+    )
+    delete_replays(session, Replay.id.in_(surplus_ids))
     replay = Replay(
         workstation_id=workstation.id,
         run_id=content.run.id,

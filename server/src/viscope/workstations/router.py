@@ -75,12 +75,11 @@ def get_replay(
     workstation = service.get_own_workstation(session, user.id, workstation_id)
     replay = replays.get_replay(session, workstation, replay_id)
     video = find_media(session, "replayVideo", replay_id)
-    return ReplayDetail(
-        **dict(ReplayContent.model_validate_json(replay.content)),
-        video_url=create_media_url(context.settings, video.key)
-        if video and video.is_complete
-        else None,
+    video_url = (
+        create_media_url(context.settings, video.key) if video and video.is_complete else None
     )
+    content = ReplayContent.model_validate_json(replay.content)
+    return ReplayDetail(**dict(content), video_url=video_url)
 
 
 @router.get("/{workstationId}/replays/{replayId}/batches/{batchIndex}")
