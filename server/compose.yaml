@@ -1,6 +1,12 @@
 # One machine behind a TLS proxy. docs/deployment.md explains the settings in .env.
 name: viscope
 
+x-service: &service
+  restart: unless-stopped
+  # Unlike Docker's default, this driver rotates its files.
+  logging:
+    driver: local
+
 x-viscope: &viscope
   build:
     context: ..
@@ -16,8 +22,8 @@ x-viscope: &viscope
 
 services:
   proxy:
+    <<: *service
     image: caddy:2
-    restart: unless-stopped
     ports: ['80:80', '443:443']
     environment:
       DOMAIN: ${DOMAIN:?}
@@ -26,8 +32,7 @@ services:
       - certificates:/data
 
   server:
-    <<: *viscope
-    restart: unless-stopped
+    <<: [*service, *viscope]
     stop_grace_period: 30s
     volumes:
       - media:/var/lib/viscope/media
@@ -45,8 +50,8 @@ services:
         condition: service_healthy
 
   postgres:
+    <<: *service
     image: postgres:15
-    restart: unless-stopped
     environment:
       POSTGRES_USER: viscope
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}
@@ -57,8 +62,8 @@ services:
       - database:/var/lib/postgresql/data
 
   redis:
+    <<: *service
     image: redis:7
-    restart: unless-stopped
     command: ['redis-server', '--save', '']
 
 volumes:

@@ -79,7 +79,7 @@ class LabSession:
             time.sleep(RETRY_DELAY_SECONDS)
         raise TimeoutError(f"The upload kept failing with {self.failures[-1]}")
 
-    def stay_connected(self, server: ServerProcess, client: ApiClient) -> None:
+    def maintain_connection(self, server: ServerProcess, client: ApiClient) -> None:
         while not self.is_ending.is_set():
             with suppress(OSError, WebSocketException):
                 self._follow_room(server, client)
@@ -132,8 +132,8 @@ def run_lab_session(*servers: ServerProcess) -> Iterator[LabSession]:
     session = LabSession(list(servers))
     with ThreadPoolExecutor(UPLOADER_COUNT + 2) as executor:
         futures = [
-            executor.submit(session.stay_connected, servers[0], session.host),
-            executor.submit(session.stay_connected, servers[-1], session.student),
+            executor.submit(session.maintain_connection, servers[0], session.host),
+            executor.submit(session.maintain_connection, servers[-1], session.student),
             *(executor.submit(session.upload_runs) for _ in range(UPLOADER_COUNT)),
         ]
         try:

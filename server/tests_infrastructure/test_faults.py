@@ -1,4 +1,4 @@
-"""Each fault strikes during uploads and a live room."""
+"""Each fault is injected during uploads and a live room."""
 
 import os
 import shutil

@@ -125,7 +125,7 @@ def test_class_of_200_signs_in_from_one_address(client: TestClient, mailer: Fake
     }
 
 
-def test_address_limit_leaves_other_addresses_alone(
+def test_address_limit_does_not_affect_other_addresses(
     app: FastAPI, client: TestClient, monkeypatch: pytest.MonkeyPatch
 ) -> None:
     limit = RateLimit("codes", 2, service.CODES_PER_ADDRESS.window)
@@ -137,7 +137,7 @@ def test_address_limit_leaves_other_addresses_alone(
     assert post_email(TestClient(app, client=("192.0.2.1", 1))).status_code == 204
 
 
-def test_mail_failure_is_reported_and_costs_nothing(
+def test_mail_failure_uses_no_attempt_and_keeps_the_code(
     client: TestClient,
     mailer: FakeMailer,
     request_code: CodeRequester,

@@ -11,6 +11,7 @@ from uuid import uuid4
 from tests.api.sample_resources import VIDEO
 from viscope.database import JsonObject
 from viscope_dev import payloads
+from viscope_dev.realtime_payloads import TASK_FIELDS
 
 
 class Access(Enum):
@@ -40,12 +41,6 @@ CHECKSUM = {"sha256": hashlib.sha256(VIDEO).hexdigest()}
 VIDEO_FILE = {"sizeBytes": len(VIDEO), "contentType": "video/mp4"}
 TRACK = payloads.build_track()
 DEVICE = {"deviceId": "phone"}
-TASK = {
-    "title": "Stokes' law",
-    "dueDate": "2030-03-01",
-    "conditions": payloads.build_conditions(),
-    "leadingResult": "ladenburg",
-}
 EDITED_RUN = payloads.build_run(
     revision=1,
     calibrationId="{calibrationId}",
@@ -135,9 +130,9 @@ ROUTE_RULES: dict[str, Rule] = {
     "update_organization_member": Rule(RESOURCE, {"isAdmin": True}),
     "remove_organization_member": Rule(RESOURCE),
     "list_tasks": Rule(CALLER),
-    "create_task": Rule(RESOURCE, {**TASK, "classId": "{classId}"}),
+    "create_task": Rule(RESOURCE, {**TASK_FIELDS, "classId": "{classId}"}),
     "get_task": Rule(RESOURCE),
-    "update_task": Rule(RESOURCE, TASK),
+    "update_task": Rule(RESOURCE, TASK_FIELDS),
     "delete_task": Rule(RESOURCE, refusal_status=409),
     "create_bench_rooms": Rule(RESOURCE, {"names": ["Bench 2"]}),
     # Rooms

@@ -28,8 +28,8 @@ def client(address: str) -> Iterator[Client]:
 def open_socket(address: str) -> Iterator[SocketFactory]:
     with ExitStack() as stack:
 
-        def open_one() -> Socket:
+        def connect_socket() -> Socket:
             url = f"ws://{address}/realtime"
             return Socket(stack.enter_context(connect(url, proxy=None, max_queue=None)))
 
-        yield open_one
+        yield connect_socket

@@ -29,17 +29,17 @@ MALFORMED_VALUES: list[Any] = [
 MALFORMED_PAYLOADS: list[str | bytes] = ["", "{", "null", "[]", "[" * 100_000, b"\xff\x00", b""]
 
 
-def iterate_slots(node: object) -> Iterator[tuple[Any, Any]]:
+def iterate_entries(node: object) -> Iterator[tuple[Any, Any]]:
     """Yields each container of a JSON value with each of its keys."""
     if isinstance(node, dict | list):
         for key in list(node) if isinstance(node, dict) else range(len(node)):
             yield node, key
-            yield from iterate_slots(node[key])
+            yield from iterate_entries(node[key])
 
 
 def corrupt_message(message: Json, generator: random.Random) -> str:
     corrupted = copy.deepcopy(message)
-    container, key = generator.choice(list(iterate_slots(corrupted)))
+    container, key = generator.choice(list(iterate_entries(corrupted)))
     if generator.random() < 0.2:
         del container[key]
     else:

@@ -8,7 +8,7 @@ from sqlalchemy import update
 from tests.support.classroom import Classroom
 from tests.support.sockets import Socket, SocketFactory, filter_messages
 from viscope.context import AppContext
-from viscope.database import get_current_time
+from viscope.database import JsonObject, get_current_time
 from viscope.realtime.events import publish_run_change
 from viscope.rooms.models import Room
 from viscope_dev.api_client import ApiClient
@@ -86,6 +86,17 @@ def test_the_review_count_follows_uploads_reviews_and_deletions(
 
     participant.call("DELETE", f"/runs/{runs[1]['id']}")
     wait_for_review_count(0)
+
+
+def test_the_anonymisation_of_a_run_is_announced(
+    room_run: JsonObject, host: ApiClient, participant: ApiClient, observer: Socket
+) -> None:
+    host.review_run(room_run)
+    observer.wait_for("run:changed")
+
+    participant.call("DELETE", "/users/me")
+
+    assert observer.wait_for("run:changed")["runId"] == room_run["id"]
 
 
 def test_a_new_display_name_reaches_the_room(observer: Socket, host: ApiClient) -> None:

@@ -23,9 +23,9 @@ def test_a_stalled_client_delays_nobody_and_loses_only_frames(
     monkeypatch.setattr(throttle, "BURST_S", 60)
     classroom.align_members()
     host_name, port = address.split(":")
-    narrow_socket = socket.create_connection((host_name, int(port)))
-    narrow_socket.setsockopt(socket.SOL_SOCKET, socket.SO_RCVBUF, 256 * 1024)
-    with connect(f"ws://{address}/realtime", sock=narrow_socket, max_queue=1) as connection:
+    small_buffer_socket = socket.create_connection((host_name, int(port)))
+    small_buffer_socket.setsockopt(socket.SOL_SOCKET, socket.SO_RCVBUF, 256 * 1024)
+    with connect(f"ws://{address}/realtime", sock=small_buffer_socket, max_queue=1) as connection:
         stalled = Socket(connection).authenticate(classroom.observer)
         recorder = open_socket().authenticate(classroom.participant)
         host = open_socket().authenticate(classroom.host)

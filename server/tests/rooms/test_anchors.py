@@ -10,7 +10,7 @@ from viscope_dev.realtime_payloads import DEVICE_ID, JPEG_BASE64
 NEEDS_REVIEW: Json = {"result": "needsReview", "confidence": 0.58, "reasons": ["lighting"]}
 
 
-def report_doubt(classroom: Classroom, **overrides: object) -> str:
+def report_needs_review(classroom: Classroom, **overrides: object) -> str:
     """Returns the path of the participant's restore state."""
     room = read_json(classroom.report_restore(classroom.participant, **NEEDS_REVIEW | overrides))
     return f"/restore-states/{room['restoreStates'][-1]['id']}"
@@ -33,11 +33,11 @@ def test_members_read_the_anchor_calibration(classroom: Classroom) -> None:
     assert classroom.client.get(url, headers=classroom.non_member.headers).status_code == 404
 
 
-def test_a_poor_calibration_is_refused(classroom: Classroom) -> None:
+def test_a_calibration_of_low_quality_is_refused(classroom: Classroom) -> None:
     assert classroom.submit_anchor(classroom.host, quality=0.59).status_code == 422
 
 
-def test_a_foreign_calibration_is_refused(classroom: Classroom) -> None:
+def test_an_unreadable_calibration_is_refused(classroom: Classroom) -> None:
     calibration_id = upload_calibration(classroom.client, classroom.non_member)
     body = {
         "calibrationId": calibration_id,
@@ -64,6 +64,21 @@ def test_a_replacement_waits_for_the_host(classroom: Classroom) -> None:
     assert classroom.arm(classroom.host).json()["code"] == "not_aligned"
 
 
+def test_its_author_withdraws_a_proposal(classroom: Classroom) -> None:
+    classroom.submit_anchor(classroom.host)
+    classroom.submit_anchor(classroom.participant)
+
+    room = read_json(classroom.request(classroom.participant, "DELETE", "/anchor-proposal"))
+
+    assert (room["anchorProposal"], room["anchor"]["setBy"]["displayName"]) == (None, "Teacher")
+
+
+def test_a_closed_room_takes_no_anchor(classroom: Classroom) -> None:
+    classroom.request(classroom.host, "PATCH", body={"state": "closed"})
+
+    assert classroom.submit_anchor(classroom.host).json()["code"] == "room_closed"
+
+
 def test_a_superseded_proposal_is_not_approved(classroom: Classroom) -> None:
     classroom.submit_anchor(classroom.host)
     seen_proposal = read_json(classroom.submit_anchor(classroom.participant))["anchorProposal"]
@@ -85,10 +100,10 @@ def test_of_two_first_anchors_one_becomes_a_proposal(classroom: Classroom) -> No
     assert room["anchor"]["setBy"] != room["anchorProposal"]["setBy"]
 
 
-def test_doubt_blocks_only_its_device_until_the_host_confirms(classroom: Classroom) -> None:
+def test_needs_review_blocks_only_its_device_until_the_host_confirms(classroom: Classroom) -> None:
     classroom.submit_anchor(classroom.host)
     classroom.report_restore(classroom.participant, deviceId="tablet")
-    path = report_doubt(classroom)
+    path = report_needs_review(classroom)
     assert classroom.arm(classroom.participant).json()["code"] == "not_aligned"
     assert classroom.arm(classroom.participant, "tablet").status_code == 204
 
@@ -100,23 +115,23 @@ def test_doubt_blocks_only_its_device_until_the_host_confirms(classroom: Classro
 def test_recalibrating_by_hand_unblocks_the_device(classroom: Classroom) -> None:
     classroom.submit_anchor(classroom.host)
 
-    report_doubt(classroom, isRecalibrated=True)
+    report_needs_review(classroom, isRecalibrated=True)
 
     assert classroom.arm(classroom.participant).status_code == 204
 
 
 def test_a_confirmation_does_not_cover_a_later_attempt(classroom: Classroom) -> None:
     classroom.submit_anchor(classroom.host)
-    classroom.request(classroom.host, "POST", f"{report_doubt(classroom)}/confirmation")
+    classroom.request(classroom.host, "POST", f"{report_needs_review(classroom)}/confirmation")
 
-    report_doubt(classroom)
+    report_needs_review(classroom)
 
     assert classroom.arm(classroom.participant).json()["code"] == "not_aligned"
 
 
 def test_a_failed_restore_cannot_be_confirmed(classroom: Classroom) -> None:
     classroom.submit_anchor(classroom.host)
-    path = report_doubt(classroom, result="failed")
+    path = report_needs_review(classroom, result="failed")
 
     assert classroom.request(classroom.host, "POST", f"{path}/confirmation").status_code == 409
 
@@ -124,15 +139,36 @@ def test_a_failed_restore_cannot_be_confirmed(classroom: Classroom) -> None:
 @pytest.mark.parametrize("reason", ["benchFeatureless", "benchDiffers", "matchAmbiguous"])
 def test_an_unrecognised_bench_cannot_be_confirmed(classroom: Classroom, reason: str) -> None:
     classroom.submit_anchor(classroom.host)
-    path = report_doubt(classroom, reasons=[reason, "lightingChanged"])
+    path = report_needs_review(classroom, reasons=[reason, "lightingChanged"])
 
     assert classroom.request(classroom.host, "POST", f"{path}/confirmation").status_code == 409
     assert classroom.arm(classroom.participant).json()["code"] == "not_aligned"
 
 
+@pytest.mark.parametrize(("reason", "expected_count"), [("lighting", 1), ("benchDiffers", 0)])
+def test_only_a_confirmable_restore_waits_for_the_host(
+    classroom: Classroom, reason: str, expected_count: int
+) -> None:
+    classroom.submit_anchor(classroom.host)
+
+    report_needs_review(classroom, reasons=[reason])
+
+    assert classroom.get_detail()["pendingApprovalCount"] == expected_count
+
+
+def test_a_member_keeps_the_states_of_the_five_latest_devices(classroom: Classroom) -> None:
+    classroom.submit_anchor(classroom.host)
+
+    for device_id in "abcdef":
+        classroom.report_restore(classroom.participant, deviceId=device_id)
+
+    device_ids = [state["deviceId"] for state in classroom.get_detail()["restoreStates"]]
+    assert device_ids == [DEVICE_ID, *"bcdef"]
+
+
 def test_the_host_sees_what_the_device_saw(classroom: Classroom) -> None:
     classroom.submit_anchor(classroom.host)
-    path = report_doubt(classroom, liveImageBase64=JPEG_BASE64)
+    path = report_needs_review(classroom, liveImageBase64=JPEG_BASE64)
 
     assert classroom.request(classroom.host, "GET", f"{path}/image").json() == {
         "jpegBase64": JPEG_BASE64

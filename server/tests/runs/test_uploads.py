@@ -7,7 +7,7 @@ from viscope.context import AppContext
 from viscope.jobs.scheduler import run_purge_tasks
 from viscope.runs.models import TrackBatch
 from viscope_dev.api_client import ApiClient
-from viscope_dev.payloads import build_analysis, build_run, build_track
+from viscope_dev.payloads import build_analysis, build_reference, build_run, build_track
 
 RUN_ID = str(uuid4())
 UPLOAD_ID = str(uuid4())
@@ -182,3 +182,11 @@ def test_id_of_another_users_run_is_named_as_the_cause(
     other_user.upload_run(run_id=RUN_ID)
 
     assert student.put_run(RUN_ID, build_run(), 0).json()["field"] == "runId"
+
+
+def test_run_holds_at_most_ten_references(student: ApiClient) -> None:
+    path = f"/runs/{student.upload_run()['id']}/references"
+
+    responses = [student.send("PUT", f"{path}/{uuid4()}", build_reference()) for _ in range(11)]
+
+    assert [response.status_code for response in responses] == [204] * 10 + [409]

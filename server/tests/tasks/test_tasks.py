@@ -74,3 +74,9 @@ def test_the_status_follows_the_best_run(client: TestClient, classroom: Classroo
 
     teacher.review_run(student.upload_run(build_run(roomId=classroom.id)), "accepted")
     assert get_statuses(classroom)["Student 1"] == "accepted"
+
+
+def test_a_school_admin_in_a_room_is_not_listed_as_a_student(classroom: Classroom) -> None:
+    classroom.join(classroom.admin, "observer")
+
+    assert get_statuses(classroom).keys() == {"Student 1", "Student 2"}

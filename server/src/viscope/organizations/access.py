@@ -34,6 +34,22 @@ def select_readable_organization_ids(user_id: UUID) -> Select[UUID]:
     )
 
 
+def select_admin_ids(organization: Organization) -> Select[UUID]:
+    """The organization's own admins from the earliest, and then those of its school."""
+    member = aliased(OrganizationMember)
+    return (
+        select(member.user_id)
+        .where(member.organization_id.in_([organization.id, organization.parent_id]))
+        .where(member.is_admin)
+        .order_by(member.organization_id != organization.id, member.joined_at)
+    )
+
+
+def find_other_admin_id(session: Session, organization: Organization, user_id: UUID) -> UUID | None:
+    admin_ids = session.scalars(select_admin_ids(organization))
+    return next((admin_id for admin_id in admin_ids if admin_id != user_id), None)
+
+
 def list_organization_ids(session: Session, user_id: UUID) -> list[UUID]:
     query = select_joined_organization_ids(user_id).order_by(OrganizationMember.joined_at)
     return list(session.scalars(query))

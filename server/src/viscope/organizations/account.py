@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import exists, or_, select
 from sqlalchemy.orm import Session
 
+from viscope.organizations.access import find_other_admin_id
 from viscope.organizations.members import LastAdminError
 from viscope.organizations.models import Organization, OrganizationMember
 from viscope.organizations.service import has_classes_or_rooms, lock_organization
@@ -24,7 +25,7 @@ def remove_admin(session: Session, user_id: UUID) -> None:
     )
     for organization in session.scalars(query).all():
         lock_organization(session, organization.id)
-        if _has_other_admin(session, organization, user_id):
+        if find_other_admin_id(session, organization, user_id) is not None:
             continue
         if _has_other_member(session, organization, user_id):
             raise LastAdminError(
@@ -33,16 +34,6 @@ def remove_admin(session: Session, user_id: UUID) -> None:
             )
         if not has_classes_or_rooms(session, organization.id):
             session.delete(organization)
-
-
-def _has_other_admin(session: Session, organization: Organization, user_id: UUID) -> bool:
-    """An admin of a class's school counts."""
-    condition = exists().where(
-        OrganizationMember.organization_id.in_([organization.id, organization.parent_id]),
-        OrganizationMember.user_id != user_id,
-        OrganizationMember.is_admin,
-    )
-    return session.scalars(select(condition)).one()
 
 
 def _has_other_member(session: Session, organization: Organization, user_id: UUID) -> bool:

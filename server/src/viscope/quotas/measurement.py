@@ -1,10 +1,20 @@
 """How much of the database one user occupies."""
 
-from functools import reduce
+from functools import cache, reduce
 from operator import add
+from typing import cast
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select, tuple_, union_all
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    bindparam,
+    func,
+    select,
+    tuple_,
+    union_all,
+)
 from sqlalchemy.orm import Session
 
 from viscope.ai.models import AiQuery
@@ -55,8 +65,15 @@ def select_stored_bytes(model: type[Base], condition: ColumnElement[bool]) -> Se
     return select(func.coalesce(func.sum(reduce(add, sizes)), 0)).where(condition)
 
 
+@cache
+def select_bytes_by_table() -> CompoundSelect[int]:
+    """Built once, because that takes far more of the process's time than executing it."""
+    conditions = build_ownership_conditions(cast(UUID, bindparam("user_id")))
+    return union_all(
+        *(select_stored_bytes(model, is_owned) for model, is_owned in conditions.items())
+    )
+
+
 def measure_data_bytes(session: Session, user_id: UUID) -> int:
     """As stored: compressed, and without indexes."""
-    conditions = build_ownership_conditions(user_id)
-    statements = [select_stored_bytes(model, condition) for model, condition in conditions.items()]
-    return sum(session.scalars(union_all(*statements)))
+    return sum(session.scalars(select_bytes_by_table(), {"user_id": user_id}))

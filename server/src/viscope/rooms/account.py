@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from viscope.organizations.models import OrganizationMember
+from viscope.organizations.access import find_other_admin_id
 from viscope.rooms.models import Room, RoomMember
 from viscope.rooms.service import lock_room
 
@@ -25,19 +25,7 @@ def remove_from_rooms(session: Session, user_id: UUID) -> None:
 
 
 def _replace_host(session: Session, room: Room, former_host_id: UUID) -> None:
-    school_class = room.task.school_class
-    successor_id = session.scalar(
-        select(OrganizationMember.user_id)
-        .where(
-            OrganizationMember.organization_id.in_([school_class.id, school_class.parent_id]),
-            OrganizationMember.user_id != former_host_id,
-            OrganizationMember.is_admin,
-        )
-        .order_by(
-            OrganizationMember.organization_id != school_class.id, OrganizationMember.joined_at
-        )
-        .limit(1)
-    )
+    successor_id = find_other_admin_id(session, room.task.school_class, former_host_id)
     if successor_id is None:
         room.state = "closed"
     else:

@@ -2,11 +2,10 @@ from collections import defaultdict
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from viscope.errors import NotFoundError
-from viscope.organizations.models import OrganizationMember
+from viscope.organizations.access import select_admin_ids
 from viscope.rooms.models import Role, RoomAnchor
 from viscope.rooms.recording import find_recording_block
 from viscope.rooms.records import RoomRecords, load_room_records
@@ -48,13 +47,8 @@ def _filter_readers(
 ) -> set[UUID]:
     reader_ids = records.active_members.keys() & user_ids
     if other_ids := set(user_ids) - reader_ids:
-        school_class = records.room.task.school_class
-        admin_ids = select(OrganizationMember.user_id).where(
-            OrganizationMember.organization_id.in_([school_class.id, school_class.parent_id]),
-            OrganizationMember.user_id.in_(other_ids),
-            OrganizationMember.is_admin,
-        )
-        reader_ids.update(session.scalars(admin_ids))
+        admin_ids = session.scalars(select_admin_ids(records.room.task.school_class))
+        reader_ids |= other_ids.intersection(admin_ids)
     return reader_ids
 
 

@@ -19,6 +19,9 @@ AnchorStatus = Literal["shared", "proposed"]
 RestoreResult = Literal["exact", "needsReview", "failed"]
 RestoreResolution = Literal["recalibrated", "hostConfirmed"]
 
+# The bench was not recognised, so the device's placement has an arbitrary heading.
+BENCH_REASONS = frozenset({"benchFeatureless", "benchDiffers", "matchAmbiguous"})
+
 
 class Room(Base):
     __tablename__ = "rooms"
@@ -106,3 +109,8 @@ class RestoreState(Base):
     @property
     def is_aligned(self) -> bool:
         return self.result == "exact" or self.resolution is not None
+
+    @property
+    def is_confirmable(self) -> bool:
+        has_heading = self.result == "needsReview" and BENCH_REASONS.isdisjoint(self.reasons)
+        return has_heading and not self.is_aligned

@@ -10,8 +10,6 @@ from viscope.rooms.schemas import RestoreReport
 from viscope.rooms.service import lock_joined_room
 
 MAX_DEVICES_PER_MEMBER = 5
-# The bench was not recognised, so the device's placement has an arbitrary heading.
-BENCH_REASONS = frozenset({"benchFeatureless", "benchDiffers", "matchAmbiguous"})
 
 
 def report_restore(session: Session, user_id: UUID, room_id: UUID, report: RestoreReport) -> None:
@@ -58,13 +56,10 @@ def get_restore_state(session: Session, room_id: UUID, state_id: UUID) -> Restor
 
 
 def confirm_restore(state: RestoreState) -> None:
-    if state.is_aligned:
-        return
-    if state.result == "failed":
-        raise ConflictError(f"Restore state {state.id} failed and has no placement to confirm")
-    if not BENCH_REASONS.isdisjoint(state.reasons):
+    if state.is_confirmable:
+        state.resolution = "hostConfirmed"
+    elif not state.is_aligned:
         raise ConflictError(
-            f"Restore state {state.id} has no heading to confirm (reasons {state.reasons}); "
-            "the device must be aligned by hand"
+            f"Restore state {state.id} has no placement to confirm (result {state.result}, "
+            f"reasons {state.reasons}); the device must be aligned by hand"
         )
-    state.resolution = "hostConfirmed"

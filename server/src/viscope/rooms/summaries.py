@@ -41,9 +41,7 @@ def summarize_rooms(session: Session, user_id: UUID, room_ids: Sequence[UUID]) -
 def build_summary(records: RoomRecords, user_id: UUID) -> RoomSummary:
     room, members = records.room, records.active_members
     host = next((member.user for member in members.values() if member.role == "host"), None)
-    unconfirmed_count = sum(
-        state.result == "needsReview" and not state.is_aligned for state in records.restore_states
-    )
+    unconfirmed_count = sum(state.is_confirmable for state in records.restore_states)
     return RoomSummary(
         id=room.id,
         name=room.name,

@@ -2,7 +2,6 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from sqlalchemy.orm import Session
 
 from viscope.auth.dependencies import CurrentUser
 from viscope.dependencies import DatabaseSession
@@ -10,29 +9,12 @@ from viscope.path_parameters import TaskId
 from viscope.quotas.dependencies import DATA_QUOTA
 from viscope.rooms.creation import create_rooms
 from viscope.rooms.schemas import BenchRoomsCreation, RoomSummary
-from viscope.rooms.summaries import list_task_rooms, summarize_rooms
+from viscope.rooms.summaries import summarize_rooms
 from viscope.tasks import service
-from viscope.tasks.models import Task
-from viscope.tasks.schemas import Submission, TaskCreation, TaskFields, TaskSummary
-from viscope.tasks.submissions import list_submissions
+from viscope.tasks.details import TaskDetail, build_task_detail
+from viscope.tasks.schemas import TaskCreation, TaskFields, TaskSummary
 
 router = APIRouter(prefix="/tasks", tags=["tasks"])
-
-
-class TaskDetail(TaskSummary):
-    """`rooms` are those that the caller may read; `submissions` is empty unless `canManage`."""
-
-    rooms: list[RoomSummary]
-    submissions: list[Submission]
-
-
-def _build_detail(session: Session, user_id: UUID, task: Task) -> TaskDetail:
-    [summary] = service.summarize_tasks(session, user_id, [task])
-    return TaskDetail(
-        **dict(summary),
-        rooms=list_task_rooms(session, user_id, task.id),
-        submissions=list_submissions(session, task) if summary.can_manage else [],
-    )
 
 
 @router.get("")
@@ -47,19 +29,21 @@ def list_tasks(
 @router.post("", status_code=201, dependencies=[DATA_QUOTA])
 def create_task(creation: TaskCreation, session: DatabaseSession, user: CurrentUser) -> TaskDetail:
     task = service.create_task(session, user.id, creation.class_id, creation)
-    return _build_detail(session, user.id, task)
+    return build_task_detail(session, user.id, task)
 
 
 @router.get("/{taskId}")
 def get_task(task_id: TaskId, session: DatabaseSession, user: CurrentUser) -> TaskDetail:
-    return _build_detail(session, user.id, service.get_readable_task(session, user.id, task_id))
+    return build_task_detail(session, user.id, service.get_readable_task(session, user.id, task_id))
 
 
 @router.put("/{taskId}")
 def update_task(
     task_id: TaskId, fields: TaskFields, session: DatabaseSession, user: CurrentUser
 ) -> TaskDetail:
-    return _build_detail(session, user.id, service.update_task(session, user.id, task_id, fields))
+    return build_task_detail(
+        session, user.id, service.update_task(session, user.id, task_id, fields)
+    )
 
 
 @router.delete("/{taskId}", status_code=204)

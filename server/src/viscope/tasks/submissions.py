@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import select, union
 from sqlalchemy.orm import Session
 
+from viscope.organizations.access import select_admin_ids
 from viscope.organizations.models import OrganizationMember
 from viscope.rooms.models import Room, RoomMember
 from viscope.runs.models import Run, RunCoAuthor
@@ -13,11 +14,12 @@ from viscope.users.models import User
 
 
 def list_submissions(session: Session, task: Task) -> list[Submission]:
-    """Covers every member of the class who is not its admin, also those who joined no room."""
+    """Covers every member of the class who does not manage it, also those who joined no room."""
     students = session.scalars(
         select(User)
         .join(OrganizationMember)
-        .where(OrganizationMember.organization_id == task.class_id, ~OrganizationMember.is_admin)
+        .where(OrganizationMember.organization_id == task.class_id)
+        .where(User.id.not_in(select_admin_ids(task.school_class)))
         .order_by(User.display_name, User.id)
     ).all()
     run_states = _load_run_states(session, task.id)

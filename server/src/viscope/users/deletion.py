@@ -61,11 +61,15 @@ def transfer_to_anonymous_owner(session: Session, user_id: UUID) -> None:
     session.add(owner)
     session.flush()
     # Notes and video can identify a person; the measurement cannot.
-    session.execute(
+    kept_runs = session.execute(
         update(Run)
         .where(is_kept_run)
         .values(owner_id=owner.id, notes="", review_comment=None, video=None, video_key=None)
+        .returning(Run.id, Run.room_id, Run.revision)
     )
+    for run_id, room_id, revision in kept_runs.all():
+        if room_id is not None:
+            publish_run_change(session, room_id, run_id, "accepted", revision)
     session.execute(
         update(Media)
         .where(Media.purpose.in_(["referenceImage", "scanMesh"]))
