@@ -13,7 +13,8 @@ import type { TestPhone } from '@/test/support/TestPhone';
 import { backUpDatabase } from './support/databaseBackup';
 import { createEmail, listServerRuns, setUpSyncEnvironment } from './support/syncEnvironment';
 
-const environment = setUpSyncEnvironment();
+// A job's transaction could deadlock with a restore, for which these tests do not stop the server.
+const environment = setUpSyncEnvironment({ JOB_INTERVAL_SECONDS: '3600' });
 
 const video = new Uint8Array(100).fill(7);
 const editedTrack = buildTrack({ velocity: 0.06 });

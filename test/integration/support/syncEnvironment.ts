@@ -33,7 +33,7 @@ export function createEmail() {
 }
 
 /** Registers the hooks that run a real server for the calling file, behind a proxy that can inject faults. */
-export function setUpSyncEnvironment() {
+export function setUpSyncEnvironment(serverSettings: Record<string, string> = {}) {
   const phones: TestPhone[] = [];
   const environment = {
     server: undefined as unknown as TestServer,
@@ -64,7 +64,7 @@ export function setUpSyncEnvironment() {
   };
 
   beforeAll(async () => {
-    environment.server = await startTestServer({ environment: { SECRET_KEY } });
+    environment.server = await startTestServer({ environment: { SECRET_KEY, ...serverSettings } });
     environment.proxy = await startFaultProxy(environment.server.url);
   }, 180_000);
 
