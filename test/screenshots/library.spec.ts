@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { saveSimulation } from '@/app/features/library/presetThunks';
 import { addSampleRuns } from '@/dev/preview/sampleRuns';
 import { continueWithoutAccount, createTestUser, openTab } from '@/test/e2e/support/account';
-import { confirmDialog, getRunRows } from '@/test/e2e/support/archive';
-import { getButton } from '@/test/e2e/support/measure';
+import { confirmDialog, getRunRows, returnToHome } from '@/test/e2e/support/archive';
+import { getButton, recordRun } from '@/test/e2e/support/measure';
 import { openWithStorageOf } from '@/test/e2e/support/phoneStorage';
 import { getVisibleText } from '@/test/e2e/support/rooms';
 import { signInTestPhone } from '@/test/e2e/support/sampleData';
@@ -93,6 +93,14 @@ test('a filled library', async ({ page, server, captureScene }) => {
   await captureScene('archive-simulations-filled');
   await getButton(page, /^Delete Glycerol/).click();
   await captureScene('archive-simulations-delete');
+});
+
+test('Home after a drop', async ({ page, captureScene }) => {
+  await continueWithoutAccount(page);
+  await recordRun(page);
+  await returnToHome(page);
+  await getButton(page, /Drop another/).waitFor();
+  await captureScene('home-repeat-drop');
 });
 
 test('long names and no connection', async ({ page, server, captureScene }) => {

@@ -13,7 +13,7 @@ const LONG_NAME = 'Student 1 of the second-year fluid mechanics laboratory cours
 test('settings without an account', async ({ page, captureScene }) => {
   await continueWithoutAccount(page);
   await openTab(page, 'Settings');
-  await page.getByText(/ free$/).waitFor();
+  await page.getByText(/\sfree$/).waitFor();
   await captureScene('settings-local');
 });
 
@@ -41,7 +41,7 @@ test('settings of an account', async ({ page, server, captureScene }) => {
 
   await page.route('**/users/me/storage', () => undefined);
   await breakStorageReads(page, '/index/', 'hang');
-  await page.getByText('On this phone', { exact: true }).scrollIntoViewIfNeeded();
+  await getButton(page, /^Delete account/).scrollIntoViewIfNeeded();
   await captureScene('settings-loading');
 });
 

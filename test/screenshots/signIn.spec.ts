@@ -59,6 +59,12 @@ test('the code and name steps', async ({ page, server, captureScene }) => {
   await page.getByText('That code is wrong or has expired').waitFor();
   await captureScene('sign-in-wrong-code');
 
+  await page.context().setOffline(true);
+  await getButton(page, 'Sign in').click();
+  await page.getByText('Needs connection').waitFor();
+  await captureScene('sign-in-code-offline');
+  await page.context().setOffline(false);
+
   await page.route('**/auth/verify', (route) => route.fulfill({ status: 429 }), { times: 1 });
   await codeField.fill('000001');
   await page.getByText('Too many tries').waitFor();

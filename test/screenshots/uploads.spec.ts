@@ -13,6 +13,7 @@ import { signInTestPhone } from '@/test/e2e/support/sampleData';
 import { buildReference } from '@/test/fakes/runs';
 
 import { expect, test } from './support/fixtures';
+import { breakStorageReads } from './support/storageFaults';
 
 async function recordUnsyncedRuns(server: TestServer) {
   const phone = await signInTestPhone(server, createTestUser());
@@ -60,6 +61,21 @@ test('failed uploads', async ({ page, server, captureScene }) => {
   await page.getByText('Everything is uploaded.').waitFor();
   await captureScene('uploads-empty');
 });
+
+for (const { state, fault, role } of [
+  { state: 'loading', fault: 'hang', role: 'progressbar' },
+  { state: 'error', fault: 'fail', role: 'alert' },
+] as const) {
+  test(`the ${state} state of the uploads`, async ({ page, server, captureScene }) => {
+    await page.route(`${server.url}/**`, () => undefined);
+    await openWithStorageOf(page, await recordUnsyncedRuns(server));
+    await getButton(page, '2 to upload').waitFor();
+    await breakStorageReads(page, '/runs/', fault);
+    await getButton(page, '2 to upload').click();
+    await page.getByRole('dialog').getByRole(role).waitFor();
+    await captureScene(`uploads-${state}`);
+  });
+}
 
 test('an expired session', async ({ page, server, captureScene }) => {
   await page.route(`${server.url}/**`, (route) => route.fulfill({ status: 401 }));

@@ -12,6 +12,7 @@ import { Text } from '@/app/components/Text';
 import { NAMED_LIQUID_PREFIX } from '@/app/features/library/storage/runSummary';
 import { useServices } from '@/app/services/ServicesProvider';
 import { spacing } from '@/app/theme/tokens';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 import { isBuiltInLiquidId } from '@/utils/physics/liquids';
 
 import { ANY, type ArchiveCriteria, FILTERED_STATES, PERIODS } from './archiveCriteria';
@@ -33,8 +34,9 @@ function DayRow({
   onChange(day: Date): void;
 }): ReactElement {
   const { DatePicker } = useServices();
+  const isLargeText = useIsLargeText();
   return (
-    <Stack direction="row" justify="space-between" gap="xs" wrap style={styles.dayRow}>
+    <Stack direction={isLargeText ? 'column' : 'row'} justify="space-between" gap="xs" style={styles.dayRow}>
       <Text>{label}</Text>
       <DatePicker accessibilityLabel={label} {...pickerProps} />
     </Stack>

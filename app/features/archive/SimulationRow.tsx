@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/app/components/ListRow';
 import { IconTile } from '@/app/features/rooms/IconTile';
 import { useFormat } from '@/app/i18n/useFormat';
-import { useIsLargeText } from '@/app/theme/useIsLargeText';
 import type { Simulation } from '@/types/parameters';
 
 interface SimulationRowProps {
@@ -14,12 +13,11 @@ interface SimulationRowProps {
 }
 
 export function SimulationRow({ simulation, hasChevron = true }: SimulationRowProps): ReactElement {
-  const isLargeText = useIsLargeText();
   const format = useFormat();
   const { id, params, createdAt, resultSummary } = simulation;
   return (
     <ListRow
-      leading={isLargeText ? undefined : <IconTile icon="flask-outline" />}
+      leading={<IconTile icon="flask-outline" />}
       trailing={hasChevron ? undefined : null}
       title={format.runTitle(simulation)}
       subtitle={[

@@ -28,20 +28,18 @@ function AccountUsageRow(): ReactElement {
     <StorageUsageRow
       icon="cloud-outline"
       title={t('storage.account')}
-      usage={
-        usage && {
-          usedBytes: usage.usedBytes + usage.dataUsedBytes,
-          caption: [
-            t('storage.mediaQuota', {
-              used: format.bytes(usage.usedBytes),
-              quota: format.bytes(usage.quotaBytes),
-            }),
-            t('storage.dataQuota', {
-              used: format.bytes(usage.dataUsedBytes),
-              quota: format.bytes(usage.dataQuotaBytes),
-            }),
-          ].join('\n'),
-        }
+      summary={
+        usage &&
+        [
+          t('storage.mediaQuota', {
+            used: format.bytes(usage.usedBytes),
+            quota: format.bytes(usage.quotaBytes),
+          }),
+          t('storage.dataQuota', {
+            used: format.bytes(usage.dataUsedBytes),
+            quota: format.bytes(usage.dataQuotaBytes),
+          }),
+        ].join('\n')
       }
       error={error}
       onRetry={fetchUsage}
@@ -106,11 +104,12 @@ export function StorageSection(): ReactElement {
         <StorageUsageRow
           icon="phone-portrait-outline"
           title={t('storage.phone')}
-          usage={
-            usage && {
-              usedBytes: usage.usedBytes,
-              caption: t('storage.free', { size: format.bytes(usage.freeBytes) }),
-            }
+          summary={
+            usage &&
+            t('storage.phoneUsage', {
+              used: format.bytes(usage.usedBytes),
+              free: format.bytes(usage.freeBytes),
+            })
           }
           error={error}
           onRetry={measureUsage}

@@ -5,23 +5,26 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/app/components/Icon';
 import { ListRow } from '@/app/components/ListRow';
 import { Skeleton } from '@/app/components/Skeleton';
-import { useFormat } from '@/app/i18n/useFormat';
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
 
 interface StorageUsageRowProps {
   icon: IconName;
   title: string;
   /** Undefined until it has been measured. */
-  usage: { usedBytes: number; caption: string } | undefined;
+  summary: string | undefined;
   error: unknown;
   onRetry(): void;
 }
 
-export function StorageUsageRow({ usage, error, onRetry, ...rowProps }: StorageUsageRowProps): ReactElement {
+export function StorageUsageRow({
+  summary,
+  error,
+  onRetry,
+  ...rowProps
+}: StorageUsageRowProps): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const format = useFormat();
   const getErrorMessage = useErrorMessage();
-  if (usage) return <ListRow {...rowProps} subtitle={usage.caption} value={format.bytes(usage.usedBytes)} />;
+  if (summary) return <ListRow {...rowProps} subtitle={summary} />;
   if (error) {
     return (
       <ListRow

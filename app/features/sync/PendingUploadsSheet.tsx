@@ -2,6 +2,7 @@ import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RequestErrorBanner } from '@/app/components/account/RequestErrorBanner';
 import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
 import { ListGroup } from '@/app/components/ListGroup';
@@ -28,7 +29,7 @@ export function PendingUploadsSheet({ onClose }: { onClose(): void }): ReactElem
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const progress = useAppSelector(selectUploadProgress);
   const { currentData: count = 0 } = storageQueries.useCountPendingRunsQuery();
-  const { currentData: runs } = storageQueries.useReadPendingRunsQuery(MAX_LISTED_RUN_COUNT);
+  const { currentData: runs, error } = storageQueries.useReadPendingRunsQuery(MAX_LISTED_RUN_COUNT);
 
   function closeAndOpen(href: Href): void {
     onClose();
@@ -63,7 +64,7 @@ export function PendingUploadsSheet({ onClose }: { onClose(): void }): ReactElem
         <Banner tone="danger" message={t('uploads.failed')} />
       )}
       {progress && <UploadProgressCard runId={progress.runId} />}
-      {!runs && <SkeletonList rowCount={2} />}
+      {!runs && (error ? <RequestErrorBanner error={error} /> : <SkeletonList rowCount={2} />)}
       {runs && runs.length > 0 && (
         <ListGroup>
           {runs.map((run) => (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/app/components/Button';
 import { Card } from '@/app/components/Card';
+import { IconButton } from '@/app/components/IconButton';
 import { ProgressBar } from '@/app/components/ProgressBar';
 import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
@@ -26,17 +26,16 @@ export function UploadProgressCard({ runId }: { runId: string }): ReactElement |
           <Text>{label}</Text>
         </Stack>
         <Text color="textMuted">{format.percent(progress.fraction, { decimalCount: 0 })}</Text>
+        {progress.stage === 'video' && (
+          <IconButton
+            variant="tinted"
+            icon="pause"
+            label={t('status.pause')}
+            onPress={() => dispatch(pauseVideoUpload(runId))}
+          />
+        )}
       </Stack>
       <ProgressBar fraction={progress.fraction} label={label} />
-      {progress.stage === 'video' && (
-        <Button
-          variant="ghost"
-          isCompact
-          icon="pause"
-          label={t('status.pause')}
-          onPress={() => dispatch(pauseVideoUpload(runId))}
-        />
-      )}
     </Card>
   );
 }

@@ -40,7 +40,7 @@ export const archive = {
   },
   emptyRuns: {
     title: 'No runs yet',
-    message: 'Runs that you record or import are kept here.',
+    message: 'Record a run from Home, or import data that you already have.',
     import: 'Import a file',
   },
   noMatches: {

@@ -31,7 +31,7 @@ export const settings = {
   storage: {
     title: 'Storage',
     phone: 'On this phone',
-    free: '{{size}} free',
+    phoneUsage: '{{used}} used · {{free}} free',
     account: 'In your account',
     mediaQuota: 'Videos: {{used}} of {{quota}}',
     dataQuota: 'Results: {{used}} of {{quota}}',

@@ -36,7 +36,7 @@ export const archive: typeof english = {
   },
   emptyRuns: {
     title: '还没有实验记录',
-    message: '记录或导入的实验都会保存在这里。',
+    message: '从首页开始实验，或导入已有的数据。',
     import: '导入文件',
   },
   noMatches: { title: '没有匹配的实验', message: '换个关键词，或减少筛选条件。', clear: '显示全部实验' },

@@ -33,7 +33,7 @@ export const settings: typeof english = {
   storage: {
     title: '存储',
     phone: '本机占用',
-    free: '剩余 {{size}}',
+    phoneUsage: '已用 {{used}} · 剩余 {{free}}',
     account: '账号占用',
     mediaQuota: '视频：{{used}} / {{quota}}',
     dataQuota: '结果：{{used}} / {{quota}}',

@@ -42,7 +42,7 @@ export const sync: typeof english = {
     title: '有视角或参考结果未能上传',
     causes: {
       limit: '该实验已有 10 个，已达上限。',
-      access: '需要权限。请向主持人确认你是否仍在房间中。',
+      access: '需要权限，请确认你仍在房间中。',
       content: '账号存储空间不足，或其中有服务器无法使用的数值。',
     },
     discard: '丢弃',
