@@ -242,7 +242,6 @@ test('workstation with long names', async ({ workstation, server, captureScene }
   );
   const student = await createAccount(server, LONG_NAME);
   await postMembership(student, room);
-  await postMembership(await createAccount(server, 'Student 2'), room);
   const { run, track } = buildClipRun({ displayCode: 'A001', roomId: room.id, source: 'importedVideo' });
   const edit = { editedAt: run.startedAt, field: 'params.ballDiameterMm', previousValue: 4.5, value: 9 };
   const notes =
@@ -257,7 +256,8 @@ test('workstation with long names', async ({ workstation, server, captureScene }
     run: { ...shortRun, analysis: null, state: 'recorded' },
     track: shortTrack,
   });
-  await joinRoom((await createAccount(server, 'Student 2')).client, room.joinCode);
+  // Joins last, because a room's participants are credited with its runs.
+  await postMembership(await createAccount(server, 'Student 2'), room);
   await signInToWorkstation(workstation, server, teacher);
 
   await selectView(workstation, 'Class results');

@@ -18,7 +18,7 @@ import { ReviewActions } from '../review/ReviewActions';
 import { useWorkstationDispatch } from '../store/hooks';
 import { recordingOpened } from '../store/viewSlice';
 
-const VISCOSITY_COLUMN_WIDTH = 136;
+const VISCOSITY_COLUMN_WIDTH = 132;
 
 function TwoLineCell({ title, caption }: { title: string; caption: string }): ReactElement {
   return (
@@ -63,7 +63,7 @@ export function RunTable({
   const columns: Column<ServerRun>[] = [
     {
       title: t('results.recordedBy'),
-      size: { flex: 2.3 },
+      size: { flex: 2.5 },
       renderCell: (run) => (
         <TwoLineCell
           title={run.ownerName || NO_VALUE}

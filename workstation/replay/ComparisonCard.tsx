@@ -44,5 +44,5 @@ export function ComparisonCard({ analysis, overlay }: ComparisonCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.md },
+  card: { flex: 1, justifyContent: 'center', gap: spacing.md, paddingVertical: spacing.md },
 });

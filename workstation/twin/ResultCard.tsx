@@ -101,7 +101,7 @@ export function ResultCard({ analysis, leadingResult, secondViewDifference }: Re
   const leading = getLeadingViscosity({ analysis, leadingResult });
   if (!analysis || !leading) {
     return (
-      <Card style={[styles.card, styles.centred]}>
+      <Card style={styles.card}>
         <Text variant="heading" align="center">
           {t('results.insufficientData')}
         </Text>
@@ -144,7 +144,6 @@ export function ResultCard({ analysis, leadingResult, secondViewDifference }: Re
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, justifyContent: 'space-between', gap: spacing.sm },
-  figures: { rowGap: spacing.sm, borderTopWidth: 1, paddingTop: spacing.sm },
-  centred: { justifyContent: 'center' },
+  card: { flex: 1, justifyContent: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  figures: { rowGap: spacing.sm, borderTopWidth: 1, paddingTop: spacing.md },
 });

@@ -1,8 +1,12 @@
 import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/app/components/Card';
 import { TrackChart } from '@/app/components/charts/TrackChart';
+import { Icon } from '@/app/components/Icon';
+import { Stack } from '@/app/components/Stack';
+import { Text } from '@/app/components/Text';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
 import { clamp } from '@/utils/geometry/scalar';
@@ -33,6 +37,7 @@ export function useMinSummaryHeight(): number {
 
 /** The scene on the left; the video, the figures and both charts on the right. */
 export function TwinLayout({ toolbar, scene, controls, summary, chart }: TwinLayoutProps): ReactElement {
+  const { t } = useTranslation('workstation');
   const { colors } = useTheme();
   const minSummaryHeight = useMinSummaryHeight();
   const [sideHeight, setSideHeight] = useState(0);
@@ -40,6 +45,7 @@ export function TwinLayout({ toolbar, scene, controls, summary, chart }: TwinLay
   const cardHeight = Math.floor((sideHeight - summaryHeight - SIDE_SPACING) / 2);
   const frameHeight = CHART_FRAME_HEIGHT + (chart.overlay ? CHART_LEGEND_HEIGHT : 0);
   const chartHeight = Math.max(cardHeight - frameHeight, MIN_CHART_HEIGHT);
+  const isEmpty = chart.points.length === 0;
 
   return (
     <View style={styles.layout}>
@@ -63,7 +69,18 @@ export function TwinLayout({ toolbar, scene, controls, summary, chart }: TwinLay
           </View>
           {(['height', 'velocity'] as const).map((quantity) => (
             <Card key={quantity} style={styles.chartCard}>
-              <TrackChart {...chart} quantity={quantity} height={chartHeight} />
+              {/* An empty chart stays mounted, so that the first point of a drop is drawn without delay. */}
+              <View aria-hidden={isEmpty} style={isEmpty && styles.invisible}>
+                <TrackChart {...chart} quantity={quantity} height={chartHeight} />
+              </View>
+              {isEmpty && (
+                <Stack align="center" justify="center" gap="xs" style={StyleSheet.absoluteFill}>
+                  <Icon name="analytics-outline" size={28} color="textMuted" />
+                  <Text variant="caption" color="textMuted">
+                    {t(`emptyChart.${quantity}`)}
+                  </Text>
+                </Stack>
+              )}
             </Card>
           ))}
         </ScrollView>
@@ -79,5 +96,6 @@ const styles = StyleSheet.create({
   side: { ...SIDE_PANEL_SIZE, borderLeftWidth: 1 },
   sideContent: { padding: spacing.lg, gap: spacing.md },
   summary: { flexDirection: 'row', gap: spacing.md },
+  invisible: { opacity: 0, pointerEvents: 'none' },
   chartCard: { paddingVertical: spacing.md },
 });

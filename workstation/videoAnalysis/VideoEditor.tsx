@@ -8,10 +8,10 @@ import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
 import { ConditionsFields } from '@/app/components/conditions/ConditionsFields';
 import { useConditionsForm } from '@/app/components/conditions/useConditionsForm';
-import { Divider } from '@/app/components/Divider';
 import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { useFormat } from '@/app/i18n/useFormat';
+import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
 import { sampleEvenly } from '@/utils/analysis/sampleEvenly';
 import { BALL_DENSITIES_KG_M3 } from '@/utils/physics/balls';
@@ -52,6 +52,7 @@ interface VideoEditorProps {
 export function VideoEditor({ file, details, onClose, onSaved }: VideoEditorProps): ReactElement {
   const { t } = useTranslation('videoAnalysis');
   const format = useFormat();
+  const { colors } = useTheme();
   const presets = serverApi.useListPresetsQuery().data?.items ?? [];
   const { imageSize, frameRateHz, durationMs } = details;
   const [frameIndex, setFrameIndex] = useState(0);
@@ -137,12 +138,14 @@ export function VideoEditor({ file, details, onClose, onSaved }: VideoEditorProp
         </Stack>
       </Stack>
       <Stack style={styles.sidebar}>
-        <ScrollView contentContainerStyle={styles.fields}>
+        <ScrollView
+          style={[styles.form, { borderColor: colors.border }]}
+          contentContainerStyle={styles.fields}
+        >
           <MarksCard {...{ imageSize, marks }} uri={frame.uri} />
           <CameraCard form={cameraForm} frameRateHz={frameRateHz} />
           <ConditionsFields form={conditionsForm} presets={presets} />
         </ScrollView>
-        <Divider />
         {'setup' in plan && plan.conflictingDiameterMm !== null && (
           <Banner
             tone="warning"
@@ -159,5 +162,6 @@ export function VideoEditor({ file, details, onClose, onSaved }: VideoEditorProp
 const styles = StyleSheet.create({
   editor: { paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
   sidebar: { width: 520, maxWidth: '50%' },
-  fields: { gap: spacing.md },
+  form: { borderBottomWidth: 1 },
+  fields: { gap: spacing.md, paddingBottom: spacing.md },
 });

@@ -10,6 +10,10 @@ export const workstation = {
   playbackSpeed: 'Playback speed',
   noVideo: 'No video for this run',
   videoPending: 'The video has not arrived yet',
+  emptyChart: {
+    height: 'The ball’s height appears here once it is tracked.',
+    velocity: 'Its velocity appears here.',
+  },
   noWebGl: {
     title: 'This browser cannot show 3D',
     message:

@@ -4,7 +4,7 @@ export const streaming: typeof english = {
   pairing: {
     title: '3D 工作站',
     purposeTitle: '在大屏幕上观看落球',
-    purpose: '在实验室电脑或投影仪上实时显示落球过程，也可以把实验发送过去回放。无需账号，也无需互联网。',
+    purpose: '在实验室电脑或投影仪上实时显示和回放。无需账号，也无需互联网。',
     instructions: '在工作站上选择“配对手机”，然后扫描二维码或输入地址。',
     address: '局域网工作站地址',
     addressHint: '请包含 #pair= 之后的部分',

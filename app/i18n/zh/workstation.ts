@@ -12,6 +12,7 @@ export const workstation: typeof english = {
   playbackSpeed: '播放速度',
   noVideo: '这次实验没有视频',
   videoPending: '视频尚未送达',
+  emptyChart: { height: '跟踪到小球后，这里显示它的高度。', velocity: '这里显示它的速度。' },
   noWebGl: {
     title: '此浏览器无法显示 3D',
     message: '请开启图形加速（WebGL 2），或换一个浏览器。视频、数据和图表仍可使用。',
@@ -19,7 +20,7 @@ export const workstation: typeof english = {
   signIn: {
     tagline: '以三维方式实时观看落球、回放，并审核全班的结果。',
     noMailTitle: '服务器未能发送邮件',
-    noMailMessage: '请让服务器管理员运行下面的命令，再输入它显示的验证码。',
+    noMailMessage: '请管理员运行下面的命令，并输入所得验证码。',
     refused: {
       title: '在此登录需要 HTTPS',
       message: '连接未加密，同网络的人可能盗用你的账号。',

@@ -41,13 +41,22 @@ def get_paired_workstation(
 PairedWorkstation = Annotated[Workstation, Depends(get_paired_workstation)]
 
 
+def check_owner_data_quota(
+    body: RequestBody, context: Context, session: DatabaseSession, workstation: PairedWorkstation
+) -> None:
+    context.data_quota.check_write(session, workstation.owner_id, len(body))
+
+
+OWNER_DATA_QUOTA = Depends(check_owner_data_quota)
+
+
 @router.get("")
 def get_pairing_status(session: DatabaseSession, workstation: PairedWorkstation) -> PairingStatus:
     """Tests a workstation address."""
     return build_pairing_status(session, workstation)
 
 
-@router.post("/replays", status_code=201)
+@router.post("/replays", status_code=201, dependencies=[OWNER_DATA_QUOTA])
 def create_replay(
     content: ReplayContent, session: DatabaseSession, workstation: PairedWorkstation
 ) -> ReplayReceipt:
@@ -56,7 +65,10 @@ def create_replay(
 
 
 @router.put(
-    "/replays/{replayId}/batches/{batchIndex}", status_code=204, openapi_extra=BATCH_BODY_OPENAPI
+    "/replays/{replayId}/batches/{batchIndex}",
+    status_code=204,
+    openapi_extra=BATCH_BODY_OPENAPI,
+    dependencies=[OWNER_DATA_QUOTA],
 )
 def put_replay_batch(
     body: RequestBody,
