@@ -39,12 +39,7 @@ export function SelectRow<Value extends string>({
       {icon && !isLargeText && <Icon name={icon} size={22} color="primary" />}
       <View style={[styles.texts, !isLargeText && styles.inlineTexts]}>
         <Text>{label}</Text>
-        <Text
-          variant="bodyStrong"
-          color="primary"
-          numberOfLines={2}
-          style={!isLargeText && styles.inlineValue}
-        >
+        <Text variant="bodyStrong" color="primary" style={!isLargeText && styles.inlineValue}>
           {options.find((option) => option.value === value)?.label}
         </Text>
       </View>
