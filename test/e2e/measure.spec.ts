@@ -112,5 +112,5 @@ test('dragging a scale handle off the surface lowers the quality', async ({ page
   await fillSetup(page);
   await placeBase(page);
   await dragSurfaceHandle(page, 120);
-  await expect(page.getByText('Check the scale')).toBeVisible();
+  await expect(page.getByText(/The handles and the distance to the base disagree/)).toBeVisible();
 });

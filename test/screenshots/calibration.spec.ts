@@ -48,7 +48,7 @@ test('calibration problems, without a depth sensor', async ({ page, captureScene
   await setScenario(page, { trackingState: 'normal' });
   await placeBase(page);
   await dragSurfaceHandle(page, 120);
-  await expect(page.getByText('Check the scale')).toBeVisible();
+  await expect(page.getByText(/The handles and the distance to the base disagree/)).toBeVisible();
   await captureScene('calibration-scale-low-quality');
   await getButton(page, 'Retake').click();
   await captureScene('calibration-scale-retake');

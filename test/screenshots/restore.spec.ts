@@ -3,6 +3,7 @@ import type { Route } from '@playwright/test';
 import { signIn } from '@/test/e2e/support/account';
 import { postAnchor } from '@/test/e2e/support/anchors';
 import { completeStep, getButton, placeBase, tapBase } from '@/test/e2e/support/measure';
+import { breakRequests } from '@/test/e2e/support/requestFaults';
 import { checkAlignment, openRoomCapture, setRoomAnchor } from '@/test/e2e/support/roomCapture';
 import { openMemberPhone, postClassroom } from '@/test/e2e/support/rooms';
 import { setScenario } from '@/test/e2e/support/scenario';
@@ -76,20 +77,20 @@ test('restore without its room, connection or camera', async ({ page, server, ca
   await postAnchor(accounts.host, room.id);
   await signIn(page, server, accounts.participant);
   await setScenario(page, { cameraPermission: 'undetermined' });
-  await page.route(`${server.url}/rooms/${room.id}`, () => undefined);
+  const roomPath = new RegExp(`/rooms/${room.id}$`);
 
+  const endHang = await breakRequests(page, roomPath, 'hang');
   await page.goto(`/rooms/${room.id}/restore`);
   await expect(page.getByRole('heading', { name: 'Restore room' })).toBeVisible();
   await captureScene('restore-loading');
-  await page.route(`${server.url}/rooms/${room.id}`, (route) =>
-    route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
-  );
+  const endFailure = await breakRequests(page, roomPath, 500);
   await page.reload();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScene('restore-failed');
 
-  await page.unrouteAll();
-  await getButton(page, 'Try again').click();
+  endHang();
+  endFailure();
+  await page.reload();
   await expect(getButton(page, 'Allow camera')).toBeVisible();
   await captureScene('restore-camera-not-asked');
   await setScenario(page, { cameraPermission: 'blocked' });
@@ -100,4 +101,6 @@ test('restore without its room, connection or camera', async ({ page, server, ca
   await page.context().setOffline(true);
   await expect(getButton(page, 'Record solo, submit later')).toBeVisible();
   await captureScene('restore-offline');
+  await getButton(page, 'Record solo, submit later').click();
+  await expect(getButton(page, 'Scan and calibrate')).toBeEnabled();
 });

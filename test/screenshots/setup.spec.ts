@@ -20,7 +20,7 @@ test('guide and set-up', async ({ page, captureScene }) => {
 
   await page.getByLabel('Liquid', { exact: true }).selectOption({ label: 'Custom values' });
   await page.getByLabel('Ball material').selectOption({ label: 'Weigh the ball' });
-  await typeSetupValues(page, { 'Ball diameter': '15', 'Mass of one ball': '13.8' });
+  await typeSetupValues(page, { 'Ball diameter': '15', 'Mass of one ball': '13.8', 'Liquid height': '100' });
   await expect(page.getByText(/too quick to track/)).toBeVisible();
   await captureScene('setup-custom');
 

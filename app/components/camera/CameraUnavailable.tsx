@@ -47,7 +47,7 @@ export function CameraUnavailable({ reason, alternative, onResolve }: CameraUnav
           <Button label={t(`${reason}.action`)} onPress={onResolve} />
         )}
         {alternative && <Button variant="ghost" {...alternative} />}
-        {!isRoutine && !alternative && (
+        {reason !== 'undetermined' && !alternative && (
           <Button
             variant="secondary"
             icon="flask-outline"

@@ -10,6 +10,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/app/services/ServicesProvider';
+import { useTheme } from '@/app/theme/ThemeProvider';
 import type { Pixel, Size } from '@/types/geometry';
 import {
   createAspectFillMapping,
@@ -28,10 +29,17 @@ export interface Viewport {
   mapToImage(point: Pixel): Pixel;
 }
 
-/** The image keeps its whole height, because the tube is tall: a wide area gets bars at the sides. */
+/** Up to this factor the image is enlarged to fill the width, since thin bars look like a fault. */
+const MAX_FILL_SCALE = 1.08;
+
+/** The image keeps nearly its whole height, because the tube is tall: a wide area gets bars at the sides. */
 export function createViewport(imageSize: Size, areaSize: Size): Viewport {
   const { height } = areaSize;
-  const viewSize = { width: Math.min(areaSize.width, (height * imageSize.width) / imageSize.height), height };
+  const fittedWidth = (height * imageSize.width) / imageSize.height;
+  const viewSize = {
+    width: areaSize.width <= MAX_FILL_SCALE * fittedWidth ? areaSize.width : fittedWidth,
+    height,
+  };
   const mapping = createAspectFillMapping(imageSize, viewSize);
   return {
     viewSize,
@@ -50,6 +58,7 @@ const ViewportContext = createContext<Viewport | null>(null);
  */
 export function CameraViewport({ children }: PropsWithChildren): ReactElement {
   const { CameraPreview } = useServices().spatialSession;
+  const { colors } = useTheme();
   const { imageSize } = useCameraState();
   const [areaSize, setAreaSize] = useState<Size | null>(null);
   const viewport = useMemo(
@@ -59,7 +68,11 @@ export function CameraViewport({ children }: PropsWithChildren): ReactElement {
 
   return (
     <View style={styles.fill}>
-      <View style={styles.fill} onLayout={({ nativeEvent }) => setAreaSize(nativeEvent.layout)}>
+      {/* The bars are lighter than the pills that straddle them. */}
+      <View
+        style={[styles.fill, { backgroundColor: colors.surfaceRaised }]}
+        onLayout={({ nativeEvent }) => setAreaSize(nativeEvent.layout)}
+      >
         {viewport && <CameraPreview testID="camera-preview" style={[styles.image, viewport.viewSize]} />}
       </View>
       <ViewportContext value={viewport}>{children}</ViewportContext>

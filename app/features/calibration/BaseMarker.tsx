@@ -21,6 +21,8 @@ interface BaseMarkerProps {
   params: RunParameters;
   /** The end of the direction line in the anchor frame; omitted, there is no line. */
   directionEnd?: Vector3;
+  /** Draws a grip at `directionEnd`. */
+  isDraggable?: boolean;
 }
 
 export function BaseMarker(props: BaseMarkerProps): ReactElement | null {
@@ -30,7 +32,7 @@ export function BaseMarker(props: BaseMarkerProps): ReactElement | null {
 
 /** The anchor as `view` sees it: a ring on the bench, the vertical axis, and the direction line. */
 export function ProjectedBaseMarker(props: BaseMarkerProps & { view: CameraView }): ReactElement | null {
-  const { viewport, params, directionEnd, view } = props;
+  const { viewport, params, directionEnd, isDraggable, view } = props;
   const { colors } = useTheme();
   const sizeRatio = Math.min(1, viewport.viewSize.height / FULL_SIZE_HEIGHT);
 
@@ -62,9 +64,19 @@ export function ProjectedBaseMarker(props: BaseMarkerProps & { view: CameraView 
           strokeDasharray="5 4"
         />
         {top && <Line {...fromCentre} x2={top.x} y2={top.y} strokeWidth={1.5} strokeDasharray="5 5" />}
-        {end && (
+        {end && <Line {...fromCentre} x2={end.x} y2={end.y} strokeWidth={3} />}
+        {end && !isDraggable && (
+          <Circle
+            cx={end.x}
+            cy={end.y}
+            r={5}
+            fill={colors.primary}
+            stroke={colors.onCamera}
+            strokeWidth={2}
+          />
+        )}
+        {end && isDraggable && (
           <G>
-            <Line {...fromCentre} x2={end.x} y2={end.y} strokeWidth={3} />
             <Circle cx={end.x} cy={end.y} r={22 * sizeRatio} fill={colors.onCamera} fillOpacity={0.3} />
             <Circle
               cx={end.x}

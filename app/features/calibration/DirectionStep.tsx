@@ -72,7 +72,7 @@ export function DirectionStep(props: DirectionStepProps): ReactElement {
         {(viewport) => (
           <>
             <TouchSurface mode="drag" onPoint={(point) => pointLineAt(viewport.mapToImage(point))} />
-            <BaseMarker viewport={viewport} params={params} directionEnd={end} />
+            <BaseMarker viewport={viewport} params={params} directionEnd={end} isDraggable />
           </>
         )}
       </CameraOverlay>

@@ -1,45 +1,56 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { CAMERA_FONT_SCALE, CameraCard, CameraPill } from '@/app/components/camera/CameraPill';
+import { CAMERA_FONT_SCALE, CameraPill } from '@/app/components/camera/CameraPill';
 import { useCapabilities } from '@/app/components/camera/useArSupport';
 import { getAnchorView, useLatestFrame } from '@/app/components/camera/useCameraFrames';
-import { ProgressBar } from '@/app/components/ProgressBar';
-import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import type { CalibrationAssessment } from '@/types/detector';
 import type { Conditions } from '@/types/parameters';
 import { assessView, MIN_CALIBRATION_QUALITY } from '@/utils/vision/calibrationQuality';
 
+import { Meter, MeterCard } from './Meter';
 import { useQualityText } from './useQualityText';
 
 const LIVE_INTERVAL_MS = 250;
 
-export function QualityMeter({ quality, advice }: CalibrationAssessment): ReactElement {
+function getQualityTone({ quality, advice }: CalibrationAssessment): 'danger' | 'warning' | 'success' {
+  if (quality < MIN_CALIBRATION_QUALITY) return 'danger';
+  return advice ? 'warning' : 'success';
+}
+
+export function QualityBar(assessment: CalibrationAssessment): ReactElement {
   const { t } = useTranslation('calibration');
+  const { quality } = assessment;
   const qualityText = useQualityText(quality);
+  return (
+    <Meter
+      label={t('quality')}
+      valueText={qualityText}
+      fraction={quality}
+      tone={getQualityTone(assessment)}
+    />
+  );
+}
+
+/** The quality with its advice, and the depth badge, over the camera image. */
+export function QualityMeter(assessment: CalibrationAssessment): ReactElement {
+  const { t } = useTranslation('calibration');
   const hasDepthSensor = useCapabilities()?.hasDepthSensor;
-  const sufficientTone = advice ? 'warning' : 'success';
-  const tone = quality < MIN_CALIBRATION_QUALITY ? 'danger' : sufficientTone;
   return (
     <>
-      <CameraCard style={styles.card}>
-        <Stack direction="row" justify="space-between" gap="xs" wrap>
-          <Text variant="caption" color="text" maxFontSizeMultiplier={CAMERA_FONT_SCALE}>
-            {t('quality')}
-          </Text>
-          <Text testID="quality" variant="bodyStrong" maxFontSizeMultiplier={CAMERA_FONT_SCALE}>
-            {qualityText}
-          </Text>
-        </Stack>
-        <ProgressBar fraction={quality} label={t('quality')} tone={tone} />
-        {advice && (
-          <Text variant="captionStrong" color={tone} maxFontSizeMultiplier={CAMERA_FONT_SCALE}>
-            {t(`advice.${advice}.label`)}
+      <MeterCard>
+        <QualityBar {...assessment} />
+        {assessment.advice && (
+          <Text
+            variant="captionStrong"
+            color={getQualityTone(assessment)}
+            maxFontSizeMultiplier={CAMERA_FONT_SCALE}
+          >
+            {t(`advice.${assessment.advice}.label`)}
           </Text>
         )}
-      </CameraCard>
+      </MeterCard>
       {hasDepthSensor && <CameraPill icon="layers-outline" label={t('depth')} />}
     </>
   );
@@ -54,5 +65,3 @@ export function LiveQualityMeter({ conditions }: { conditions: Conditions }): Re
     <QualityMeter {...assessView({ trackingState, imageSize, view: getAnchorView(frame), conditions })} />
   );
 }
-
-const styles = StyleSheet.create({ card: { width: 124, paddingTop: 10 } });

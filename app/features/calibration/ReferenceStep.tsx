@@ -28,18 +28,24 @@ export function ReferenceStep(props: ReferenceStepProps): ReactElement {
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
   const [isSaving, setIsSaving] = useState(false);
-  const [problem, setProblem] = useState<string | null>(null);
+  const [failure, setFailure] = useState<'notTracked' | { error: unknown } | null>(null);
 
   async function captureReference(): Promise<void> {
     setIsSaving(true);
+    setFailure(null);
     try {
       const calibration = await dispatch(captureCalibration({ quality: assessment.quality, hasMesh }));
       if (calibration) await onCaptured(calibration);
-      else setProblem(t('baseNotTracked'));
+      else setFailure('notTracked');
     } catch (error) {
-      setProblem(t('reference.failed', { cause: getErrorMessage(error).message }));
+      setFailure({ error });
     }
     setIsSaving(false);
+  }
+
+  function getProblem(): string | null {
+    if (failure === 'notTracked') return t('baseNotTracked');
+    return failure && t('reference.failed', { cause: getErrorMessage(failure.error).message });
   }
 
   return (
@@ -53,7 +59,7 @@ export function ReferenceStep(props: ReferenceStepProps): ReactElement {
         {...stepProps}
         title={t('reference.title')}
         hint={t('reference.hint')}
-        problem={problem}
+        problem={getProblem()}
         action={{
           label: t('reference.capture'),
           icon: 'camera',

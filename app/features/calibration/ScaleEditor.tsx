@@ -1,11 +1,10 @@
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CameraOverlay } from '@/app/components/camera/CameraViewport';
 import { useFormat } from '@/app/i18n/useFormat';
-import { spacing } from '@/app/theme/tokens';
 import type { ScaleMarks } from '@/types/calibration';
 import type { TrackingState } from '@/types/camera';
 import type { Pixel } from '@/types/geometry';
@@ -19,7 +18,7 @@ import { CameraChip } from './CameraChip';
 import type { FrozenFrame } from './freezeFrame';
 import { Loupe } from './Loupe';
 import { NudgePad } from './NudgePad';
-import { QualityMeter } from './QualityMeter';
+import { QualityBar } from './QualityMeter';
 import { ScaleHandle } from './ScaleHandle';
 import { StepLayout, type StepProps } from './StepLayout';
 
@@ -88,6 +87,8 @@ export function ScaleEditor(props: ScaleEditorProps): ReactElement {
       <StepLayout
         {...stepProps}
         title={t('scale.title')}
+        // Over the image it would cover a handle at some height of the liquid.
+        accessory={<QualityBar {...assessment} />}
         hint={t(frame.isDetected ? 'scale.check' : 'scale.place', { height })}
         problem={isValid ? adviceText : t('scale.inverted')}
         action={{ label: t('common:actions.next'), disabled: !isValid, onPress: () => onNext(scaleMarks) }}
@@ -98,16 +99,7 @@ export function ScaleEditor(props: ScaleEditorProps): ReactElement {
             <CameraChip icon="camera-outline" label={t('scale.retake')} onPress={onRetake} />
           </>
         }
-      >
-        <View style={styles.meter}>
-          <QualityMeter {...assessment} />
-        </View>
-      </StepLayout>
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Lower than in the other steps, which leaves the surface handle's grip free.
-  meter: { marginTop: 132, alignItems: 'flex-end', gap: spacing.sm, pointerEvents: 'none' },
-});

@@ -22,6 +22,8 @@ export interface StepProps {
 
 interface StepLayoutProps extends StepProps, PropsWithChildren {
   title: string;
+  /** Beside the title. */
+  accessory?: ReactNode;
   hint: string;
   /** Replaces the hint. */
   problem?: string | null;
@@ -30,7 +32,7 @@ interface StepLayoutProps extends StepProps, PropsWithChildren {
 
 /** `children` go on the right of the image. */
 export function StepLayout(props: StepLayoutProps): ReactElement {
-  const { progress, onBack, title, hint, problem, action, leading, children } = props;
+  const { progress, onBack, title, accessory, hint, problem, action, leading, children } = props;
   const { t } = useTranslation();
   useAnnouncement(`${title}\n${problem ?? hint}`);
 
@@ -49,9 +51,12 @@ export function StepLayout(props: StepLayoutProps): ReactElement {
       <CameraPanel>
         <StepProgress {...progress} />
         <Stack gap="xs">
-          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
-            {title}
-          </Text>
+          <Stack direction="row" justify="space-between">
+            <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
+            {accessory}
+          </Stack>
           <Text
             variant="caption"
             color={problem ? 'warning' : 'textMuted'}

@@ -41,18 +41,18 @@ export function GuideScreen(): ReactElement {
       {GUIDE_TOPICS.map((topic, index) => (
         <Card key={topic} style={styles.card}>
           <GuideIllustration topic={topic} />
-          <Stack direction="row" align="flex-start" style={styles.caption}>
-            <View style={[styles.number, { backgroundColor: colors.primary }]}>
-              <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1.2}>
-                {index + 1}
-              </Text>
-            </View>
-            <Stack gap="xs" flex>
+          <Stack gap="sm" style={styles.caption}>
+            <Stack direction="row" gap="sm">
+              <View style={[styles.number, { backgroundColor: colors.primary }]}>
+                <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1.2}>
+                  {index + 1}
+                </Text>
+              </View>
               <Text role="heading" variant="heading">
                 {t(`topics.${topic}.title`)}
               </Text>
-              <Text color="textMuted">{t(`topics.${topic}.text`)}</Text>
             </Stack>
+            <Text color="textMuted">{t(`topics.${topic}.text`)}</Text>
           </Stack>
         </Card>
       ))}

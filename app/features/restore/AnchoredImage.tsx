@@ -22,6 +22,8 @@ interface AnchoredImageProps {
   label: string;
   description: string;
   mesh?: TriangleMesh | null;
+  /** Over the camera image, from which a border parts it. */
+  isInset?: boolean;
 }
 
 /** A still, as wide as its parent, with the anchor and optionally the saved scan drawn where `view` puts them. */
@@ -32,6 +34,7 @@ export function AnchoredImage({
   label,
   description,
   mesh,
+  isInset,
 }: AnchoredImageProps): ReactElement {
   const { colors } = useTheme();
   const [size, setSize] = useState<Size | null>(null);
@@ -74,12 +77,14 @@ export function AnchoredImage({
           <CameraPill label={label} />
         </View>
       </ThemeProvider>
+      {isInset && <View style={[styles.border, { borderColor: colors.onCamera }]} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { width: '100%', borderRadius: radius.lg, overflow: 'hidden' },
+  border: { ...StyleSheet.absoluteFill, borderRadius: radius.lg, borderWidth: 2 },
   label: {
     position: 'absolute',
     top: spacing.sm,

@@ -1,12 +1,10 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { CameraCard } from '@/app/components/camera/CameraPill';
 import { useCamera } from '@/app/components/camera/CameraProvider';
 import { CameraOverlay } from '@/app/components/camera/CameraViewport';
-import { ProgressBar } from '@/app/components/ProgressBar';
 import { BaseMarker } from '@/app/features/calibration/BaseMarker';
+import { Meter, MeterCard } from '@/app/features/calibration/Meter';
 import { StepLayout, type StepProps } from '@/app/features/calibration/StepLayout';
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
 import { useAppDispatch } from '@/app/store/hooks';
@@ -27,8 +25,8 @@ export function MatchStep({ roomId, anchor, onMatched, ...stepProps }: MatchStep
   const camera = useCamera();
   const getErrorMessage = useErrorMessage();
   const [fraction, setFraction] = useState(0);
-  const [problem, setProblem] = useState<string | null>(null);
-  const isMatching = problem === null;
+  const [failure, setFailure] = useState<'notTracked' | { error: unknown } | null>(null);
+  const isMatching = failure === null;
 
   async function alignAnchor(signal: AbortSignal): Promise<RestoreAttempt | null> {
     const attempt = await dispatch(matchReference(anchor, setFraction));
@@ -41,9 +39,8 @@ export function MatchStep({ roomId, anchor, onMatched, ...stepProps }: MatchStep
 
   const startMatch = useEffectEvent((signal: AbortSignal) => {
     alignAnchor(signal).then(
-      (attempt) =>
-        attempt && !signal.aborted ? onMatched(attempt) : setProblem(t('calibration:baseNotTracked')),
-      (error: unknown) => setProblem(t('matching.failed', { ...getErrorMessage(error) })),
+      (attempt) => (attempt && !signal.aborted ? onMatched(attempt) : setFailure('notTracked')),
+      (error: unknown) => setFailure({ error }),
     );
   });
   useEffect(() => {
@@ -52,6 +49,11 @@ export function MatchStep({ roomId, anchor, onMatched, ...stepProps }: MatchStep
     startMatch(abortController.signal);
     return () => abortController.abort();
   }, [isMatching]);
+
+  function getProblem(): string | null {
+    if (failure === 'notTracked') return t('calibration:baseNotTracked');
+    return failure && t('matching.failed', { ...getErrorMessage(failure.error) });
+  }
 
   return (
     <>
@@ -62,21 +64,19 @@ export function MatchStep({ roomId, anchor, onMatched, ...stepProps }: MatchStep
         {...stepProps}
         title={t('matching.title')}
         hint={t('matching.hint')}
-        problem={problem}
+        problem={getProblem()}
         action={{
           label: isMatching ? t('matching.busy') : t('common:actions.retry'),
           isLoading: isMatching,
-          onPress: () => setProblem(null),
+          onPress: () => setFailure(null),
         }}
       >
         {isMatching && (
-          <CameraCard style={styles.progress}>
-            <ProgressBar fraction={fraction} label={t('matching.title')} />
-          </CameraCard>
+          <MeterCard>
+            <Meter label={t('matching.progress')} fraction={fraction} />
+          </MeterCard>
         )}
       </StepLayout>
     </>
   );
 }
-
-const styles = StyleSheet.create({ progress: { width: 124, paddingVertical: 19 } });

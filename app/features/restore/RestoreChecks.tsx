@@ -17,14 +17,14 @@ function describeLightingChange(brightnessRatio: number): 'darker' | 'brighter' 
   return brightnessRatio < 1 / NOTICEABLE_BRIGHTNESS_RATIO ? 'darker' : 'different';
 }
 
-function CheckRow({
-  hasPassed,
-  ...texts
-}: {
+interface CheckRowProps {
   title: string;
+  subtitle?: string;
   value: string;
   hasPassed: boolean;
-}): ReactElement {
+}
+
+function CheckRow({ hasPassed, ...texts }: CheckRowProps): ReactElement {
   return (
     <ListRow
       {...texts}
@@ -42,7 +42,7 @@ export function RestoreChecks({ outcome }: { outcome: RestoreOutcome }): ReactEl
   const hasMoved = reasons.includes('cylinderMoved');
   const hasLightingChanged = reasons.includes('lightingChanged');
   const isConfident = confidence >= MIN_EXACT_CONFIDENCE;
-  const value = useQualityText(confidence);
+  const confidenceText = useQualityText(confidence);
   const distance =
     cylinderShiftM === null ? null : format.length(Math.max(1, Math.ceil(cylinderShiftM * 1000)) / 1000);
 
@@ -61,7 +61,8 @@ export function RestoreChecks({ outcome }: { outcome: RestoreOutcome }): ReactEl
       />
       <CheckRow
         title={t('confidence')}
-        value={isConfident ? value : t('needed', { value, minimum: format.number(MIN_EXACT_CONFIDENCE, 2) })}
+        subtitle={isConfident ? undefined : t('needed', { minimum: format.number(MIN_EXACT_CONFIDENCE, 2) })}
+        value={confidenceText}
         hasPassed={isConfident}
       />
     </ListGroup>

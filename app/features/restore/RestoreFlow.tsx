@@ -65,7 +65,7 @@ export function RestoreFlow({ room, anchor }: { room: RoomDetail; anchor: Shared
   const placementProps = {
     anchorId,
     params: setup.conditions.params,
-    leading: <SavedImage anchor={anchor} />,
+    leading: <SavedImage anchor={anchor} isInset />,
   };
   const getStepProps = (previousStep: Step): StepProps => ({
     progress: { index: STEP_INDEXES[step.name], count: STEP_INDEXES.scale + 1 },

@@ -59,6 +59,7 @@ export function RestoreResult(props: RestoreResultProps): ReactElement {
   const isHost = room.myRole === 'host';
   const isConfirmable = isHeadingKnown(outcome.reasons);
   const alignment = isExact ? 'exact' : 'confirmed';
+  const reasonTexts = outcome.reasons.map((reason) => t(`reasons.${reason}`));
   useAnnouncement(t(isAligned ? `${alignment}.title` : 'review.title'));
 
   const footer = isAligned ? (
@@ -94,9 +95,7 @@ export function RestoreResult(props: RestoreResultProps): ReactElement {
         <Banner
           tone="warning"
           title={t('review.title')}
-          message={[...outcome.reasons.map((reason) => t(`reasons.${reason}`)), t('review.blocked')].join(
-            ' ',
-          )}
+          message={[...reasonTexts, t('review.blocked')].join('\n')}
         />
       )}
       <Stack direction="row" align="flex-start">

@@ -8,28 +8,28 @@ import type { SharedAnchor } from '@/types/room';
 
 import { AnchoredImage } from './AnchoredImage';
 
-export function SavedImage({
-  anchor,
-  mesh,
-}: {
+interface SavedImageProps {
   anchor: SharedAnchor;
   mesh?: TriangleMesh | null;
-}): ReactElement {
+  isInset?: boolean;
+}
+
+export function SavedImage({ anchor, mesh, isInset }: SavedImageProps): ReactElement {
   const { t } = useTranslation('restore');
   const format = useFormat();
   const { calibration, conditions } = anchor;
   const { data: uri, error } = useReferenceImageUri(calibration.id);
+  const label = isInset
+    ? t('images.savedShort')
+    : t('images.saved', { date: format.relativeDate(calibration.createdAt) });
   return (
     <AnchoredImage
       uri={uri}
       view={calibration.referenceView}
       params={conditions.params}
       mesh={mesh}
-      label={
-        error
-          ? t('images.notLoaded')
-          : t('images.saved', { date: format.relativeDate(calibration.createdAt) })
-      }
+      isInset={isInset}
+      label={error ? t('images.notLoaded') : label}
       description={t('images.savedDescription')}
     />
   );

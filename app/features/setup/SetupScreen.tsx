@@ -12,7 +12,7 @@ import { ConditionsFields } from '@/app/components/conditions/ConditionsFields';
 import { useConditionsForm } from '@/app/components/conditions/useConditionsForm';
 import { IconButton } from '@/app/components/IconButton';
 import { Screen } from '@/app/components/Screen';
-import { SkeletonList } from '@/app/components/Skeleton';
+import { SkeletonCards } from '@/app/components/Skeleton';
 import { Text } from '@/app/components/Text';
 import { useDiscardGuard } from '@/app/components/useDiscardGuard';
 import { GuideBanner } from '@/app/features/guide/GuideBanner';
@@ -40,7 +40,7 @@ export function SetupScreen(): ReactElement {
   if (lastConditions.isLoading || room.isLoading) {
     return (
       <Screen title={t('title')}>
-        <SkeletonList rowCount={5} />
+        <SkeletonCards heights={[186, 162, 208]} />
       </Screen>
     );
   }

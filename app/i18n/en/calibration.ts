@@ -28,7 +28,7 @@ export const calibration = {
     title: 'Scan the bench',
     hint: 'Point the phone at the bench around the cylinder, and move it slowly from side to side.',
     found: 'Bench found. Hold the phone 30–40 cm away, with the whole cylinder in view.',
-    searching: 'Finding the bench…',
+    searching: 'Searching…',
     mesh: 'Mesh',
   },
   base: {
@@ -43,13 +43,13 @@ export const calibration = {
   },
   direction: {
     title: 'Drag the direction line',
-    hint: 'Point it at something on the bench that won’t move.',
+    hint: 'Point it at something on the bench that won’t move. The arrows turn it too.',
     turnLeft: 'Turn the line anticlockwise',
     turnRight: 'Turn the line clockwise',
   },
   scale: {
     title: 'Set the scale',
-    check: 'Check that the handles sit on the near edge of the surface and of the bottom, {{height}} apart.',
+    check: 'Check both handles: on the near edge of the surface and the bottom, {{height}} apart.',
     place: 'Drag the handles to the near edge of the surface and of the bottom, {{height}} apart.',
     inverted: 'The surface handle must be above the bottom handle.',
     frameHint: 'Get the whole liquid column in view and hold still.',
@@ -76,7 +76,7 @@ export const calibration = {
   },
   reference: {
     title: 'Capture the reference image',
-    hint: 'Keep the base and the bench around it in view. The picture lets any phone find this spot again.',
+    hint: 'Show the cylinder and the bench around it, so that any phone can find this spot.',
     capture: 'Capture image',
     failed: 'The calibration was not saved. {{cause}}',
   },

@@ -1,6 +1,6 @@
 export const guide = {
   title: 'Set up your bench',
-  subtitle: 'Five habits that make a good measurement',
+  subtitle: 'Five habits for a good result',
   offer: { title: 'First time at the bench?', action: 'Read the guide' },
   start: 'Set up the run',
   distanceLabel: '30–40 cm',

@@ -6,7 +6,8 @@ export const restore = {
   check: 'Check alignment',
   matching: {
     title: 'Comparing with the saved picture',
-    hint: 'Hold still, with the base and the bench around it in view.',
+    hint: 'Hold still, with the cylinder and the bench around it in view.',
+    progress: 'Progress',
     busy: 'Comparing…',
     failed: '{{title}}. {{message}}',
   },
@@ -24,6 +25,7 @@ export const restore = {
   },
   images: {
     saved: 'Saved {{date}}',
+    savedShort: 'Saved',
     notLoaded: 'Picture not loaded',
     now: 'Now',
     savedDescription: 'The saved reference image, with the shared anchor drawn on it',
@@ -47,12 +49,12 @@ export const restore = {
     brighter: 'Brighter',
     different: 'Different',
     confidence: 'Confidence',
-    needed: '{{value}} of {{minimum}} needed',
+    needed: '{{minimum}} needed',
   },
   recalibrate: 'Re-calibrate',
   confirmAsHost: 'Confirm as host',
   setScale: 'Set the scale',
-  headingUnknown: 'This phone could not find the room’s direction. Re-calibrate it by hand.',
+  headingUnknown: 'The room’s direction must be set by hand.',
   waitingForHost: 'Re-calibrate by hand, or wait here for the host to confirm.',
   options: {
     retry: 'Check again',

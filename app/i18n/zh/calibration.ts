@@ -2,7 +2,7 @@ import type { calibration as english } from '../en/calibration';
 
 export const calibration: typeof english = {
   progress: '第 {{step}} 步，共 {{total}} 步',
-  quality: '质量',
+  quality: '标定质量',
   depth: '深度',
   baseNotTracked: '手机暂时找不到底座。请对准量筒，保持不动后重试。',
   advice: {
@@ -23,7 +23,7 @@ export const calibration: typeof english = {
   scan: {
     title: '扫描台面',
     hint: '将手机对准量筒周围的台面，缓慢地左右移动。',
-    found: '已找到台面。请在 30–40 厘米处拍摄，让整个量筒都在画面内。',
+    found: '已找到台面。请在 30–40 厘米处拍到整个量筒。',
     searching: '正在寻找台面…',
     mesh: '网格',
   },
@@ -39,13 +39,13 @@ export const calibration: typeof english = {
   },
   direction: {
     title: '拖动方向线',
-    hint: '让它指向台面上不会移动的物体。',
+    hint: '让它指向台面上不会移动的物体，也可用箭头按钮转动。',
     turnLeft: '逆时针转动方向线',
     turnRight: '顺时针转动方向线',
   },
   scale: {
     title: '设定标尺',
-    check: '请确认两个标记点分别位于液面和筒底的近侧边缘，相距 {{height}}。',
+    check: '请确认两个标记点分别位于液面和筒底的近侧边缘，两者的实际距离应为 {{height}}。',
     place: '请将两个标记点拖到液面和筒底的近侧边缘，相距 {{height}}。',
     inverted: '液面标记点必须高于筒底标记点。',
     frameHint: '让整个液柱都在画面内，并保持不动。',
@@ -63,7 +63,7 @@ export const calibration: typeof english = {
   },
   reference: {
     title: '拍摄参考图像',
-    hint: '让底座及其周围的台面都在画面内。任何手机都能凭这张图找回此位置。',
+    hint: '让量筒及其周围的台面都在画面内。任何手机都能凭这张图找回此位置。',
     capture: '拍摄图像',
     failed: '标定未保存。{{cause}}',
   },

@@ -7,7 +7,7 @@ export const capture: typeof english = {
     openSimulation: '打开模拟',
     undetermined: {
       title: 'Viscope 用相机进行测量',
-      message: '它会在本机上识别量筒并为小球计时，不会录音。',
+      message: '在本机识别量筒并为小球计时，不会录音。',
       action: '允许使用相机',
     },
     blocked: {
@@ -26,7 +26,7 @@ export const capture: typeof english = {
     },
     failed: {
       title: '相机未能启动',
-      message: '相机可能正被其他应用占用。请关闭该应用后重试。',
+      message: '相机可能被其他应用占用，请关闭后重试。',
       action: '重试',
     },
   },
@@ -51,7 +51,7 @@ export const capture: typeof english = {
     idle: '点按“就绪”，然后沿轴线释放小球。',
     armed: '请释放小球，计时会自动开始。',
     tracking: '请保持稳定，直到小球落底。',
-    lost: '请让整个量筒保持在画面内。',
+    lost: '请让量筒保持在画面内；若小球已落底，请停止。',
     done: '正在计算结果…',
   },
   boxes: { ball: '小球', cylinder: '量筒', liquid: '液体' },
@@ -61,7 +61,8 @@ export const capture: typeof english = {
   saving: '保存中',
   calibrate: '标定',
   recalibrate: '请重新标定底座',
-  quality: '质量 {{quality}}',
+  quality: '标定质量 {{quality}}',
+  lastSpeed: '丢失前速度',
   steady: '稳定',
   settling: '趋稳中',
   elapsed: '{{seconds}} 秒',

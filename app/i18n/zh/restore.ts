@@ -8,7 +8,8 @@ export const restore: typeof english = {
   check: '检查对齐',
   matching: {
     title: '正在与已保存的图像比对',
-    hint: '请保持不动，让底座及周围台面都在画面内。',
+    hint: '请保持不动，让量筒及周围台面都在画面内。',
+    progress: '进度',
     busy: '比对中…',
     failed: '{{title}}。{{message}}',
   },
@@ -26,6 +27,7 @@ export const restore: typeof english = {
   },
   images: {
     saved: '保存于 {{date}}',
+    savedShort: '已保存',
     notLoaded: '图像未能加载',
     now: '现在',
     savedDescription: '已保存的参考图像，标有共享锚点',
@@ -49,12 +51,12 @@ export const restore: typeof english = {
     brighter: '变亮',
     different: '不同',
     confidence: '置信度',
-    needed: '{{value}}，需达到 {{minimum}}',
+    needed: '需达到 {{minimum}}',
   },
   recalibrate: '重新标定',
   confirmAsHost: '以主持人身份确认',
   setScale: '设定标尺',
-  headingUnknown: '这部手机未能确定房间的方向，请手动重新标定。',
+  headingUnknown: '需要手动设定房间的方向。',
   waitingForHost: '请手动重新标定，或在此等待主持人确认。',
   options: {
     retry: '重新检查',

@@ -144,7 +144,7 @@ export const rooms: typeof english = {
   anchor: {
     title: '共享锚点',
     image: '底座参考图像',
-    summary: '{{time}} 设置 · 质量 {{quality}}',
+    summary: '{{time}} 设置 · 标定质量 {{quality}}',
     calibrate: '尚未设置。开始采集以标定底座。',
     missing: '还没有人标定底座。',
     needsRestore: '需要恢复',
@@ -156,7 +156,7 @@ export const rooms: typeof english = {
   },
   proposal: {
     title: '{{name}}提议使用新锚点',
-    message: '质量 {{quality}}。批准后其他手机需重新对齐。',
+    message: '标定质量 {{quality}}。批准后其他手机需重新对齐。',
     proposed: '提议',
     approve: '批准',
     decline: '拒绝',

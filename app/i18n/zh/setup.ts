@@ -30,7 +30,7 @@ export const setup: typeof english = {
   cylinder: { title: '量筒', heightHint: '用直尺从筒内底面量到液面。它决定标尺：这里差 1 %，结果就差 1 %。' },
   forecast: {
     title: '预计下落约 {{seconds}} 秒',
-    advice: '在液面正上方沿轴线释放小球，最好使用落球导管。',
+    advice: '紧贴液面沿轴线释放小球，最好借助导管。',
     tooFast: '下落太快，难以跟踪。请换用更小或更轻的小球。',
   },
 };
