@@ -70,7 +70,7 @@ export const rooms: typeof english = {
       otherCode: '这不是 Viscope 房间的二维码。',
       blocked: {
         title: '相机权限已关闭',
-        message: '请在系统设置中开启，或在下方输入加入码。',
+        message: '请在系统设置中开启，或在下方手动输入。',
         action: '打开设置',
       },
     },
