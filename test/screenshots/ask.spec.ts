@@ -4,12 +4,14 @@ import { continueWithoutAccount, openTab, signIn } from '@/test/e2e/support/acco
 import { askQuestion, getAnswer, getQuestionBox, openAskWithRuns } from '@/test/e2e/support/ask';
 import { getButton, recordRun } from '@/test/e2e/support/measure';
 import { getDialogButton } from '@/test/e2e/support/rooms';
+import type { AiQuery } from '@/types/ask';
 
 import { setSystemLanguage } from './support/deviceSettings';
 import { expect, test } from './support/fixtures';
 
 const ASK_URL = '**/ai/ask';
 const HISTORY_URL = '**/ai/queries?*';
+const LONG_LIQUID_NAME = 'Cold-pressed castor oil from the second-year teaching laboratory, opened in March';
 const LONG_QUESTION =
   'We dropped three steel balls into the same castor oil during the practical, and we were careful to ' +
   'release each one on the axis. So why is the result of run 4F2A so much lower than the other two?';
@@ -56,6 +58,24 @@ test('ask: answers', async ({ page, server, captureScene }) => {
   await captureScene('ask-about-run');
 });
 
+test('ask: an answer by the model, about a liquid with a long name', async ({
+  page,
+  server,
+  captureScene,
+}) => {
+  await openAskWithRuns(page, server);
+  await page.route(HISTORY_URL, (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
+  await page.route(ASK_URL, async (route) => {
+    const query: AiQuery = await (await route.fetch()).json();
+    query.explanation.author = 'model';
+    for (const { liquid } of query.explanation.citations) liquid.name = LONG_LIQUID_NAME;
+    await route.fulfill({ json: query });
+  });
+  await askQuestion(page, 'Is 7B10 reliable?');
+  await expect(page.getByText(/^Written by a language model/)).toBeVisible();
+  await captureScene('ask-model-answer-long-names');
+});
+
 test('ask: history', async ({ page, server, captureScene }) => {
   const { account, runs } = await openAskWithRuns(page, server);
   for (const question of [
@@ -80,6 +100,12 @@ test('ask: history', async ({ page, server, captureScene }) => {
   await getDialogButton(page, 'Cancel').click();
 
   await getButton(page, 'History').click();
+  await failRequests(page, HISTORY_URL, 500);
+  await openTab(page, 'Home');
+  await openTab(page, 'Ask');
+  await expect(getActiveText(page, 'Server problem')).toBeVisible();
+  await captureScene('ask-history-refresh-error');
+
   await page.context().setOffline(true);
   await expect(getActiveText(page, 'Needs connection')).toBeVisible();
   await captureScene('ask-offline');

@@ -12,6 +12,7 @@ import { selectIsOnline } from '@/app/features/sync/syncSlice';
 import { useAppSelector } from '@/app/store/hooks';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 
 import { askApi } from './askApi';
 import { AskUnavailable } from './AskUnavailable';
@@ -24,15 +25,14 @@ import { SubjectRun } from './SubjectRun';
 import { Suggestions } from './Suggestions';
 import { useConversation } from './useConversation';
 
-/** In points at the default text size. */
 const PINNED_SUGGESTIONS_MIN_HEIGHT = 640;
 
 function AskContent(): ReactElement {
   const { t } = useTranslation(['ask', 'common']);
   const runId = useLocalSearchParams<{ runId?: string }>().runId || undefined;
   const { colors } = useTheme();
-  const { height, fontScale } = useWindowDimensions();
-  const hasRoomForSuggestions = height / fontScale >= PINNED_SUGGESTIONS_MIN_HEIGHT;
+  const { height } = useWindowDimensions();
+  const hasRoomForSuggestions = !useIsLargeText() && height >= PINNED_SUGGESTIONS_MIN_HEIGHT;
   const { data: subjectRun } = useRun(runId);
   const isOnline = useAppSelector(selectIsOnline);
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
@@ -108,7 +108,10 @@ function AskContent(): ReactElement {
             onDeleted={closeExchange}
           />
         ) : (
-          <Introduction hasRuns={hasRuns || runId !== undefined} isCompact={queries.length > 0} />
+          <Introduction
+            hasRuns={hasRuns || runId !== undefined}
+            isCompact={queries.length > 0 || runId !== undefined}
+          />
         )}
         {!areSuggestionsPinned && suggestions}
         {!exchange && queries.length > 0 && (

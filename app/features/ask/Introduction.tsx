@@ -8,7 +8,7 @@ import { Text } from '@/app/components/Text';
 
 interface IntroductionProps {
   hasRuns: boolean;
-  /** Leaves room for the history. */
+  /** Leaves room for the history, or for the questions about a run. */
   isCompact: boolean;
 }
 

@@ -9,6 +9,7 @@ import { Text } from '@/app/components/Text';
 import { useFormat } from '@/app/i18n/useFormat';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { radius, spacing } from '@/app/theme/tokens';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 import type { LibraryRun } from '@/types/library';
 
 interface SubjectRunProps {
@@ -22,13 +23,15 @@ export function SubjectRun({ run, onClear }: SubjectRunProps): ReactElement {
   const { t } = useTranslation('ask');
   const { colors } = useTheme();
   const format = useFormat();
+  const key = useIsLargeText() ? 'subject.code' : 'subject.run';
+  const label = run
+    ? t(key, { code: run.displayCode, liquid: format.liquidName(run) })
+    : t('subject.unknown');
   return (
     <Stack direction="row" gap="sm" style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}>
       <Icon isInline name="flask-outline" size={18} color="primary" />
       <Text variant="captionStrong" numberOfLines={1} style={styles.label}>
-        {run
-          ? t('subject.run', { code: run.displayCode, title: format.runTitle(run) })
-          : t('subject.unknown')}
+        {label}
       </Text>
       <IconButton icon="close" label={t('subject.clear')} onPress={onClear} />
     </Stack>

@@ -44,7 +44,12 @@ export const ask = {
     tooLong: 'Too long: {{length}} of {{maxLength}} characters',
     send: 'Send question',
   },
-  subject: { run: 'About run {{code}} · {{title}}', unknown: 'About one run', clear: 'Ask about all runs' },
+  subject: {
+    run: 'About run {{code}} · {{liquid}}',
+    code: 'About run {{code}}',
+    unknown: 'About one run',
+    clear: 'Ask about all runs',
+  },
   suggestions: {
     title: 'Suggested questions',
     archive: {

@@ -4,7 +4,7 @@ export const ask: typeof english = {
   introduction: { title: '问问你的实验', message: '回答根据你档案中的实验得出，并会列出依据。' },
   empty: {
     title: '还没有可解释的内容',
-    message: '先测量一两次。同步之后，就可以问结果为什么不同。',
+    message: '先测量一两次，同步后即可提问。',
     measure: '开始测量',
   },
   signedOut: {
@@ -12,11 +12,11 @@ export const ask: typeof english = {
     message: '解释由学校的服务器根据你已同步的实验生成。',
     signIn: '登录',
   },
-  offline: '解释由服务器生成。连上服务器后即可继续提问。',
+  offline: '解释由服务器生成，联网后即可提问。',
   sessionExpired: { title: '请重新登录', message: '登录已过期。你的提问和回答都还在。' },
   rateLimited: { title: '提问过于频繁', message: '每 10 分钟最多可提问 60 次。请过几分钟再试。' },
   unsynced: {
-    run: { title: '这次实验尚未同步', message: '回答依据的是服务器上的数据，上传完成后即可提问。' },
+    run: { title: '这次实验尚未同步', message: '回答依据服务器上的数据，上传后即可提问。' },
     edits: { title: '你的修改尚未同步', message: '同步之前，回答依据的仍是修改前的数据。' },
     upload: '立即上传',
   },
@@ -28,7 +28,12 @@ export const ask: typeof english = {
     tooLong: '问题太长：已输入 {{length}} 字，最多 {{maxLength}} 字',
     send: '发送问题',
   },
-  subject: { run: '关于实验 {{code}} · {{title}}', unknown: '关于一次实验', clear: '改问全部实验' },
+  subject: {
+    run: '关于实验 {{code}} · {{liquid}}',
+    code: '关于实验 {{code}}',
+    unknown: '关于一次实验',
+    clear: '改问全部实验',
+  },
   suggestions: {
     title: '推荐问题',
     archive: {

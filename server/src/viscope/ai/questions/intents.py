@@ -32,6 +32,7 @@ class IntentContext:
     has_conditions: bool
     # The user came from a run, or refers to the one of the previous answer.
     has_subject_run: bool
+    has_temperature: bool
     has_unknown_words: bool
     previous_topic: Topic | None
 
@@ -85,11 +86,15 @@ def classify_by_topic_terms(text: str, context: IntentContext) -> Intent | None:
         return "definition"
     if topic_terms.OWN_MISTAKE.search(text) and not context.has_named_runs:
         return "advice"
+    if find_concept(text) == "exactCorrection" and not topic_terms.REFERENCE.search(text):
+        # Only this topic sets the course's result against the corrected one.
+        return "stokes"
     for topic, terms in DECISIVE_TERMS:
         if terms.search(text):
             return topic
     quantity = find_quantity(text)
-    if (find_parameter(text) or quantity) and topic_terms.EFFECT.search(text):
+    has_variable = find_parameter(text) or quantity or context.has_temperature
+    if has_variable and topic_terms.EFFECT.search(text):
         return "effect"
     # "Standard deviation" is a statistic, not a deviation to explain.
     if topic_terms.DIFFERENCE.search(topic_terms.AVERAGE.sub(" ", text)):

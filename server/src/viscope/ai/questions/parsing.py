@@ -112,6 +112,7 @@ def parse_question(
         has_named_runs=has_named_runs,
         has_conditions=has_conditions,
         has_subject_run=has_origin or refers_to_previous_run,
+        has_temperature=bool(temperatures_c),
         has_unknown_words=has_unknown_words(remainder),
         previous_topic=previous.topic if previous else None,
     )

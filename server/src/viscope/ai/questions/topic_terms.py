@@ -44,6 +44,7 @@ ADVICE = compile_terms(
     r"(?:best|ideal|optimal) (?:ball|size|way|tube|cylinder|temperature)|would help|"
     r"(?:ball|size|tube|cylinder) (?:is|works|would be) (?:the )?(?:best|ideal|optimal)|"
     r"(?:error|uncertainty) comes? from|"
+    r"(?:uncertainty|error bars?) (?:is |are )?(?:so|too) (?:big|large|high|wide)|"
     r"how (?:do i|do we|can i|can we|to) (?:stop|get|make|keep)|"
     r"recommend\w*|suggest\w*|differently|fix|optimi[sz]e|"
     r"(?:get|do|make|obtain|achieve)\b.*\b"
@@ -55,12 +56,13 @@ ADVICE = compile_terms(
     r"(?:limits?|dominates?) (?:\w+ )?(?:accuracy|precision|uncertainty|error)",
     "下次|下一次|改进|改善|建议|优化|(?:提高|提升).*(?:精|准|可靠|质量)|"
     "(?:减小|减少|降低|消除|避免).*(?:误差|不确定度|差异|偏差|警告)|(?:怎么|怎样|如何|咋).*更|"
+    "不确定度.{0,4}(?:这么|太)大|"
     "该[用选换]|该?[怎咋]么?[办改]|该怎么做|误差.*来[源自]|注意[什啥哪事]|接下来|下[回一]步?[该要做]|"
     "(?:怎么|怎样|如何|咋)[把让使]|做得更|哪里可以",
 )
 RELIABILITY = compile_terms(
     r"(?:un)?reliab\w*|(?:un|dis)?trust\w*|worst|best|outliers?|suspic\w*|suspect|dubious|"
-    r"doubt\w*|questionable|dodg\w*|discard\w*|exclude|throw|reject|"
+    r"doubt\w*|questionable|dodg\w*|discard\w*|exclude|throw|reject\w*|"
     r"accept|approve|redo|re-?run|retake|"
     r"(?:i|we|to) repeat(?! it)|repeat(?:ed|ing)? (?:which|any)|(?:be|needs?) repeat\w*|"
     r"nois(?:y|ier|iest)|weakest|poorest|bad|faulty|anomal\w*|odd one|stands? out|quality|believe|"
@@ -75,7 +77,7 @@ RELIABILITY = compile_terms(
     r"which\b.*\b(?:wrong|remove|delete|drop|leave|problem\w*)",
     "可靠|可信|靠谱|最差|最好|最不?准|异常|离群|剔除|舍弃|排除|重做|重测|可疑|有问题|相信|"
     "(?:误差|不确定度)最|不太对|准不准|准吗|能用吗|能不能用|[去删扔舍丢]掉|"
-    "靠[得不]住|行不行|行吗|离谱|作废",
+    "靠[得不]住|驳回|行不行|行吗|离谱|作废",
 )
 TRACKING = compile_terms(
     r"(?:los[et]s?|losing|miss\w*) (?:track of |sight of )?the ball|ball (?:\w+ )?lost|track\w*|"
@@ -153,8 +155,12 @@ DEFINITION = compile_terms(
     r"what(?:'?s| is| are| does)|defin\w*|mean(?:s|ing)?|explain",
     "什么是|啥是|是[什啥]么?|意思|定义|含义|解释",
 )
-# People and history, and how to carry out a step, which no stored run explains.
+# People, history, how to carry out a step, and how two concepts differ: no run explains these.
+PROPERTY = (
+    "(?:viscosity|density|accuracy|precision|mass|weight|kinematic|dynamic|error|uncertainty)"
+)
 BACKGROUND = compile_terms(
+    rf"between {PROPERTY} and {PROPERTY}|{PROPERTY} the same as {PROPERTY}|"
     r"who (?:is|was|invented|discovered|came up)|history of|named after|deriv\w*|prove|buy|"
     r"how (?:do|can|should) (?:i|we|you) (?:calculate|compute|work out|calibrate|clean)|"
     r"how to (?:calculate|compute|work out|calibrate|clean)",
