@@ -60,12 +60,13 @@ test('a drop', async ({ page, captureScene }) => {
 });
 
 test('capture problems, with a long name and without a depth sensor', async ({ page, captureScene }) => {
-  await setScenario(page, { detector: 'noBall', hasDepthSensor: false });
+  await setScenario(page, { detector: 'noBall', hasDepthSensor: false, pausedFrameIndex: 5 });
   await page.getByLabel('Liquid', { exact: true }).selectOption({ label: 'Unknown liquid' });
   await fillSetup(page, { 'Name (optional)': 'Sample 7 from the cupboard above the fume hood' });
   await calibrateBase(page);
   await getButton(page, 'Arm').click();
   await expect(getCaptureStatus(page)).toHaveText('Armed');
+  await page.locator('canvas[data-frame-index="5"]').waitFor();
   await captureScene('capture-armed');
   await getButton(page, 'Stop').click();
   await expect(page.getByText('No ball was tracked')).toBeVisible();

@@ -34,8 +34,9 @@ test('restore results', async ({ page, server, captureScene }) => {
   await expect(page.getByText('Confirmed by the host')).toBeVisible();
   await captureScene('restore-confirmed');
 
+  await setScenario(page, { isLightingChanged: false });
   await getButton(page, 'Set a new shared anchor').click();
-  await placeBase(page);
+  await placeBase(page, 'second');
   await completeStep(page, 'Set the scale');
   await completeStep(page, 'Capture the reference image', 'Capture image');
   await expect(page.getByText('Replace the shared anchor?')).toBeVisible();
@@ -72,25 +73,29 @@ test('restore of another bench, with a long name', async ({ page, server, captur
   await captureScene('restore-manual');
 });
 
-test('restore without its room, connection or camera', async ({ page, server, captureScene }) => {
+test('restore without its room', async ({ page, server, captureScene }) => {
+  const { room, accounts } = await postClassroom(server);
+  await signIn(page, server, accounts.participant);
+  // The realtime connection would deliver the room too.
+  await page.routeWebSocket(/./, (socket) => socket.close());
+  const roomPath = new RegExp(`/rooms/${room.id}$`);
+
+  await breakRequests(page, roomPath, 'hang');
+  await page.goto(`/rooms/${room.id}/restore`);
+  await expect(page.getByRole('heading', { name: 'Restore room' })).toBeVisible();
+  await captureScene('restore-loading');
+  await breakRequests(page, roomPath, 500);
+  await page.reload();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScene('restore-failed');
+});
+
+test('restore without the camera or a connection', async ({ page, server, captureScene }) => {
   const { room, accounts } = await postClassroom(server);
   await postAnchor(accounts.host, room.id);
   await signIn(page, server, accounts.participant);
   await setScenario(page, { cameraPermission: 'undetermined' });
-  const roomPath = new RegExp(`/rooms/${room.id}$`);
-
-  const endHang = await breakRequests(page, roomPath, 'hang');
-  await page.goto(`/rooms/${room.id}/restore`);
-  await expect(page.getByRole('heading', { name: 'Restore room' })).toBeVisible();
-  await captureScene('restore-loading');
-  const endFailure = await breakRequests(page, roomPath, 500);
-  await page.reload();
-  await expect(getButton(page, 'Try again')).toBeVisible();
-  await captureScene('restore-failed');
-
-  endHang();
-  endFailure();
-  await page.reload();
+  await openRoomCapture(page, room);
   await expect(getButton(page, 'Allow camera')).toBeVisible();
   await captureScene('restore-camera-not-asked');
   await setScenario(page, { cameraPermission: 'blocked' });

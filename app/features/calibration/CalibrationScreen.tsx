@@ -4,40 +4,51 @@ import type { ReactElement } from 'react';
 import { CameraGate } from '@/app/components/camera/CameraGate';
 import { CameraViewport } from '@/app/components/camera/CameraViewport';
 import { useRoom } from '@/app/features/rooms/roomHooks';
-import { baseCalibrated, type CalibratedBase, selectBench } from '@/app/features/setup/benchSlice';
+import {
+  baseCalibrated,
+  type CalibratedBase,
+  type RunSetup,
+  selectBench,
+} from '@/app/features/setup/benchSlice';
 import { getRunStepHref, useRoomIdParam } from '@/app/features/setup/runRoutes';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
+import type { RoomDetail } from '@/types/room';
 
 import { CalibrationFlow } from './CalibrationFlow';
 import { useAnchorSharing } from './useAnchorSharing';
 
 export function CalibrationScreen(): ReactElement {
-  const dispatch = useAppDispatch();
   const roomId = useRoomIdParam();
   const { setup } = useAppSelector(selectBench);
   const room = useRoom(roomId).data;
+  if (room?.recordingBlock === 'observer') return <Redirect href={getRunStepHref('/capture', roomId)} />;
+  if (setup?.roomId !== roomId) return <Redirect href={getRunStepHref('/setup', roomId)} />;
+  return (
+    <CameraGate>
+      <CameraViewport>
+        <CalibrationView setup={setup} room={room} />
+      </CameraViewport>
+    </CameraGate>
+  );
+}
+
+/** Inside the gate, so that its question about the room's anchor has the camera's dark theme. */
+function CalibrationView({ setup, room }: { setup: RunSetup; room: RoomDetail | undefined }): ReactElement {
+  const { conditions, roomId } = setup;
+  const dispatch = useAppDispatch();
   const shareAnchor = useAnchorSharing();
-  const setupHref = getRunStepHref('/setup', roomId);
-  const captureHref = getRunStepHref('/capture', roomId);
-  if (room?.recordingBlock === 'observer') return <Redirect href={captureHref} />;
-  if (setup?.roomId !== roomId) return <Redirect href={setupHref} />;
-  const { conditions } = setup;
 
   async function openCapture(base: Omit<CalibratedBase, 'roomId'>): Promise<void> {
     if (room && !(await shareAnchor(room, base, conditions))) return;
     dispatch(baseCalibrated({ ...base, roomId }));
-    router.replace(captureHref);
+    router.replace(getRunStepHref('/capture', roomId));
   }
 
   return (
-    <CameraGate>
-      <CameraViewport>
-        <CalibrationFlow
-          conditions={conditions}
-          onExit={() => router.replace(setupHref)}
-          onCalibrated={openCapture}
-        />
-      </CameraViewport>
-    </CameraGate>
+    <CalibrationFlow
+      conditions={conditions}
+      onExit={() => router.replace(getRunStepHref('/setup', roomId))}
+      onCalibrated={openCapture}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Badge } from '@/app/components/Badge';
 import { CAMERA_FONT_SCALE, CameraPill } from '@/app/components/camera/CameraPill';
 import { useCapabilities } from '@/app/components/camera/useArSupport';
 import { getAnchorView, useLatestFrame } from '@/app/components/camera/useCameraFrames';
@@ -9,7 +10,7 @@ import type { CalibrationAssessment } from '@/types/detector';
 import type { Conditions } from '@/types/parameters';
 import { assessView, MIN_CALIBRATION_QUALITY } from '@/utils/vision/calibrationQuality';
 
-import { Meter, MeterCard } from './Meter';
+import { MeterCard } from './MeterCard';
 import { useQualityText } from './useQualityText';
 
 const LIVE_INTERVAL_MS = 250;
@@ -19,35 +20,26 @@ function getQualityTone({ quality, advice }: CalibrationAssessment): 'danger' | 
   return advice ? 'warning' : 'success';
 }
 
-export function QualityBar(assessment: CalibrationAssessment): ReactElement {
-  const { t } = useTranslation('calibration');
-  const { quality } = assessment;
-  const qualityText = useQualityText(quality);
-  return (
-    <Meter
-      label={t('quality')}
-      valueText={qualityText}
-      fraction={quality}
-      tone={getQualityTone(assessment)}
-    />
-  );
+export function QualityBadge(assessment: CalibrationAssessment): ReactElement {
+  const { t } = useTranslation('capture');
+  const quality = useQualityText(assessment.quality);
+  const icon = assessment.advice ? 'alert-circle' : 'checkmark-circle';
+  return <Badge label={t('quality', { quality })} icon={icon} tone={getQualityTone(assessment)} />;
 }
 
 /** The quality with its advice, and the depth badge, over the camera image. */
 export function QualityMeter(assessment: CalibrationAssessment): ReactElement {
+  const { quality, advice } = assessment;
   const { t } = useTranslation('calibration');
+  const qualityText = useQualityText(quality);
   const hasDepthSensor = useCapabilities()?.hasDepthSensor;
+  const tone = getQualityTone(assessment);
   return (
     <>
-      <MeterCard>
-        <QualityBar {...assessment} />
-        {assessment.advice && (
-          <Text
-            variant="captionStrong"
-            color={getQualityTone(assessment)}
-            maxFontSizeMultiplier={CAMERA_FONT_SCALE}
-          >
-            {t(`advice.${assessment.advice}.label`)}
+      <MeterCard label={t('quality')} valueText={qualityText} fraction={quality} tone={tone}>
+        {advice && (
+          <Text variant="captionStrong" color={tone} maxFontSizeMultiplier={CAMERA_FONT_SCALE}>
+            {t(`advice.${advice}.label`)}
           </Text>
         )}
       </MeterCard>

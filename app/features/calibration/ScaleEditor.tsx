@@ -18,7 +18,7 @@ import { CameraChip } from './CameraChip';
 import type { FrozenFrame } from './freezeFrame';
 import { Loupe } from './Loupe';
 import { NudgePad } from './NudgePad';
-import { QualityBar } from './QualityMeter';
+import { QualityBadge } from './QualityMeter';
 import { ScaleHandle } from './ScaleHandle';
 import { StepLayout, type StepProps } from './StepLayout';
 
@@ -88,7 +88,7 @@ export function ScaleEditor(props: ScaleEditorProps): ReactElement {
         {...stepProps}
         title={t('scale.title')}
         // Over the image it would cover a handle at some height of the liquid.
-        accessory={<QualityBar {...assessment} />}
+        accessory={<QualityBadge {...assessment} />}
         hint={t(frame.isDetected ? 'scale.check' : 'scale.place', { height })}
         problem={isValid ? adviceText : t('scale.inverted')}
         action={{ label: t('common:actions.next'), disabled: !isValid, onPress: () => onNext(scaleMarks) }}

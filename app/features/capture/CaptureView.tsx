@@ -7,6 +7,7 @@ import { useQualityText } from '@/app/features/calibration/useQualityText';
 import { type CalibratedBase, type RunSetup, selectBench } from '@/app/features/setup/benchSlice';
 import { confirmSetup } from '@/app/features/setup/lastConditions';
 import { getRunStepHref } from '@/app/features/setup/runRoutes';
+import { useLocatedBase } from '@/app/features/setup/useLocatedBase';
 import { WorkstationPill } from '@/app/features/streaming/WorkstationPill';
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
@@ -45,6 +46,7 @@ export function CaptureView({ setup, base, room }: CaptureViewProps): ReactEleme
   const status = useCaptureStatus(tracker);
   const { recorder, state, record } = useRunRecording(tracker, room);
   const { quality, problem: baseProblem } = useBaseProblem(base, conditions);
+  const isBaseLocated = useLocatedBase() !== null;
   const qualityText = useQualityText(quality);
   const getErrorMessage = useErrorMessage();
   const workstationStatus = useCaptureObservers(recorder, {
@@ -105,7 +107,7 @@ export function CaptureView({ setup, base, room }: CaptureViewProps): ReactEleme
           isIdle ? (
             <PanelLink
               label={t('calibrate')}
-              caption={t('quality', { quality: qualityText })}
+              caption={isBaseLocated ? t('quality', { quality: qualityText }) : t('notLocated')}
               onPress={room?.onCalibrate ?? (() => router.replace('/calibrate'))}
             />
           ) : (

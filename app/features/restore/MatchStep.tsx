@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCamera } from '@/app/components/camera/CameraProvider';
 import { CameraOverlay } from '@/app/components/camera/CameraViewport';
 import { BaseMarker } from '@/app/features/calibration/BaseMarker';
-import { Meter, MeterCard } from '@/app/features/calibration/Meter';
+import { MeterCard } from '@/app/features/calibration/MeterCard';
 import { StepLayout, type StepProps } from '@/app/features/calibration/StepLayout';
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
 import { useAppDispatch } from '@/app/store/hooks';
@@ -71,11 +71,7 @@ export function MatchStep({ roomId, anchor, onMatched, ...stepProps }: MatchStep
           onPress: () => setFailure(null),
         }}
       >
-        {isMatching && (
-          <MeterCard>
-            <Meter label={t('matching.progress')} fraction={fraction} />
-          </MeterCard>
-        )}
+        {isMatching && <MeterCard label={t('matching.progress')} fraction={fraction} />}
       </StepLayout>
     </>
   );

@@ -38,7 +38,7 @@ export const calibration = {
     missed: 'That point is not on the bench. Tap lower, or go back and scan a little more.',
     notTracking: 'The phone is not tracking the bench yet. Move it slowly, then tap again.',
     lost: 'The camera was interrupted, so the base is no longer located. Tap it again.',
-    useCrosshair: 'Use the crosshair',
+    useCrosshair: 'Use crosshair',
     clear: 'Clear',
   },
   direction: {

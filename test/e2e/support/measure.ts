@@ -66,9 +66,9 @@ export async function tapBase(page: Page, viewpoint: keyof typeof BASE_POSITIONS
 }
 
 /** The first three steps; ends on the frozen frame of the scale step. */
-export async function placeBase(page: Page) {
+export async function placeBase(page: Page, viewpoint: keyof typeof BASE_POSITIONS = 'first') {
   await completeStep(page, 'Scan the bench');
-  await tapBase(page);
+  await tapBase(page, viewpoint);
   await completeStep(page, 'Tap the base centre');
   await completeStep(page, 'Drag the direction line');
 }

@@ -8,16 +8,17 @@ import type { Tone } from '@/app/theme/tones';
 
 const WIDTH = 124;
 
-interface MeterProps {
+interface MeterCardProps extends PropsWithChildren {
   label: string;
   valueText?: string;
   fraction: number;
   tone?: Tone;
 }
 
-export function Meter({ label, valueText, fraction, tone }: MeterProps): ReactElement {
+/** A labelled bar over the camera image. `children` go under the bar. */
+export function MeterCard({ label, valueText, fraction, tone, children }: MeterCardProps): ReactElement {
   return (
-    <Stack gap="xs">
+    <CameraCard style={{ width: WIDTH * useCameraFontScale(), paddingTop: 10 }}>
       <Stack direction="row" justify="space-between" gap="xs" wrap>
         <Text variant="caption" maxFontSizeMultiplier={CAMERA_FONT_SCALE}>
           {label}
@@ -29,11 +30,7 @@ export function Meter({ label, valueText, fraction, tone }: MeterProps): ReactEl
         )}
       </Stack>
       <ProgressBar fraction={fraction} label={label} tone={tone} />
-    </Stack>
+      {children}
+    </CameraCard>
   );
-}
-
-/** Holds a `Meter` over the camera image. */
-export function MeterCard({ children }: PropsWithChildren): ReactElement {
-  return <CameraCard style={{ width: WIDTH * useCameraFontScale(), paddingTop: 10 }}>{children}</CameraCard>;
 }
