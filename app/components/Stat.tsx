@@ -10,7 +10,7 @@ interface StatProps {
 }
 
 /** Three stats share a phone's width. */
-const MAX_STAT_FONT_SCALE = 1.4;
+const MAX_STAT_FONT_SCALE = 1.3;
 
 export function Stat({ label, value, unit }: StatProps): ReactElement {
   return (

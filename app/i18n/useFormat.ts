@@ -1,4 +1,5 @@
 import { format as formatDate } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { enGB } from 'date-fns/locale/en-GB';
@@ -23,27 +24,31 @@ import { useUnits } from './UnitsProvider';
 export interface Format extends QuantityFormat {
   date(isoDate: string): string;
   dateTime(isoDate: string): string;
-  /** The time for today, "Yesterday", or the date. */
+  /** The time for today, "Yesterday", or the date, which omits the current year. */
   relativeDate(isoDate: string): string;
   liquidName(conditions: Conditions): string;
   runTitle(conditions: Conditions): string;
   ball(params: RunParameters): string;
 }
 
-const ENGLISH_DATE_PATTERNS = { date: 'PP', time: 'p', dateTime: 'PPp' };
+const ENGLISH_PATTERNS = { date: 'PP', time: 'p', dateTime: 'PPp' };
 /** date-fns gives Chinese a 12-hour clock, but mainland China writes 24 hours. */
-const CHINESE_DATE_PATTERNS = { date: 'PPP', time: 'HH:mm', dateTime: 'PPP HH:mm' };
+const DATE_STYLES = {
+  british: { locale: enGB, patterns: { ...ENGLISH_PATTERNS, day: 'd MMM' } },
+  american: { locale: enUS, patterns: { ...ENGLISH_PATTERNS, day: 'MMM d' } },
+  chinese: { locale: zhCN, patterns: { date: 'PPP', time: 'HH:mm', dateTime: 'PPP HH:mm', day: 'M月d日' } },
+};
 
 const deviceLocale = getLocales()[0].languageTag;
 
 function createFormat(t: TFunction, language: string, units: Units): Format {
   const isChinese = language === 'zh';
-  const englishDateLocale = deviceLocale.startsWith('en-US') ? enUS : enGB;
-  const patterns = isChinese ? CHINESE_DATE_PATTERNS : ENGLISH_DATE_PATTERNS;
+  const englishStyle = deviceLocale.startsWith('en-US') ? DATE_STYLES.american : DATE_STYLES.british;
+  const { locale, patterns } = isChinese ? DATE_STYLES.chinese : englishStyle;
   const quantities = createQuantityFormat(units, isChinese ? 'zh-CN' : getLatinDigitLocale(deviceLocale));
 
   function formatIsoDate(isoDate: string, pattern: string): string {
-    return formatDate(parseISO(isoDate), pattern, { locale: isChinese ? zhCN : englishDateLocale });
+    return formatDate(parseISO(isoDate), pattern, { locale });
   }
 
   function getLiquidName({ params, liquid }: Conditions): string {
@@ -62,9 +67,9 @@ function createFormat(t: TFunction, language: string, units: Units): Format {
     dateTime: (isoDate) => formatIsoDate(isoDate, patterns.dateTime),
     relativeDate: (isoDate) => {
       const date = parseISO(isoDate);
-      return isYesterday(date)
-        ? t('yesterday')
-        : formatIsoDate(isoDate, isToday(date) ? patterns.time : patterns.date);
+      if (isToday(date)) return formatIsoDate(isoDate, patterns.time);
+      if (isYesterday(date)) return t('yesterday');
+      return formatIsoDate(isoDate, isThisYear(date) ? patterns.day : patterns.date);
     },
     liquidName: getLiquidName,
     runTitle: (conditions) =>

@@ -31,37 +31,37 @@ export const OrbitControls = memo(function OrbitControls({
   const { t } = useTranslation('scene');
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
+  const showsButtons = isExpanded || !isCollapsible;
 
   return (
     <View
       style={[
         styles.controls,
-        isCollapsible && styles.grid,
+        isCollapsible ? styles.grid : styles.column,
         { backgroundColor: colors.surface, borderColor: colors.border },
       ]}
     >
-      {(isExpanded || !isCollapsible) && (
-        <>
-          {STEPS.map(({ id, icon, change }) => (
-            <IconButton
-              key={id}
-              icon={icon}
-              label={t(`controls.${id}`)}
-              onPress={() => onChange((orbit) => moveOrbit(orbit, change))}
-            />
-          ))}
+      {showsButtons &&
+        STEPS.map(({ id, icon, change }) => (
           <IconButton
-            icon="scan-outline"
-            label={t('controls.reset')}
-            onPress={() => onChange(() => DEFAULT_ORBIT)}
+            key={id}
+            icon={icon}
+            label={t(`controls.${id}`)}
+            onPress={() => onChange((orbit) => moveOrbit(orbit, change))}
           />
-        </>
-      )}
+        ))}
       {isCollapsible && (
         <IconButton
           icon={isExpanded ? 'close' : 'move-outline'}
           label={t(isExpanded ? 'controls.hide' : 'controls.show')}
           onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+      {showsButtons && (
+        <IconButton
+          icon="scan-outline"
+          label={t('controls.reset')}
+          onPress={() => onChange(() => DEFAULT_ORBIT)}
         />
       )}
     </View>
@@ -73,10 +73,15 @@ const BORDER_WIDTH = 1;
 const styles = StyleSheet.create({
   controls: {
     position: 'absolute',
-    right: spacing.sm,
     bottom: spacing.sm,
     borderRadius: MIN_TOUCH_SIZE / 2 + BORDER_WIDTH,
     borderWidth: BORDER_WIDTH,
   },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: 2 * MIN_TOUCH_SIZE + 2 * BORDER_WIDTH + 1 },
+  column: { right: spacing.sm },
+  grid: {
+    left: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: 2 * MIN_TOUCH_SIZE + 2 * BORDER_WIDTH + 1,
+  },
 });

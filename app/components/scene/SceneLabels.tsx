@@ -1,5 +1,6 @@
 import { range } from 'd3-array';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/app/components/Text';
@@ -19,19 +20,36 @@ const LABEL_SIZE = { width: 120, height: 18 };
 const AXIS_LABEL_RATIO = 1.15;
 const PHONE_LABEL_OFFSET_M = 0.05;
 /** Offset of a label's box from its anchor, for each alignment of its text. */
-const BOX_OFFSETS = { left: 8, center: -LABEL_SIZE.width / 2, right: -LABEL_SIZE.width - 8 };
+const BOX_OFFSETS = { left: 5, center: -LABEL_SIZE.width / 2, right: -LABEL_SIZE.width - 5 };
+
+const BOX_ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
+/** The alpha, in hexadecimal, of the backing that keeps a label readable over the scene. */
+const BACKING_ALPHA = 'CC';
 
 interface Label {
   text: string;
   anchor: Vector3;
   color: string;
   align: keyof typeof BOX_OFFSETS;
+  offsetY?: number;
+}
+
+/** Stacks two labels where they would overlap. `first` is always on top, so that noise does not swap them. */
+function separateLabels(first: Label, second: Label, camera: SceneCamera): Label[] {
+  const [firstY, secondY] = [first, second].map(({ anchor }) => projectPoint(camera, anchor)?.y ?? 0);
+  const gap = secondY - firstY;
+  const offsetY = Math.abs(gap) < LABEL_SIZE.height ? (LABEL_SIZE.height - gap) / 2 : 0;
+  return [
+    { ...first, offsetY: -offsetY },
+    { ...second, offsetY },
+  ];
 }
 
 function useLabels(model: SceneModel, camera: SceneCamera): Label[] {
+  const { t } = useTranslation('scene');
   const { colors } = useTheme();
   const format = useFormat();
-  const { apparatus, overlay, phones = [] } = model;
+  const { apparatus, ball, overlay, phones = [] } = model;
   const toRightWall = rotateVector(camera.pose.orientation, {
     x: apparatus.innerRadiusM + WALL_THICKNESS_M,
     y: 0,
@@ -63,8 +81,18 @@ function useLabels(model: SceneModel, camera: SceneCamera): Label[] {
     }
   }
   if (overlay) {
-    const anchor = { ...toRightWall, z: overlay.position.z };
-    labels.push({ text: overlay.label, anchor, color: colors.reference, align: 'left' });
+    const createBallLabel = (text: string, { z }: Vector3, color: string): Label => ({
+      text,
+      anchor: { ...toRightWall, z },
+      color,
+      align: 'left',
+    });
+    const overlayLabel = createBallLabel(overlay.label, overlay.position, colors.reference);
+    labels.push(
+      ...(ball
+        ? separateLabels(createBallLabel(t('measured'), ball, colors.text), overlayLabel, camera)
+        : [overlayLabel]),
+    );
   }
   phones.forEach(({ label, view }, index) => {
     const anchor = addVectors(view.pose.position, { x: 0, y: 0, z: PHONE_LABEL_OFFSET_M });
@@ -79,24 +107,24 @@ export function SceneLabels({ model, camera }: { model: SceneModel; camera: Scen
   const labels = useLabels(model, camera);
   return (
     <View style={styles.layer} aria-hidden>
-      {labels.map(({ text, anchor, color, align }, index) => {
+      {labels.map(({ text, anchor, color, align, offsetY = 0 }, index) => {
         const point = projectPoint(camera, anchor);
         if (!point) return null;
         const transform = [
           { translateX: point.x + BOX_OFFSETS[align] },
-          { translateY: point.y - LABEL_SIZE.height / 2 },
+          { translateY: point.y + offsetY - LABEL_SIZE.height / 2 },
         ];
         return (
-          <Text
-            key={index}
-            variant="caption"
-            align={align}
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={[styles.label, { color, textShadowColor: colors.background, transform }]}
-          >
-            {text}
-          </Text>
+          <View key={index} style={[styles.box, { alignItems: BOX_ALIGNMENTS[align], transform }]}>
+            <Text
+              variant="caption"
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={[styles.label, { color, backgroundColor: colors.background + BACKING_ALPHA }]}
+            >
+              {text}
+            </Text>
+          </View>
         );
       })}
     </View>
@@ -105,5 +133,6 @@ export function SceneLabels({ model, camera }: { model: SceneModel; camera: Scen
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
-  label: { position: 'absolute', width: LABEL_SIZE.width, textShadowRadius: 3, userSelect: 'none' },
+  box: { position: 'absolute', width: LABEL_SIZE.width },
+  label: { maxWidth: '100%', paddingHorizontal: 3, borderRadius: 5, userSelect: 'none' },
 });

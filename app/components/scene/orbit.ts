@@ -65,7 +65,8 @@ export function createOrbitCamera(
   size: Size,
 ): SceneCamera {
   const [firstPhone] = phonePositions;
-  const phoneOffsetRad = PHONE_AZIMUTH_OFFSETS_RAD[size.width > size.height ? 'wide' : 'narrow'];
+  const needsWideAngle = size.width > size.height || phonePositions.length > 1;
+  const phoneOffsetRad = PHONE_AZIMUTH_OFFSETS_RAD[needsWideAngle ? 'wide' : 'narrow'];
   const azimuthRad = firstPhone
     ? Math.atan2(firstPhone.y, firstPhone.x) + phoneOffsetRad
     : DEFAULT_AZIMUTH_RAD;

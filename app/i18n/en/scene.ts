@@ -3,6 +3,7 @@ export const scene = {
   summaryWithBall:
     '3D view of a cylinder with {{liquidHeight}} of liquid. The ball is {{ballHeight}} above the bottom.',
   phone: 'Phone',
+  measured: 'Measured',
   layers: { axes: 'Axes', phones: 'Phone path', scan: 'Scan mesh' },
   controls: {
     turnLeft: 'Move view left',

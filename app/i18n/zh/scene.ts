@@ -4,6 +4,7 @@ export const scene: typeof english = {
   summary: '量筒的三维视图，液柱高 {{liquidHeight}}',
   summaryWithBall: '量筒的三维视图，液柱高 {{liquidHeight}}。小球距底部 {{ballHeight}}。',
   phone: '手机',
+  measured: '实测',
   layers: { axes: '坐标轴', phones: '手机轨迹', scan: '扫描网格' },
   controls: {
     turnLeft: '视角左移',
