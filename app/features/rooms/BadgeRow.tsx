@@ -29,12 +29,14 @@ export function BadgeRow({ badge, hasMenu = false, subtitle, ...rowProps }: Badg
   return (
     <ListRow
       {...rowProps}
-      subtitle={[subtitle, isCompact && badge?.label].filter(Boolean).join(' · ')}
+      subtitle={[subtitle, isCompact && badge?.label].filter(Boolean).join('\u00a0· ')}
       trailing={
-        <Stack direction="row" gap="xs">
-          {badge && !isCompact && <Badge {...badge} />}
-          {hasMenu && <Icon name="ellipsis-vertical" size={16} color="textMuted" />}
-        </Stack>
+        isCompact && !hasMenu ? undefined : (
+          <Stack direction="row" gap="xs">
+            {badge && !isCompact && <Badge {...badge} />}
+            {hasMenu && <Icon name="ellipsis-vertical" size={16} color="textMuted" />}
+          </Stack>
+        )
       }
     />
   );

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +19,12 @@ import { IconTile } from './IconTile';
 import { roomsApi } from './roomsApi';
 import { toLoadable } from './toLoadable';
 
-function RoomChoices({ onChoose }: { onChoose(room: RoomSummary): void }): ReactElement {
+interface RoomChoicesProps {
+  onChoose(room: RoomSummary): void;
+  onJoin(): void;
+}
+
+function RoomChoices({ onChoose, onJoin }: RoomChoicesProps): ReactElement {
   const { t } = useTranslation(['rooms', 'common']);
   const getErrorMessage = useErrorMessage();
   const { data, error, refetch } = toLoadable(roomsApi.useListRoomsQuery());
@@ -33,7 +39,9 @@ function RoomChoices({ onChoose }: { onChoose(room: RoomSummary): void }): React
   }
   if (!data) return <SkeletonList rowCount={2} />;
   const rooms = data.filter(({ myRole }) => myRole !== 'observer');
-  if (rooms.length === 0) return <Banner message={t('submit.noRooms')} />;
+  if (rooms.length === 0) {
+    return <Banner message={t('submit.noRooms')} action={{ label: t('join.title'), onPress: onJoin }} />;
+  }
   return (
     <ListGroup>
       {rooms.map((room) => (
@@ -50,7 +58,7 @@ function RoomChoices({ onChoose }: { onChoose(room: RoomSummary): void }): React
   );
 }
 
-/** Hands a solo run in to a room. */
+/** Submits a solo run to a room. */
 export function SubmitToRoomRow({ run }: { run: Run }): ReactElement {
   const { t } = useTranslation('rooms');
   const confirm = useConfirm();
@@ -69,6 +77,11 @@ export function SubmitToRoomRow({ run }: { run: Run }): ReactElement {
     }
   }
 
+  function openJoinScreen(): void {
+    setIsChoosing(false);
+    router.push('/join');
+  }
+
   return (
     <>
       <ListRow
@@ -78,7 +91,7 @@ export function SubmitToRoomRow({ run }: { run: Run }): ReactElement {
         onPress={() => setIsChoosing(true)}
       />
       <Sheet isVisible={isChoosing} title={t('submit.title')} onClose={() => setIsChoosing(false)}>
-        <RoomChoices onChoose={submitRun} />
+        <RoomChoices onChoose={submitRun} onJoin={openJoinScreen} />
       </Sheet>
     </>
   );

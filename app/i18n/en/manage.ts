@@ -71,7 +71,7 @@ export const manage = {
       confirm: 'Close rooms',
     },
     titleLabel: 'Task title',
-    titlePlaceholder: 'e.g. Viscosity of castor oil',
+    titlePlaceholder: 'e.g. Stokes’ law',
     hasDueDate: 'Set a due date',
     dueDate: 'Due date',
     dueOn: 'Due {{date}}',

@@ -40,7 +40,7 @@ export const rooms = {
       label: 'School',
       new: 'New school',
       name: 'School name',
-      placeholder: 'e.g. School of Physics',
+      placeholder: 'e.g. Science',
     },
     schoolClass: { label: 'Class', new: 'New class', name: 'Class name', placeholder: 'e.g. Physics 1B' },
     task: { label: 'Task', new: 'New task' },
@@ -48,7 +48,7 @@ export const rooms = {
   },
   join: {
     title: 'Join room',
-    introduction: 'The code is on your bench’s card or on the host’s phone.',
+    introduction: 'Ask your teacher for the room’s code.',
     submit: 'Join',
     signIn: 'Sign in to join',
     codeHint: 'Type 6 characters, or paste an invitation.',

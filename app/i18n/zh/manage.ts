@@ -69,7 +69,7 @@ export const manage: typeof english = {
       confirm: '关闭房间',
     },
     titleLabel: '任务标题',
-    titlePlaceholder: '例如：测定蓖麻油的黏度',
+    titlePlaceholder: '例如：落球法测黏度',
     hasDueDate: '设置截止日期',
     dueDate: '截止日期',
     dueOn: '截止于 {{date}}',

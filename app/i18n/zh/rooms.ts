@@ -44,7 +44,7 @@ export const rooms: typeof english = {
   },
   join: {
     title: '加入房间',
-    introduction: '加入码在实验台的卡片上，也可以在主持人的手机上找到。',
+    introduction: '请向老师索取房间的加入码。',
     submit: '加入',
     signIn: '登录后加入',
     codeHint: '输入 6 位加入码，或粘贴邀请链接。',

@@ -16,9 +16,9 @@ import { RoomCaptureView } from './RoomCaptureView';
 import { WatchScreen } from './WatchScreen';
 
 export function RoomCaptureScreen({ roomId }: { roomId: string }): ReactElement {
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation('rooms');
   return (
-    <RoomLoader roomId={roomId} title={t('camera.title')}>
+    <RoomLoader roomId={roomId} title={t('detail.title')}>
       {(room) => <RoomCaptureRouter room={room} />}
     </RoomLoader>
   );

@@ -34,7 +34,7 @@ export function AnchorCard({ room }: { room: RoomDetail }): ReactElement {
   const format = useFormat();
   const { anchor } = room;
   const { restoreState } = useRoomAccess(room);
-  const canUseCamera = useCanUseCamera(room);
+  const canAlign = useCanUseCamera(room) && room.state === 'open';
   const isLargeText = useIsLargeText();
   const imageUri = useReferenceImageUri(anchor?.calibration.id).data;
   const summary = anchor
@@ -42,7 +42,7 @@ export function AnchorCard({ room }: { room: RoomDetail }): ReactElement {
         time: format.relativeDate(anchor.setAt),
         quality: format.number(anchor.calibration.quality, 2),
       })
-    : t(canUseCamera && room.recordingBlock === 'noAnchor' ? 'anchor.calibrate' : 'anchor.missing');
+    : t(canAlign && room.recordingBlock === 'noAnchor' ? 'anchor.calibrate' : 'anchor.missing');
   return (
     <Card testID="shared-anchor" style={styles.card}>
       {!isLargeText && <CroppedImage uri={imageUri} label={t('anchor.image')} style={styles.thumbnail} />}
@@ -53,7 +53,7 @@ export function AnchorCard({ room }: { room: RoomDetail }): ReactElement {
             {summary}
           </Text>
         </View>
-        {anchor && canUseCamera && <RestoreBadge roomId={room.id} state={restoreState} />}
+        {anchor && canAlign && <RestoreBadge roomId={room.id} state={restoreState} />}
       </Stack>
     </Card>
   );
