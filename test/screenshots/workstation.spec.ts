@@ -68,12 +68,21 @@ test('workstation of a new account', async ({ workstation, server, captureScene 
   await expect(workstation.getByTestId('pairing-address')).toBeVisible();
   await captureScene('workstation-waiting-no-address', workstation);
 
+  const restoreArchive = await breakRequests(workstation, /^\/runs$/, 'hang');
   await openSheet(workstation, 'Open a run');
+  await captureScene('workstation-archive-loading', workstation);
+  restoreArchive();
   await expect(workstation.getByText('No runs yet')).toBeVisible();
   await captureScene('workstation-archive-empty', workstation);
   await closeSheet(workstation);
 
+  const restoreRooms = await breakRequests(workstation, /^\/rooms$/, 'offline');
   await openSheet(workstation, 'Follow a room');
+  await expect(workstation.getByText('Needs connection')).toBeVisible();
+  await captureScene('workstation-follow-room-offline', workstation);
+  restoreRooms();
+  await getButton(workstation, 'Try again').click();
+  await expect(workstation.getByText(/^You are in no open room/)).toBeVisible();
   await workstation.getByLabel('Join code of another room').fill('AAAAAA');
   await getButton(workstation, 'Join as observer').click();
   await expect(workstation.getByText('No open room has this code')).toBeVisible();

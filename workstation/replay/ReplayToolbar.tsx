@@ -57,20 +57,23 @@ export function ReplayToolbar({ recording, overlayChoice }: ReplayToolbarProps):
 
   return (
     <View style={[styles.toolbar, { borderColor: colors.border }]}>
-      <Stack direction="row" gap="sm">
-        <Stack flex direction="row" gap="xs" wrap>
+      <Stack direction="row" gap="none" wrap>
+        <Stack direction="row" gap="xs" style={styles.origin}>
           <RunBadges run={run} />
           <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.recorder}>
             {recorderName}
           </Text>
         </Stack>
-        <ToolButton
-          icon="information-circle-outline"
-          label={t('details.title')}
-          onPress={() => setAreDetailsVisible(true)}
-        />
-        <OverlaySelect {...overlayChoice} />
-        {archivedRun && <ReviewActions run={archivedRun} />}
+        <Stack direction="row" gap="sm">
+          {' '}
+          <ToolButton
+            icon="information-circle-outline"
+            label={t('details.title')}
+            onPress={() => setAreDetailsVisible(true)}
+          />
+          <OverlaySelect {...overlayChoice} />
+          {archivedRun && <ReviewActions run={archivedRun} />}
+        </Stack>{' '}
       </Stack>
       <RecomputationBanner recording={recording} />
       {overlayChoice.error !== undefined && (
@@ -92,6 +95,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  recorder: { flex: 1, paddingLeft: spacing.xs },
+  origin: { flexGrow: 1, minHeight: spacing.xxl },
+  recorder: { flexGrow: 1, width: 80, paddingLeft: spacing.xs },
   banner: { paddingVertical: spacing.sm },
 });

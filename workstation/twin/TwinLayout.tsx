@@ -13,7 +13,7 @@ import { clamp } from '@/utils/geometry/scalar';
 
 const MIN_CHART_HEIGHT = 80;
 /** The padding, border and title of a chart's card. */
-const CHART_FRAME_HEIGHT = 48;
+const CHART_FRAME_HEIGHT = 52;
 const CHART_LEGEND_HEIGHT = 22;
 const SIDE_SPACING = 2 * spacing.lg + 2 * spacing.md;
 
