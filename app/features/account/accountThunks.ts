@@ -11,7 +11,7 @@ import type { Account, SignInTarget } from '@/types/account';
 import type { TokenStore } from '@/types/services';
 
 import { accountUpdated, selectAccount } from './accountSlice';
-import { releasePreviousAccount } from './adoption';
+import { previousUserIdRecord, requeueLostAccount } from './adoption';
 import { type AccountConnection, requireConnection } from './profileContext';
 import { profileRecord, switchProfile } from './profileThunks';
 import { queueRevocation, sendRevocations } from './revocationQueue';
@@ -51,13 +51,14 @@ export function verifySignInCode({ serverUrl, email }: SignInTarget, code: strin
     );
     const account = { serverUrl, userId: user.id, email: user.email, displayName: user.displayName };
     const previous = selectAccount(getState());
+    const isReplacement =
+      previous?.serverUrl === serverUrl && previous.email === user.email && previous.userId !== user.id;
     if (profileContext?.connection) await closeSession(tokenStore, profileContext.connection);
+    if (isReplacement) await dispatch(requeueLostAccount(previous));
     await dispatch(lastServerRecord.save(serverUrl));
     await saveTokens(tokenStore, account, { token, refreshToken });
     await dispatch(switchProfile({ kind: 'signedIn', account }));
-    if (previous?.serverUrl === serverUrl && previous.email === user.email && previous.userId !== user.id) {
-      await dispatch(releasePreviousAccount(previous));
-    }
+    if (isReplacement) await dispatch(previousUserIdRecord.save(previous.userId));
     return account;
   };
 }

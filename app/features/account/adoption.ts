@@ -13,7 +13,7 @@ import { openLibrary } from './profileThunks';
 const RUN_BATCH_SIZE = 100;
 
 /** The id that the account's email address had before the server lost or deleted that account. */
-const previousUserIdRecord = definePersistedRecord({
+export const previousUserIdRecord = definePersistedRecord({
   name: 'previousUserId',
   version: 1,
   scope: 'profile',
@@ -26,11 +26,10 @@ export interface LocalDataCounts {
   otherCount: number;
 }
 
-/** Makes the data of `previous`, which the server no longer has, adoptable by the active account alone. */
-export function releasePreviousAccount(previous: Account): AppThunk {
-  return async (dispatch, _getState, dependencies) => {
+/** Turns the library of an account that the server no longer has into data that was never uploaded. */
+export function requeueLostAccount(previous: Account): AppThunk {
+  return async (_dispatch, _getState, dependencies) => {
     const library = openLibrary(dependencies, previous);
-    await dispatch(previousUserIdRecord.save(previous.userId));
     await requeueCollections(library);
     await library.runs.updateAll((record) => {
       const isComplete = record.run.ownerId === previous.userId && record.trackFileName !== null;

@@ -12,17 +12,14 @@ export function RepeatDropCard(): ReactElement | null {
   const format = useFormat();
   const repeat = useRepeatDrop();
   if (!repeat) return null;
-  const details = [
-    format.liquidName(repeat.conditions),
-    format.ball(repeat.conditions.params),
-    t(repeat.isBaseLocated ? 'repeatDrop.calibrated' : 'repeatDrop.needsCalibration'),
-  ];
+  const conditions = `${format.liquidName(repeat.conditions)} · ${format.ball(repeat.conditions.params)}`;
+  const calibrationStatus = t(repeat.isBaseLocated ? 'repeatDrop.calibrated' : 'repeatDrop.needsCalibration');
   return (
     <ListGroup>
       <ListRow
         leading={<IconTile icon="repeat" />}
         title={t('repeatDrop.title')}
-        subtitle={details.join(' · ')}
+        subtitle={`${conditions}\n${calibrationStatus}`}
         onPress={repeat.start}
       />
     </ListGroup>
