@@ -11,7 +11,6 @@ import {
   applyManualTiming,
   applyWindow,
   completeAnalysis,
-  hasAnalysisChanged,
   reanalyseRun,
   removeManualTiming,
 } from './runUpdates';
@@ -150,14 +149,4 @@ test('an analysis stored without an uncertainty gets one, also when accepted', (
     analysis: { ...run.analysis!, uncertainty: null, dragFactor: null, dragCorrectedViscosityPaS: null },
   };
   expect(completeAnalysis(stored, buildTrack())).toEqual(run);
-});
-
-test('a stored analysis differs beyond rounding, or when only one side has a result', () => {
-  const analysis = buildRun().analysis!;
-  const scaleViscosity = (factor: number) => ({ ...analysis, viscosityPaS: factor * analysis.viscosityPaS });
-  expect(
-    [scaleViscosity(1 + 1e-9), scaleViscosity(1.001), null].map((stored) =>
-      hasAnalysisChanged(stored, analysis),
-    ),
-  ).toEqual([false, true, true]);
 });

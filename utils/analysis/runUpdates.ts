@@ -1,12 +1,8 @@
-import type { Analysis, InstrumentUncertainties, TimeWindow } from '@/types/analysis';
+import type { InstrumentUncertainties, TimeWindow } from '@/types/analysis';
 import type { Conditions } from '@/types/parameters';
 import type { ManualTiming, ParameterEdit, Run, RunTrack, RunView } from '@/types/run';
 
 import { analyseRun } from './analyseRun';
-
-/** Far above the rounding differences between JavaScript engines, and far below any uncertainty. */
-const RELATIVE_TOLERANCE = 1e-4;
-const COMPARED_FIELDS = ['vTerminal', 'viscosityPaS', 'reynolds', 'wallCorrection'] as const;
 
 export interface RunUpdate {
   run: Run;
@@ -85,13 +81,6 @@ export function applyInstrumentUncertainties(
   instrumentUncertainties: InstrumentUncertainties,
 ): RunUpdate {
   return reanalyseRun({ ...run, instrumentUncertainties }, track, views);
-}
-
-export function hasAnalysisChanged(stored: Analysis | null, recomputed: Analysis | null): boolean {
-  if (stored === null || recomputed === null) return stored !== recomputed;
-  return COMPARED_FIELDS.some(
-    (field) => Math.abs(recomputed[field] / stored[field] - 1) > RELATIVE_TOLERANCE,
-  );
 }
 
 /** Adds the uncertainty and drag factor to an analysis that was stored without them. */

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { buildRun, buildTrack } from '@/test/fakes/runs';
 import { analyseRun } from '@/utils/analysis/analyseRun';
-import { hasAnalysisChanged } from '@/utils/analysis/runUpdates';
+import { hasAnalysisChanged } from '@/utils/analysis/analysisMismatch';
 
 import { isJsonFile, readJsonFile, writeBundle } from './jsonFiles';
 
@@ -76,6 +76,7 @@ test.each([
 
 test.each([
   ['invalidField', 'format', '[1, 2]'],
+  ['emptyFile', undefined, ''],
   ['invalidJson', undefined, VERSION_1.slice(0, 500)],
   ['newerVersion', '2', '{"format": "viscope-bundle", "version": 2}'],
   ['invalidField', 'runs[0].run.params.tempC', VERSION_1.replace(/"tempC": ?20\b/, '"tempC": 200')],

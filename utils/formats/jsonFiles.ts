@@ -48,6 +48,7 @@ export function isJsonFile(fileName: string, text: string): boolean {
 }
 
 function parseJson(text: string): unknown {
+  if (text.trim() === '') throw new ImportError('emptyFile');
   try {
     // trimStart also removes a byte-order mark.
     return JSON.parse(text.trimStart());

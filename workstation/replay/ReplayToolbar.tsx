@@ -9,7 +9,7 @@ import { useFormat } from '@/app/i18n/useFormat';
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { spacing } from '@/app/theme/tokens';
 import { analyseRun } from '@/utils/analysis/analyseRun';
-import { hasAnalysisChanged } from '@/utils/analysis/runUpdates';
+import { hasAnalysisChanged } from '@/utils/analysis/analysisMismatch';
 
 import { ErrorBanner } from '../components/QueryFallback';
 import { RunBadges } from '../components/RunBadges';

@@ -7,11 +7,11 @@ import { useFormat } from '@/app/i18n/useFormat';
 import { useAction } from '@/app/store/useAction';
 import type { AnalysisWarning } from '@/types/analysis';
 import { getLadenburgBias } from '@/utils/analysis/leadingResult';
-import { hasAnalysisChanged, reanalyseRun } from '@/utils/analysis/runUpdates';
+import { reanalyseRun } from '@/utils/analysis/runUpdates';
 
 import type { LoadedRun } from './RunLoader';
 import { saveRunUpdate } from './saveRunUpdate';
-import { useRecomputedAnalysis } from './useRecomputedAnalysis';
+import { useAnalysisMismatch } from './useAnalysisMismatch';
 
 const MODEL_WARNINGS: AnalysisWarning[] = ['stokesAssumptionWeak', 'wallEffectLarge'];
 
@@ -22,7 +22,7 @@ export function RunNotices(loadedRun: LoadedRun): ReactElement {
   const format = useFormat();
   const { canEdit } = useRunPermissions(run);
   const { runThunk } = useAction();
-  const recomputedAnalysis = useRecomputedAnalysis(loadedRun);
+  const mismatch = useAnalysisMismatch(loadedRun);
   const { analysis } = run;
 
   function describeWarning(warning: AnalysisWarning): string {
@@ -47,13 +47,13 @@ export function RunNotices(loadedRun: LoadedRun): ReactElement {
           message={run.reviewComment}
         />
       ) : null}
-      {recomputedAnalysis !== undefined && hasAnalysisChanged(analysis, recomputedAnalysis) && (
+      {mismatch && (
         <Banner
           tone="warning"
           title={t('result.differsTitle')}
           message={t('result.differsMessage', {
-            result: recomputedAnalysis
-              ? format.viscosity(recomputedAnalysis.viscosityPaS)
+            result: mismatch.recomputed
+              ? format.viscosity(mismatch.recomputed.viscosityPaS)
               : t('common:results.insufficientData'),
           })}
           action={canEdit ? recomputeAction : undefined}
