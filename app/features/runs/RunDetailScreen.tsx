@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
+import { useArSupport } from '@/app/components/camera/useArSupport';
 import { ParameterEditList } from '@/app/components/runs/ParameterEditList';
 import { Screen } from '@/app/components/Screen';
 import { selectUserId } from '@/app/features/account/accountSlice';
 import { useDropAnother } from '@/app/features/capture/useDropAnother';
 import { useRunPermissions } from '@/app/features/library/hooks';
 import { ExportButton } from '@/app/features/report/export/ExportButton';
+import { useArSupport } from '@/app/components/camera/useArSupport';
 import { RunSyncStatus } from '@/app/features/sync/RunSyncStatus';
 import { useFormat } from '@/app/i18n/useFormat';
 import { useAppSelector } from '@/app/store/hooks';
@@ -38,7 +40,8 @@ function RunDetail(loadedRun: LoadedRun): ReactElement {
   const dropAnother = useDropAnother();
   const { canEdit, canReview } = useRunPermissions(run);
   const isOwner = useAppSelector(selectUserId) === run.ownerId;
-  const isOwnDrop = isOwner && run.calibrationId !== null;
+  const hasAr = useArSupport() !== false;
+  const canDropAnother = isOwner && run.calibrationId !== null && hasAr;
   const subtitleParts = [
     t('code', { code: run.displayCode }),
     !isOwner && run.serverDetails?.ownerName,
@@ -49,7 +52,7 @@ function RunDetail(loadedRun: LoadedRun): ReactElement {
   const needsManualTiming = run.analysis === null && canEdit && canTimeManually(run, track);
 
   function renderDropAnother(variant: 'primary' | 'secondary'): ReactElement | null {
-    return isOwnDrop ? (
+    return canDropAnother ? (
       <Button
         variant={variant}
         icon="videocam"
