@@ -5,6 +5,7 @@ import { expect, test } from './support/fixtures';
 import {
   armAndPauseDrop,
   calibrateBase,
+  completeStep,
   dragSurfaceHandle,
   fillSetup,
   getButton,
@@ -113,4 +114,14 @@ test('dragging a scale handle off the surface lowers the quality', async ({ page
   await placeBase(page);
   await dragSurfaceHandle(page, 120);
   await expect(page.getByText(/The handles and the distance to the base disagree/)).toBeVisible();
+});
+
+test('a base tap under limited tracking names the tracking as the cause', async ({ page }) => {
+  await openSetup(page);
+  await fillSetup(page);
+  await completeStep(page, 'Scan the bench');
+  await setScenario(page, { trackingState: 'excessiveMotion' });
+  await expect(page.getByText('Hold the phone steadier')).toBeVisible();
+  await getButton(page, 'Use crosshair').click();
+  await expect(page.getByText(/not tracking the bench yet/)).toBeVisible();
 });
