@@ -11,7 +11,6 @@ import { selectUserId } from '@/app/features/account/accountSlice';
 import { useDropAnother } from '@/app/features/capture/useDropAnother';
 import { useRunPermissions } from '@/app/features/library/hooks';
 import { ExportButton } from '@/app/features/report/export/ExportButton';
-import { useArSupport } from '@/app/components/camera/useArSupport';
 import { RunSyncStatus } from '@/app/features/sync/RunSyncStatus';
 import { useFormat } from '@/app/i18n/useFormat';
 import { useAppSelector } from '@/app/store/hooks';
