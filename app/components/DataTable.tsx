@@ -105,6 +105,6 @@ const styles = StyleSheet.create({
   header: { paddingBottom: spacing.sm },
   body: { borderTopWidth: 1, paddingVertical: spacing.md },
   nameCell: { flex: 1, textAlign: 'left' },
-  figureCell: { width: '22%', textAlign: 'right' },
-  lastCell: { width: '26%', textAlign: 'right' },
+  figureCell: { width: '20%', minWidth: 54, textAlign: 'right' },
+  lastCell: { width: '23%', textAlign: 'right' },
 });

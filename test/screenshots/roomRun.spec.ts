@@ -1,4 +1,5 @@
 import { signIn } from '@/test/e2e/support/account';
+import { uploadClipRunWithVideo } from '@/test/e2e/support/classData';
 import { getButton } from '@/test/e2e/support/measure';
 import { postClassroom, postRun } from '@/test/e2e/support/rooms';
 import { getStat } from '@/test/e2e/support/simulation';
@@ -37,6 +38,23 @@ test('another member’s run', async ({ page, server, captureScene }) => {
     await expect(page.getByText(text)).toBeVisible();
     await captureScene(`${scene}-non-owner`);
   }
+});
+
+test('a video that fails to load', async ({ page, server, captureScene }) => {
+  const { accounts } = await postClassroom(server);
+  await uploadClipRunWithVideo(accounts.participant, '4F2A');
+  await signIn(page, server, accounts.participant);
+  await getButton(page, /Castor oil/).click();
+
+  await page.route(`${server.url}/media/*/url`, (route) => route.abort('internetdisconnected'));
+  await page.getByRole('tab', { name: 'Video' }).click();
+  await expect(page.getByText('Needs connection').filter({ visible: true })).toBeVisible();
+  await captureScene('run-video-offline');
+
+  await page.route(`${server.url}/media/*/url`, (route) => route.fulfill({ json: { path: '/missing.mp4' } }));
+  await getButton(page, 'Try again').click();
+  await expect(page.getByText('This video cannot be played')).toBeVisible();
+  await captureScene('run-video-error');
 });
 
 test('the series of a room and of a task', async ({ page, server, captureScene }) => {

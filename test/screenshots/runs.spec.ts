@@ -79,6 +79,10 @@ test('manual timing', async ({ page, captureScene }) => {
   await getButton(page, 'Time it from the video').click();
   await page.waitForFunction(() => [...document.querySelectorAll('video')].at(-1)?.readyState >= 2);
   await captureScene('run-manual-timing-empty');
+  await getButton(page, 'The ball is on the line').dblclick();
+  await expect(page.getByText('The ball must pass the lower mark')).toBeVisible();
+  await captureScene('run-manual-timing-invalid');
+  await page.getByRole('tab', { name: '1. Upper mark' }).click();
   await setManualTimingMarks(page);
   await captureScene('run-manual-timing');
   await getButton(page, /^Use this timing/).click();

@@ -23,10 +23,7 @@ export function describeComparisonTable(
     {
       speed: { unit: speed.unit, formatValue: (value) => format.speedParts(value).value },
       viscosity: { unit: viscosity.unit, formatValue: (value) => format.viscosityParts(value).value },
-      dragCorrectedViscosity: {
-        unit: viscosity.unit,
-        formatValue: (value) => format.viscosityParts(value).value,
-      },
+      dragCorrectedViscosity: { unit: '', formatValue: (value) => format.viscosityParts(value).value },
       reynolds: { unit: '', formatValue: (value) => format.significant(value, 3) },
     };
   return {

@@ -80,7 +80,8 @@ export function ManualTimingForm({
     playback.pause();
     if (markPixel !== null) {
       setTiming({ ...timing, [activeMark]: { ...frame, pixel: markPixel, confidence: 1 } });
-      setActiveMark(activeMark === 'start' && end === undefined ? 'end' : activeMark);
+      const hasLaterEndMark = end !== undefined && end.tMs > frame.tMs;
+      if (!hasLaterEndMark) setActiveMark('end');
     }
   }
 
