@@ -45,7 +45,7 @@ function renderRunTable({ t, format }: ReportFormat, runs: LibraryRun[]): Markup
       format.ball(run.params),
       formatResult(run, 'ladenburg'),
       formatResult(run, 'dragCorrected'),
-      t(`common:runStates.${run.state}`),
+      t(run.state === 'analysed' ? 'pdf.states.pending' : `common:runStates.${run.state}`),
     ]),
   });
 }
