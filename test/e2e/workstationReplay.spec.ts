@@ -27,7 +27,7 @@ test.beforeEach(async ({ workstation, server }) => {
 test('stepping by frame moves the twin, the video and the chart together', async ({ workstation }) => {
   for (let stepIndex = 0; stepIndex < 3; stepIndex += 1) await workstation.keyboard.press('Shift+ArrowRight');
   await expect.poll(() => readVideoTimeS(workstation)).toBeCloseTo(FIRST_POINT_S + 1, 1);
-  await expect(workstation.getByText(/^58\.4 · 1\.03\ss$/)).toBeVisible();
+  await expect(workstation.getByText(/^58\.4\smm\/s · 1\.03\ss$/)).toBeVisible();
   const heightMm = await readBallHeightMm(workstation);
 
   await workstation.getByRole('button', { name: 'Next frame' }).click();
