@@ -8,6 +8,7 @@ import { ErrorState } from '@/app/components/ErrorState';
 import { Screen } from '@/app/components/Screen';
 import { SkeletonCards } from '@/app/components/Skeleton';
 import { useRun, useRunAttachments, useRunTrack } from '@/app/features/library/hooks';
+import { RefusedAttachmentBanner } from '@/app/features/sync/RefusedAttachmentBanner';
 import { useErrorMessage } from '@/app/services/api/useErrorMessage';
 import type { LibraryRun } from '@/types/library';
 import type { RunAttachments, RunTrack } from '@/types/run';
@@ -50,6 +51,7 @@ export function RunLoader({ title, children }: RunLoaderProps): ReactElement {
   if (content && !isRemoved) return content;
   return (
     <Screen title={title}>
+      {error && run.data?.hasRefusedAttachment && <RefusedAttachmentBanner run={run.data} />}
       {isRemoved && (
         <EmptyState icon="help-circle-outline" tone="warning" {...getErrorMessage(run.error)}>
           <Button
