@@ -64,8 +64,10 @@ export function createQuantityFormat(units: Units, locale: string): QuantityForm
     number: (value, decimalCount) => formatFixed(value, decimalCount, locale),
     trimmed: (value, maxDecimalCount = 8) => formatTrimmed(value, maxDecimalCount, locale),
     significant: (value, digitCount) => formatSignificant(value, digitCount, locale),
-    percent: (fraction, { signed = false, decimalCount = 1 } = {}) =>
-      `${signed && fraction > 0 ? '+' : ''}${formatFixed(fraction * 100, decimalCount, locale)} %`,
+    percent: (fraction, { signed = false, decimalCount = 1 } = {}) => {
+      const percent = Number((fraction * 100).toFixed(decimalCount));
+      return `${signed && percent > 0 ? '+' : ''}${formatFixed(percent, decimalCount, locale)} %`;
+    },
     viscosity: (value, uncertainty) => joinQuantityParts(viscosityParts(value, uncertainty)),
     speed: (value, uncertainty) => joinQuantityParts(speedParts(value, uncertainty)),
     length: (lengthM) => {

@@ -68,7 +68,7 @@ def create_api() -> FastAPI:
     """The routes alone, which is all that the OpenAPI document needs."""
     app = RealtimeApi(
         title="Viscope",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=run_background_work,
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
