@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { refreshRun } from '@/app/features/library/refreshThunks';
 import { attachReference, attachView, loadRun, loadRunAttachments } from '@/app/features/library/runThunks';
 import { discardRefusedAttachments, synchronize } from '@/app/features/sync/syncThunks';
 import { unwrap } from '@/app/services/api/client';
@@ -45,6 +46,23 @@ it('keeps a refused view, and reports it', async () => {
 
   expect(await student.getRun(runId)).toMatchObject({ hasRefusedAttachment: true });
   expect((await student.dispatch(loadRunAttachments(runId))).views).toHaveLength(1);
+});
+
+it('keeps a refused view when its run, which the user may no longer read, is refreshed', async () => {
+  const { student, runId } = await sendViewAfterRemoval();
+
+  await student.dispatch(refreshRun(runId));
+
+  expect((await student.dispatch(loadRunAttachments(runId))).views).toHaveLength(1);
+});
+
+it('removes a run that the user may no longer read once its view is discarded', async () => {
+  const { student, runId } = await sendViewAfterRemoval();
+  await student.dispatch(discardRefusedAttachments(runId));
+
+  await student.dispatch(refreshRun(runId));
+
+  expect(await student.getRun(runId)).toBeUndefined();
 });
 
 it('has nothing pending once a refused view is discarded', async () => {

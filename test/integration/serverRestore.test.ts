@@ -2,15 +2,24 @@ import { randomUUID } from 'node:crypto';
 
 import { adoptLocalData, countLocalData } from '@/app/features/account/adoption';
 import { savePreset } from '@/app/features/library/presetThunks';
-import { deleteRun, loadRun, loadRunTrack, reviewRun, updateRun } from '@/app/features/library/runThunks';
+import {
+  attachReference,
+  attachView,
+  deleteRun,
+  loadRun,
+  loadRunAttachments,
+  loadRunTrack,
+  reviewRun,
+  updateRun,
+} from '@/app/features/library/runThunks';
 import { synchronize } from '@/app/features/sync/syncThunks';
 import { unwrap } from '@/app/services/api/client';
 import { fetchRun, fetchTrack } from '@/app/services/api/runRequests';
 import { createConditions } from '@/test/fakes/falls';
-import { buildReference, buildRun, buildTrack } from '@/test/fakes/runs';
+import { buildReference, buildRun, buildTrack, buildView } from '@/test/fakes/runs';
 import type { TestPhone } from '@/test/support/TestPhone';
 
-import { backUpDatabase } from './support/databaseBackup';
+import { backUpDatabase, runFinishRestoreCommand } from './support/databaseBackup';
 import { createEmail, listServerRuns, setUpSyncEnvironment } from './support/syncEnvironment';
 
 // A job's transaction could deadlock with a restore, for which these tests do not stop the server.
@@ -39,6 +48,22 @@ async function deleteSyncedRun(phone: TestPhone, runId: string) {
 async function acceptRun(host: TestPhone, runId: string) {
   await host.dispatch(reviewRun({ run: await host.dispatch(loadRun(runId)), decision: 'accepted' }));
 }
+
+async function openTwoPhones() {
+  const email = createEmail();
+  return [await environment.openPhone(email), await environment.openPhone(email)];
+}
+
+it('passes a lost run on to a second phone after the finish-restore command', async () => {
+  const [first, second] = await openTwoPhones();
+  const restoreDatabase = backUpDatabase(environment.server);
+  const runId = await recordSyncedRun(first);
+  restoreDatabase(runFinishRestoreCommand);
+
+  for (const phone of [first, second]) await phone.dispatch(synchronize());
+
+  expect(await second.listRunIds()).toEqual([runId]);
+});
 
 it('resends a lost run with its track, reference result, video and calibration', async () => {
   const phone = await environment.openPhone();
@@ -102,6 +127,88 @@ it.each([
   expect((await fetchTrack(phone.connection.client, runId)).track).toEqual(editedTrack);
 });
 
+it('keeps the lost calibration of a run that was recorded during the outage', async () => {
+  const phone = await environment.openPhone();
+  const restoreDatabase = backUpDatabase(environment.server);
+  const calibrationId = await phone.calibrate();
+  await recordSyncedRun(phone, { run: { calibrationId } });
+  await phone.setNetwork('offline');
+  const { id } = await phone.recordRun({ run: { calibrationId } });
+  restoreDatabase();
+
+  await phone.setNetwork('wifi');
+
+  expect(await fetchRun(phone.connection.client, id)).toMatchObject({ calibrationId });
+});
+
+it("resends a lost view of another member's run", async () => {
+  const { host, student, roomId } = await environment.openRoom();
+  const runId = await recordSyncedRun(host, { run: { roomId } });
+  const restoreDatabase = backUpDatabase(environment.server);
+  const view = buildView(randomUUID(), student.connection.userId);
+  await student.dispatch(attachView({ runId, view }));
+  await student.dispatch(synchronize());
+  restoreDatabase();
+
+  await student.dispatch(synchronize());
+
+  const params = { path: { runId } };
+  const { views } = await unwrap(host.connection.client.GET('/runs/{runId}/attachments', { params }));
+  expect(views).toMatchObject([{ id: view.id }]);
+});
+
+it('resends a lost correction although the host has rejected the older version since', async () => {
+  const { host, student, roomId } = await environment.openRoom();
+  const runId = await recordSyncedRun(student, { run: { roomId } });
+  const restoreDatabase = backUpDatabase(environment.server);
+  await editMeasurement(student, runId);
+  restoreDatabase();
+  await host.dispatch(reviewRun({ run: await host.dispatch(loadRun(runId)), decision: 'rejected' }));
+
+  await student.dispatch(synchronize());
+
+  expect(await listServerRuns(host)).toMatchObject([{ analysis: editedAnalysis, state: 'analysed' }]);
+});
+
+it.each([
+  ['the run', 'latest'],
+  ['the edits', 'latest'],
+  ['the edits', 'outdated'],
+])('keeps the latest edit if the backup lacks %s and the %s phone connects first', async (lost, first) => {
+  const [latest, outdated] = await openTwoPhones();
+  const restoreWithoutRun = backUpDatabase(environment.server);
+  const runId = await recordSyncedRun(latest);
+  const restoreDatabase = lost === 'the run' ? restoreWithoutRun : backUpDatabase(environment.server);
+  await editMeasurement(latest, runId);
+  await latest.dispatch(updateRun({ runId, changes: { notes: 'Outdated' } }));
+  for (const phone of [latest, outdated]) await phone.dispatch(synchronize());
+  await latest.dispatch(updateRun({ runId, changes: { notes: 'Latest' } }));
+  await latest.dispatch(synchronize());
+  restoreDatabase();
+
+  for (const phone of first === 'latest' ? [latest, outdated] : [outdated, latest])
+    await phone.dispatch(synchronize());
+
+  expect(await listServerRuns(latest)).toMatchObject([{ notes: 'Latest' }]);
+});
+
+it('resends a lost reference result of a run that is opened before the next pass', async () => {
+  const phone = await environment.openPhone();
+  const runId = await recordSyncedRun(phone);
+  const restoreDatabase = backUpDatabase(environment.server);
+  const reference = buildReference(randomUUID());
+  await phone.dispatch(attachReference({ runId, reference }));
+  await phone.dispatch(synchronize());
+  restoreDatabase();
+
+  await phone.dispatch(loadRunAttachments(runId));
+  await phone.dispatch(synchronize());
+
+  const params = { path: { runId } };
+  const { references } = await unwrap(phone.connection.client.GET('/runs/{runId}/attachments', { params }));
+  expect(references).toEqual([reference]);
+});
+
 it('resends a lost preset', async () => {
   const phone = await environment.openPhone();
   const restoreDatabase = backUpDatabase(environment.server);
@@ -142,11 +249,6 @@ it('lets the host accept a run again whose acceptance was lost', async () => {
 });
 
 describe('a deleted run', () => {
-  async function openTwoPhones() {
-    const email = createEmail();
-    return [await environment.openPhone(email), await environment.openPhone(email)];
-  }
-
   it('is not resent by a phone that missed a deletion which the backup has', async () => {
     const [first, second] = await openTwoPhones();
     const runId = await recordSyncedRun(first);

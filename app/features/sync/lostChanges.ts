@@ -4,6 +4,7 @@ import type { Collection } from '@/app/features/library/storage/Collection';
 import type { Library } from '@/app/features/library/storage/Library';
 import {
   type FieldGroup,
+  getHighestRevision,
   isReviewed,
   markAttachmentsChanged,
   markChanged,
@@ -30,7 +31,12 @@ function hasHostReview(run: Run): boolean {
 /** The record as it would be if the server had never had the run. It must have its track file. */
 function markUnsent(record: RunRecord, uploadId: string): RunRecord {
   const run = { ...setVideoKey(record.run, null), revision: 0 };
-  const change = { id: uploadId, changedGroups: [], includesTrack: true };
+  const change = {
+    id: uploadId,
+    changedGroups: [],
+    includesTrack: true,
+    lostRevision: getHighestRevision(record),
+  };
   if (!hasHostReview(run)) return markChanged({ ...record, serverDetails: null }, run, change);
   return markChanged(
     { ...record, serverDetails: null, notice: 'reviewLost' },
@@ -39,28 +45,38 @@ function markUnsent(record: RunRecord, uploadId: string): RunRecord {
   );
 }
 
-/** Replays every field of the record on top of a server copy that has a lower revision. */
+/** Replays every field of the record on top of a server copy that lacks its latest version. */
 export function replayLostVersions(record: RunRecord, serverRun: ServerRun, uploadId: string): RunRecord {
   const { run, trackFileName, serverDetails } = record;
   const changedGroups: FieldGroup[] = ['notes', 'leadingResult'];
   if (trackFileName !== null || serverDetails?.trackId === serverRun.trackId)
     changedGroups.push('measurement');
   if (run.roomId === null) changedGroups.push('review');
-  const changed = markChanged(record, run, { id: uploadId, changedGroups, includesTrack: false });
+  const changed = markChanged(record, run, {
+    id: uploadId,
+    changedGroups,
+    includesTrack: false,
+    lostRevision: getHighestRevision(record),
+  });
   const rebased = rebaseRecord(changed, serverRun, uploadId);
   return hasHostReview(run) && !isReviewed(rebased.run) ? { ...rebased, notice: 'reviewLost' } : rebased;
 }
 
-/** The server credits a view to its sender, so those of other members are left out. */
-async function requeueAttachments(library: Library, record: RunRecord): Promise<RunRecord> {
+/** Leaves out other members' views, which the server would credit to `userId`, and their runs' references. */
+async function requeueAttachments(
+  library: Library,
+  record: RunRecord,
+  userId: string | null,
+): Promise<RunRecord> {
   const { references, views } = await library.runs.getAttachments(record);
-  const ownViews = views.filter(({ recordedBy }) => recordedBy === record.run.ownerId);
-  const attachmentIds = [...references, ...ownViews].map(({ id }) => id);
+  const ownViews = views.filter(({ recordedBy }) => recordedBy === userId);
+  const ownReferences = record.run.ownerId === userId ? references : [];
+  const attachmentIds = [...ownReferences, ...ownViews].map(({ id }) => id);
   return markAttachmentsChanged(record, attachmentIds, library.crypto.createUuid());
 }
 
 export function requeueRun(library: Library, record: RunRecord): Promise<RunRecord> {
-  return requeueAttachments(library, markUnsent(record, library.crypto.createUuid()));
+  return requeueAttachments(library, markUnsent(record, library.crypto.createUuid()), record.run.ownerId);
 }
 
 async function requeueItems<Item extends { id: string }>(collection: Collection<Item>): Promise<void> {
@@ -69,17 +85,30 @@ async function requeueItems<Item extends { id: string }>(collection: Collection<
   }
 }
 
+/** Resolves to false for a calibration that this phone did not make, and so cannot send. */
+export async function requeueCalibration({ calibrations }: Library, calibrationId: string): Promise<boolean> {
+  const item = (await calibrations.get(calibrationId))?.item;
+  if (item?.directory !== getCalibrationDirectory(calibrationId)) return false;
+  await calibrations.put({
+    item: { ...item, isUploaded: false, referenceImageKey: null, scanMeshKey: null },
+    pending: 'upload',
+  });
+  return true;
+}
+
 /** Sending an item that the server still has changes nothing there, so none is compared first. */
-export async function requeueCollections({ presets, simulations, calibrations }: Library): Promise<void> {
-  await requeueItems(presets);
-  await requeueItems(simulations);
-  for (const item of await calibrations.listItems()) {
-    if (!item.isUploaded || item.directory !== getCalibrationDirectory(item.id)) continue;
-    await calibrations.put({
-      item: { ...item, isUploaded: false, referenceImageKey: null, scanMeshKey: null },
-      pending: 'upload',
-    });
+export async function requeueCollections(library: Library): Promise<void> {
+  await requeueItems(library.presets);
+  await requeueItems(library.simulations);
+  for (const { id, isUploaded } of await library.calibrations.listItems()) {
+    if (isUploaded) await requeueCalibration(library, id);
   }
+}
+
+/** A host's review of the backup's version can give the server's copy the revision of a lost version. */
+function hasLostVersion(run: Run, serverRun: ServerRun): boolean {
+  if (serverRun.revision !== run.revision) return serverRun.revision < run.revision;
+  return hasHostReview(serverRun) && serverRun.state !== run.state;
 }
 
 async function reconcileRun(
@@ -90,14 +119,18 @@ async function reconcileRun(
   const { run } = record;
   if (record.isDeleted || run.revision === 0) return record;
   if (!serverRun) {
-    const canResend = run.ownerId === userId && record.trackFileName !== null;
-    return canResend ? requeueRun(library, record) : { ...record, run: { ...run, revision: FIRST_REVISION } };
+    if (run.ownerId === userId && record.trackFileName !== null) return requeueRun(library, record);
+    return requeueAttachments(library, { ...record, run: { ...run, revision: FIRST_REVISION } }, userId);
   }
-  const current = await requeueAttachments(library, {
-    ...record,
-    run: setVideoKey(run, serverRun.video?.key ?? null),
-  });
-  return serverRun.revision < run.revision
+  const current = await requeueAttachments(
+    library,
+    {
+      ...record,
+      run: setVideoKey(run, serverRun.video?.key ?? null),
+    },
+    userId,
+  );
+  return hasLostVersion(run, serverRun)
     ? replayLostVersions(current, serverRun, library.crypto.createUuid())
     : current;
 }

@@ -61,6 +61,18 @@ async function applyChanges(remote: Remote, page: ChangePage): Promise<void> {
   }
 }
 
+async function fetchNextPage(remote: Remote): Promise<{ page: ChangePage; newRestoredAt: string | null }> {
+  const { storage } = remote.library;
+  const page = await fetchChanges(remote, (await storage.read<number>(CURSOR_KEY)) ?? 0);
+  const isHandled = page.restoredAt === (await storage.read<string>(RESTORED_AT_KEY));
+  return { page, newRestoredAt: isHandled ? null : page.restoredAt };
+}
+
+/** Whether the server was restored from a backup, and this phone has yet to queue what the backup lacks. */
+export async function hasUnhandledRestore(remote: Remote): Promise<boolean> {
+  return Boolean((await fetchNextPage(remote)).newRestoredAt);
+}
+
 /** Applies what happened to the user's own runs, presets and simulations since the stored cursor. */
 export async function pullChanges(remote: Remote): Promise<void> {
   const { storage } = remote.library;
@@ -69,12 +81,12 @@ export async function pullChanges(remote: Remote): Promise<void> {
 
   let hasMore = true;
   while (hasMore) {
-    const page = await fetchChanges(remote, (await storage.read<number>(CURSOR_KEY)) ?? 0);
-    if (page.restoredAt && page.restoredAt !== (await storage.read<string>(RESTORED_AT_KEY))) {
+    const { page, newRestoredAt } = await fetchNextPage(remote);
+    if (newRestoredAt) {
       await requeueLostChanges(remote, await fetchOwnRuns(remote));
       await writeValue(CURSOR_KEY, 0);
       // Written last, so that an interrupted comparison starts again.
-      await writeValue(RESTORED_AT_KEY, page.restoredAt);
+      await writeValue(RESTORED_AT_KEY, newRestoredAt);
     } else {
       await applyChanges(remote, page);
       await writeValue(CURSOR_KEY, page.cursor);

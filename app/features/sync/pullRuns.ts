@@ -4,8 +4,9 @@ import { getAttachmentsPath } from '@/app/features/library/storage/RunRepository
 import { unwrap } from '@/app/services/api/client';
 import { hasErrorKind, isTombstoneError } from '@/app/services/api/errors';
 import { fetchAllRuns, fetchRun, fetchTrack, type RunScope } from '@/app/services/api/runRequests';
-import type { RunTrack } from '@/types/run';
+import type { RunAttachments, RunTrack } from '@/types/run';
 
+import { hasUnhandledRestore } from './pullChanges';
 import type { Remote } from './remote';
 import { storeServerRuns } from './serverCopy';
 
@@ -17,9 +18,12 @@ export async function pullRun(remote: Remote, runId: string): Promise<void> {
     await storeServerRuns(remote.library, [await fetchRun(remote.client, runId)]);
   } catch (error) {
     if (isTombstoneError(error)) await runs.update(runId, () => 'purge');
-    // The phone may hold the last copy of an own run, so only a tombstone removes one.
-    if (hasErrorKind(error, 'notFound'))
-      await runs.update(runId, ({ run }) => (run.ownerId === remote.userId ? null : 'evict'));
+    if (hasErrorKind(error, 'notFound')) {
+      // The phone may hold the last copy of an own run, or of a view that waits on another member's run.
+      await runs.update(runId, (record) =>
+        record.run.ownerId === remote.userId || getPendingWork(record) ? null : 'evict',
+      );
+    }
     throw error;
   }
 }
@@ -50,13 +54,22 @@ export async function pullTrack(remote: Remote, runId: string): Promise<RunTrack
   return track;
 }
 
+function listAttachmentIds({ references, views }: RunAttachments): string[] {
+  return [...references, ...views].map(({ id }) => id);
+}
+
 /** Replaces the stored attachments with the server's, except those with a change still to be sent. */
-export async function pullAttachments({ library, transferClient }: Remote, runId: string): Promise<void> {
+export async function pullAttachments(remote: Remote, runId: string): Promise<void> {
+  const { library, transferClient } = remote;
   const before = await library.runs.get(runId);
   if (!before?.serverDetails) return;
   const fetched = await unwrap(
     transferClient.GET('/runs/{runId}/attachments', { params: { path: { runId } } }),
   );
+  const fetchedIds = new Set(listAttachmentIds(fetched));
+  const storedIds = listAttachmentIds(await library.runs.getAttachments(before));
+  // What a restore lost is not deleted: the next pass sends it again.
+  if (storedIds.some((id) => !fetchedIds.has(id)) && (await hasUnhandledRestore(remote))) return;
   await library.runs.update(runId, async (record) => {
     const stored = await library.runs.getAttachments(record);
     const changedIds = new Set(

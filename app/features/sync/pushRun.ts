@@ -1,12 +1,16 @@
 import { reassignRunId } from '@/app/features/library/runEdits';
-import type { PendingUpload, RunRecord } from '@/app/features/library/storage/runRecord';
+import {
+  getHighestRevision,
+  type PendingUpload,
+  type RunRecord,
+} from '@/app/features/library/storage/runRecord';
 import { unwrap } from '@/app/services/api/client';
 import { hasErrorKind, RequestError, toApiError } from '@/app/services/api/errors';
 import { fetchRun } from '@/app/services/api/runRequests';
 import { uploadRunVersion } from '@/app/services/api/uploadRequests';
 import type { Run, RunTrack } from '@/types/run';
 
-import { replayLostVersions } from './lostChanges';
+import { replayLostVersions, requeueCalibration } from './lostChanges';
 import { pushAttachments } from './pushAttachments';
 import { pushCalibration } from './pushCalibration';
 import type { ProgressListener, Remote } from './remote';
@@ -14,6 +18,16 @@ import { applyServerCopy, rebaseRecord } from './serverCopy';
 
 /** Bounds the rounds in which edits on this phone or elsewhere keep overtaking the upload. */
 const MAX_ROUND_COUNT = 10;
+
+/** A server lacks a calibration that it once acknowledged when it was restored from a backup. */
+async function resendOrUnlinkCalibration(remote: Remote, { id, calibrationId }: Run): Promise<void> {
+  const { library } = remote;
+  if (calibrationId && (await requeueCalibration(library, calibrationId))) {
+    return pushCalibration(remote, calibrationId);
+  }
+  // Neither this phone nor the server has the calibration. The run's own scale marks locate its points.
+  await library.runs.update(id, (record) => ({ ...record, run: { ...record.run, calibrationId: null } }));
+}
 
 async function pushVersion(
   remote: Remote,
@@ -34,8 +48,9 @@ async function pushVersion(
       },
   );
 
+  const minRevision = getHighestRevision({ run, upload });
   try {
-    const version = { uploadId: upload.id, run, track: upload.includesTrack ? track : null };
+    const version = { uploadId: upload.id, run, track: upload.includesTrack ? track : null, minRevision };
     const serverRun = await uploadRunVersion(remote, version, onProgress);
     await runs.update(run.id, (record) =>
       record.upload?.id === upload.id
@@ -46,14 +61,13 @@ async function pushVersion(
     const { kind, field } = toApiError(error);
     if (kind === 'conflict') {
       const serverRun = await fetchRun(remote.client, run.id);
-      const rebase = serverRun.revision < run.revision ? replayLostVersions : rebaseRecord;
+      const rebase = serverRun.revision < minRevision ? replayLostVersions : rebaseRecord;
       await runs.update(run.id, (record) => rebase(record, serverRun, crypto.createUuid()));
     } else if (field === 'runId' && run.revision === 0) {
       // Another account holds the id.
       await reassignRunId(remote.library, run.id);
     } else if (field === 'run.calibrationId') {
-      // Neither this phone nor the server has the calibration. The run's own scale marks locate its points.
-      await runs.update(run.id, (record) => ({ ...record, run: { ...record.run, calibrationId: null } }));
+      await resendOrUnlinkCalibration(remote, run);
     } else {
       throw error;
     }

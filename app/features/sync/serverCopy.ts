@@ -82,6 +82,7 @@ export function rebaseRecord(record: RunRecord, serverRun: ServerRun, uploadId: 
 
   const { groups, notice } = selectReplayedGroups(record, upload, serverRun);
   const run = copyGroups(copy.run, record.run, groups);
+  const nextUpload = { ...upload, id: uploadId, changedGroups: groups, sentIds: [] };
   if (groups.includes('measurement')) {
     // The local parameters belong with the local points, and only the host decides on a room run.
     const state = run.roomId !== null && run.analysis ? 'analysed' : run.state;
@@ -90,7 +91,7 @@ export function rebaseRecord(record: RunRecord, serverRun: ServerRun, uploadId: 
       ...copy,
       run: { ...run, state },
       trackFileName: record.trackFileName,
-      upload: { id: uploadId, changedGroups: groups, includesTrack, sentIds: [] },
+      upload: { ...nextUpload, includesTrack },
     };
   }
   const isTrackOverruled = upload.includesTrack && notice === 'editOverruled';
@@ -98,8 +99,7 @@ export function rebaseRecord(record: RunRecord, serverRun: ServerRun, uploadId: 
     ...copy,
     run,
     trackFileName: isTrackOverruled ? null : copy.trackFileName,
-    upload:
-      groups.length > 0 ? { id: uploadId, changedGroups: groups, includesTrack: false, sentIds: [] } : null,
+    upload: groups.length > 0 ? { ...nextUpload, includesTrack: false } : null,
     notice: notice ?? copy.notice,
   };
 }

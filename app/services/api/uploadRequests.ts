@@ -30,6 +30,13 @@ export interface ChunkControl {
   onChunkSent(fraction: number): void | Promise<void>;
 }
 
+interface RunVersion {
+  uploadId: string;
+  run: Run;
+  track: RunTrack | null;
+  minRevision?: number;
+}
+
 interface Chunk {
   chunkIndex: number;
   sha256: string;
@@ -40,13 +47,13 @@ interface Chunk {
 /** Idempotent for one `uploadId`. A null `track` keeps the track that the server has. */
 export async function uploadRunVersion(
   { client, transferClient }: UploadClients,
-  { uploadId, run, track }: { uploadId: string; run: Run; track: RunTrack | null },
+  { uploadId, run, track, minRevision }: RunVersion,
   onProgress: (fraction: number) => void,
 ): Promise<ServerRun> {
   const path = { runId: run.id, uploadId };
   const batchCount = track && countBatches(track);
   let status = await unwrap(
-    client.PUT('/runs/{runId}', { params: { path }, body: { uploadId, run, batchCount } }),
+    client.PUT('/runs/{runId}', { params: { path }, body: { uploadId, run, batchCount, minRevision } }),
   );
   if (track && batchCount) {
     for (const batchIndex of status.missingBatchIndexes) {

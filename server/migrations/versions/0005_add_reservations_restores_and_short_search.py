@@ -28,6 +28,10 @@ def upgrade() -> None:
         sa.Column("restored_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("restored_at", name=op.f("pk_database_restores")),
     )
+    op.add_column(
+        "pending_uploads",
+        sa.Column("min_revision", sa.Integer(), server_default="0", nullable=False),
+    )
     op.create_index(
         "ix_runs_short_substrings",
         "runs",

@@ -87,6 +87,19 @@ def test_edit_without_batches_keeps_the_track(student: ApiClient) -> None:
     assert student.download_track(run["id"]) == build_track()
 
 
+@pytest.mark.parametrize(("min_revision", "expected_revision"), [(1, 2), (7, 7)])
+def test_version_gets_at_least_min_revision(
+    student: ApiClient, min_revision: int, expected_revision: int
+) -> None:
+    run = student.upload_run()
+    body = {"uploadId": UPLOAD_ID, "run": run, "batchCount": 1, "minRevision": min_revision}
+    student.send("PUT", f"/runs/{run['id']}", body).raise_for_status()
+
+    status = student.put_batch(run["id"], UPLOAD_ID, 0, build_track()).json()
+
+    assert status["run"]["revision"] == expected_revision
+
+
 def test_unfinished_edit_leaves_the_previous_version(student: ApiClient) -> None:
     run = student.upload_run()
     student.put_run(run["id"], {**run, "notes": "Corrected"}, 2, UPLOAD_ID)

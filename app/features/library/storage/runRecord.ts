@@ -35,6 +35,8 @@ export interface PendingUpload {
   includesTrack: boolean;
   /** Versions that were sent and may have been committed although no response arrived. */
   sentIds: string[];
+  /** The revision that the run had before a server restore lost it. */
+  lostRevision?: number;
 }
 
 /** The attachment is sent when the run's attachments file has it, and deleted otherwise. */
@@ -77,6 +79,11 @@ export function hasPendingVideo({ hasVideoFile, run }: RunRecord): boolean {
 export function getPendingWork(record: RunRecord): PendingWork | null {
   if (record.isDeleted || record.upload || record.attachmentChanges.length > 0) return 'result';
   return hasPendingVideo(record) ? 'video' : null;
+}
+
+/** The highest revision that a server has acknowledged, including one that it has lost since. */
+export function getHighestRevision({ run, upload }: Pick<RunRecord, 'run' | 'upload'>): number {
+  return Math.max(run.revision, upload?.lostRevision ?? 0);
 }
 
 export function isReviewed({ state }: Pick<Run, 'state'>): boolean {
@@ -134,6 +141,7 @@ export function markChanged(record: RunRecord, run: Run, change: Omit<PendingUpl
       changedGroups: [...new Set([...(upload?.changedGroups ?? []), ...change.changedGroups])],
       includesTrack: change.includesTrack || (upload?.includesTrack ?? false),
       sentIds: upload?.sentIds ?? [],
+      lostRevision: change.lostRevision ?? upload?.lostRevision,
     },
   };
 }

@@ -128,6 +128,7 @@ class PendingUpload(Base):
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     run: Mapped[JsonObject]
     batch_count: Mapped[int]
+    min_revision: Mapped[int] = mapped_column(server_default="0")
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 

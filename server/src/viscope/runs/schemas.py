@@ -14,6 +14,8 @@ from viscope.runs.track_schemas import MAX_BATCH_COUNT, KeyEvents, Observation
 from viscope.schema import Count, Instant, Schema
 
 STATES_WITH_ANALYSIS = ("analysed", "accepted", "rejected")
+# Leaves room for later revisions in a 32-bit column.
+MAX_RESENT_REVISION = 2**30
 
 ShortText = Annotated[str, StringConstraints(max_length=200)]
 
@@ -108,6 +110,13 @@ class RunUpload(Schema):
     run: RunInput
     batch_count: int | None = Field(
         ge=0, le=MAX_BATCH_COUNT, description="Batches that follow; null keeps the stored track."
+    )
+    min_revision: int = Field(
+        default=0,
+        ge=0,
+        le=MAX_RESENT_REVISION,
+        description="The least revision that the version gets. After a restore from a backup, it "
+        "keeps a resent version ahead of older copies on the owner's other devices.",
     )
 
 

@@ -47,7 +47,7 @@ def start_upload(
     check_version(session, user_id, run, upload.run, has_track=upload.batch_count is not None)
 
     if run is not None and upload.batch_count is None:
-        return commit_version(session, run, upload.upload_id, upload.run)
+        return commit_version(session, run, upload.upload_id, upload.run, upload.min_revision)
     if run is not None and run.track_id == upload.upload_id:
         raise ConflictError("uploadId names an earlier version of the run", "uploadId")
 
@@ -62,6 +62,7 @@ def start_upload(
     elif pending.batch_count != upload.batch_count:
         raise ConflictError(f"uploadId began with batchCount={pending.batch_count}", "batchCount")
     pending.run = upload.run.model_dump(mode="json")
+    pending.min_revision = upload.min_revision
     session.add(pending)
     return commit_if_complete(session, run, pending)
 
@@ -124,14 +125,15 @@ def commit_if_complete(
     run.track_id = pending.id
     run.batch_count = pending.batch_count
     run.point_count = sum(batch.point_count for batch in batches)
-    return commit_version(session, run, pending.id, version)
+    return commit_version(session, run, pending.id, version, pending.min_revision)
 
 
 def commit_version(
-    session: Session, run: Run, upload_id: UUID, version: RunInput
+    session: Session, run: Run, upload_id: UUID, version: RunInput, min_revision: int
 ) -> RunUploadStatus:
     run.upload_id = upload_id
     apply_version(session, run, version)
+    run.revision = max(run.revision, min_revision)
     discard_pending_uploads(session, run.id, run.track_id)
     announce_change(session, run)
     return create_committed_status(session, run)
