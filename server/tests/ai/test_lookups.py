@@ -1,3 +1,5 @@
+import pytest
+
 from tests.ai.archives import (
     PLANTED_ARCHIVES,
     ask_question,
@@ -39,6 +41,36 @@ def test_lookup_with_conditions_ignores_the_origin_run(student: ApiClient) -> No
     query = ask_question(student, "What did we get for castor oil?", runId=ids["1A1A"])
 
     assert get_bars(query) == {"3D3D": "0.976 Pa·s", "2B2B": "0.976 Pa·s"}
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_headline"),
+    [
+        ("What temperature was my last run?", "The temperature was 20 °C."),
+        ("How warm was 1A1A?", "The temperature was 25 °C."),
+        ("1A1A 的温度是多少？", "The temperature was 25 °C."),
+        ("What was the temperature in my runs?", "The temperature ranged from 20 °C to 25 °C."),
+        ("What size ball did 2B2B use?", "The ball diameter was 2 mm."),
+        ("What did I get at 20 °C?", "The viscosity was 1.41 Pa·s."),
+        ("What did 2B2B give with the steel ball?", "The viscosity was 1.41 Pa·s."),
+    ],
+)
+def test_lookup_leads_with_the_requested_value(
+    student: ApiClient, question: str, expected_headline: str
+) -> None:
+    upload_runs(student, [simulate_run("1A1A", temp_c=25), simulate_run("2B2B")])
+
+    assert get_text(ask_question(student, question)).startswith(expected_headline)
+
+
+@pytest.mark.parametrize("question", ["Who did run 1A1A?", "Whose run is 1A1A?", "1A1A 谁做的？"])
+def test_question_about_the_owner_links_to_the_run(student: ApiClient, question: str) -> None:
+    upload_runs(student, [simulate_run("1A1A"), simulate_run("2B2B")])
+
+    query = ask_question(student, question)
+
+    assert get_text(query).startswith("I don’t name people in answers. Open run 1A1A")
+    assert list_cited_codes(query) == ["1A1A"]
 
 
 def test_mean_counts_only_runs_under_the_same_conditions(student: ApiClient) -> None:

@@ -11,10 +11,16 @@ from viscope.ai.engine.formatting import (
     format_viscosity,
 )
 from viscope.ai.engine.reliability import assess_run, describe_problem
-from viscope.ai.engine.variables import DETERMINANTS, QUANTITIES, list_comparable_groups
+from viscope.ai.engine.variables import (
+    DETERMINANTS,
+    PARAMETERS,
+    QUANTITIES,
+    Variable,
+    list_comparable_groups,
+)
 from viscope.ai.engine.writer import AnswerWriter
 from viscope.ai.evidence import Evidence, RunEvidence
-from viscope.ai.schemas import Quantity
+from viscope.ai.schemas import Parameter, Quantity
 
 MAX_BAR_COUNT = 5
 
@@ -28,8 +34,8 @@ def describe_worst_problem(
         describe_problem(writer, assessment, assessment.cause)
 
 
-def add_run_bars(writer: AnswerWriter, runs: list[RunEvidence], quantity: Quantity) -> None:
-    variable, shown_runs = QUANTITIES[quantity], runs[:MAX_BAR_COUNT]
+def add_run_bars(writer: AnswerWriter, runs: list[RunEvidence], variable: Variable) -> None:
+    shown_runs = runs[:MAX_BAR_COUNT]
     writer.cite_fields(shown_runs, variable.field)
     for run in shown_runs:
         value_text = variable.format_run(run, writer.number_style)
@@ -96,15 +102,43 @@ def report_mean(writer: AnswerWriter, repeats: list[RunEvidence], quantity: Quan
     )
 
 
+def report_parameter(writer: AnswerWriter, runs: list[RunEvidence], parameter: Parameter) -> None:
+    variable, name = PARAMETERS[parameter], writer.translate(f"name.{parameter}")
+    lowest, highest = min(runs, key=variable.get_value), max(runs, key=variable.get_value)
+    low, high = (variable.format_run(run, writer.number_style) for run in (lowest, highest))
+    if low == high:
+        writer.set_headline("result.headline.parameter", name=name, value=low)
+    else:
+        writer.set_headline("result.range.parameter", name=name, low=low, high=high)
+
+    if len(runs) == 1:
+        writer.add_sentence("result.entered", run=lowest)
+    elif low == high:
+        writer.add_sentence("result.equal", count=len(runs))
+    else:
+        writer.add_sentence("result.extremes", count=len(runs), lowest=lowest, highest=highest)
+        add_run_bars(writer, runs, variable)
+    writer.cite_fields([lowest, highest], variable.field)
+
+
 def report_results(writer: AnswerWriter, evidence: Evidence) -> None:
-    runs = evidence.focus_runs or evidence.runs
-    quantity = writer.quantity = evidence.question.quantity or "viscosity"
+    runs, question = evidence.focus_runs or evidence.runs, evidence.question
+    if question.asks_for_owner and len(runs) == 1:
+        # No name appears, because the answer is passed to the model as evidence.
+        writer.set_headline("result.headline.owner")
+        writer.add_sentence("result.owner", run=runs[0])
+        return
+    if question.requested_parameter:
+        report_parameter(writer, runs, question.requested_parameter)
+        return
+
+    quantity = writer.quantity = question.quantity or "viscosity"
     if len(runs) == 1:
         report_run(writer, runs[0], quantity)
         describe_worst_problem(writer, runs, evidence.runs)
         return
 
-    repeats = find_repeats(runs, quantity) if evidence.question.asks_for_average else []
+    repeats = find_repeats(runs, quantity) if question.asks_for_average else []
     if len(repeats) > 1:
         report_mean(writer, repeats, quantity)
         if len(repeats) < len(runs):
@@ -112,7 +146,7 @@ def report_results(writer: AnswerWriter, evidence: Evidence) -> None:
         runs = repeats
     else:
         report_range(writer, runs, quantity)
-        if evidence.question.asks_for_average:
+        if question.asks_for_average:
             writer.add_sentence("result.noRepeats")
     describe_worst_problem(writer, runs, evidence.runs)
-    add_run_bars(writer, runs, quantity)
+    add_run_bars(writer, runs, QUANTITIES[quantity])

@@ -44,6 +44,11 @@ def find_parameter(text: str) -> Parameter | None:
     return next((name for name, terms in vocabulary.PARAMETERS.items() if terms.search(text)), None)
 
 
+def find_requested_parameter(text: str) -> Parameter | None:
+    requests = vocabulary.PARAMETER_REQUESTS
+    return next((name for name, terms in requests.items() if terms.search(text)), None)
+
+
 def find_quantity(text: str) -> Quantity | None:
     return next((name for name, terms in vocabulary.QUANTITIES.items() if terms.search(text)), None)
 

@@ -14,6 +14,7 @@ from viscope.ai.questions.intents import (
     find_concept,
     find_parameter,
     find_quantity,
+    find_requested_parameter,
     has_lab_subject,
 )
 from viscope.ai.questions.selection import RUN_ID, RunSelection, extract_matches, extract_selection
@@ -37,6 +38,9 @@ class Question:
     parameter: Parameter | None
     quantity: Quantity | None
     concept: Concept | None
+    # The parameter whose stored value the question asks for, if it names no quantity.
+    requested_parameter: Parameter | None
+    asks_for_owner: bool
     asks_for_average: bool
     asks_for_best: bool
     asks_for_ranking: bool
@@ -126,6 +130,8 @@ def parse_question(
         parameter=parameter,
         quantity=quantity,
         concept=find_concept(text),
+        requested_parameter=None if find_quantity(text) else find_requested_parameter(text),
+        asks_for_owner=vocabulary.OWNER_REQUEST.search(text) is not None,
         asks_for_average=asks_for_average,
         asks_for_best=topic_terms.BEST.search(text) is not None,
         asks_for_ranking=has_ranking_request(text, selection.has_named_runs or refers_to_origin),

@@ -43,6 +43,34 @@ PARAMETERS: dict[Parameter, re.Pattern[str]] = {
         "液体|浓度|[黏粘]度|[更越][黏粘稠稀]",
     ),
 }
+REQUEST_PREFIX = r"(?:what|which)(?:'?s| is| was| were)?(?: the| my| our| its)?"
+REQUEST_SUFFIX = "[是有为]?(?:多[少大高]|几)"
+# A request for a parameter's value, as opposed to a mention of it ("with the steel ball").
+PARAMETER_REQUESTS: dict[Parameter, re.Pattern[str]] = {
+    "temperature": compile_terms(
+        rf"{REQUEST_PREFIX} temp(?:eratures?)?|how (?:warm|hot|cold)",
+        f"(?:温度|油温){REQUEST_SUFFIX}|多少度",
+    ),
+    "liquidHeight": compile_terms(
+        rf"{REQUEST_PREFIX} (?:liquid |fill )?(?:height|depth)s?|how deep",
+        f"[高深]度{REQUEST_SUFFIX}",
+    ),
+    "cylinderDiameter": compile_terms(
+        rf"{REQUEST_PREFIX} (?:cylinder|tube) (?:diameter|size)s?|"
+        rf"(?:{REQUEST_PREFIX} (?:diameter|size) (?:of|is|was)|how (?:big|wide) (?:is|was)) "
+        r"the (?:cylinder|tube)",
+        f"(?:内径|(?:量筒|管)的?直径){REQUEST_SUFFIX}",
+    ),
+    "ballDensity": compile_terms(
+        rf"{REQUEST_PREFIX} (?:ball(?:'s)? density|density (?:of|is|was) the ball)",
+        f"球的?密度{REQUEST_SUFFIX}",
+    ),
+    "ballDiameter": compile_terms(
+        rf"{REQUEST_PREFIX} (?:ball(?:'s)? )?(?:diameter|size)s?|how big (?:is|was) the ball",
+        f"直径{REQUEST_SUFFIX}|多大的小?球",
+    ),
+}
+OWNER_REQUEST = compile_terms(r"who|(?<!run )whose", "谁")
 QUANTITIES: dict[Quantity, re.Pattern[str]] = {
     "reynolds": compile_terms(r"reynold'?s?|(?<!')re(?!-)", "雷诺数?"),
     "speed": compile_terms(
