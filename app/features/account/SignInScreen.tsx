@@ -13,6 +13,7 @@ import { useServices } from '@/app/services/ServicesProvider';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
 import { usePersistedRecord } from '@/app/store/usePersistedRecord';
 import type { SignInTarget } from '@/types/account';
+import { addBreakPoints } from '@/utils/formats/addBreakPoints';
 
 import { selectAccount, selectHasProfile } from './accountSlice';
 import {
@@ -74,7 +75,7 @@ export function SignInScreen(): ReactElement {
     return (
       <SignInLayout
         title={t('code.title')}
-        message={t('code.message', { email: target.email })}
+        message={t('code.message', { email: addBreakPoints(target.email) })}
         onBack={() => setStep({ name: 'email', target })}
       >
         <CodeForm onVerify={(code) => verifyCode(target, code)} onResend={() => sendCode(target)} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/app/components/ConfirmProvider';
 import { useErrorToast } from '@/app/services/api/useErrorMessage';
 import { useAppStore } from '@/app/store/hooks';
+import { addBreakPoints } from '@/utils/formats/addBreakPoints';
 
 import { selectAccount } from './accountSlice';
 import { adoptLocalData, countLocalData } from './adoption';
@@ -19,7 +20,7 @@ export function useLocalDataAdoption(): () => Promise<void> {
     if (runCount + otherCount === 0) return;
     const isConfirmed = await confirm({
       title: runCount > 0 ? t('adoption.runsTitle', { count: runCount }) : t('adoption.otherTitle'),
-      message: t('adoption.message', { email: selectAccount(store.getState())?.email }),
+      message: t('adoption.message', { email: addBreakPoints(selectAccount(store.getState())?.email ?? '') }),
       confirmLabel: t('adoption.confirm'),
       cancelLabel: t('adoption.decline'),
     });

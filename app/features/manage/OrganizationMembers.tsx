@@ -6,10 +6,10 @@ import { PagedListGroup } from '@/app/components/PagedListGroup';
 import { SectionHeader } from '@/app/components/SectionHeader';
 import { Text } from '@/app/components/Text';
 import { selectUserId } from '@/app/features/account/accountSlice';
-import { addBreakPoints } from '@/app/features/rooms/addBreakPoints';
 import { BadgeRow } from '@/app/features/rooms/BadgeRow';
 import { useAppSelector } from '@/app/store/hooks';
 import type { OrganizationDetail, OrganizationMember } from '@/types/room';
+import { addBreakPoints } from '@/utils/formats/addBreakPoints';
 
 import { AddMemberSheet } from './AddMemberSheet';
 import { OrganizationMemberMenu } from './OrganizationMemberMenu';

@@ -15,6 +15,7 @@ import { useAppSelector } from '@/app/store/hooks';
 import type { AppThunk } from '@/app/store/types';
 import { useAction } from '@/app/store/useAction';
 import type { Account } from '@/types/account';
+import { addBreakPoints } from '@/utils/formats/addBreakPoints';
 
 interface ServerActionRowProps extends Pick<
   ListRowProps,
@@ -59,7 +60,8 @@ function SignOutRow({ email }: Pick<Account, 'email'>): ReactElement {
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('signOut.title'),
-      message: count > 0 ? t('signOut.pending', { count, email }) : t('signOut.message'),
+      message:
+        count > 0 ? t('signOut.pending', { count, email: addBreakPoints(email) }) : t('signOut.message'),
       confirmLabel: t('signOut.action'),
     });
     if (isConfirmed) await runThunk(signOut());
@@ -93,7 +95,7 @@ function DeletionRow({ email }: Pick<Account, 'email'>): ReactElement {
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('deletion.title'),
-      message: t('deletion.message', { email }),
+      message: t('deletion.message', { email: addBreakPoints(email) }),
       confirmLabel: t('deletion.confirm'),
       isDestructive: true,
     });

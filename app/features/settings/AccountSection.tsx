@@ -15,6 +15,7 @@ import { useErrorToast } from '@/app/services/api/useErrorMessage';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
 import { useIsLargeText } from '@/app/theme/useIsLargeText';
 import type { Account } from '@/types/account';
+import { addBreakPoints } from '@/utils/formats/addBreakPoints';
 
 function SignedInSection({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation('settings');
@@ -39,13 +40,13 @@ function SignedInSection({ account }: { account: Account }): ReactElement {
       <ListRow
         leading={isLargeText ? undefined : <Avatar name={account.displayName || account.email} />}
         title={account.displayName || t('account.addName')}
-        subtitle={account.email}
+        subtitle={addBreakPoints(account.email)}
         onPress={() => router.push('/settings/name')}
       />
       <ListRow
         icon="server-outline"
         title={t('account.server')}
-        subtitle={account.serverUrl}
+        subtitle={addBreakPoints(account.serverUrl)}
         onPress={() => router.push({ pathname: '/sign-in', params: { server: '' } })}
       />
       {hasLocalData && (

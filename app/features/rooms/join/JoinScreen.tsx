@@ -22,8 +22,8 @@ import { useAppSelector } from '@/app/store/hooks';
 import { fonts } from '@/app/theme/tokens';
 import type { GuestRole, JoinTarget } from '@/types/room';
 import { parseJoinCode, parseJoinLink } from '@/utils/formats/joinLink';
+import { addBreakPoints } from '@/utils/formats/addBreakPoints';
 
-import { addBreakPoints } from '../addBreakPoints';
 import { NoArNotice } from '../NoArNotice';
 import { roomsApi } from '../roomsApi';
 import { useSubmission } from '../useSubmission';
