@@ -1,5 +1,12 @@
 import { openTab } from './support/account';
-import { askQuestion, getAnswer, getCitation, getQuestionBox, openAskWithRuns } from './support/ask';
+import {
+  askQuestion,
+  getAnswer,
+  getCitation,
+  getQuestionBox,
+  openAskWithRuns,
+  openAskWithUnsyncedEdit,
+} from './support/ask';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/measure';
 import { getDialogButton } from './support/rooms';
@@ -46,6 +53,17 @@ test('a question about a deleted run can be asked about all runs', async ({ page
   await page.getByText('Ask about all runs').click();
 
   await expect(getAnswer(page)).toContainText('Mostly temperature.');
+});
+
+test('a run with an unsynced edit has a warning until the edit is uploaded', async ({ page, server }) => {
+  const restoreRequests = await openAskWithUnsyncedEdit(page, server);
+  const warning = page.getByText('Your changes haven’t synced yet');
+  await expect(warning).toBeVisible();
+
+  restoreRequests();
+  await getButton(page, 'Upload now').click();
+
+  await expect(warning).toBeHidden();
 });
 
 test('a question over the length limit is kept and not sent', async ({ page, server }) => {

@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { continueWithoutAccount, openTab, signIn } from '@/test/e2e/support/account';
-import { askQuestion, getAnswer, getQuestionBox, openAskWithRuns } from '@/test/e2e/support/ask';
+import {
+  askQuestion,
+  getAnswer,
+  getQuestionBox,
+  openAskWithRuns,
+  openAskWithUnsyncedEdit,
+} from '@/test/e2e/support/ask';
 import { getButton, recordRun } from '@/test/e2e/support/measure';
 import { getDialogButton } from '@/test/e2e/support/rooms';
 import type { AiQuery } from '@/types/ask';
@@ -146,6 +152,12 @@ test('ask: a run that has not synced', async ({ page, server, captureScene }) =>
   await page.getByRole('button', { name: /^Ask AI/ }).click();
   await expect(page.getByText('This run hasn’t synced yet')).toBeVisible();
   await captureScene('ask-run-unsynced');
+});
+
+test('ask: a run whose edit has not synced', async ({ page, server, captureScene }) => {
+  await openAskWithUnsyncedEdit(page, server);
+  await expect(page.getByText('Your changes haven’t synced yet')).toBeVisible();
+  await captureScene('ask-edits-unsynced');
 });
 
 test('ask: before the history has loaded', async ({ page, server, captureScene }) => {

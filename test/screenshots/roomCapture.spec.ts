@@ -1,7 +1,23 @@
 import { postAnchor } from '@/test/e2e/support/anchors';
-import { armAndPauseDrop, getButton, getCaptureStatus, resumeDrop } from '@/test/e2e/support/measure';
+import {
+  armAndPauseDrop,
+  calibrateBase,
+  completeStep,
+  fillSetup,
+  getButton,
+  getCaptureStatus,
+  placeBase,
+  resumeDrop,
+} from '@/test/e2e/support/measure';
+import { breakRequests } from '@/test/e2e/support/requestFaults';
 import { checkAlignment, openRoomCapture, setOwnScale, setRoomAnchor } from '@/test/e2e/support/roomCapture';
-import { getDialogButton, getVisibleText, openMemberPhone, postClassroom } from '@/test/e2e/support/rooms';
+import {
+  getDialogButton,
+  getMenuItem,
+  getVisibleText,
+  openMemberPhone,
+  postClassroom,
+} from '@/test/e2e/support/rooms';
 import { setScenario } from '@/test/e2e/support/scenario';
 
 import { expect, test } from './support/fixtures';
@@ -57,4 +73,44 @@ test('room capture', async ({ page, openPhone, server, captureScene }) => {
   await postAnchor(accounts.host, room.id);
   await getVisibleText(host, 'This phone is not aligned').waitFor();
   await captureScene('capture-not-aligned', host);
+});
+
+test('a participant’s calibration that the room has not adopted', async ({ page, server, captureScene }) => {
+  const { room, accounts } = await postClassroom(server);
+  await openMemberPhone(page, server, accounts.participant);
+  const restoreRequests = await breakRequests(page, /\/anchor$/, 500);
+  await getButton(page, 'Open capture').click();
+  await fillSetup(page);
+  await calibrateBase(page);
+  await getVisibleText(page, 'This calibration is not shared yet').waitFor();
+  await page.getByText('Server problem').waitFor({ state: 'hidden' });
+  await captureScene('capture-anchor-unshared');
+
+  // The host's anchor arrives first, which turns the participant's into a proposal.
+  restoreRequests();
+  await page.route(`${server.url}/rooms/${room.id}/anchor`, async (route) => {
+    await postAnchor(accounts.host, room.id);
+    await route.fallback();
+  });
+  await getButton(page, 'Share it with the room').click();
+  await getVisibleText(page, 'Waiting for the host').waitFor();
+  await captureScene('capture-waiting-for-host');
+  await page.unrouteAll();
+
+  await getButton(page, /Calibrate/).click();
+  await getMenuItem(page, 'Set a new shared anchor').click();
+  await placeBase(page);
+  await completeStep(page, 'Set the scale');
+  await completeStep(page, 'Capture the reference image', 'Capture image');
+  await getDialogButton(page, 'Ask the host').waitFor();
+  await captureScene('calibration-propose-anchor');
+  await getDialogButton(page, 'Ask the host').click();
+  await getVisibleText(page, 'Waiting for the host').waitFor();
+
+  await accounts.host.client.PATCH('/rooms/{roomId}', {
+    params: { path: { roomId: room.id } },
+    body: { state: 'closed' },
+  });
+  await getVisibleText(page, 'The room is closed').waitFor();
+  await captureScene('capture-room-closed');
 });

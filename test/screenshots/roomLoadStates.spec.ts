@@ -5,7 +5,7 @@ import type { Locator, Page, Route } from '@playwright/test';
 import { signIn } from '@/test/e2e/support/account';
 import type { TestServer } from '@/test/e2e/support/fixtures';
 import { getButton } from '@/test/e2e/support/measure';
-import { getVisibleText, postClassroom, postRun } from '@/test/e2e/support/rooms';
+import { getVisibleText, openMemberPhone, postClassroom, postRun } from '@/test/e2e/support/rooms';
 
 import { expect, test } from './support/fixtures';
 
@@ -104,4 +104,26 @@ test('sections whose request is pending or fails', async ({ page, server, captur
   await captureScene('submit-to-room-error');
   await failRoomRequests('offline');
   await captureScene('submit-to-room-offline');
+});
+
+test('an expired session', async ({ page, server, captureScene }) => {
+  const { room, accounts } = await postClassroom(server);
+  await openMemberPhone(page, server, accounts.host);
+  await page.route(`${server.url}/**`, (route) => route.fulfill({ status: 401, headers: CORS_HEADERS }));
+  await page.getByRole('tab', { name: 'Runs', exact: true }).click();
+  await getVisibleText(page, 'Sign in again').first().waitFor();
+  await captureScene('room-session-expired-cached');
+  await getButton(page, 'Back').click();
+  await getButton(page, /Classes and tasks/).waitFor();
+  await captureScene('rooms-session-expired-cached');
+
+  for (const [name, path] of [
+    ['rooms', '/rooms'],
+    ['room', `/rooms/${room.id}`],
+    ['manage', '/manage'],
+  ]) {
+    await page.goto(path);
+    await getButton(page, 'Sign in').waitFor();
+    await captureScene(`${name}-session-expired`);
+  }
 });

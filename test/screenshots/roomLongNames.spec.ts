@@ -4,6 +4,7 @@ import { getButton } from '@/test/e2e/support/measure';
 import { createAccount, postMembership, postRoom, postRun } from '@/test/e2e/support/rooms';
 
 import { CONDITIONS, selectTab, TASK } from './support/classroom';
+import { captureConfirmation } from './support/dialogs';
 import { test } from './support/fixtures';
 
 const NAMES = {
@@ -35,6 +36,7 @@ test('long names', async ({ page, server, captureScene }) => {
     ['review-queue', '/review', 'Select all'],
     ['manage', '/manage', /Viscosity of castor oil/],
     ['class', `/manage/${room.task.schoolClass.id}`, /Viscosity of castor oil/],
+    ['task-form', `/manage/tasks/${room.task.id}/edit`, 'Save'],
     ['task', `/manage/tasks/${room.task.id}`, /The long bench/],
   ] as const;
   for (const [name, path, buttonName] of screens) {
@@ -49,4 +51,6 @@ test('long names', async ({ page, server, captureScene }) => {
   await getButton(page, /Submit to a room/).click();
   await getButton(page, /The long bench/).waitFor();
   await captureScene('submit-to-room-long-names');
+  await getButton(page, /The long bench/).click();
+  await captureConfirmation(page, captureScene, 'submit-to-room-confirmation-long-names');
 });

@@ -15,6 +15,7 @@ import { chooseMenuItem } from '@/test/e2e/support/runDetail';
 import { setScenario } from '@/test/e2e/support/scenario';
 
 import { CONDITIONS, postActiveClassroom, selectTab, TASK } from './support/classroom';
+import { captureConfirmation } from './support/dialogs';
 import { expect, test } from './support/fixtures';
 
 test('a first room', async ({ page, server, captureScene }) => {
@@ -78,6 +79,10 @@ test('a host’s room', async ({ page, server, captureScene }) => {
   await getMenuItem(page, 'Rename').click();
   await captureScene('room-rename');
   await getDialogButton(page, 'Close').click();
+  await chooseMenuItem(page, 'Renew join code');
+  await captureConfirmation(page, captureScene, 'room-code-renewal');
+  await chooseMenuItem(page, 'Close room');
+  await captureConfirmation(page, captureScene, 'room-closing');
 
   await postRestoreForReview(accounts.observer, room.id, calibrationId);
   await page.getByAltText('Now').scrollIntoViewIfNeeded();
@@ -92,6 +97,9 @@ test('a host’s room', async ({ page, server, captureScene }) => {
 
   await getMemberRow(page, 'Student 2').click();
   await captureScene('room-member-menu');
+  await getMenuItem(page, 'Make host').click();
+  await captureConfirmation(page, captureScene, 'room-handover');
+  await getMemberRow(page, 'Student 2').click();
   await getMenuItem(page, 'Remove from room').click();
   await captureScene('room-member-removal');
   await getDialogButton(page, 'Remove').click();
@@ -99,6 +107,8 @@ test('a host’s room', async ({ page, server, captureScene }) => {
   await captureScene('room-removed-members');
 
   await chooseMenuItem(page, 'Leave room');
+  await getDialogButton(page, 'Leave').waitFor();
+  await captureScene('room-leaving-as-host');
   await getDialogButton(page, 'Leave').click();
   await getButton(page, /Bench 1.*Paused/).waitFor();
   await captureScene('rooms-list');
@@ -108,6 +118,9 @@ test('a host’s room', async ({ page, server, captureScene }) => {
   await getButton(page, /Review queue/).click();
   await page.getByRole('checkbox').first().click();
   await captureScene('review-queue');
+  await getButton(page, 'Select all').click();
+  await getButton(page, 'Accept').click();
+  await captureConfirmation(page, captureScene, 'review-queue-acceptance');
   await getButton(page, 'Reject').click();
   await captureScene('review-queue-rejection');
 });
@@ -129,6 +142,8 @@ test('a student’s room', async ({ page, server, captureScene }) => {
   await getButton(page, /Submit to a room/).click();
   await getMenuItem(page, 'Bench 1').waitFor();
   await captureScene('submit-to-room');
+  await getMenuItem(page, 'Bench 1').click();
+  await captureConfirmation(page, captureScene, 'submit-to-room-confirmation');
   await postAnchor(accounts.host, room.id);
   await postAnchor(accounts.participant, room.id, 'live');
   await page.goto(`/rooms/${room.id}`);
@@ -136,6 +151,8 @@ test('a student’s room', async ({ page, server, captureScene }) => {
   await captureScene('room-proposal-pending');
   await getButton(page, 'Withdraw').click();
   await expect(getButton(page, 'Withdraw')).toBeHidden();
+  await chooseMenuItem(page, 'Leave room');
+  await captureConfirmation(page, captureScene, 'room-leaving');
 
   await accounts.host.client.POST('/rooms/{roomId}/leave', { params });
   await getVisibleText(page, 'Room paused').waitFor();

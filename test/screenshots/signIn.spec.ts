@@ -4,6 +4,7 @@ import { createTestUser, fillSignIn, openTab } from '@/test/e2e/support/account'
 import { confirmDialog } from '@/test/e2e/support/archive';
 import { getButton } from '@/test/e2e/support/measure';
 import { openWithStorageOf } from '@/test/e2e/support/phoneStorage';
+import { breakRequests } from '@/test/e2e/support/requestFaults';
 import { TestPhone } from '@/test/support/TestPhone';
 
 import { test } from './support/fixtures';
@@ -48,6 +49,7 @@ test('the email step', async ({ page, server, captureScene }) => {
 test('the code and name steps', async ({ page, server, captureScene }) => {
   const email = `second.year.laboratory.${createTestUser().email}`;
   const codeField = page.getByLabel('6-digit code');
+  const busyButton = page.getByRole('button').and(page.locator('[aria-busy="true"]'));
   await page.goto('/');
   await page.getByLabel('Email', { exact: true }).fill(email);
   await getButton(page, 'Send me a code').click();
@@ -72,10 +74,21 @@ test('the code and name steps', async ({ page, server, captureScene }) => {
 
   await getButton(page, 'Send a new code').click();
   await codeField.waitFor();
-  await codeField.fill(await server.readCode(email));
-  await page.getByLabel('Your name').waitFor();
   await page.getByText('A new code is on its way').waitFor({ state: 'hidden' });
+  const releaseVerification = await breakRequests(page, /^\/auth\/verify$/, 'hang');
+  await codeField.fill(await server.readCode(email));
+  await busyButton.waitFor();
+  await captureScene('sign-in-code-loading');
+  releaseVerification();
+  await page.getByLabel('Your name').waitFor();
   await captureScene('sign-in-name');
+
+  const releaseNameUpdate = await breakRequests(page, /^\/users\/me$/, 'hang');
+  await page.getByLabel('Your name').fill('Student 1');
+  await getButton(page, 'Continue').click();
+  await busyButton.waitFor();
+  await captureScene('sign-in-name-loading');
+  releaseNameUpdate();
 });
 
 test('local-only runs at sign-in', async ({ page, server, captureScene }) => {

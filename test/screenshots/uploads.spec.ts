@@ -10,6 +10,7 @@ import { getButton } from '@/test/e2e/support/measure';
 import { openWithStorageOf } from '@/test/e2e/support/phoneStorage';
 import { getVisibleText } from '@/test/e2e/support/rooms';
 import { signInTestPhone } from '@/test/e2e/support/sampleData';
+import { createConditions } from '@/test/fakes/falls';
 import { buildReference } from '@/test/fakes/runs';
 
 import { expect, test } from './support/fixtures';
@@ -30,6 +31,20 @@ test('an upload in progress', async ({ page, server, captureScene }) => {
   await getButton(page, '1 to upload').click();
   await getButton(page, 'Pause').waitFor();
   await captureScene('uploads-in-progress');
+});
+
+test('uploads with long names', async ({ page, server, captureScene }) => {
+  const { params, liquid } = createConditions({ liquidId: null });
+  const name = 'Glycerol and distilled water, mixed for the afternoon laboratory group';
+  const run = { params, liquid: { ...liquid, name } };
+  const phone = await signInTestPhone(server, createTestUser());
+  await phone.setNetwork('offline');
+  await phone.recordRun({ run, video: new Uint8Array(100) });
+  await page.route('**/chunks/0?*', () => undefined);
+  await openWithStorageOf(page, phone);
+  await getButton(page, '1 to upload').click();
+  await getButton(page, 'Pause').waitFor();
+  await captureScene('uploads-long-names');
 });
 
 test('failed uploads', async ({ page, server, captureScene }) => {

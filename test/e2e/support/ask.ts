@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { updateRun } from '@/app/features/library/runThunks';
 import { createConditions } from '@/test/fakes/falls';
 import { buildTrack } from '@/test/fakes/runs';
 import { BALL_DENSITIES_KG_M3 } from '@/utils/physics/balls';
@@ -7,10 +8,13 @@ import { solveTerminalVelocity } from '@/utils/physics/dragBalance';
 import { BUILT_IN_LIQUIDS } from '@/utils/physics/liquids';
 import { getTabulatedViscosity } from '@/utils/physics/viscosityTable';
 
-import { openTab, signIn } from './account';
+import { createTestUser, openTab, signIn } from './account';
 import type { TestServer } from './fixtures';
 import { getButton } from './measure';
+import { openWithStorageOf } from './phoneStorage';
+import { breakRequests } from './requestFaults';
 import { createAccount, postRun } from './rooms';
+import { signInTestPhone } from './sampleData';
 
 const RUNS = [
   { displayCode: '9C31', tempC: 20, ballDiameterMm: 3 },
@@ -33,6 +37,22 @@ export async function openAskWithRuns(page: Page, server: TestServer) {
   await signIn(page, server, account);
   await openTab(page, 'Ask');
   return { account, runs };
+}
+
+/** Opens Ask about an uploaded run whose later edit the server refuses until the returned function is called. */
+export async function openAskWithUnsyncedEdit(page: Page, server: TestServer) {
+  const phone = await signInTestPhone(server, createTestUser());
+  const { id: runId } = await phone.recordRun();
+  await phone.setNetwork('wifi');
+  await phone.setNetwork('offline');
+  await phone.dispatch(updateRun({ runId, changes: { notes: 'A bubble stuck to the ball.' } }));
+  const restoreRequests = await breakRequests(page, new RegExp(`^/runs/${runId}`), 403);
+  const refusal = page.waitForResponse(
+    (response) => response.status() === 403 && response.request().method() !== 'GET',
+  );
+  await openWithStorageOf(page, phone, `/ask?runId=${runId}`);
+  await refusal;
+  return restoreRequests;
 }
 
 export function getQuestionBox(page: Page) {

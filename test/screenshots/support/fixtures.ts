@@ -5,9 +5,11 @@ import { expect, test as base } from '@/test/e2e/support/fixtures';
 import { findAccessibilityViolations } from './accessibility';
 import { saveScreenshots } from './screenshots';
 
+export type CaptureScene = (name: string, scenePage?: Page) => Promise<void>;
+
 interface SceneFixtures {
   /** Records what `scenePage` shows: as images in the `screenshots` project, else as an accessibility check. */
-  captureScene(name: string, scenePage?: Page): Promise<void>;
+  captureScene: CaptureScene;
 }
 
 export const test = base.extend<SceneFixtures>({
