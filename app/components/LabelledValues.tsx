@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 import type { LabelledValue } from '@/types/report';
 
 import { Stack } from './Stack';
 import { Text } from './Text';
 
 export function LabelledValues({ items }: { items: LabelledValue[] }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Stack gap="sm">
       {items.map(({ label, value }) => (
         <Stack
           key={label}
-          direction="row"
+          direction={isLargeText ? 'column' : 'row'}
           justify="space-between"
           gap="sm"
-          wrap
+          wrap={!isLargeText}
           accessible
           role="group"
           aria-label={`${label} ${value}`}
@@ -24,7 +26,7 @@ export function LabelledValues({ items }: { items: LabelledValue[] }): ReactElem
           <Text variant="caption" color="textMuted">
             {label}
           </Text>
-          <Text variant="bodyStrong" align="right" style={styles.value}>
+          <Text variant="bodyStrong" style={!isLargeText && styles.inlineValue}>
             {value}
           </Text>
         </Stack>
@@ -33,4 +35,7 @@ export function LabelledValues({ items }: { items: LabelledValue[] }): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ row: { rowGap: 0 }, value: { marginLeft: 'auto' } });
+const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  inlineValue: { marginLeft: 'auto', textAlign: 'right' },
+});

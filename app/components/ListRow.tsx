@@ -76,9 +76,7 @@ function RowContent({
   return (
     <>
       {leading}
-      {icon && !isLargeText && (
-        <Icon name={icon} size={22} color={disabled ? 'textMuted' : toneColors[tone].foreground} />
-      )}
+      {icon && <Icon name={icon} size={22} color={disabled ? 'textMuted' : toneColors[tone].foreground} />}
       <View style={styles.titles}>
         <Text
           variant={leading ? 'bodyStrong' : 'body'}

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { selectIsOnline } from '@/app/features/sync/syncSlice';
+import { useAppSelector } from '@/app/store/hooks';
 import type { RoomSummary } from '@/types/room';
 
 import { BadgeRow, type RowBadge } from './BadgeRow';
@@ -28,11 +30,13 @@ export function RoomRow({
   showsTask?: boolean;
 }): ReactElement {
   const { t } = useTranslation('rooms');
+  const isOnline = useAppSelector(selectIsOnline);
   const badge = useRoomBadge(room);
   const isOpen = room.state === 'open';
-  const presence = isOpen
-    ? t('onlineCount', { online: room.onlineCount, total: room.memberCount })
-    : t('memberCount', { count: room.memberCount });
+  const presence =
+    isOpen && isOnline
+      ? t('onlineCount', { online: room.onlineCount, total: room.memberCount })
+      : t('memberCount', { count: room.memberCount });
   return (
     <BadgeRow
       leading={<IconTile icon="people-outline" tone={isOpen ? 'primary' : 'neutral'} />}
