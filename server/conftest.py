@@ -134,11 +134,11 @@ def context(app: FastAPI, client: TestClient) -> AppContext:
 
 @pytest.fixture
 def create_account(context: AppContext) -> AccountFactory:
-    def create(name: str = "Student 1") -> Account:
+    def create_named_account(name: str = "Student 1") -> Account:
         with context.session_factory.begin() as session:
             return insert_account(session, context.settings, name)
 
-    return create
+    return create_named_account
 
 
 @pytest.fixture

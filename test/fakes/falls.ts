@@ -30,7 +30,7 @@ export function createConditions(
 }
 
 /** Standard normal numbers, the same for each seed. */
-export function createNormalGenerator(seed: number): () => number {
+function createNormalGenerator(seed: number): () => number {
   let state = seed * 7919 + 1;
   const drawUniform = () => (state = (state * 48271) % 2147483647) / 2147483647;
   return () => Math.sqrt(-2 * Math.log(drawUniform())) * Math.cos(2 * Math.PI * drawUniform());

@@ -32,7 +32,7 @@ export function createUniformLuma({ width, height }: Size): LumaImage {
   };
 }
 
-export function createFakeFrame(fields: Partial<CameraFrame> = {}): CameraFrame {
+function createFakeFrame(fields: Partial<CameraFrame> = {}): CameraFrame {
   return {
     tMs: 0,
     luma: createUniformLuma({ width: 0, height: 0 }),

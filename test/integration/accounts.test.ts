@@ -9,7 +9,7 @@ import {
 import { adoptLocalData, countLocalData } from '@/app/features/account/adoption';
 import { getJournalPath, getPendingViewsPath } from '@/app/features/library/paths';
 import { savePreset } from '@/app/features/library/presetThunks';
-import { synchronize } from '@/app/features/sync/syncThunks';
+import { synchronizeLibrary } from '@/app/features/sync/syncThunks';
 import { unwrap } from '@/app/services/api/client';
 import { createConditions } from '@/test/fakes/falls';
 
@@ -54,7 +54,7 @@ describe('local-only data', () => {
     const { phone, run } = await recordLocallyAndSignIn();
 
     await phone.dispatch(adoptLocalData());
-    await phone.dispatch(synchronize());
+    await phone.dispatch(synchronizeLibrary());
 
     const { userId, client } = phone.connection;
     expect(await listServerRuns(phone)).toMatchObject([

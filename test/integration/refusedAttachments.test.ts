@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { refreshRun } from '@/app/features/library/refreshThunks';
 import { attachReference, attachView, loadRun, loadRunAttachments } from '@/app/features/library/runThunks';
-import { discardRefusedAttachments, synchronize } from '@/app/features/sync/syncThunks';
+import { discardRefusedAttachments, synchronizeLibrary } from '@/app/features/sync/syncThunks';
 import { unwrap } from '@/app/services/api/client';
 import { buildReference, buildView } from '@/test/fakes/runs';
 
@@ -97,7 +97,7 @@ it('does not take an outage for a refusal', async () => {
   const attachments = { references: [buildReference(randomUUID())], views: [] };
   const { id } = await phone.recordRun({ attachments });
 
-  await phone.dispatch(synchronize());
+  await phone.dispatch(synchronizeLibrary());
 
   expect(await phone.getRun(id)).toMatchObject({ syncProblem: 'server', hasRefusedAttachment: false });
 });

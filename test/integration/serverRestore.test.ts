@@ -12,7 +12,7 @@ import {
   reviewRun,
   updateRun,
 } from '@/app/features/library/runThunks';
-import { synchronize } from '@/app/features/sync/syncThunks';
+import { synchronizeLibrary } from '@/app/features/sync/syncThunks';
 import { unwrap } from '@/app/services/api/client';
 import { fetchRun, fetchTrack } from '@/app/services/api/runRequests';
 import { createConditions } from '@/test/fakes/falls';
@@ -31,18 +31,18 @@ const editedAnalysis = buildRun({}, editedTrack).analysis;
 
 async function recordSyncedRun(phone: TestPhone, options?: Parameters<TestPhone['recordRun']>[0]) {
   const { id } = await phone.recordRun(options);
-  await phone.dispatch(synchronize());
+  await phone.dispatch(synchronizeLibrary());
   return id;
 }
 
 async function editMeasurement(phone: TestPhone, runId: string) {
   await phone.dispatch(updateRun({ runId, changes: { analysis: editedAnalysis }, track: editedTrack }));
-  await phone.dispatch(synchronize());
+  await phone.dispatch(synchronizeLibrary());
 }
 
 async function deleteSyncedRun(phone: TestPhone, runId: string) {
   await phone.dispatch(deleteRun(runId));
-  await phone.dispatch(synchronize());
+  await phone.dispatch(synchronizeLibrary());
 }
 
 async function acceptRun(host: TestPhone, runId: string) {
@@ -60,7 +60,7 @@ it('passes a lost run on to a second phone after the finish-restore command', as
   const runId = await recordSyncedRun(first);
   restoreDatabase(runFinishRestoreCommand);
 
-  for (const phone of [first, second]) await phone.dispatch(synchronize());
+  for (const phone of [first, second]) await phone.dispatch(synchronizeLibrary());
 
   expect(await second.listRunIds()).toEqual([runId]);
 });
@@ -73,7 +73,7 @@ it('resends a lost run with its track, reference result, video and calibration',
   const runId = await recordSyncedRun(phone, { run: { calibrationId }, video, attachments });
   restoreDatabase();
 
-  await phone.dispatch(synchronize());
+  await phone.dispatch(synchronizeLibrary());
 
   const { client } = phone.connection;
   const params = { path: { runId, calibrationId } };
@@ -91,7 +91,7 @@ it('leaves a run alone that the backup has', async () => {
   const expected = await listServerRuns(phone);
   backUpDatabase(environment.server)();
 
-  await phone.dispatch(synchronize());
+  await phone.dispatch(synchronizeLibrary());
 
   expect(await listServerRuns(phone)).toEqual(expected);
 });
@@ -104,7 +104,7 @@ it('resends a lost video', async () => {
   await phone.setNetwork('wifi');
   restoreDatabase();
 
-  await phone.dispatch(synchronize());
+  await phone.dispatch(synchronizeLibrary());
 
   expect(await listServerRuns(phone)).toMatchObject([{ video: { key: expect.any(String) } }]);
 });
@@ -147,10 +147,10 @@ it("resends a lost view of another member's run", async () => {
   const restoreDatabase = backUpDatabase(environment.server);
   const view = buildView(randomUUID(), student.connection.userId);
   await student.dispatch(attachView({ runId, view }));
-  await student.dispatch(synchronize());
+  await student.dispatch(synchronizeLibrary());
   restoreDatabase();
 
-  await student.dispatch(synchronize());
+  await student.dispatch(synchronizeLibrary());
 
   const params = { path: { runId } };
   const { views } = await unwrap(host.connection.client.GET('/runs/{runId}/attachments', { params }));
@@ -165,7 +165,7 @@ it('resends a lost correction although the host has rejected the older version s
   restoreDatabase();
   await host.dispatch(reviewRun({ run: await host.dispatch(loadRun(runId)), decision: 'rejected' }));
 
-  await student.dispatch(synchronize());
+  await student.dispatch(synchronizeLibrary());
 
   expect(await listServerRuns(host)).toMatchObject([{ analysis: editedAnalysis, state: 'analysed' }]);
 });
@@ -181,13 +181,13 @@ it.each([
   const restoreDatabase = lost === 'the run' ? restoreWithoutRun : backUpDatabase(environment.server);
   await editMeasurement(latest, runId);
   await latest.dispatch(updateRun({ runId, changes: { notes: 'Outdated' } }));
-  for (const phone of [latest, outdated]) await phone.dispatch(synchronize());
+  for (const phone of [latest, outdated]) await phone.dispatch(synchronizeLibrary());
   await latest.dispatch(updateRun({ runId, changes: { notes: 'Latest' } }));
-  await latest.dispatch(synchronize());
+  await latest.dispatch(synchronizeLibrary());
   restoreDatabase();
 
   for (const phone of first === 'latest' ? [latest, outdated] : [outdated, latest])
-    await phone.dispatch(synchronize());
+    await phone.dispatch(synchronizeLibrary());
 
   expect(await listServerRuns(latest)).toMatchObject([{ notes: 'Latest' }]);
 });
@@ -198,11 +198,11 @@ it('resends a lost reference result of a run that is opened before the next pass
   const restoreDatabase = backUpDatabase(environment.server);
   const reference = buildReference(randomUUID());
   await phone.dispatch(attachReference({ runId, reference }));
-  await phone.dispatch(synchronize());
+  await phone.dispatch(synchronizeLibrary());
   restoreDatabase();
 
   await phone.dispatch(loadRunAttachments(runId));
-  await phone.dispatch(synchronize());
+  await phone.dispatch(synchronizeLibrary());
 
   const params = { path: { runId } };
   const { references } = await unwrap(phone.connection.client.GET('/runs/{runId}/attachments', { params }));
@@ -213,10 +213,10 @@ it('resends a lost preset', async () => {
   const phone = await environment.openPhone();
   const restoreDatabase = backUpDatabase(environment.server);
   await phone.dispatch(savePreset({ name: 'Honey', ...createConditions() }));
-  await phone.dispatch(synchronize());
+  await phone.dispatch(synchronizeLibrary());
   restoreDatabase();
 
-  await phone.dispatch(synchronize());
+  await phone.dispatch(synchronizeLibrary());
 
   expect((await unwrap(phone.connection.client.GET('/presets'))).items).toMatchObject([{ name: 'Honey' }]);
 });
@@ -226,10 +226,10 @@ it('returns an accepted room run for review, and tells the user', async () => {
   const restoreDatabase = backUpDatabase(environment.server);
   const runId = await recordSyncedRun(student, { run: { roomId } });
   await acceptRun(host, runId);
-  await student.dispatch(synchronize());
+  await student.dispatch(synchronizeLibrary());
   restoreDatabase();
 
-  await student.dispatch(synchronize());
+  await student.dispatch(synchronizeLibrary());
 
   expect(await listServerRuns(host)).toMatchObject([{ id: runId, roomId, state: 'analysed' }]);
   expect(await student.getRun(runId)).toMatchObject({ syncState: 'synced', syncNotice: 'reviewLost' });
@@ -241,7 +241,7 @@ it('lets the host accept a run again whose acceptance was lost', async () => {
   const restoreDatabase = backUpDatabase(environment.server);
   await acceptRun(host, runId);
   restoreDatabase();
-  await host.dispatch(synchronize());
+  await host.dispatch(synchronizeLibrary());
 
   await acceptRun(host, runId);
 
@@ -252,11 +252,11 @@ describe('a deleted run', () => {
   it('is not resent by a phone that missed a deletion which the backup has', async () => {
     const [first, second] = await openTwoPhones();
     const runId = await recordSyncedRun(first);
-    await second.dispatch(synchronize());
+    await second.dispatch(synchronizeLibrary());
     await deleteSyncedRun(second, runId);
     backUpDatabase(environment.server)();
 
-    await first.dispatch(synchronize());
+    await first.dispatch(synchronizeLibrary());
 
     expect([await listServerRuns(first), await first.listRunIds()]).toEqual([[], []]);
   });
@@ -268,7 +268,7 @@ describe('a deleted run', () => {
     await deleteSyncedRun(phone, runId);
     restoreDatabase();
 
-    await phone.dispatch(synchronize());
+    await phone.dispatch(synchronizeLibrary());
 
     expect([await listServerRuns(phone), await phone.listRunIds()]).toEqual([[], []]);
   });
@@ -277,11 +277,11 @@ describe('a deleted run', () => {
     const [first, second] = await openTwoPhones();
     const restoreDatabase = backUpDatabase(environment.server);
     const runId = await recordSyncedRun(first);
-    await second.dispatch(synchronize());
+    await second.dispatch(synchronizeLibrary());
     await deleteSyncedRun(second, runId);
     restoreDatabase();
 
-    for (const phone of [second, first, second, first]) await phone.dispatch(synchronize());
+    for (const phone of [second, first, second, first]) await phone.dispatch(synchronizeLibrary());
 
     expect([await listServerRuns(first), await first.listRunIds()]).toEqual([[], []]);
   });
@@ -303,7 +303,7 @@ describe('an account that is newer than the backup', () => {
     expect(await listServerRuns(phone)).toEqual([]);
 
     await phone.dispatch(adoptLocalData());
-    await phone.dispatch(synchronize());
+    await phone.dispatch(synchronizeLibrary());
 
     expect(await listServerRuns(phone)).toMatchObject([{ id: runId, video: { key: expect.any(String) } }]);
     expect(await phone.dispatch(loadRunTrack(runId))).toEqual(buildTrack());

@@ -2,7 +2,7 @@ import { startTestServer, type TestServer } from '../support/testServer';
 
 let server: TestServer;
 
-function post(path: string, body: object): Promise<Response> {
+function postJson(path: string, body: object): Promise<Response> {
   const headers = { 'Content-Type': 'application/json' };
   return fetch(`${server.url}${path}`, { method: 'POST', headers, body: JSON.stringify(body) });
 }
@@ -15,9 +15,9 @@ afterAll(() => server.close());
 
 test.each(['en', 'zh'])('a code that is mailed in %s signs the user in', async (language) => {
   const email = `student-${language}@example.com`;
-  await post('/auth/code', { email, language });
+  await postJson('/auth/code', { email, language });
 
-  const response = await post('/auth/verify', { email, code: await server.readCode(email) });
+  const response = await postJson('/auth/verify', { email, code: await server.readCode(email) });
 
   expect(await response.json()).toMatchObject({ user: { email } });
 });
@@ -25,7 +25,7 @@ test.each(['en', 'zh'])('a code that is mailed in %s signs the user in', async (
 test('a refusal by the mail server is reported', async () => {
   server.inbox.setRefusing(true);
 
-  const response = await post('/auth/code', { email: 'student@example.com' });
+  const response = await postJson('/auth/code', { email: 'student@example.com' });
 
   expect(response.status).toBe(502);
   expect(await response.json()).toMatchObject({ code: 'mail_failed' });

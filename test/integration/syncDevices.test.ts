@@ -17,7 +17,7 @@ import {
   updateRun,
 } from '@/app/features/library/runThunks';
 import { storeServerRuns } from '@/app/features/sync/serverCopy';
-import { synchronize } from '@/app/features/sync/syncThunks';
+import { synchronizeLibrary } from '@/app/features/sync/syncThunks';
 import { fetchTrack } from '@/app/services/api/runRequests';
 import { createConditions } from '@/test/fakes/falls';
 import { buildReference, buildRun, buildTrack } from '@/test/fakes/runs';
@@ -42,13 +42,13 @@ async function openTwoPhones() {
   const first = await environment.openPhone(email);
   const calibrationId = await first.calibrate();
   const { id: runId } = await first.recordRun({ run: { calibrationId }, video: new Uint8Array(100) });
-  await first.dispatch(synchronize());
+  await first.dispatch(synchronizeLibrary());
   return { first, second: await environment.openPhone(email), runId, calibrationId };
 }
 
 async function editMeasurement(phone: TestPhone, runId: string) {
   await phone.dispatch(updateRun({ runId, changes: { analysis: editedAnalysis }, track: editedTrack }));
-  await phone.dispatch(synchronize());
+  await phone.dispatch(synchronizeLibrary());
 }
 
 function loseResponseAndNetwork(phone: TestPhone): Fault {
@@ -80,7 +80,7 @@ describe('another device', () => {
     await second.dispatch(loadRunTrack(runId));
     await editMeasurement(first, runId);
 
-    await second.dispatch(synchronize());
+    await second.dispatch(synchronizeLibrary());
 
     expect(await second.dispatch(loadRunTrack(runId))).toEqual(editedTrack);
   });
@@ -128,7 +128,7 @@ describe('offline edits', () => {
     const phone = await environment.openPhone();
     environment.proxy.inject(/batches\/0/, loseResponseAndNetwork(phone));
     const { id } = await phone.recordRun();
-    await phone.dispatch(synchronize());
+    await phone.dispatch(synchronizeLibrary());
     await editMeasurement(phone, id);
 
     await phone.setNetwork('wifi');
@@ -185,7 +185,7 @@ describe('deletion', () => {
     await first.restart();
 
     await first.setNetwork('wifi');
-    await second.dispatch(synchronize());
+    await second.dispatch(synchronizeLibrary());
 
     expect([await listServerRuns(first), await second.listRunIds(), first.listFiles(runId)]).toEqual([
       [],
@@ -199,7 +199,7 @@ describe('deletion', () => {
     const phone = await environment.openPhone();
     environment.proxy.inject(/batches\/0/, loseResponseAndNetwork(phone));
     const { id } = await phone.recordRun();
-    await phone.dispatch(synchronize());
+    await phone.dispatch(synchronizeLibrary());
     await phone.dispatch(deleteRun(id));
 
     await phone.setNetwork('wifi');
@@ -211,7 +211,7 @@ describe('deletion', () => {
     const { first, runId } = await openTwoPhones();
     environment.proxy.inject(/^PUT \/runs/, loseResponseAndNetwork(first));
     await first.dispatch(reviewRun({ run: { id: runId, revision: 1 }, decision: 'accepted' }));
-    await first.dispatch(synchronize());
+    await first.dispatch(synchronizeLibrary());
     await first.dispatch(deleteRun(runId));
 
     await first.setNetwork('wifi');
@@ -242,8 +242,8 @@ describe('presets and simulations', () => {
     const simulation = await first.dispatch(
       saveSimulation({ ...conditions, resultSummary: { vTerminal: 0.05, re: 0.2 } }),
     );
-    await first.dispatch(synchronize());
-    await second.dispatch(synchronize());
+    await first.dispatch(synchronizeLibrary());
+    await second.dispatch(synchronizeLibrary());
     return { first, second, preset, simulation };
   }
 
@@ -259,7 +259,7 @@ describe('presets and simulations', () => {
     await second.dispatch(savePreset({ ...preset, name: 'Renamed' }));
     await first.dispatch(deletePreset(preset.id));
     await first.dispatch(deleteSimulation(simulation.id));
-    await first.dispatch(synchronize());
+    await first.dispatch(synchronizeLibrary());
 
     await second.setNetwork('wifi');
 

@@ -4,7 +4,7 @@ import { selectIsSessionExpired } from '@/app/features/account/accountSlice';
 import { removeSyncedVideos } from '@/app/features/settings/storageUsage';
 import { updateSettings } from '@/app/features/settings/updateSettings';
 import { selectUploadProgress } from '@/app/features/sync/syncSlice';
-import { pauseVideoUpload, retryRunUpload, synchronize } from '@/app/features/sync/syncThunks';
+import { pauseVideoUpload, retryRunUpload, synchronizeLibrary } from '@/app/features/sync/syncThunks';
 import type { TestPhone } from '@/test/support/TestPhone';
 
 import { cutRequest, returnServerError } from './support/faultProxy';
@@ -67,7 +67,7 @@ describe('tries', () => {
 
   it.each([
     ['a manual retry', (runId: string) => retryRunUpload(runId, false)],
-    ['the next synchronisation that reaches the server', () => synchronize()],
+    ['the next synchronisation that reaches the server', () => synchronizeLibrary()],
   ])('uploads a failed run at %s', async (_description, createThunk) => {
     const phone = await environment.openPhone();
     environment.proxy.inject(RUN_UPLOAD, returnServerError, { count: 5 });
@@ -87,7 +87,7 @@ describe('tries', () => {
     });
     const { id } = await phone.recordRun();
 
-    for (let count = 0; count < 10; count++) await phone.dispatch(synchronize());
+    for (let count = 0; count < 10; count++) await phone.dispatch(synchronizeLibrary());
 
     expect(await phone.getRun(id)).toMatchObject({ syncState: 'local', syncProblem: null });
     expect(environment.proxy.requestLines.filter((line) => RUN_UPLOAD.test(line))).toHaveLength(1);
@@ -112,7 +112,7 @@ describe('tries', () => {
     const { id } = await phone.recordRun();
     await waitUntilFailed(phone, id);
 
-    await phone.dispatch(synchronize());
+    await phone.dispatch(synchronizeLibrary());
 
     expect(await phone.getRun(id)).toMatchObject({ syncProblem: 'forbidden' });
     expect(rule.hitCount).toBe(1);
@@ -221,7 +221,7 @@ describe('videos', () => {
       return exchange.relay();
     });
     await phone.recordRun({ run: { id }, video: new Uint8Array(CHUNK_SIZE_BYTES + 1) });
-    await phone.dispatch(synchronize());
+    await phone.dispatch(synchronizeLibrary());
     expect(await phone.getRun(id)).toMatchObject({ hasPendingVideo: true });
 
     await phone.dispatch(retryRunUpload(id, true));
@@ -247,7 +247,7 @@ describe('videos', () => {
     const phone = await environment.openPhone();
     await phone.setNetwork('cellular');
     const { id } = await phone.recordRun({ video });
-    await phone.dispatch(synchronize());
+    await phone.dispatch(synchronizeLibrary());
     expect(await phone.getRun(id)).toMatchObject({ syncState: 'synced', hasPendingVideo: true });
 
     await phone.setNetwork('wifi');
@@ -259,7 +259,7 @@ describe('videos', () => {
     const phone = await environment.openPhone();
     await phone.dispatch(updateSettings({ videoUploadPolicy: 'manual' }));
     const { id } = await phone.recordRun({ video });
-    await phone.dispatch(synchronize());
+    await phone.dispatch(synchronizeLibrary());
     expect(await phone.getRun(id)).toMatchObject({ hasPendingVideo: true });
 
     await phone.dispatch(retryRunUpload(id, true));
@@ -273,7 +273,7 @@ describe('videos', () => {
     await waitUntilSynced(phone);
     await phone.setNetwork('cellular');
     const deferred = await phone.recordRun({ video });
-    await phone.dispatch(synchronize());
+    await phone.dispatch(synchronizeLibrary());
 
     await phone.dispatch(removeSyncedVideos());
 

@@ -12,7 +12,7 @@ import {
   updateRun,
 } from '@/app/features/library/runThunks';
 import { pullRuns } from '@/app/features/sync/pullRuns';
-import { synchronize } from '@/app/features/sync/syncThunks';
+import { synchronizeLibrary } from '@/app/features/sync/syncThunks';
 import { unwrap } from '@/app/services/api/client';
 import { buildReference, buildRun, buildTrack } from '@/test/fakes/runs';
 import type { TestPhone } from '@/test/support/TestPhone';
@@ -31,7 +31,7 @@ async function openRoomWithRun() {
   const { host, student, roomId } = await environment.openRoom();
   await student.setNetwork('cellular');
   const { id } = await student.recordRun({ run: { roomId }, video });
-  await student.dispatch(synchronize());
+  await student.dispatch(synchronizeLibrary());
   return { host, student, roomId, run: await host.dispatch(loadRun(id)) };
 }
 
@@ -91,7 +91,7 @@ describe('reviewing', () => {
   it('refuses an acceptance of a stale revision, and shows the host the newer run', async () => {
     const { host, student, run } = await openRoomWithRun();
     await editMeasurement(student, run.id);
-    await student.dispatch(synchronize());
+    await student.dispatch(synchronizeLibrary());
 
     await expect(host.dispatch(reviewRun({ run, decision: 'accepted' }))).rejects.toMatchObject({
       kind: 'conflict',
@@ -112,7 +112,7 @@ describe('reviewing', () => {
     const { host, student, run } = await openRoomWithRun();
     await host.dispatch(reviewRun({ run, decision: 'rejected', comment: 'Check the diameter' }));
 
-    await student.dispatch(synchronize());
+    await student.dispatch(synchronizeLibrary());
 
     expect(await student.getRun(run.id)).toMatchObject({
       state: 'rejected',
@@ -187,7 +187,7 @@ describe('acceptance', () => {
       await loseResponse(exchange);
     });
     await editMeasurement(student, run.id);
-    await student.dispatch(synchronize());
+    await student.dispatch(synchronizeLibrary());
     await student.dispatch(updateRun({ runId: run.id, changes: { notes: 'Corrected' } }));
     await host.dispatch(refreshRun(run.id));
     await host.dispatch(reviewRun({ run: await host.dispatch(loadRun(run.id)), decision: 'accepted' }));
@@ -205,7 +205,7 @@ describe('acceptance', () => {
   it('freezes the measurement', async () => {
     const { host, student, run } = await openRoomWithRun();
     await host.dispatch(reviewRun({ run, decision: 'accepted' }));
-    await student.dispatch(synchronize());
+    await student.dispatch(synchronizeLibrary());
 
     await expect(editMeasurement(student, run.id)).rejects.toMatchObject({ code: 'run_accepted' });
   });

@@ -6,7 +6,7 @@ import { createFakeKeyValueStore } from '@/test/fakes/keyValueStore';
 import { createFakeServices } from '@/test/fakes/services';
 import type { CryptoProvider } from '@/types/storage';
 
-export const nodeCrypto: CryptoProvider = {
+const nodeCrypto: CryptoProvider = {
   createUuid: randomUUID,
   computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
 };

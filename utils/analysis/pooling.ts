@@ -6,7 +6,7 @@ import { getDiameterRatio } from '@/utils/physics/stokes';
 
 export const SERIES_KINDS: SeriesKind[] = ['repeats', 'diameters', 'temperatures'];
 
-export const POOLING_LIMITS = {
+const POOLING_LIMITS = {
   maxTemperatureSpreadK: 1,
   /** Beyond it, 1/η₀ is no longer linear in d/D. */
   maxExtrapolatedRatio: 0.15,

@@ -9,7 +9,7 @@ import { solveTube } from './tube';
 import { addVectors, getAngleRad, getDotProduct, getHorizontalDirection, ZERO_VECTOR } from './vector';
 
 /** Closer views, and views this close to facing each other, cannot tell the ball's depth. */
-export const MIN_VIEW_SEPARATION_DEG = 30;
+const MIN_VIEW_SEPARATION_DEG = 30;
 const MIN_RAY_COUNT = 5;
 
 /** One phone's record of a drop. All views of a drop share the anchor. */

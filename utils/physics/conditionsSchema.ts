@@ -53,7 +53,7 @@ export const liquidSchema = z.object({
   refractiveIndex: createRangeSchema(1, CONDITION_LIMITS.maxRefractiveIndex),
 });
 
-export const runParametersSchema = z.object({
+const runParametersSchema = z.object({
   liquidId: z.string().nullable(),
   tempC: temperatureSchema,
   ballDiameterMm: createPositiveSchema(CONDITION_LIMITS.maxBallDiameterMm),

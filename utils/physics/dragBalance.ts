@@ -20,9 +20,9 @@ function solveDragFactor(
 ): number | null {
   const getFactor = createDragCurve(getDiameterRatio(conditions.params));
   if (getFactor === null) return null;
-  const evaluate = (reynolds: number): number => combine(reynolds, getFactor(reynolds));
-  if (evaluate(MAX_TABULATED_REYNOLDS) < target) return null;
-  return getFactor(solveIncreasing(evaluate, target, 0, MAX_TABULATED_REYNOLDS));
+  const combineAt = (reynolds: number): number => combine(reynolds, getFactor(reynolds));
+  if (combineAt(MAX_TABULATED_REYNOLDS) < target) return null;
+  return getFactor(solveIncreasing(combineAt, target, 0, MAX_TABULATED_REYNOLDS));
 }
 
 /** The viscosity at which the ball falls at `vTerminal`; null outside the drag table. */

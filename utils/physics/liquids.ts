@@ -3,7 +3,7 @@ import type { Liquid } from '@/types/parameters';
 const ZERO_CELSIUS_K = 273.15;
 
 /** Typical of glycerol and oils; used when the liquid's own index is unknown. */
-export const DEFAULT_REFRACTIVE_INDEX = 1.47;
+const DEFAULT_REFRACTIVE_INDEX = 1.47;
 
 function defineLiquid(
   refTempC: number,

@@ -56,7 +56,7 @@ export function ActiveSheet(): ReactElement | null {
   const { t } = useTranslation('workstation');
   const dispatch = useWorkstationDispatch();
   const sheet = useWorkstationSelector((state) => state.view.sheet);
-  const close = (): void => void dispatch(sheetChanged(null));
+  const closeSheet = (): void => void dispatch(sheetChanged(null));
 
   switch (sheet) {
     case 'openRun':
@@ -64,7 +64,7 @@ export function ActiveSheet(): ReactElement | null {
         <RunPickerSheet
           title={t('openRun')}
           onPick={(source) => dispatch(recordingOpened(source))}
-          onClose={close}
+          onClose={closeSheet}
         />
       );
     case 'overlayRun':
@@ -72,23 +72,23 @@ export function ActiveSheet(): ReactElement | null {
         <RunPickerSheet
           title={t('overlay.pickerTitle')}
           onPick={(source) => dispatch(secondRunChosen(source))}
-          onClose={close}
+          onClose={closeSheet}
         />
       );
     case 'pairing':
       return (
-        <Sheet isVisible title={t('pairing.title')} onClose={close}>
+        <Sheet isVisible title={t('pairing.title')} onClose={closeSheet}>
           <PairingPanel />
         </Sheet>
       );
     case 'followRoom':
-      return <FollowRoomSheet onClose={close} />;
+      return <FollowRoomSheet onClose={closeSheet} />;
     case 'menu':
-      return <AccountMenu onClose={close} />;
+      return <AccountMenu onClose={closeSheet} />;
     case 'display':
-      return <DisplaySheet onClose={close} />;
+      return <DisplaySheet onClose={closeSheet} />;
     case 'shortcuts':
-      return <ShortcutsSheet onClose={close} />;
+      return <ShortcutsSheet onClose={closeSheet} />;
     case 'rejectRun':
     case null:
       return null;

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { synchronize } from '@/app/features/sync/syncThunks';
+import { synchronizeLibrary } from '@/app/features/sync/syncThunks';
 import { useUnits } from '@/app/i18n/UnitsProvider';
 import { useFormat } from '@/app/i18n/useFormat';
 import { useAppDispatch } from '@/app/store/hooks';
@@ -49,7 +49,7 @@ export function useConversation(runId: string | undefined, history: AiQuery[]): 
     useCallback(() => {
       const invalidateEvidence = (): unknown => dispatch(askApi.util.invalidateTags(['AiEvidence']));
       invalidateEvidence();
-      void dispatch(synchronize()).then(invalidateEvidence);
+      void dispatch(synchronizeLibrary()).then(invalidateEvidence);
     }, [dispatch]),
   );
 

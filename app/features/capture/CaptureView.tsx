@@ -44,7 +44,7 @@ export function CaptureView({ setup, base, room }: CaptureViewProps): ReactEleme
   const [isAskingTemperature, setIsAskingTemperature] = useState(!isTemperatureConfirmed);
   const tracker = useDropTracker(conditions, base.scaleMarks);
   const status = useCaptureStatus(tracker);
-  const { recorder, state, record } = useRunRecording(tracker, room);
+  const { recorder, state, recordRun } = useRunRecording(tracker, room);
   const { quality, problem: baseProblem } = useBaseProblem(base, conditions);
   const isBaseLocated = useLocatedBase() !== null;
   const qualityText = useQualityText(quality);
@@ -84,7 +84,7 @@ export function CaptureView({ setup, base, room }: CaptureViewProps): ReactEleme
         variant: 'start',
         label: t('arm'),
         disabled: !isIdle || armProblem !== null,
-        onPress: () => (isTemperatureConfirmed ? void record(setup, base) : setIsAskingTemperature(true)),
+        onPress: () => (isTemperatureConfirmed ? void recordRun(setup, base) : setIsAskingTemperature(true)),
       };
     }
     if (status === 'idle') return { variant: 'busy', label: t('arming') };

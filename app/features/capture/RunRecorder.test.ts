@@ -34,7 +34,7 @@ function createFixture(detectorOptions?: Parameters<typeof createFakeDetector>[0
   tracker.connect();
   session.emitFrame({ tMs: 5000 });
 
-  function record() {
+  function recordDrop() {
     const request = { header: HEADER, videoPath: VIDEO_PATH, imageSize: { width: 720, height: 1280 } };
     return recorder.record(request, abortController.signal);
   }
@@ -48,7 +48,17 @@ function createFixture(detectorOptions?: Parameters<typeof createFakeDetector>[0
     await store.dispatch(continueWithoutAccount());
     return store;
   }
-  return { session, fileStore, tracker, journal, recorder, abortController, record, emitFrames, openStore };
+  return {
+    session,
+    fileStore,
+    tracker,
+    journal,
+    recorder,
+    abortController,
+    recordDrop,
+    emitFrames,
+    openStore,
+  };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -56,8 +66,8 @@ afterEach(() => jest.useRealTimers());
 
 describe('recording', () => {
   test('a drop ends by itself at the bottom, with track and video on one clock', async () => {
-    const { record, emitFrames } = createFixture();
-    const outcome = record();
+    const { recordDrop, emitFrames } = createFixture();
+    const outcome = recordDrop();
     await emitFrames(43);
     const { track, events, video } = (await outcome).drop;
 
@@ -68,8 +78,8 @@ describe('recording', () => {
   });
 
   test('a drop that is left armed ends at the time limit, with its video', async () => {
-    const { record, emitFrames } = createFixture({ entryFrameCount: Infinity });
-    const outcome = record();
+    const { recordDrop, emitFrames } = createFixture({ entryFrameCount: Infinity });
+    const outcome = recordDrop();
     await emitFrames(10);
     await jest.advanceTimersByTimeAsync(MAX_RECORDING_MS);
 
@@ -80,8 +90,8 @@ describe('recording', () => {
   });
 
   test('the camera is locked only during the drop', async () => {
-    const { session, record, emitFrames } = createFixture();
-    const outcome = record();
+    const { session, recordDrop, emitFrames } = createFixture();
+    const outcome = recordDrop();
     await emitFrames(10);
     expect(session.isCameraLocked).toBe(true);
     await emitFrames(33);
@@ -98,8 +108,8 @@ describe('recording', () => {
   });
 
   test('observers are called outside the frame callback, once for many frames', async () => {
-    const { session, recorder, record, emitFrames } = createFixture();
-    void record();
+    const { session, recorder, recordDrop, emitFrames } = createFixture();
+    void recordDrop();
     await emitFrames(0);
     const listener = jest.fn();
     recorder.subscribeToUpdates(listener);
@@ -110,12 +120,12 @@ describe('recording', () => {
   });
 
   test('ten minutes armed leave the frames on disk and none in memory', async () => {
-    const { tracker, journal, record, emitFrames } = createFixture({ entryFrameCount: Infinity });
+    const { tracker, journal, recordDrop, emitFrames } = createFixture({ entryFrameCount: Infinity });
     const getRetainedSize = () =>
       JSON.stringify([tracker, journal], (key, value) =>
         ['session', 'fileStore'].includes(key) ? null : value,
       ).length;
-    void record();
+    void recordDrop();
     await emitFrames(300);
     const initialSize = getRetainedSize();
     for (let batch = 1; batch < 60; batch++) await emitFrames(300);
@@ -127,8 +137,8 @@ describe('recording', () => {
   test.each([{ kind: 'interrupted' }, { kind: 'failed', message: 'Camera lost' }] as const)(
     'the $kind event ends the drop and keeps its points',
     async (event) => {
-      const { session, record, emitFrames } = createFixture();
-      const outcome = record();
+      const { session, recordDrop, emitFrames } = createFixture();
+      const outcome = recordDrop();
       await emitFrames(20);
       session.emitEvent(event);
       const { drop, wasInterrupted } = await outcome;
@@ -139,23 +149,23 @@ describe('recording', () => {
   );
 
   test('an abort while the camera is starting releases it', async () => {
-    const { session, abortController, record } = createFixture();
-    const outcome = record();
+    const { session, abortController, recordDrop } = createFixture();
+    const outcome = recordDrop();
     abortController.abort();
     await outcome;
     expect(session).toMatchObject({ recordingPath: null, isCameraLocked: false });
   });
 
   test('too little free space refuses to arm', async () => {
-    const { fileStore, tracker, record } = createFixture();
+    const { fileStore, tracker, recordDrop } = createFixture();
     fileStore.freeBytes = MIN_FREE_BYTES - 1;
-    await expect(record()).rejects.toBeInstanceOf(StorageFullError);
+    await expect(recordDrop()).rejects.toBeInstanceOf(StorageFullError);
     expect(tracker.getStatus()).toBe('idle');
   });
 
   test('storage that fills in mid-fall costs the video but no point', async () => {
-    const { session, fileStore, record, emitFrames } = createFixture();
-    const outcome = record();
+    const { session, fileStore, recordDrop, emitFrames } = createFixture();
+    const outcome = recordDrop();
     await emitFrames(10);
     fileStore.freeBytes = 0;
     session.emitEvent({ kind: 'recordingFailed', cause: 'storageFull' });
@@ -169,8 +179,8 @@ describe('recording', () => {
 
 describe('saving', () => {
   test('a finished drop becomes an analysed run, and its journal is removed', async () => {
-    const { fileStore, journal, record, emitFrames, openStore } = createFixture();
-    const outcome = record();
+    const { fileStore, journal, recordDrop, emitFrames, openStore } = createFixture();
+    const outcome = recordDrop();
     await emitFrames(43);
     const store = await openStore();
     await store.dispatch(saveDrop((await outcome).drop, journal));
@@ -182,8 +192,10 @@ describe('saving', () => {
   });
 
   test('a failed track is saved with the video and camera path that manual timing needs', async () => {
-    const { tracker, journal, record, emitFrames, openStore } = createFixture({ entryFrameCount: Infinity });
-    const outcome = record();
+    const { tracker, journal, recordDrop, emitFrames, openStore } = createFixture({
+      entryFrameCount: Infinity,
+    });
+    const outcome = recordDrop();
     await emitFrames(30);
     tracker.stop();
     const store = await openStore();
@@ -197,8 +209,8 @@ describe('saving', () => {
   });
 
   test('a killed app recovers the points so far, past a half-written line', async () => {
-    const { fileStore, record, emitFrames, openStore } = createFixture();
-    void record();
+    const { fileStore, recordDrop, emitFrames, openStore } = createFixture();
+    void recordDrop();
     await emitFrames(23);
     await fileStore.append(JOURNAL_PATH, '\n{"kind":"track","observ');
     await fileStore.write(VIDEO_PATH, 'an MP4 without its index');
@@ -211,8 +223,8 @@ describe('saving', () => {
   });
 
   test('an app that was killed before the ball entered leaves nothing behind', async () => {
-    const { fileStore, record, emitFrames, openStore } = createFixture();
-    void record();
+    const { fileStore, recordDrop, emitFrames, openStore } = createFixture();
+    void recordDrop();
     await emitFrames(2);
     expect(await (await openStore()).dispatch(recoverDrop())).toBeNull();
     expect(await fileStore.getSize(JOURNAL_PATH)).toBeNull();

@@ -34,7 +34,7 @@ export interface RunRecording {
   recorder: RunRecorder;
   state: RecordingState;
   /** Records one drop, saves it and opens it. Leaving the screen ends the drop, which is still saved. */
-  record(setup: RunSetup, base: CalibratedBase): Promise<void>;
+  recordRun(setup: RunSetup, base: CalibratedBase): Promise<void>;
 }
 
 export function useRunRecording(tracker: DropTracker, rules?: RecordingRules): RunRecording {
@@ -90,7 +90,7 @@ export function useRunRecording(tracker: DropTracker, rules?: RecordingRules): R
     if (!signal.aborted) router.replace({ pathname: '/runs/[runId]', params: { runId: drop.header.id } });
   }
 
-  async function record({ conditions, roomId }: RunSetup, base: CalibratedBase): Promise<void> {
+  async function recordRun({ conditions, roomId }: RunSetup, base: CalibratedBase): Promise<void> {
     const { signal } = (abortController.current = new AbortController());
     const { calibrationId, scaleMarks } = base;
     const id = randomUUID();
@@ -125,5 +125,5 @@ export function useRunRecording(tracker: DropTracker, rules?: RecordingRules): R
     tracker.reset();
   }
 
-  return { recorder, state, record };
+  return { recorder, state, recordRun };
 }

@@ -19,13 +19,13 @@ export function SendToWorkstationRow({ runId }: { runId: string }): ReactElement
   const { t } = useTranslation(['streaming', 'common']);
   const getErrorMessage = useErrorMessage();
   const address = useWorkstationAddress();
-  const { state, send, cancel } = useReplaySender(runId);
+  const { state, startSending, cancelSending } = useReplaySender(runId);
 
   function openPairing(): void {
-    cancel();
+    cancelSending();
     router.push('/settings/workstation');
   }
-  const sendRun = (): void => (address ? void send(address) : openPairing());
+  const sendRun = (): void => (address ? void startSending(address) : openPairing());
   const retryAction = { label: t('common:actions.retry'), onPress: sendRun };
   const stageText = state?.kind === 'sending' ? t(`send.stages.${state.stage}`) : undefined;
 
@@ -43,7 +43,7 @@ export function SendToWorkstationRow({ runId }: { runId: string }): ReactElement
           {state.kind === 'sending' && (
             <>
               <ProgressBar fraction={state.fraction} label={t(`send.stages.${state.stage}`)} />
-              <Button variant="ghost" isCompact label={t('common:actions.cancel')} onPress={cancel} />
+              <Button variant="ghost" isCompact label={t('common:actions.cancel')} onPress={cancelSending} />
             </>
           )}
           {state.kind === 'unavailable' && (

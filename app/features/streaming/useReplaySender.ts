@@ -16,9 +16,9 @@ export type SendState =
 interface ReplaySender {
   /** Null while idle. */
   state: SendState | null;
-  send(address: PairingAddress): Promise<void>;
+  startSending(address: PairingAddress): Promise<void>;
   /** Stops after the request in progress, or dismisses a failure. */
-  cancel(): void;
+  cancelSending(): void;
 }
 
 export function useReplaySender(runId: string): ReplaySender {
@@ -28,7 +28,7 @@ export function useReplaySender(runId: string): ReplaySender {
   const abortController = useRef<AbortController | null>(null);
   useEffect(() => () => abortController.current?.abort(), []);
 
-  async function send(address: PairingAddress): Promise<void> {
+  async function startSending(address: PairingAddress): Promise<void> {
     const { signal } = (abortController.current = new AbortController());
     const updateState = (nextState: SendState | null): void => {
       if (!signal.aborted) setState(nextState);
@@ -53,10 +53,10 @@ export function useReplaySender(runId: string): ReplaySender {
     if (!signal.aborted) showToast('success', t('send.done'));
   }
 
-  function cancel(): void {
+  function cancelSending(): void {
     abortController.current?.abort();
     setState(null);
   }
 
-  return { state, send, cancel };
+  return { state, startSending, cancelSending };
 }

@@ -9,7 +9,7 @@ import { selectSettings } from '@/app/features/settings/settingsSlice';
 import { baseApi } from '@/app/services/api/baseApi';
 import { useAppDispatch, useAppSelector } from '@/app/store/hooks';
 
-import { subscribeToSyncNotices, synchronize, updateConnectivity } from './syncThunks';
+import { subscribeToSyncNotices, synchronizeLibrary, updateConnectivity } from './syncThunks';
 
 const SYNC_INTERVAL_MS = 60_000;
 
@@ -30,12 +30,12 @@ export function BackgroundTasks(): null {
   }, [dispatch]);
 
   useEffect(() => {
-    void dispatch(synchronize());
-    const interval = setInterval(() => dispatch(synchronize()), SYNC_INTERVAL_MS);
+    void dispatch(synchronizeLibrary());
+    const interval = setInterval(() => dispatch(synchronizeLibrary()), SYNC_INTERVAL_MS);
     const subscription = AppState.addEventListener('change', (status) => {
       if (status !== 'active') return;
       dispatch(baseApi.internalActions.onFocus());
-      void dispatch(synchronize());
+      void dispatch(synchronizeLibrary());
     });
     return () => {
       clearInterval(interval);

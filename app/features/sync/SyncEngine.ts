@@ -215,10 +215,10 @@ export class SyncEngine {
 
   private scheduleRetry(key: string, tryCount: number): void {
     if (tryCount >= MAX_TRY_COUNT || !this.canRun()) return;
-    const retry = (): void => {
+    const retryUpload = (): void => {
       this.retryTimers.delete(key);
       void this.push();
     };
-    this.retryTimers.set(key, setTimeout(retry, this.environment.getRetryDelayMs(tryCount)));
+    this.retryTimers.set(key, setTimeout(retryUpload, this.environment.getRetryDelayMs(tryCount)));
   }
 }

@@ -9,7 +9,7 @@ import type { Run } from '@/types/run';
 import { type Connectivity, connectivityChanged, selectIsOnline } from './syncSlice';
 
 /** Resolves when nothing more can be sent or fetched now. It never rejects. */
-export function synchronize(): AppThunk {
+export function synchronizeLibrary(): AppThunk {
   return async (_dispatch, getState, { profileContext, tokenStore, crashReporter }) => {
     await Promise.all([
       profileContext?.connection?.syncEngine.synchronize(),
@@ -24,7 +24,7 @@ export function updateConnectivity(connectivity: Connectivity): AppThunk {
     const wasOnline = selectIsOnline(getState());
     dispatch(connectivityChanged(connectivity));
     if (connectivity.isOnline && !wasOnline) dispatch(baseApi.internalActions.onOnline());
-    await dispatch(synchronize());
+    await dispatch(synchronizeLibrary());
   };
 }
 
@@ -53,7 +53,7 @@ export function discardRefusedAttachments(runId: string): AppThunk {
   return async (dispatch, _getState, dependencies) => {
     await removeRefusedAttachments(requireLibrary(dependencies), runId);
     // The run's video has been waiting behind them.
-    void dispatch(synchronize());
+    void dispatch(synchronizeLibrary());
   };
 }
 

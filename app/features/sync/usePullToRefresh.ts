@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { baseApi } from '@/app/services/api/baseApi';
 import { useAppDispatch } from '@/app/store/hooks';
 
-import { synchronize } from './syncThunks';
+import { synchronizeLibrary } from './syncThunks';
 
 /** A long upload goes on after the spinner has gone. */
 const MAX_SPINNER_DURATION_MS = 3000;
@@ -17,7 +17,7 @@ export function usePullToRefresh(): { isRefreshing: boolean; onRefresh(): void }
     setIsRefreshing(true);
     dispatch(baseApi.internalActions.onFocus());
     const timeout = new Promise((resolve) => setTimeout(resolve, MAX_SPINNER_DURATION_MS));
-    void Promise.race([dispatch(synchronize()), timeout]).then(() => setIsRefreshing(false));
+    void Promise.race([dispatch(synchronizeLibrary()), timeout]).then(() => setIsRefreshing(false));
   }
 
   return { isRefreshing, onRefresh: handleRefresh };

@@ -35,11 +35,11 @@ def change_code(code: str) -> str:
 
 @pytest.fixture
 def request_code(client: TestClient, mailer: FakeMailer) -> CodeRequester:
-    def request() -> str:
+    def request_new_code() -> str:
         post_email(client).raise_for_status()
         return mailer.codes[EMAIL]
 
-    return request
+    return request_new_code
 
 
 def test_code_gives_a_token_with_user_id_and_expiry(

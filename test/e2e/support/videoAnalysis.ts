@@ -42,7 +42,7 @@ async function typeValues(workstation: Page, values: Record<string, number>) {
   }
 }
 
-export async function enterVideoSetup(workstation: Page, marks: VideoMarks, params: Clip['params']) {
+async function enterVideoSetup(workstation: Page, marks: VideoMarks, params: Clip['params']) {
   for (const [name, label] of Object.entries(MARK_LABELS)) {
     const { x, y } = marks[name as keyof typeof MARK_LABELS];
     await workstation.getByText(label, { exact: true }).click();

@@ -59,7 +59,7 @@ function createExchange(
       agent: false,
     });
 
-  async function send() {
+  async function sendRequest() {
     const [upstream] = (await once(openUpstream().end(exchange.body), 'response')) as [http.IncomingMessage];
     return { status: upstream.statusCode ?? 502, headers: upstream.headers, content: await buffer(upstream) };
   }
@@ -68,14 +68,14 @@ function createExchange(
     line: `${request.method} ${request.url}`,
     headers: request.headers,
     body,
-    forward: async () => (await send()).status,
+    forward: async () => (await sendRequest()).status,
     async forwardPartially() {
       const upstream = openUpstream().on('error', () => undefined);
       await new Promise((resolve) => upstream.write(body.subarray(0, body.length >> 1), resolve));
       upstream.destroy();
     },
     async relay() {
-      const { status, headers, content } = await send();
+      const { status, headers, content } = await sendRequest();
       response.writeHead(status, headers).end(content);
     },
     respond: (status, content = {}) => void response.writeHead(status).end(JSON.stringify(content)),

@@ -79,7 +79,7 @@ export function visitOverlap(
   }
 }
 
-export function evaluateMatch(cells: CellList, live: BenchMap, transform: Similarity): Match {
+function evaluateMatch(cells: CellList, live: BenchMap, transform: Similarity): Match {
   let [product, savedEnergy, liveEnergy, count] = [0, 0, 0, 0];
   visitOverlap(cells, live, transform, (cellIndex, liveValue) => {
     const savedValue = cells.values[cellIndex];
