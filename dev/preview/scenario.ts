@@ -13,6 +13,8 @@ export interface Scenario {
   isTubeCovered: boolean;
   /** The video is not finished until this is cleared, so that a test can see a run being saved. */
   isEncoderStalled: boolean;
+  /** Starting a video recording fails. */
+  isEncoderUnavailable: boolean;
   isInterrupted: boolean;
   isStorageFull: boolean;
   viewpoint: 'first' | 'second';
@@ -35,6 +37,7 @@ const DEFAULT_SCENARIO: Scenario = {
   isLightingChanged: false,
   isTubeCovered: false,
   isEncoderStalled: false,
+  isEncoderUnavailable: false,
   isInterrupted: false,
   isStorageFull: false,
   viewpoint: 'first',

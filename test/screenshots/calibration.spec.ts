@@ -26,6 +26,11 @@ test('calibration', async ({ page, captureScene }) => {
   await captureScene('calibration-scan');
   await completeStep(page, 'Scan the bench');
   await captureScene('calibration-base');
+  // Above the horizon, where no ray meets the bench.
+  const previewBox = (await page.getByTestId('camera-preview').boundingBox())!;
+  await page.mouse.click(previewBox.x + previewBox.width / 2, previewBox.y + 0.15 * previewBox.height);
+  await expect(page.getByText(/^That point is not on the bench/)).toBeVisible();
+  await captureScene('calibration-base-missed');
   await tapBase(page);
   await expect(getButton(page, 'Clear')).toBeVisible();
   await captureScene('calibration-base-placed');
@@ -50,6 +55,9 @@ test('calibration problems, without a depth sensor', async ({ page, captureScene
   await dragSurfaceHandle(page, 120);
   await expect(page.getByText(/The handles and the distance to the base disagree/)).toBeVisible();
   await captureScene('calibration-scale-low-quality');
+  await dragSurfaceHandle(page, 560);
+  await expect(page.getByText('The surface handle must be above the bottom handle.')).toBeVisible();
+  await captureScene('calibration-scale-inverted');
   await getButton(page, 'Retake').click();
   await captureScene('calibration-scale-retake');
 

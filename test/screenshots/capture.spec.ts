@@ -79,7 +79,12 @@ test('capture problems, with a long name and without a depth sensor', async ({ p
   await expect(page.getByText('Storage is full')).toBeVisible();
   await captureScene('capture-storage-full');
 
-  await setScenario(page, { isStorageFull: false, trackingState: 'excessiveMotion' });
+  await setScenario(page, { isStorageFull: false, isEncoderUnavailable: true });
+  await getButton(page, 'Arm').click();
+  await expect(page.getByText('Recording did not start')).toBeVisible();
+  await captureScene('capture-arm-failed');
+
+  await setScenario(page, { trackingState: 'excessiveMotion' });
   await expect(page.getByText('Waiting for steady tracking')).toBeVisible();
   await captureScene('capture-limited-tracking');
 

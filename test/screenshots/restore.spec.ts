@@ -73,6 +73,17 @@ test('restore of another bench, with a long name', async ({ page, server, captur
   await captureScene('restore-manual');
 });
 
+test('restore without the saved picture', async ({ page, server, captureScene }) => {
+  const { room, accounts } = await postClassroom(server);
+  await postAnchor(accounts.host, room.id);
+  await signIn(page, server, accounts.participant);
+  await breakRequests(page, /^\/media\//, 500);
+  await openRoomCapture(page, room);
+  await completeStep(page, 'Scan the bench');
+  await expect(page.getByText('Picture not loaded')).toBeVisible();
+  await captureScene('restore-picture-not-loaded');
+});
+
 test('restore without its room', async ({ page, server, captureScene }) => {
   const { room, accounts } = await postClassroom(server);
   await signIn(page, server, accounts.participant);

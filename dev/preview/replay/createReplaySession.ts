@@ -139,6 +139,8 @@ export function createReplaySession({ fileStore }: { fileStore: FileStore }): Sp
       };
     },
     async startRecording(path) {
+      if (getScenario().isEncoderUnavailable)
+        throw new Error(`The video encoder is unavailable: path=${path}`);
       recording = { path, startMs: getPlayer().playDrop() };
     },
     async stopRecording() {
