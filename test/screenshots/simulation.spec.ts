@@ -73,7 +73,7 @@ test('simulation without a camera or AR', async ({ page, captureScene }) => {
 
   await setScenario(page, { arAvailability: 'unsupported' });
   await page.goto('/simulation');
-  await page.getByText('Real runs need a phone with AR.').waitFor();
+  await page.getByText('Real runs need a phone with AR.', { exact: true }).waitFor();
   await captureScene('simulation-no-ar');
   await page.getByRole('button', { name: 'View in 3D' }).click();
   await page.locator('canvas[data-engine]').waitFor();
