@@ -3,7 +3,7 @@ import { calibrateBase, fillSetup, getButton, openSetup, recordDrop } from '@/te
 import { breakRequests } from '@/test/e2e/support/requestFaults';
 import { setScenario } from '@/test/e2e/support/scenario';
 import { getStreamingPill, openWorkstationSettings, scanAddress } from '@/test/e2e/support/streaming';
-import { readPairingAddress, signInToWorkstation } from '@/test/e2e/support/workstation';
+import { openSheet, readPairingAddress, signInToWorkstation } from '@/test/e2e/support/workstation';
 
 import { expect, test } from './support/fixtures';
 
@@ -69,7 +69,7 @@ test('streaming', async ({ page, workstation, server, captureScene }) => {
   await captureScene('streaming-send-offline');
 
   await workstation.goto(workstationUrl);
-  await breakRequests(page, /^\/pairing\/replays\/.*\/batches/, 'hang');
+  const releaseBatches = await breakRequests(page, /^\/pairing\/replays\/.*\/batches/, 'hang');
   await expect(async () => {
     await getButton(page, /^(Retry|Try again)$/).click();
     await expect(page.getByRole('progressbar', { name: 'Sending the run…' })).not.toHaveAttribute(
@@ -79,4 +79,10 @@ test('streaming', async ({ page, workstation, server, captureScene }) => {
     );
   }).toPass();
   await captureScene('streaming-send-progress');
+
+  releaseBatches();
+  await expect(workstation.getByLabel('Playback speed')).toBeVisible();
+  await openSheet(workstation, 'Open a run');
+  await expect(workstation.getByText('Sent from phones')).toBeVisible();
+  await captureScene('workstation-archive-sent-runs', workstation);
 });

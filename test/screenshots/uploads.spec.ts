@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { attachReference } from '@/app/features/library/runThunks';
+import { attachReference, attachView, loadRun } from '@/app/features/library/runThunks';
 import { updateSettings } from '@/app/features/settings/updateSettings';
 import { addSampleRuns } from '@/dev/preview/sampleRuns';
 import { createTestUser, openTab } from '@/test/e2e/support/account';
@@ -11,7 +11,8 @@ import { openWithStorageOf } from '@/test/e2e/support/phoneStorage';
 import { getVisibleText } from '@/test/e2e/support/rooms';
 import { signInTestPhone } from '@/test/e2e/support/sampleData';
 import { createConditions } from '@/test/fakes/falls';
-import { buildReference } from '@/test/fakes/runs';
+import { buildReference, buildView } from '@/test/fakes/runs';
+import { createRoomWithParticipant } from '@/test/support/testRoom';
 
 import { expect, test } from './support/fixtures';
 import { breakStorageReads } from './support/storageFaults';
@@ -126,4 +127,24 @@ test('a refused attachment', async ({ page, server, captureScene }) => {
   await captureScene('run-discard-attachment');
   await confirmDialog(page, 'Discard');
   await expect(page.getByText('Synced', { exact: true })).toBeVisible();
+});
+
+test('a waiting view of a run that the user may no longer read', async ({ page, server, captureScene }) => {
+  const host = await signInTestPhone(server, createTestUser('Teacher'));
+  const student = await signInTestPhone(server, createTestUser());
+  const roomId = await createRoomWithParticipant(host, student);
+  const { id: runId } = await host.recordRun({ run: { roomId } });
+  await host.setNetwork('wifi');
+  await student.dispatch(loadRun(runId));
+  await student.setNetwork('offline');
+  const { userId } = student.connection;
+  await student.dispatch(attachView({ runId, view: buildView(randomUUID(), userId) }));
+  await host.connection.client.DELETE('/rooms/{roomId}/members/{userId}', {
+    params: { path: { roomId, userId } },
+  });
+  host.kill();
+  await student.setNetwork('wifi');
+  await openWithStorageOf(page, student, `/runs/${runId}`);
+  await getButton(page, 'Discard').waitFor();
+  await captureScene('run-unreadable-refused-view');
 });

@@ -61,8 +61,15 @@ test('workstation of a new account', async ({ workstation, server, captureScene 
   await captureScene('workstation-waiting-error', workstation);
 
   endOutage();
-  const restorePairing = await breakRequests(workstation, /^\/workstations$/, 'hang');
+  const refusal = { status: 409, json: { code: 'too_many_workstations' } };
+  await workstation.route('**/workstations', (route) => route.fulfill(refusal), { times: 1 });
   await getButton(workstation, 'Try again').click();
+  await expect(workstation.getByText('This account has too many workstations')).toBeVisible();
+  await captureScene('workstation-waiting-limit', workstation);
+
+  const restorePairing = await breakRequests(workstation, /^\/workstations$/, 'hang');
+  await workstation.reload();
+  await expect(workstation.getByRole('heading', { name: 'Waiting for a drop' })).toBeVisible();
   await captureScene('workstation-waiting-loading', workstation);
   restorePairing();
   await expect(workstation.getByTestId('pairing-address')).toBeVisible();
@@ -151,6 +158,15 @@ test('workstation in a room', async ({ workstation, server, captureScene }) => {
   await captureScene('workstation-follow-room', workstation);
   await workstation.getByText('Bench 1').click();
   await expect(workstation.getByText(/^Following Bench 1/)).toBeVisible();
+
+  const params = { path: { roomId: room.id } };
+  await teacher.client.POST('/rooms/{roomId}/leave', { params });
+  await expect(workstation.getByText('The room is paused')).toBeVisible();
+  await captureScene('workstation-waiting-room-paused', workstation);
+  await teacher.client.PATCH('/rooms/{roomId}', { params, body: { state: 'closed' } });
+  await expect(workstation.getByText('The room is closed')).toBeVisible();
+  await captureScene('workstation-waiting-room-closed', workstation);
+  await teacher.client.PATCH('/rooms/{roomId}', { params, body: { state: 'open' } });
 
   const { id: userId } = await unwrap(student.client.GET('/users/me'));
   await teacher.client.DELETE('/rooms/{roomId}/members/{userId}', {

@@ -1,4 +1,6 @@
+import handheldClip from '@/dev/clips/castor-handheld.clip.json';
 import tripodClip from '@/dev/clips/castor-second-view.clip.json';
+import { CLIP_VIDEO_PATH } from '@/test/e2e/support/classData';
 import { getButton } from '@/test/e2e/support/measure';
 import { breakRequests } from '@/test/e2e/support/requestFaults';
 import {
@@ -49,4 +51,13 @@ test('workstation video file', async ({ workstation, server, captureScene }) => 
   await getButton(workstation, 'Save to the archive').click();
   await expect(workstation.getByText('Needs connection')).toBeVisible();
   await captureScene('workstation-video-offline', workstation);
+});
+
+test('workstation hand-held video', async ({ workstation, server, captureScene }) => {
+  await signInToWorkstation(workstation, server);
+  await chooseVideo(workstation, CLIP_VIDEO_PATH);
+  await enterClipSetup(workstation, handheldClip);
+  await analyseVideo(workstation);
+  await expect(workstation.getByText('The camera moved', { exact: true })).toBeVisible();
+  await captureScene('workstation-video-camera-moved', workstation);
 });
