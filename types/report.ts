@@ -17,6 +17,7 @@ export interface ChartModel {
   series: ChartSeries[];
   includesZero: boolean;
   xDomain?: Domain;
+  hasIntegerXTicks?: boolean;
 }
 
 export interface LabelledValue {

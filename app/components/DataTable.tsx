@@ -31,7 +31,10 @@ function StackedTable({ label, header, rows }: TableModel): ReactElement {
             {name}
             <Text variant="caption" color="textMuted">{` ${unit}`}</Text>
           </Text>
-          <LabelledValues items={figures.map((value, column) => ({ label: header[column + 1], value }))} />
+          <LabelledValues
+            isInline
+            items={figures.map((value, column) => ({ label: header[column + 1], value }))}
+          />
         </Stack>
       ))}
     </Stack>
@@ -106,5 +109,5 @@ const styles = StyleSheet.create({
   body: { borderTopWidth: 1, paddingVertical: spacing.md },
   nameCell: { flex: 1, textAlign: 'left' },
   figureCell: { width: '20%', minWidth: 54, textAlign: 'right' },
-  lastCell: { width: '23%', textAlign: 'right' },
+  lastCell: { width: '23%', minWidth: 64, textAlign: 'right' },
 });

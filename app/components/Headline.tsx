@@ -10,7 +10,7 @@ import { Text } from './Text';
 /** A result in large figures, with the values that belong right under it. */
 export function Headline({ label, value, suffix, details }: HeadlineModel): ReactElement {
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <Stack gap="none" accessible role="group" aria-label={`${label} ${value} ${suffix}`}>
         <Text variant="caption" color="textMuted">
           {label}

@@ -7,17 +7,23 @@ import type { LabelledValue } from '@/types/report';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-export function LabelledValues({ items }: { items: LabelledValue[] }): ReactElement {
-  const isLargeText = useIsLargeText();
+interface LabelledValuesProps {
+  items: LabelledValue[];
+  /** Keeps each value beside its label with large text, for short items. */
+  isInline?: boolean;
+}
+
+export function LabelledValues({ items, isInline = false }: LabelledValuesProps): ReactElement {
+  const isStacked = useIsLargeText() && !isInline;
   return (
-    <Stack gap="sm">
+    <Stack gap={isStacked ? 'lg' : 'sm'}>
       {items.map(({ label, value }) => (
         <Stack
           key={label}
-          direction={isLargeText ? 'column' : 'row'}
+          direction={isStacked ? 'column' : 'row'}
           justify="space-between"
           gap="sm"
-          wrap={!isLargeText}
+          wrap={!isStacked}
           accessible
           role="group"
           aria-label={`${label} ${value}`}
@@ -26,7 +32,7 @@ export function LabelledValues({ items }: { items: LabelledValue[] }): ReactElem
           <Text variant="caption" color="textMuted">
             {label}
           </Text>
-          <Text variant="bodyStrong" style={!isLargeText && styles.inlineValue}>
+          <Text variant="bodyStrong" style={!isStacked && styles.inlineValue}>
             {value}
           </Text>
         </Stack>

@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
     zIndex: 1,
   },
   invalid: { marginBottom: spacing.md },
-  label: { flex: 1 },
+  label: { flex: 1, marginVertical: spacing.sm },
   stackedLabel: { marginVertical: spacing.xs },
   stackedInput: { flex: 1, marginRight: spacing.xs },
   input: {

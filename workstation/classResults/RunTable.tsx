@@ -82,7 +82,7 @@ export function RunTable({
     createViscosityColumn('dragCorrected'),
     {
       title: t('results.reynolds'),
-      size: { width: 40 },
+      size: { width: 56 },
       align: 'right',
       renderCell: ({ analysis }) => (analysis ? format.significant(analysis.reynolds, 2) : NO_VALUE),
     },

@@ -32,6 +32,7 @@ export interface ChartProps {
   series: ChartSeries[];
   height?: number;
   xDomain?: Domain;
+  hasIntegerXTicks?: boolean;
   yDomain?: Domain;
   includesZero?: boolean;
   /** A cursor shared with other views; without it the chart keeps its own. */
@@ -50,6 +51,7 @@ export function Chart({
   series,
   height = 180,
   xDomain,
+  hasIntegerXTicks,
   yDomain,
   includesZero = true,
   cursorX,
@@ -62,8 +64,8 @@ export function Chart({
   const [width, setWidth] = useState(0);
   const [touchedX, setTouchedX] = useState<number | null>(null);
   const layout = useMemo(
-    () => createChartLayout(series, { width, height }, { xDomain, yDomain, includesZero }),
-    [series, width, height, xDomain, yDomain, includesZero],
+    () => createChartLayout(series, { width, height }, { xDomain, hasIntegerXTicks, yDomain, includesZero }),
+    [series, width, height, xDomain, hasIntegerXTicks, yDomain, includesZero],
   );
   const { xScale, yScale } = layout;
 

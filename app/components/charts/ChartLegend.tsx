@@ -17,12 +17,12 @@ export function ChartLegend({ series }: { series: ChartSeries[] }): ReactElement
   return (
     <Stack direction="row" wrap style={{ rowGap: 0, maxWidth: '100%' }}>
       {labelledSeries.map(({ id, label, kind, color }) => (
-        <Stack key={id} direction="row" gap="xs" style={{ maxWidth: '100%' }}>
+        <Stack key={id} direction="row" gap="sm" style={{ maxWidth: '100%' }}>
           <Svg width={16} height={10} stroke={colors[color]} strokeWidth={2}>
             {kind === 'line' && <Path d="M0 5h16" />}
             {kind === 'dashed' && <Path d="M0 5h6m4 0h6" />}
             {kind !== 'line' && kind !== 'dashed' && (
-              <Circle cx={10} cy={5} r={3.5} fill={kind === 'rings' ? 'none' : colors[color]} />
+              <Circle cx={11} cy={5} r={3.5} fill={kind === 'rings' ? 'none' : colors[color]} />
             )}
           </Svg>
           <Text variant="caption" color="textMuted">

@@ -36,3 +36,13 @@ test('the plot starts further right when the labels of the y axis are long', () 
   const getPlotLeft = (error: number) => createLayout([{ x: 0, y: 1, error }]).xScale.range()[0];
   expect(getPlotLeft(0.0001)).toBeGreaterThan(getPlotLeft(0.5));
 });
+
+test('hasIntegerXTicks omits fractional ticks', () => {
+  const options = { xDomain: [0.5, 2.5], hasIntegerXTicks: true, includesZero: false };
+  expect(createChartLayout([], { width: 360, height: 180 }, options).xTicks).toEqual([1, 2]);
+});
+
+test('a short chart has fewer y ticks', () => {
+  const options = { yDomain: [0, 80], includesZero: true };
+  expect(createChartLayout([], { width: 360, height: 80 }, options).yTicks).toEqual([0, 50, 100]);
+});

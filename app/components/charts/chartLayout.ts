@@ -6,7 +6,8 @@ import type { Size } from '@/types/geometry';
 import { getDecimalCount } from '@/utils/units/numberFormat';
 
 export const PLOT_MARGIN = { top: 8, right: 14, bottom: 24, minLeft: 40 };
-const Y_TICK_COUNT = 4;
+const MAX_Y_TICK_COUNT = 4;
+const MIN_PIXELS_PER_Y_TICK = 22;
 /** Keeps a plateau off the top gridline of an axis that starts at zero. */
 const Y_PADDING_FACTOR = 1.03;
 const PIXELS_PER_X_TICK = 64;
@@ -25,6 +26,7 @@ export interface ChartLayout {
 
 interface DomainOptions {
   xDomain?: Domain;
+  hasIntegerXTicks?: boolean;
   yDomain?: Domain;
   includesZero: boolean;
 }
@@ -42,10 +44,12 @@ export function createChartLayout(series: ChartSeries[], size: Size, options: Do
   const yDomain =
     options.yDomain ??
     getDomain(options.includesZero ? [0, ...yValues.map((y) => y * Y_PADDING_FACTOR)] : yValues);
-  const yScale = scaleLinear(yDomain, [size.height - PLOT_MARGIN.bottom, PLOT_MARGIN.top]).nice(Y_TICK_COUNT);
-  const yTicks = yScale.ticks(Y_TICK_COUNT);
+  const plotHeight = size.height - PLOT_MARGIN.top - PLOT_MARGIN.bottom;
+  const yTickCount = Math.min(MAX_Y_TICK_COUNT, Math.max(2, Math.floor(plotHeight / MIN_PIXELS_PER_Y_TICK)));
+  const yScale = scaleLinear(yDomain, [size.height - PLOT_MARGIN.bottom, PLOT_MARGIN.top]).nice(yTickCount);
+  const yTicks = yScale.ticks(yTickCount);
   const [yMin, yMax] = yScale.domain();
-  const yDecimalCount = Math.max(0, getDecimalCount(tickStep(yMin, yMax, Y_TICK_COUNT), 1));
+  const yDecimalCount = Math.max(0, getDecimalCount(tickStep(yMin, yMax, yTickCount), 1));
 
   const labelLength = Math.max(...yTicks.map((tick) => tick.toFixed(yDecimalCount).length));
   const left = Math.max(PLOT_MARGIN.minLeft, labelLength * CHARACTER_WIDTH + Y_LABEL_GAP);
@@ -55,7 +59,10 @@ export function createChartLayout(series: ChartSeries[], size: Size, options: Do
   if (options.xDomain === undefined) {
     xScale.nice(xTickCount);
   }
-  return { xScale, yScale, xTicks: xScale.ticks(xTickCount), yTicks, yDecimalCount };
+  const xTicks = xScale
+    .ticks(xTickCount)
+    .filter((tick) => !options.hasIntegerXTicks || Number.isInteger(tick));
+  return { xScale, yScale, xTicks, yTicks, yDecimalCount };
 }
 
 /** The labelled series, when there are at least two to tell apart. */

@@ -25,9 +25,9 @@ export function SeriesRunList({ selection }: { selection: SeriesSelection }): Re
   const commonLiquidName = liquidNames.length === 1 ? liquidNames[0] : null;
 
   function renderRow(run: ListedRun): ReactElement {
-    const title = [t('runCode', { code: run.displayCode }), run.serverDetails?.ownerName]
-      .filter(Boolean)
-      .join(' · ');
+    const title = t('runCode', { code: run.displayCode });
+    const formatSubtitle = (details: string): string =>
+      [run.serverDetails?.ownerName, details].filter(Boolean).join('\n');
     const result = getLeadingViscosity({
       analysis: run.analysis,
       leadingResult: series?.leadingResult ?? run.leadingResult,
@@ -39,7 +39,7 @@ export function SeriesRunList({ selection }: { selection: SeriesSelection }): Re
           icon="remove-circle-outline"
           disabled
           title={title}
-          subtitle={t(`series.leftOut.${run.state === 'rejected' ? 'rejected' : 'noResult'}`)}
+          subtitle={formatSubtitle(t(`series.leftOut.${run.state === 'rejected' ? 'rejected' : 'noResult'}`))}
         />
       );
     }
@@ -62,7 +62,7 @@ export function SeriesRunList({ selection }: { selection: SeriesSelection }): Re
       <ListRow
         key={run.id}
         title={title}
-        subtitle={`${conditionsText} · ${format.ball(run.params)}`}
+        subtitle={formatSubtitle(`${conditionsText} · ${format.ball(run.params)}`)}
         isSelected={includedRunIds.includes(run.id)}
         onPress={() => toggleRun(run.id)}
         {...resultProps}

@@ -16,7 +16,7 @@ import { getDiameterRatio } from '@/utils/physics/stokes';
 
 const CURVE_POINT_COUNT = 40;
 
-type Axes = Pick<ChartModel, 'title' | 'yUnit' | 'xLabel' | 'xUnit' | 'xDomain'>;
+type Axes = Pick<ChartModel, 'title' | 'yUnit' | 'xLabel' | 'xUnit' | 'xDomain' | 'hasIntegerXTicks'>;
 
 /** `measured` are all the runs' points, for the summary. */
 function createChart(
@@ -76,8 +76,7 @@ function describeRepeats(reportFormat: ReportFormat, series: RepeatSeries): Char
     color: 'warning',
     data: points.filter(isOutlier),
   };
-  // An axis that spans at least four runs has only whole numbers as ticks.
-  const xEnd = Math.max(points.length + 1, 4);
+  const [xStart, xEnd] = [0.5, points.length + 0.5];
   return [
     createChart(
       reportFormat,
@@ -85,7 +84,8 @@ function describeRepeats(reportFormat: ReportFormat, series: RepeatSeries): Char
         ...describeViscosityAxis(reportFormat),
         xLabel: t('series.runNumber'),
         xUnit: '',
-        xDomain: [0, xEnd],
+        xDomain: [xStart, xEnd],
+        hasIntegerXTicks: true,
       },
       points,
       [
@@ -93,7 +93,7 @@ function describeRepeats(reportFormat: ReportFormat, series: RepeatSeries): Char
           reportFormat,
           points.filter((point, index) => !isOutlier(point, index)),
         ),
-        createCurve(t('series.meanLine'), 0, xEnd, () => mean),
+        createCurve(t('series.meanLine'), xStart, xEnd, () => mean),
         ...(outliers.data.length > 0 ? [outliers] : []),
       ],
     ),

@@ -5,6 +5,7 @@ import { ListRow } from '@/app/components/ListRow';
 import { IconTile } from '@/app/features/rooms/IconTile';
 import { useFormat } from '@/app/i18n/useFormat';
 import type { Simulation } from '@/types/parameters';
+import { joinDetails } from '@/utils/formats/joinDetails';
 
 interface SimulationRowProps {
   simulation: Simulation;
@@ -20,11 +21,11 @@ export function SimulationRow({ simulation, hasChevron = true }: SimulationRowPr
       leading={<IconTile icon="flask-outline" />}
       trailing={hasChevron ? undefined : null}
       title={format.runTitle(simulation)}
-      subtitle={[
+      subtitle={joinDetails([
         format.ball(params),
         format.speed(resultSummary.vTerminal),
         format.relativeDate(createdAt),
-      ].join(' · ')}
+      ])}
       onPress={() => router.push({ pathname: '/simulation', params: { simulationId: id } })}
     />
   );

@@ -19,13 +19,18 @@ interface AnswerCardProps {
 export function AnswerCard({ explanation, action }: AnswerCardProps): ReactElement {
   const { t } = useTranslation('ask');
   const { author, headline, segments, contributions } = explanation;
+  // A Chinese full stop includes its own spacing.
+  const separator = headline.endsWith('。') ? '' : ' ';
   return (
     <Card>
       <Stack direction="row">
         <Badge tone="warning" icon="sparkles" label={t('answer.label')} />
       </Stack>
       <Text testID="answer">
-        <Text variant="bodyStrong">{headline} </Text>
+        <Text variant="bodyStrong">
+          {headline}
+          {separator}
+        </Text>
         {segments.map(({ text, runId }, index) =>
           runId ? (
             <Text

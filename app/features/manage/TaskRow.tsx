@@ -6,6 +6,7 @@ import { ListRow } from '@/app/components/ListRow';
 import { IconTile } from '@/app/features/rooms/IconTile';
 import { useFormat } from '@/app/i18n/useFormat';
 import type { TaskDescription } from '@/types/room';
+import { joinDetails } from '@/utils/formats/joinDetails';
 
 export function TaskRow({
   task,
@@ -25,7 +26,7 @@ export function TaskRow({
     <ListRow
       leading={<IconTile icon="clipboard-outline" tone="neutral" />}
       title={task.title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       onPress={() => router.push(`/manage/tasks/${task.id}`)}
     />
   );

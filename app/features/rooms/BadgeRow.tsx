@@ -7,6 +7,7 @@ import { ListRow, type ListRowProps } from '@/app/components/ListRow';
 import { Stack } from '@/app/components/Stack';
 import type { Tone } from '@/app/theme/tones';
 import { useIsLargeText } from '@/app/theme/useIsLargeText';
+import { joinDetails } from '@/utils/formats/joinDetails';
 
 export interface RowBadge {
   label: string;
@@ -29,7 +30,7 @@ export function BadgeRow({ badge, hasMenu = false, subtitle, ...rowProps }: Badg
   return (
     <ListRow
       {...rowProps}
-      subtitle={[subtitle, isCompact && badge?.label].filter(Boolean).join('\u00a0· ')}
+      subtitle={joinDetails([subtitle, isCompact && badge?.label])}
       trailing={
         isCompact && !hasMenu ? undefined : (
           <Stack direction="row" gap="xs">

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { selectIsOnline } from '@/app/features/sync/syncSlice';
 import { useAppSelector } from '@/app/store/hooks';
 import type { RoomSummary } from '@/types/room';
+import { joinDetails } from '@/utils/formats/joinDetails';
 
 import { BadgeRow, type RowBadge } from './BadgeRow';
 import { IconTile } from './IconTile';
@@ -41,7 +42,7 @@ export function RoomRow({
     <BadgeRow
       leading={<IconTile icon="people-outline" tone={isOpen ? 'primary' : 'neutral'} />}
       title={room.name}
-      subtitle={showsTask ? `${room.task.title} · ${presence}` : presence}
+      subtitle={joinDetails([showsTask && room.task.title, presence])}
       badge={badge}
       onPress={() => router.push(`/rooms/${room.id}`)}
     />

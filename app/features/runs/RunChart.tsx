@@ -67,6 +67,8 @@ export function RunChart({ run, track, attachments, timeline, ...chartProps }: R
     );
   }
 
+  const canReset = isAdjustable && run.window !== null;
+  const isStacked = isLargeText && canReset;
   const openSheetAction = { label: t('viewer.chooseWindow'), onPress: () => setIsSheetVisible(true) };
 
   return (
@@ -79,13 +81,13 @@ export function RunChart({ run, track, attachments, timeline, ...chartProps }: R
         window={currentWindow}
         onWindowChange={isAdjustable ? saveDraggedWindow : undefined}
       />
-      <Stack direction={isLargeText ? 'column' : 'row'} gap={isLargeText ? 'md' : 'xs'}>
-        <Text variant="caption" color="textMuted" style={!isLargeText && styles.caption}>
+      <Stack direction={isStacked ? 'column' : 'row'} gap={isStacked ? 'md' : 'xs'}>
+        <Text variant="caption" color="textMuted" style={!isStacked && styles.caption}>
           {describeWindow()}
         </Text>
         {isAdjustable && (
           <Stack direction="row" gap="none" justify="flex-end" style={styles.actions}>
-            {run.window !== null && (
+            {canReset && (
               <Button
                 variant="ghost"
                 isCompact

@@ -10,7 +10,7 @@ export const guide = {
       text: 'Stand white paper behind a dark ball, or dark card behind a light one. Light the tube evenly, without glare.',
     },
     distance: {
-      title: 'Film from 30–40 cm',
+      title: 'Film from 30–\u206040 cm',
       text: 'Hold the phone upright, level with the middle of the liquid, with the whole column and the base in view. A stand helps, but a steady hand is enough.',
     },
     height: {

@@ -78,7 +78,7 @@ export const rooms = {
       otherCode: 'That is not the QR code of a Viscope room.',
       blocked: {
         title: 'Camera access is off',
-        message: 'Turn it on in Settings to scan, or type it in below.',
+        message: 'Turn it on in Settings to scan, or fill in the field below.',
         action: 'Open Settings',
       },
     },

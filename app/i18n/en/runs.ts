@@ -21,7 +21,7 @@ export const runs = {
     position: 'Position',
     video: 'Video',
     scene: '3D',
-    steadyWindow: 'Steady window {{start}}–{{end}} s · {{count}}\u00a0points',
+    steadyWindow: 'Steady window {{start}}–\u2060{{end}} s\u00a0· {{count}}\u00a0points',
     unsteadyWindow: 'Window {{start}}–{{end}} s · {{count}}\u00a0points',
     timedWindow: 'Timed from {{start}} to {{end}} s',
     noWindow: 'No steady window',

@@ -73,7 +73,7 @@ export const workstation = {
     title: 'Follow a room',
     explanation:
       'The workstation watches as an observer: it shows every drop in the room and changes nothing.',
-    noRooms: 'You are in no open room. Enter the code that its host shows.',
+    noRooms: 'You are in no open room. Enter a join code from the host.',
     onlineCount_one: '{{count}} online',
     onlineCount_other: '{{count}} online',
     code: 'Join code of another room',

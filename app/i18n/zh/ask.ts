@@ -1,7 +1,7 @@
 import type { ask as english } from '../en/ask';
 
 export const ask: typeof english = {
-  introduction: { title: '问问你的实验', message: '回答根据你档案中的实验得出，并会列出依据。' },
+  introduction: { title: '就你的实验提问', message: '回答根据你档案中的实验得出，并会列出依据。' },
   empty: {
     title: '还没有可解释的内容',
     message: '先测量一两次，同步后即可提问。',
@@ -23,7 +23,7 @@ export const ask: typeof english = {
   missingRun: { title: '服务器上没有这次实验', message: '它已被删除，或不再与你共享。' },
   question: {
     label: '你的问题',
-    placeholder: '问问你的实验',
+    placeholder: '输入关于实验的问题',
     required: '请先输入问题',
     tooLong: '问题太长：已输入 {{length}} 字，最多 {{maxLength}} 字',
     send: '发送问题',

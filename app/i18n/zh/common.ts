@@ -140,7 +140,7 @@ export const common: typeof english = {
     windowNotSteady: { title: '所选区间不是匀速', detail: '所选区间内速度变化超过 3 %。请缩小区间或重置。' },
     ballOffAxis: {
       title: '小球偏离轴线',
-      detail: '小球距中心超过半径的一半，管壁会使其减速。请使用落球导向器。',
+      detail: '小球距中心超过半径的一半，管壁会使其减速。请使用落球导管。',
     },
   },
 };

@@ -20,7 +20,7 @@ export const roomCapture: typeof english = {
   },
   follow: {
     waiting: '请让量筒保持在画面内，本机将跟踪下一次落球。',
-    following: '正在跟踪{{name}}的落球。',
+    following: '正在跟踪 {{name}} 的落球。',
     pill: '第二视角',
     saved: '正在将你的视角添加到该实验。',
     missed: '本机未能充分跟踪到小球，无法添加视角。',

@@ -99,7 +99,7 @@ export const rooms: typeof english = {
     },
   },
   notices: {
-    recording: '{{name}}正在记录',
+    recording: '{{name}} 正在记录',
     firstRoom: { title: '不止一张实验台？', message: '一步即可为每张实验台开设房间并生成二维码。' },
     noAr: {
       title: '此手机不支持 AR',
@@ -155,7 +155,7 @@ export const rooms: typeof english = {
     hostConfirmed: '主持人已确认',
   },
   proposal: {
-    title: '{{name}}提议使用新锚点',
+    title: '{{name}} 提议使用新锚点',
     message: '标定质量 {{quality}}。批准后其他手机需重新对齐。',
     proposed: '提议',
     approve: '批准',
@@ -164,7 +164,7 @@ export const rooms: typeof english = {
     withdraw: '撤回',
   },
   approval: {
-    title: '{{name}}的手机需要人工复核',
+    title: '{{name}} 的手机需要人工复核',
     message: '置信度 {{confidence}}。请仅在量筒位置未变时确认。',
     saved: '已保存',
     now: '现在',
@@ -176,7 +176,7 @@ export const rooms: typeof english = {
       matchAmbiguous: '台面有多种匹配方式。',
       cylinderNotFound: '未找到量筒。',
       cylinderMoved: '量筒似乎已移动。',
-      lightingChanged: '光线已改变。',
+      lightingChanged: '光照已改变。',
     },
   },
   members: {
@@ -188,17 +188,17 @@ export const rooms: typeof english = {
     makeObserver: '设为观察者',
     handOver: {
       action: '设为主持人',
-      question: '将{{name}}设为主持人？',
+      question: '将 {{name}} 设为主持人？',
       message: '你将成为参与者，只有新主持人可以把房间交还给你。',
     },
     remove: {
       action: '移出房间',
-      question: '移除{{name}}？',
+      question: '移除 {{name}}？',
       message: '对方将立即失去访问权限，经你允许才能再次加入。其实验会保留。',
       confirm: '移除',
     },
     removed: '已移除',
-    readmit: '允许返回',
+    readmit: '允许重新加入',
   },
   runs: {
     empty: {

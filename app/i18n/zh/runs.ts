@@ -84,8 +84,7 @@ export const runs: typeof english = {
     otherPhone: '视角 {{number}}',
     agreement: '各视角相差不超过',
     offset: '偏离轴线',
-    mismatch:
-      '视角 {{number}} 与这次落球不符，未计入结果。它记录的是另一次落球，或其中一部手机的比例尺有误。',
+    mismatch: '视角 {{number}} 与这次落球不符，未计入结果。它记录的是另一次落球，或其中一部手机的标尺有误。',
     tooClose: '视角相隔 30° 以上时，还能确定小球的前后位置。',
   },
   edit: { intro: '小球位置和结果将根据原始观测重新计算。' },

@@ -14,7 +14,7 @@ export const setup: typeof english = {
     name: '名称（选填）',
     viscosity: '预期黏度',
     refTemp: '参考温度',
-    tempCoeff: '阿伦尼乌斯常数 B（选填）',
+    tempCoeff: '阿伦尼乌斯系数 B（选填）',
     tempCoeffHint: '表示液体随温度升高而变稀的快慢，不影响测量结果。',
     refractiveIndexHint: '不确定时填 1.47。',
     temperatureHint: '请在落球前读取液体内的温度。',

@@ -40,7 +40,7 @@ export const videoAnalysis: typeof english = {
     distance: '到量筒的距离',
     distanceHint: '从镜头到量筒中心的水平距离',
     height: '镜头高度',
-    heightHint: '从桌面算起',
+    heightHint: '从台面算起',
     speed: '视频速度',
     realTime: '正常速度',
     slowedDown: '慢动作',

@@ -157,7 +157,7 @@ export const workstation: typeof english = {
     notSubmitted: '尚未提交：{{names}}',
     replayRun: '回放实验 {{code}}',
     noTasksTitle: '还没有任务',
-    noTasksMessage: '请在手机应用中创建带任务的房间，它的实验会显示在这里。',
+    noTasksMessage: '请在手机应用中创建带任务的房间，其中的实验会显示在这里。',
     noRunsTitle: '这个任务还没有实验',
     noRunsMessage: '同学们上传后会显示在这里。',
   },

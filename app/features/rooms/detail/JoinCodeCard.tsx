@@ -65,12 +65,17 @@ export function JoinCodeCard({ room }: { room: RoomDetail }): ReactElement {
       >
         <JoinQrCode link={link} size={Math.min(MAX_INLINE_SIZE, width - CODE_COLUMN_WIDTH)} />
       </Pressable>
-      <Stack flex={!isLargeText} align={isLargeText ? 'center' : undefined} gap="none">
+      <Stack
+        flex={!isLargeText}
+        align={isLargeText ? 'center' : undefined}
+        gap="none"
+        style={!isLargeText && styles.codeColumn}
+      >
         <Text variant="caption" color="textMuted">
           {t('invite.code')}
         </Text>
         <JoinCode code={room.joinCode} />
-        <Stack direction="row" gap="none" justify="space-between">
+        <Stack direction="row" gap={isLargeText ? 'lg' : 'none'} justify="space-between">
           <Button
             variant="ghost"
             isCompact
@@ -122,6 +127,8 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
   stackedCard: { flexDirection: 'column' },
   qrCode: { borderRadius: radius.sm },
+  // Balances the padding inside the buttons' touch targets.
+  codeColumn: { paddingTop: spacing.sm },
   code: { letterSpacing: 2 },
   copyButton: { flexShrink: 1, paddingHorizontal: 0 },
   pressed: { opacity: PRESSED_OPACITY },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/app/components/ListGroup';
 import { Screen } from '@/app/components/Screen';
+import { SectionHeader } from '@/app/components/SectionHeader';
 import { SegmentedControl } from '@/app/components/SegmentedControl';
 import { TaskRow } from '@/app/features/manage/TaskRow';
 import { usePullToRefresh } from '@/app/features/sync/usePullToRefresh';
@@ -54,6 +55,7 @@ function RoomContent({ room }: { room: RoomDetail }): ReactElement {
       {tab === 'members' ? (
         <>
           <MemberList room={room} />
+          <SectionHeader title={t('create.task.label')} />
           <ListGroup>
             <TaskRow task={room.task} />
           </ListGroup>

@@ -167,7 +167,7 @@ export function ManualTimingForm({
             icon={timing[name] ? 'checkmark-circle' : 'ellipse-outline'}
             tone={timing[name] ? 'success' : 'neutral'}
             title={t(`manual.${name}`)}
-            value={describeMark(name)}
+            subtitle={describeMark(name)}
           />
         ))}
       </ListGroup>
