@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
   },
   centredPanel: { borderWidth: 1, borderRadius: CORNER_RADIUS, marginBottom: spacing.xl },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, marginVertical: spacing.sm },
   body: { flexGrow: 0 },
   content: { paddingHorizontal: spacing.lg, gap: spacing.md },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, gap: spacing.sm },

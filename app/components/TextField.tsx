@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useTheme } from '@/app/theme/ThemeProvider';
 import { CONTROL_HEIGHT, fonts, radius, spacing } from '@/app/theme/tokens';
+import { useIsLargeText } from '@/app/theme/useIsLargeText';
 
 import { FieldMessage } from './FieldMessage';
 import { Icon, type IconName } from './Icon';
@@ -33,6 +34,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const isLargeText = useIsLargeText();
   const validBorderColor = isFocused ? colors.primary : colors.border;
   return (
     <View style={styles.field}>
@@ -62,7 +64,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }, style]}
+          style={[
+            styles.input,
+            inputProps.multiline && [styles.multiline, isLargeText && styles.largeMultiline],
+            { color: colors.text },
+            style,
+          ]}
           {...inputProps}
         />
         {suffix ? (
@@ -98,5 +105,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
+  largeMultiline: { minHeight: 160 },
   suffix: { flexShrink: 0 },
 });

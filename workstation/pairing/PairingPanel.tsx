@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/app/components/Banner';
 import { Button } from '@/app/components/Button';
@@ -50,7 +51,7 @@ function PairingAddress({ workstationId, pairingToken }: NonNullable<Settings['p
       <Text color="textMuted">{t('pairing.instructions')}</Text>
       {isLoopbackUrl(NETWORK_SERVER_URL) && <NetworkAddressField />}
       <PairingCode address={address} />
-      <Text testID="pairing-address" variant="captionStrong" align="center" selectable>
+      <Text testID="pairing-address" variant="captionStrong" align="center" selectable style={styles.address}>
         {address}
       </Text>
       <Text role="status" variant="caption" color={phoneCount > 0 ? 'success' : 'textMuted'} align="center">
@@ -118,3 +119,8 @@ export function PairingPanel(): ReactElement {
   }
   return <QueryFallback query={creation} skeleton={<PairingSkeleton />} />;
 }
+
+const styles = StyleSheet.create({
+  // Inter's contextual forms draw "6x9" in a token as "6×9".
+  address: { fontVariant: ['no-contextual'] },
+});

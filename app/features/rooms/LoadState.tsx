@@ -5,19 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/app/components/Button';
 import { EmptyState, type EmptyStateProps } from '@/app/components/EmptyState';
 import { ErrorState } from '@/app/components/ErrorState';
-import type { IconName } from '@/app/components/Icon';
 import { SkeletonCards, SkeletonList } from '@/app/components/Skeleton';
 import type { Loadable } from '@/app/features/library/hooks';
 import { type ErrorMessage, useErrorMessage } from '@/app/services/api/useErrorMessage';
-import type { ApiError, ApiErrorKind } from '@/types/apiError';
+import type { ApiError } from '@/types/apiError';
 
 import { JoinRoomButton } from './JoinRoomButton';
-
-const ERROR_ICONS: Partial<Record<ApiErrorKind, IconName>> = {
-  offline: 'cloud-offline-outline',
-  timeout: 'cloud-offline-outline',
-  forbidden: 'lock-closed-outline',
-};
 
 /** A malformed id in a link is refused as `invalid`. */
 export function isNotFoundError(error: ApiError | undefined): boolean {
@@ -67,5 +60,5 @@ export function LoadState({ error, refetch, cardHeights }: LoadStateProps): Reac
       <UnavailableState icon="search-outline" title={t('notFound.title')} message={t('notFound.message')} />
     );
   }
-  return <ErrorState {...getErrorMessage(error)} icon={ERROR_ICONS[error.kind]} onRetry={refetch} />;
+  return <ErrorState {...getErrorMessage(error)} onRetry={refetch} />;
 }

@@ -1,14 +1,24 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { IconName } from '@/app/components/Icon';
 import { showToast } from '@/app/components/toast';
+import type { ApiErrorKind } from '@/types/apiError';
 
 import { toApiError } from './errors';
 
 export interface ErrorMessage {
   title: string;
   message: string;
+  /** Absent where a general alert suits the cause. */
+  icon?: IconName;
 }
+
+const ERROR_ICONS: Partial<Record<ApiErrorKind, IconName>> = {
+  offline: 'cloud-offline-outline',
+  timeout: 'cloud-offline-outline',
+  forbidden: 'lock-closed-outline',
+};
 
 /** Server error codes that say more than their HTTP status. */
 const DESCRIBED_CODES = [
@@ -35,7 +45,11 @@ export function useErrorMessage(): (error: unknown) => ErrorMessage {
     (error) => {
       const { kind, code } = toApiError(error);
       const key = DESCRIBED_CODES.find((describedCode) => describedCode === code) ?? kind;
-      return { title: t(`errors.${key}.title`), message: t(`errors.${key}.message`) };
+      return {
+        title: t(`errors.${key}.title`),
+        message: t(`errors.${key}.message`),
+        icon: ERROR_ICONS[kind],
+      };
     },
     [t],
   );
