@@ -6,7 +6,7 @@ import { Stack } from '@/app/components/Stack';
 import { Text } from '@/app/components/Text';
 import { useFormat } from '@/app/i18n/useFormat';
 import type { ServerRun } from '@/app/services/api/runRequests';
-import { MIN_TOUCH_SIZE } from '@/app/theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '@/app/theme/tokens';
 import type { LeadingResult } from '@/types/run';
 import { getViscosityResult } from '@/utils/analysis/leadingResult';
 
@@ -88,7 +88,7 @@ export function RunTable({
     },
     {
       title: t('results.status'),
-      size: { width: 116 },
+      size: { width: 124, paddingLeft: spacing.sm },
       renderCell: (run) => (
         <Stack gap="xs" align="flex-start" style={{ maxWidth: '100%' }}>
           <RunBadges run={run} />

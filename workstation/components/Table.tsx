@@ -8,7 +8,7 @@ import { spacing } from '@/app/theme/tokens';
 export interface Column<Row> {
   title: string;
   /** A share of the table's width, or a fixed width. */
-  size: { flex: number } | { width: number };
+  size: { flex: number } | { width: number; paddingLeft?: number };
   align?: 'left' | 'right';
   /** A string is set as text. */
   renderCell(row: Row): ReactNode;
@@ -60,6 +60,6 @@ export function Table<Row>({ label, columns, rows, getRowKey }: TableProps<Row>)
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
   bodyRow: { borderTopWidth: 1 },
 });
