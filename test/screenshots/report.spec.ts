@@ -102,7 +102,10 @@ test('long names and notes', async ({ page, captureScene }) => {
     track,
     attachments: { references: [{ ...buildReference('reference'), source }], views: [] },
   }));
-  await importBundle(page, records);
+  await chooseBundle(page, records);
+  await getButton(page, 'Import 2 runs').waitFor();
+  await captureScene('import-long-names');
+  await getButton(page, 'Import 2 runs').click();
   await expect(getStat(page, 'Mean of 2 runs')).toBeVisible();
   await captureScene('series-long-names');
 
@@ -112,6 +115,11 @@ test('long names and notes', async ({ page, captureScene }) => {
   await getButton(page, 'Edit notes').click();
   await captureScene('run-notes');
   await getButton(page, 'Close').click();
+
+  await getButton(page, 'Edit').click();
+  await page.getByRole('heading', { name: 'Correct parameters' }).waitFor();
+  await captureScene('run-edit-long-names');
+  await getButton(page, 'Back').click();
 
   await getButton(page, /Working and uncertainty/).click();
   await expect(page.getByText('Wall correction (Ladenburg)')).toBeVisible();
