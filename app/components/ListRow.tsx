@@ -85,12 +85,12 @@ function RowContent({
         >
           {title}
         </Text>
+        {value !== undefined && isLargeText && <Text color="textMuted">{value}</Text>}
         {subtitle ? (
           <Text variant="caption" color="textMuted">
             {subtitle}
           </Text>
         ) : null}
-        {value !== undefined && isLargeText && <Text color="textMuted">{value}</Text>}
       </View>
       {value !== undefined && !isLargeText && (
         <Text color="textMuted" align="right" style={styles.value}>
